@@ -1,0 +1,7 @@
+packages:
+  - apps/*
+  - packages/*
+  - e2e
+  - bench
+onlyBuiltDependencies:
+  - esbuild
