@@ -1,0 +1,54 @@
+// The data folder on disk: its lock, and making what is put in it survive a power cut.
+// eslint-disable-next-line @typescript-eslint/triple-slash-reference -- packages that import the server need it too
+/// <reference path="./fs-native-extensions.d.ts" />
+import { closeSync, mkdirSync, openSync, readdirSync, renameSync, statSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+import { tryLock } from 'fs-native-extensions';
+import { OperatorError } from '../../operator-error';
+import { syncToDisk } from './synced-fs';
+
+export function databaseDir(dataDir: string): string {
+  return join(dataDir, 'database');
+}
+
+function openLockFile(dataDir: string): number {
+  try {
+    mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+    return openSync(join(dataDir, 'lock'), 'a');
+  } catch (cause) {
+    throw new OperatorError(
+      `Cannot write to the data folder ${dataDir} (${(cause as NodeJS.ErrnoException).code}). Set DATA_DIR to a folder of your own.`,
+    );
+  }
+}
+
+/** Takes a lock that the system frees when this process dies. Answers with the way to unlock. */
+export function lockFolder(dataDir: string): () => void {
+  const descriptor = openLockFile(dataDir);
+  if (tryLock(descriptor)) return () => closeSync(descriptor);
+  closeSync(descriptor);
+  throw new OperatorError(
+    `Another server is using the data folder ${dataDir}. Stop it first, or set another DATA_DIR.`,
+  );
+}
+
+function syncPath(path: string): void {
+  const descriptor = openSync(path, statSync(path).isDirectory() ? 'r' : 'r+');
+  try {
+    syncToDisk(descriptor);
+  } finally {
+    closeSync(descriptor);
+  }
+}
+
+/** Syncs a finished file or folder and renames it, so that `target` is whole or absent. */
+export function moveIntoPlace(draft: string, target: string): void {
+  if (statSync(draft).isDirectory()) {
+    for (const entry of readdirSync(draft, { recursive: true, encoding: 'utf8' })) {
+      syncPath(join(draft, entry));
+    }
+  }
+  syncPath(draft);
+  renameSync(draft, target);
+  syncPath(dirname(target));
+}
