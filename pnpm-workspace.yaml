@@ -5,3 +5,5 @@ packages:
   - bench
 onlyBuiltDependencies:
   - esbuild
+ignoredBuiltDependencies:
+  - "@sentry/cli"

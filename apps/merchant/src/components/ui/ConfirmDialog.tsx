@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Dialog } from 'react-native-paper';
+import { radius, size, space } from '@/theme';
+import { Button } from './Button';
+import { useOpenQuestion } from './confirm';
+import { Column, Row } from './Layout';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+
+/** Shows the question that `confirm` is waiting on. Mounted once, at the root. */
+export function ConfirmDialog(): ReactElement | null {
+  const question = useOpenQuestion();
+  if (!question) return null;
+  const { title, message, confirmLabel, cancelLabel = 'Cancel', destructive, answer } = question;
+  const decline = (): void => answer(false);
+  return (
+    <Overlay label={title} onDismiss={decline}>
+      <Dialog visible onDismiss={decline} style={styles.dialog}>
+        <Column style={styles.content}>
+          <Text role="heading" aria-level={2} variant="heading">
+            {title}
+          </Text>
+          {message ? <Text tone="quiet">{message}</Text> : null}
+          <Row wrap style={styles.actions}>
+            <Button grow variant="outline" label={cancelLabel} onPress={decline} />
+            <Button
+              grow
+              variant={destructive ? 'danger' : 'primary'}
+              label={confirmLabel}
+              onPress={() => answer(true)}
+            />
+          </Row>
+        </Column>
+      </Dialog>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: { alignSelf: 'center', width: '88%', maxWidth: size.panel, borderRadius: radius.xl },
+  content: { paddingHorizontal: space.xl, paddingBottom: space.xl },
+  actions: { marginTop: space.sm },
+});

@@ -1,0 +1,23 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useColors, type Tone } from '@/theme';
+
+/** Import each one alone, from `lucide-react-native/icons/NAME`: the package root adds 2.4 MB. */
+export type Glyph = LucideIcon;
+
+interface IconProps {
+  glyph: Glyph;
+  tone?: Tone;
+  size?: number;
+}
+
+/** Decoration only: the control or the text beside it carries the name. */
+export function Icon({ glyph: Drawing, tone = 'text', size = 20 }: IconProps): ReactElement {
+  const colors = useColors();
+  return (
+    <View aria-hidden>
+      <Drawing color={colors[tone]} size={size} strokeWidth={1.9} />
+    </View>
+  );
+}

@@ -1,0 +1,64 @@
+import { useEffect, useEffectEvent, useId, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { create } from 'zustand';
+import { focusDialog, onDismissKey } from '@/device/dialogKeys';
+
+/** The open sheets and dialogs, lowest first. */
+const useOverlays = create<string[]>(() => []);
+
+/** Takes its children out of reach of the keyboard and screen readers while they are covered. */
+export function Coverable({ id, children }: { id?: string; children: ReactNode }): ReactElement {
+  const covered = useOverlays((open) => open.length > 0 && open.at(-1) !== id);
+  const inert = { inert: covered };
+  return (
+    <View {...inert} aria-hidden={covered} style={StyleSheet.absoluteFill}>
+      {children}
+    </View>
+  );
+}
+
+interface OverlayProps {
+  label: string;
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
+/** A modal layer above the screens. Back and Escape dismiss the topmost one. */
+export function Overlay({ label, onDismiss, children }: OverlayProps): ReactElement {
+  const id = useId();
+  const dismissIfOnTop = useEffectEvent(() => {
+    if (useOverlays.getState().at(-1) !== id) return false;
+    onDismiss();
+    return true;
+  });
+
+  useEffect(() => {
+    useOverlays.setState((open) => [...open, id], true);
+    const stopListening = onDismissKey(() => dismissIfOnTop());
+    return () => {
+      stopListening();
+      useOverlays.setState((open) => open.filter((other) => other !== id), true);
+    };
+  }, [id]);
+
+  return (
+    <Portal>
+      <Coverable id={id}>
+        <View
+          ref={focusDialog}
+          role="dialog"
+          aria-modal
+          aria-label={label}
+          tabIndex={-1}
+          onAccessibilityEscape={onDismiss}
+          style={styles.layer}
+        >
+          {children}
+        </View>
+      </Coverable>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({ layer: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 } });

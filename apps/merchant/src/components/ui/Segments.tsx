@@ -1,0 +1,135 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { haptics } from '@/device/haptics';
+import { makeStyles, radius, space } from '@/theme';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+export interface Segment<T> {
+  value: T;
+  label: string;
+  count?: number;
+}
+
+interface SegmentsProps<T> {
+  /** Names the group for a screen reader. */
+  label: string;
+  options: readonly Segment<T>[];
+  value: T;
+  onChange: (value: T) => void;
+  /** Words alone, for a second level under the boxed one. */
+  plain?: boolean;
+}
+
+/** One of a few views. Boxes share the width, and wrap when large text needs it. */
+export function Segments<T extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  plain,
+}: SegmentsProps<T>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="tablist" aria-label={label} style={[styles.group, plain && styles.plainGroup]}>
+      {options.map((option) => {
+        const selected = option.value === value;
+        const plainTone = selected ? 'accent' : 'quiet';
+        return (
+          <Tappable
+            key={option.value}
+            role="tab"
+            aria-selected={selected}
+            aria-label={[option.label, option.count].join(' ').trim()}
+            onPress={() => {
+              haptics.tap();
+              onChange(option.value);
+            }}
+            style={[styles.option, !plain && [styles.box, styles.share, selected && styles.chosen]]}
+          >
+            <Text
+              variant={plain && !selected ? 'body' : 'strong'}
+              tone={plain ? plainTone : 'text'}
+            >
+              {option.label}
+            </Text>
+            {option.count !== undefined && (
+              <Text variant="numberSmall" tone="accent">
+                {option.count}
+              </Text>
+            )}
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+interface ChoiceProps {
+  label: string;
+  selected: boolean;
+  onPress: () => void;
+  /** `radio` when choosing it drops the others. */
+  role?: 'checkbox' | 'radio';
+  /** A figure after the label, such as a price. */
+  detail?: string;
+  disabled?: boolean;
+  grow?: boolean;
+}
+
+/** A value to pick in a form. Lay several out in a wrapping `Row`. */
+export function Choice({
+  label,
+  selected,
+  onPress,
+  role = 'checkbox',
+  detail,
+  disabled,
+  grow,
+}: ChoiceProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Tappable
+      role={role}
+      aria-checked={selected}
+      disabled={disabled}
+      onPress={() => {
+        haptics.tap();
+        onPress();
+      }}
+      style={[
+        styles.option,
+        styles.box,
+        styles.choice,
+        grow && styles.share,
+        selected && styles.chosen,
+      ]}
+    >
+      <Text variant={selected ? 'strong' : 'body'} style={styles.choiceLabel}>
+        {label}
+      </Text>
+      {detail !== undefined && (
+        <Text variant="numberSmall" tone="quiet">
+          {detail}
+        </Text>
+      )}
+    </Tappable>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  plainGroup: { columnGap: space.lg, rowGap: 0 },
+  option: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
+  box: {
+    paddingHorizontal: space.sm,
+    borderWidth: 1,
+    borderRadius: radius.md,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  share: { flexGrow: 1 },
+  chosen: { borderColor: colors.accentFill, backgroundColor: colors.tint },
+  choice: { paddingHorizontal: space.md, paddingVertical: space.xs, maxWidth: '100%' },
+  choiceLabel: { flexShrink: 1 },
+}));

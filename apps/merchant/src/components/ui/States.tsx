@@ -1,0 +1,91 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import { makeStyles, radius, space } from '@/theme';
+import { Button, type ButtonProps } from './Button';
+import { Icon, type Glyph } from './Icon';
+import { Column } from './Layout';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  icon: Glyph;
+  title: string;
+  /** What to do next. */
+  message?: string;
+  action?: ButtonProps;
+}
+
+export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Column gap="sm" style={styles.state}>
+      <View style={styles.disc}>
+        <Icon glyph={icon} tone="quiet" size={26} />
+      </View>
+      <Text variant="heading" align="center">
+        {title}
+      </Text>
+      {message ? (
+        <Text tone="quiet" align="center" style={styles.message}>
+          {message}
+        </Text>
+      ) : null}
+      {action && <Button style={styles.action} {...action} />}
+    </Column>
+  );
+}
+
+export function Spinner({ label = 'Loading' }: { label?: string }): ReactElement {
+  return <ActivityIndicator aria-label={label} size={20} />;
+}
+
+export function LoadingState(): ReactElement {
+  return (
+    <View style={useStyles().state}>
+      <Spinner />
+    </View>
+  );
+}
+
+interface ErrorStateProps {
+  message: string;
+  onRetry: () => void;
+}
+
+export function ErrorState({ message, onRetry }: ErrorStateProps): ReactElement {
+  return (
+    <EmptyState
+      icon={CircleAlert}
+      title="This could not be loaded"
+      message={message}
+      action={{ label: 'Try again', variant: 'outline', onPress: onRetry }}
+    />
+  );
+}
+
+interface LoadedProps<T> {
+  query: { data: T | undefined; error: Error | null; refetch: () => unknown };
+  children: (data: T) => ReactNode;
+}
+
+/** A query's data, or its loading or error state. The last data beats a failed refresh. */
+export function Loaded<T>({ query, children }: LoadedProps<T>): ReactNode {
+  if (query.data !== undefined) return children(query.data);
+  if (query.error) return <ErrorState message={query.error.message} onRetry={query.refetch} />;
+  return <LoadingState />;
+}
+
+const useStyles = makeStyles((colors) => ({
+  state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.xl },
+  disc: {
+    padding: space.lg,
+    marginBottom: space.xs,
+    borderRadius: radius.round,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  message: { maxWidth: 320 },
+  action: { marginTop: space.sm, minWidth: 160 },
+}));

@@ -1,0 +1,4 @@
+/** A phone app has no tab to close. */
+export function warnBeforeUnload(): () => void {
+  return () => undefined;
+}

@@ -1,0 +1,21 @@
+import Toast from 'react-native-toast-message';
+
+export type ToastKind = 'success' | 'info' | 'error';
+
+export interface ToastOptions {
+  detail?: string;
+  /** One follow-up, such as Undo or Retry. */
+  action?: { label: string; onPress: () => void };
+}
+
+function show(type: ToastKind, text1: string, options: ToastOptions = {}): void {
+  const needsReading = type === 'error' || options.action !== undefined;
+  Toast.show({ type, text1, props: options, visibilityTime: needsReading ? 6000 : 3000 });
+}
+
+/** Short notices. Errors, and notices with an action, stay longer. */
+export const toast = {
+  success: (message: string, options?: ToastOptions): void => show('success', message, options),
+  info: (message: string, options?: ToastOptions): void => show('info', message, options),
+  error: (message: string, options?: ToastOptions): void => show('error', message, options),
+};
