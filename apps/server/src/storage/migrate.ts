@@ -4,6 +4,9 @@ import type pg from 'pg';
 import { OperatorError } from '../operator-error';
 import { migrationsDir, version } from '../paths';
 
+export const CREATE_MIGRATIONS_TABLE =
+  'CREATE TABLE IF NOT EXISTS schema_migrations (name text PRIMARY KEY)';
+
 /** The migrations of this release, in the order that they apply. */
 export function knownMigrations(): string[] {
   return readdirSync(migrationsDir)
@@ -35,7 +38,7 @@ export async function beginSchemaChange(client: pg.ClientBase): Promise<void> {
   await client.query(`
     BEGIN;
     SELECT pg_advisory_xact_lock(hashtext('roq.schema')), set_config('roq.scope', 'all', true);
-    CREATE TABLE IF NOT EXISTS schema_migrations (name text PRIMARY KEY)`);
+    ${CREATE_MIGRATIONS_TABLE}`);
 }
 
 /** Applies those of `wanted` that the database lacks. Call it inside `beginSchemaChange`. */

@@ -3,6 +3,7 @@
 /// <reference path="./fs-native-extensions.d.ts" />
 import { closeSync, mkdirSync, openSync, readdirSync, renameSync, statSync } from 'node:fs';
 import { dirname, join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { tryLock } from 'fs-native-extensions';
 import { OperatorError } from '../../operator-error';
 import { syncToDisk } from './synced-fs';
@@ -22,14 +23,18 @@ function openLockFile(dataDir: string): number {
   }
 }
 
-/** Takes a lock that the system frees when this process dies. Answers with the way to unlock. */
-export function lockFolder(dataDir: string): () => void {
-  const descriptor = openLockFile(dataDir);
-  if (tryLock(descriptor)) return () => closeSync(descriptor);
+/**
+ * Takes a lock that the system frees when this process dies, and answers with the way to unlock.
+ * It waits a moment first, for a holder that is just stopping.
+ */
+export async function lockFolder(directory: string, refusal: string): Promise<() => void> {
+  const descriptor = openLockFile(directory);
+  for (let attempt = 0; attempt < 20; attempt++) {
+    if (tryLock(descriptor)) return () => closeSync(descriptor);
+    await sleep(50);
+  }
   closeSync(descriptor);
-  throw new OperatorError(
-    `Another server is using the data folder ${dataDir}. Stop it first, or set another DATA_DIR.`,
-  );
+  throw new OperatorError(refusal);
 }
 
 function syncPath(path: string): void {

@@ -1,0 +1,78 @@
+// A private copy of the embedded database, taken while a server may be writing to it.
+//
+// This is PostgreSQL's own base backup: copy the tables, then the log, and let crash recovery replay
+// the log over them. It holds as long as no checkpoint ends during the copy, since a checkpoint
+// discards log. One that ends rewrites pg_control first, which is how it is noticed.
+import { existsSync } from 'node:fs';
+import { cp, readdir, readFile, rm, stat, statfs } from 'node:fs/promises';
+import { join } from 'node:path';
+import { OperatorError } from '../../operator-error';
+import type { Engine } from '../engine';
+import { embeddedEngine } from './engine';
+import { databaseDir, lockFolder } from './folder';
+
+const ATTEMPTS = 10;
+const SPARE_BYTES = 100e6;
+
+function ignoreMissing(error: NodeJS.ErrnoException): undefined {
+  if (error.code !== 'ENOENT') throw error;
+}
+
+export async function folderBytes(directory: string): Promise<number> {
+  let bytes = 0;
+  for (const entry of await readdir(directory, { recursive: true })) {
+    bytes += (await stat(join(directory, entry)).catch(ignoreMissing))?.size ?? 0;
+  }
+  return bytes;
+}
+
+/** A backup must never be what fills the disk under a running server. */
+async function requireRoom(source: string): Promise<void> {
+  const { bavail, bsize } = await statfs(source);
+  const needed = 2 * (await folderBytes(source)) + SPARE_BYTES;
+  if (bavail * bsize < needed) {
+    throw new OperatorError(`A backup needs ${Math.ceil(needed / 1e6)} MB of free disk space.`);
+  }
+}
+
+async function tryCopy(source: string, target: string): Promise<boolean> {
+  const log = join(source, 'pg_wal');
+  const readControl = (): Promise<Buffer> => readFile(join(source, 'global', 'pg_control'));
+
+  await rm(target, { recursive: true, force: true });
+  const before = await readControl();
+  await cp(source, target, { recursive: true, filter: (path) => path !== log });
+  await cp(log, join(target, 'pg_wal'), { recursive: true });
+  return before.equals(await readControl());
+}
+
+async function copyLive(source: string, target: string): Promise<void> {
+  await requireRoom(source);
+  for (let attempt = 0; attempt < ATTEMPTS; attempt++) {
+    if (await tryCopy(source, target).catch(ignoreMissing)) return;
+  }
+  throw new OperatorError(
+    'The database is changing too fast to copy. Try again at a quieter time.',
+  );
+}
+
+/** Opens a copy of the database in `dataDir`. Closing the engine removes the copy. */
+export async function snapshotEngine(dataDir: string): Promise<Engine> {
+  const source = databaseDir(dataDir);
+  if (!existsSync(source)) {
+    throw new OperatorError(`There is no database in ${dataDir}. Check DATA_DIR.`);
+  }
+
+  const workspace = join(dataDir, 'snapshot');
+  const copy = join(workspace, 'copy');
+  const unlock = await lockFolder(workspace, 'Another backup is running. Try again when it ends.');
+  const discard = (): Promise<void> => rm(copy, { recursive: true, force: true }).finally(unlock);
+  try {
+    await copyLive(source, databaseDir(copy));
+    const engine = await embeddedEngine(copy);
+    return { ...engine, close: () => engine.close().finally(discard) };
+  } catch (error) {
+    await discard();
+    throw error;
+  }
+}
