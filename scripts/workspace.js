@@ -24,6 +24,8 @@ export function install() {
     `npx --yes ${packageManager} install --frozen-lockfile --prod=false`,
   );
   writeFileSync(stamp, wanted);
+  // With no lockfile of its own, a later `npm install` would read pnpm's links, and crash on them.
+  writeFileSync(join(root, 'package-lock.json'), '{ "lockfileVersion": 3, "packages": {} }\n');
 }
 
 /**
