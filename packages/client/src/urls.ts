@@ -1,0 +1,8 @@
+export function eventsUrl(baseUrl: string): string {
+  return `${baseUrl.replace(/^http/, 'ws')}/events`;
+}
+
+/** A record's `photoUrl` is a path, so that it works under any of the server's addresses. */
+export function photoAddress(baseUrl: string, photoUrl: string, size?: 'thumbnail'): string {
+  return `${baseUrl}${photoUrl}${size ? `?size=${size}` : ''}`;
+}

@@ -1,0 +1,160 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits';
+import {
+  byId,
+  id,
+  listOf,
+  paged,
+  partySize,
+  pushToken,
+  scannedCode,
+  text,
+} from '../schemas/common';
+import {
+  customerOrderSchema,
+  customerTicketSchema,
+  publicAnnouncementSchema,
+  publicMenuSchema,
+  storeFrontSchema,
+} from '../schemas/customer';
+import { customerOrderRequestSchema } from '../schemas/order';
+import { pushSchema } from '../schemas/push';
+import { newReservationSchema, reservationSchema } from '../schemas/reservation';
+import { CREATES, type Route } from './route';
+
+const subscription = z.object({ subscribed: z.boolean() });
+
+export const customer = {
+  startSession: {
+    method: 'POST',
+    path: '/customer/sessions',
+    access: 'public',
+    summary: 'Start a customer session',
+    creates: true,
+    body: z.object({ name: text(LIMITS.name).nullish(), pushToken: pushToken.nullish() }),
+    response: z.object({ token: z.string(), customerId: id }),
+  },
+  store: {
+    method: 'GET',
+    path: '/customer/stores/:id',
+    access: 'public',
+    summary: 'What is open now, and when the store next opens',
+    params: byId,
+    response: storeFrontSchema,
+  },
+  menu: {
+    method: 'GET',
+    path: '/customer/stores/:id/menu',
+    access: 'public',
+    summary: 'The menu, with an ETag',
+    params: byId,
+    response: publicMenuSchema,
+  },
+  announcements: {
+    method: 'GET',
+    path: '/customer/stores/:id/announcements',
+    access: 'public',
+    summary: 'The announcements that are visible today',
+    params: byId,
+    response: listOf(publicAnnouncementSchema),
+  },
+  subscribe: {
+    method: 'PUT',
+    path: '/customer/stores/:id/subscription',
+    access: 'customer',
+    summary: 'Get announcements by push',
+    params: byId,
+    response: subscription,
+  },
+  unsubscribe: {
+    method: 'DELETE',
+    path: '/customer/stores/:id/subscription',
+    access: 'customer',
+    summary: 'Stop getting announcements',
+    params: byId,
+    response: subscription,
+  },
+  placeOrder: {
+    ...CREATES,
+    path: '/customer/stores/:id/orders',
+    access: 'customer',
+    summary: 'Place an order',
+    params: byId,
+    body: customerOrderRequestSchema,
+    response: customerOrderSchema,
+  },
+  order: {
+    method: 'GET',
+    path: '/customer/orders/:id',
+    access: 'customer',
+    summary: "One of the customer's orders",
+    params: byId,
+    response: customerOrderSchema,
+  },
+  cancelOrder: {
+    method: 'POST',
+    path: '/customer/orders/:id/cancel',
+    access: 'customer',
+    summary: 'Cancel an order while it is new',
+    params: byId,
+    response: customerOrderSchema,
+  },
+  takeTicket: {
+    ...CREATES,
+    path: '/customer/stores/:id/queue-tickets',
+    access: 'customer',
+    summary: 'Take a queue number. A customer already in line gets the same ticket',
+    params: byId,
+    body: z.object({ code: scannedCode.describe('The whole scanned text.'), partySize }),
+    response: customerTicketSchema,
+  },
+  ticket: {
+    method: 'GET',
+    path: '/customer/queue-tickets/:id',
+    access: 'customer',
+    summary: "One of the customer's tickets, with its place in line",
+    params: byId,
+    response: customerTicketSchema,
+  },
+  leaveLine: {
+    method: 'POST',
+    path: '/customer/queue-tickets/:id/cancel',
+    access: 'customer',
+    summary: 'Leave the line',
+    params: byId,
+    response: customerTicketSchema,
+  },
+  reserve: {
+    ...CREATES,
+    path: '/customer/stores/:id/reservations',
+    access: 'customer',
+    summary: 'Ask for a reservation',
+    params: byId,
+    body: newReservationSchema,
+    response: reservationSchema,
+  },
+  reservation: {
+    method: 'GET',
+    path: '/customer/reservations/:id',
+    access: 'customer',
+    summary: "One of the customer's reservations",
+    params: byId,
+    response: reservationSchema,
+  },
+  cancelReservation: {
+    method: 'POST',
+    path: '/customer/reservations/:id/cancel',
+    access: 'customer',
+    summary: 'Cancel a reservation',
+    params: byId,
+    response: reservationSchema,
+  },
+  pushes: {
+    method: 'GET',
+    path: '/customer/pushes',
+    access: 'customer',
+    summary: 'What was sent to this customer, oldest first',
+    query: paged,
+    response: listOf(pushSchema),
+  },
+} as const satisfies Record<string, Route>;

@@ -1,0 +1,19 @@
+import * as accounts from './accounts';
+import { customer } from './customer';
+import * as menu from './menu';
+import * as orders from './orders';
+import * as queue from './queue';
+import { reservations } from './reservations';
+import * as stores from './stores';
+
+/** Every route of the API. The server's checks, the client and the OpenAPI file derive from it. */
+export const routes = {
+  ...accounts,
+  ...stores,
+  ...menu,
+  ...orders,
+  ...queue,
+  reservations,
+  customer,
+};
+export type Routes = typeof routes;

@@ -1,0 +1,105 @@
+import { z } from 'zod';
+import { byId, id, listOf, name, sort } from '../schemas/common';
+import {
+  categorySchema,
+  menuItemChangeSchema,
+  menuItemSchema,
+  newMenuItemSchema,
+  newOptionGroupSchema,
+  optionGroupChangeSchema,
+  optionGroupSchema,
+  sequenceSchema,
+} from '../schemas/menu';
+import { resource } from './resource';
+import { CREATES, type Route } from './route';
+
+export const categories = {
+  ...resource({
+    path: '/categories',
+    noun: 'a category',
+    item: categorySchema,
+    create: z.object({ name, sort: sort.optional() }),
+    change: z.object({ name, sort }).partial(),
+    readers: 'staff',
+  }),
+  reorder: {
+    method: 'PUT',
+    path: '/categories/sequence',
+    access: 'owner',
+    summary: 'Reorder the categories',
+    body: sequenceSchema,
+    response: listOf(categorySchema),
+  },
+  reorderItems: {
+    method: 'PUT',
+    path: '/categories/:id/sequence',
+    access: 'owner',
+    summary: "Reorder a category's dishes",
+    params: byId,
+    body: sequenceSchema,
+    response: listOf(menuItemSchema),
+  },
+  setOnSale: {
+    method: 'PUT',
+    path: '/categories/:id/on-sale',
+    access: 'owner',
+    summary: 'Take a whole category off sale, or put it back. Sold-out dishes stay off',
+    params: byId,
+    body: z.object({ onSale: z.boolean() }),
+    response: listOf(menuItemSchema),
+  },
+} as const satisfies Record<string, Route>;
+
+const dishes = resource({
+  path: '/menu-items',
+  noun: 'a dish',
+  item: menuItemSchema,
+  create: newMenuItemSchema,
+  change: menuItemChangeSchema,
+  readers: 'staff',
+});
+
+export const menuItems = {
+  ...dishes,
+  update: {
+    ...dishes.update,
+    access: 'staff',
+    summary: 'Change a dish. Staff can change only whether it is on sale, and its count',
+  },
+  get: {
+    method: 'GET',
+    path: '/menu-items/:id',
+    access: 'staff',
+    summary: 'A dish',
+    params: byId,
+    response: menuItemSchema,
+  },
+  duplicate: {
+    ...CREATES,
+    path: '/menu-items/:id/duplicate',
+    access: 'owner',
+    summary: 'Copy a dish. The copy starts off sale',
+    params: byId,
+    response: menuItemSchema,
+  },
+} as const satisfies Record<string, Route>;
+
+export const optionGroups = {
+  ...resource({
+    path: '/option-groups',
+    noun: 'an option group',
+    item: optionGroupSchema,
+    create: newOptionGroupSchema,
+    change: optionGroupChangeSchema,
+    readers: 'staff',
+  }),
+  setChoiceOnSale: {
+    method: 'PATCH',
+    path: '/option-groups/:id/choices/:choiceId',
+    access: 'owner',
+    summary: 'Mark a choice sold out, or back on sale',
+    params: byId.extend({ choiceId: id }),
+    body: z.object({ onSale: z.boolean() }),
+    response: optionGroupSchema,
+  },
+} as const satisfies Record<string, Route>;

@@ -1,0 +1,167 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits';
+import { byId, listOf, name, paged, partySize, text, totalCents } from '../schemas/common';
+import {
+  displayBoardSchema,
+  displaySchema,
+  queueTicketSchema,
+  spendChangeSchema,
+  ticketTransitionSchema,
+} from '../schemas/queue';
+import {
+  historyPageSchema,
+  historyQuerySchema,
+  reportRangeSchema,
+  spendReportSchema,
+} from '../schemas/report';
+import { CREATES, type Route } from './route';
+
+const partyFields = z.object({ partySize, name: text(LIMITS.name).nullish() });
+
+export const tickets = {
+  list: {
+    method: 'GET',
+    path: '/queue-tickets',
+    access: 'staff',
+    summary: "Today's tickets, those still in line, and those served in the last 12 hours",
+    query: paged,
+    response: listOf(queueTicketSchema),
+  },
+  get: {
+    method: 'GET',
+    path: '/queue-tickets/:id',
+    access: 'staff',
+    summary: 'A ticket of any day',
+    params: byId,
+    response: queueTicketSchema,
+  },
+  create: {
+    ...CREATES,
+    path: '/queue-tickets',
+    access: 'staff',
+    summary: 'Add a walk-in',
+    body: partyFields,
+    response: queueTicketSchema,
+  },
+  update: {
+    method: 'PATCH',
+    path: '/queue-tickets/:id',
+    access: 'staff',
+    summary: "Correct a party's size or name",
+    params: byId,
+    body: partyFields.partial(),
+    response: queueTicketSchema,
+  },
+  callNext: {
+    method: 'POST',
+    path: '/queue-tickets/call-next',
+    access: 'staff',
+    summary: 'Call the first party in line, or the first that fits a table',
+    idempotent: true,
+    body: z.object({ maxPartySize: partySize.optional() }),
+    response: queueTicketSchema,
+  },
+  callAgain: {
+    method: 'POST',
+    path: '/queue-tickets/:id/call-again',
+    access: 'staff',
+    summary: 'Call a called ticket once more',
+    params: byId,
+    body: z.object({ expectedCalls: z.int() }),
+    response: queueTicketSchema,
+  },
+  transition: {
+    method: 'POST',
+    path: '/queue-tickets/:id/transition',
+    access: 'staff',
+    summary: 'Call, serve, skip or restore a ticket',
+    params: byId,
+    body: ticketTransitionSchema,
+    response: queueTicketSchema,
+  },
+  bill: {
+    method: 'GET',
+    path: '/queue-tickets/:id/bill',
+    access: 'staff',
+    summary: 'What the party ordered at its table',
+    params: byId,
+    response: z.object({ totalCents, orders: z.int() }),
+  },
+  setSpend: {
+    method: 'PUT',
+    path: '/queue-tickets/:id/spend',
+    access: 'staff',
+    summary: "Record, correct or clear a served ticket's spend",
+    params: byId,
+    body: spendChangeSchema,
+    response: queueTicketSchema,
+  },
+} as const satisfies Record<string, Route>;
+
+export const displays = {
+  list: {
+    method: 'GET',
+    path: '/displays',
+    access: 'owner',
+    summary: 'List the door displays',
+    response: listOf(displaySchema),
+  },
+  create: {
+    ...CREATES,
+    path: '/displays',
+    access: 'owner',
+    summary: 'Add a door display. Only this answer holds its token',
+    body: z.object({ name }),
+    response: displaySchema.extend({ token: z.string() }),
+  },
+  remove: {
+    method: 'DELETE',
+    path: '/displays/:id',
+    access: 'owner',
+    summary: 'Revoke a door display',
+    params: byId,
+    response: displaySchema,
+  },
+  board: {
+    method: 'GET',
+    path: '/display',
+    access: 'display',
+    summary: 'The numbers and the code that a door display shows',
+    response: displayBoardSchema,
+  },
+} as const satisfies Record<string, Route>;
+
+export const reports = {
+  queueSpend: {
+    method: 'GET',
+    path: '/reports/queue-spend',
+    access: 'staff',
+    summary: "The queue's spend and waits. Staff get today only",
+    query: reportRangeSchema,
+    response: spendReportSchema,
+  },
+  queueSpendCsv: {
+    method: 'GET',
+    path: '/reports/queue-spend.csv',
+    access: 'staff',
+    summary: 'A row for each ticket. Staff get today only',
+    query: reportRangeSchema,
+    produces: 'text/csv',
+    response: z.string(),
+  },
+  usualSpend: {
+    method: 'GET',
+    path: '/reports/usual-spend',
+    access: 'staff',
+    summary: 'The median spend a guest of recent parties; null with too few',
+    response: z.object({ perGuestCents: z.int().nullable() }),
+  },
+  history: {
+    method: 'GET',
+    path: '/history',
+    access: 'staff',
+    summary: "A day's archived orders and finished tickets, newest first",
+    query: historyQuerySchema,
+    response: historyPageSchema,
+  },
+} as const satisfies Record<string, Route>;

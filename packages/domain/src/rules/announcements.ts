@@ -1,0 +1,10 @@
+import type { Announcement } from '../schemas/announcement';
+
+export function announcementStatus(
+  { published, startsOn, endsOn }: Announcement,
+  today: string,
+): 'hidden' | 'scheduled' | 'visible' | 'ended' {
+  if (!published) return 'hidden';
+  if (today < startsOn) return 'scheduled';
+  return endsOn !== null && endsOn < today ? 'ended' : 'visible';
+}

@@ -1,0 +1,82 @@
+// Pricing a cart against the menu: the server's check, and the running total of a draft.
+import { Refusal } from '../errors';
+import type { Channel, MenuItem, OptionGroup } from '../schemas/menu';
+import type { CartLine, OrderLine } from '../schemas/order';
+
+export interface MenuIndex {
+  items: ReadonlyMap<string, MenuItem>;
+  optionGroups: ReadonlyMap<string, OptionGroup>;
+}
+
+export function isOrderable(
+  item: Pick<MenuItem, 'onSale' | 'channels'>,
+  channel: Channel,
+): boolean {
+  return item.onSale && item.channels.includes(channel);
+}
+
+export function portionsByItem(lines: Pick<CartLine, 'itemId' | 'qty'>[]): Map<string, number> {
+  const portions = new Map<string, number>();
+  for (const { itemId, qty } of lines) portions.set(itemId, (portions.get(itemId) ?? 0) + qty);
+  return portions;
+}
+
+/** "Choose 1", "Choose up to 3", "Choose 1 to 2". */
+export function choiceRule({ minChoices, maxChoices }: OptionGroup): string {
+  if (minChoices === maxChoices) return `Choose ${minChoices}`;
+  return `Choose ${minChoices === 0 ? 'up' : minChoices} to ${maxChoices}`;
+}
+
+/** The cart's lines at today's prices. Throws a `Refusal` that names what cannot be had. */
+export function priceCart(cart: CartLine[], channel: Channel, menu: MenuIndex): OrderLine[] {
+  const unavailable = [...portionsByItem(cart)].flatMap(([itemId, portions]) => {
+    const item = menu.items.get(itemId);
+    const orderable = item !== undefined && isOrderable(item, channel);
+    if (orderable && portions <= (item.stock ?? Infinity)) return [];
+    return [{ itemId, name: item?.name ?? null, left: orderable ? item.stock : 0 }];
+  });
+  if (unavailable.length > 0) {
+    const sentences = unavailable.map(({ name, left }) => {
+      if (name === null) return 'A dish is no longer on the menu.';
+      return left ? `${name}: only ${left} left.` : `${name} is not available.`;
+    });
+    throw new Refusal('item_unavailable', [...new Set(sentences)].join(' '), {
+      items: unavailable,
+    });
+  }
+  return cart.map((line, index) => {
+    const item = menu.items.get(line.itemId) as MenuItem;
+    const options = chosenOptions(item, line.optionIds ?? [], menu);
+    return {
+      lineNo: index + 1,
+      itemId: item.id,
+      name: item.name,
+      priceCents: options.reduce((sum, option) => sum + option.priceCents, item.priceCents),
+      qty: line.qty,
+      note: line.note ?? '',
+      options,
+    };
+  });
+}
+
+function chosenOptions(item: MenuItem, optionIds: string[], menu: MenuIndex): OrderLine['options'] {
+  const details = { items: [{ itemId: item.id, name: item.name }] };
+  const groups = item.optionGroupIds.flatMap((id) => menu.optionGroups.get(id) ?? []);
+  const chosen = groups.flatMap((group) => {
+    const choices = group.choices.filter((choice) => optionIds.includes(choice.id));
+    const soldOut = choices.find((choice) => !choice.onSale);
+    if (soldOut) {
+      const message = `${soldOut.name} is sold out for ${item.name}.`;
+      throw new Refusal('item_unavailable', message, { ...details, optionId: soldOut.id });
+    }
+    if (choices.length < group.minChoices || choices.length > group.maxChoices) {
+      const message = `${item.name}, ${group.name}: ${choiceRule(group).toLowerCase()}.`;
+      throw new Refusal('invalid_options', message, { ...details, optionGroupId: group.id });
+    }
+    return choices.map(({ id, name, priceCents }) => ({ id, name, priceCents }));
+  });
+  if (chosen.length < optionIds.length) {
+    throw new Refusal('invalid_options', `An option is not offered with ${item.name}.`, details);
+  }
+  return chosen;
+}

@@ -1,0 +1,29 @@
+import type { Reservation, ReservationState } from '../schemas/reservation';
+
+export const RESERVATION_MOVES: Record<ReservationState, ReservationState[]> = {
+  pending: ['accepted', 'declined', 'cancelled'],
+  accepted: ['seated', 'no_show', 'cancelled'],
+  declined: [],
+  cancelled: [],
+  seated: [],
+  no_show: [],
+};
+
+export const RESERVATION_STATE_LABELS: Record<ReservationState, string> = {
+  pending: 'Pending',
+  accepted: 'Accepted',
+  declined: 'Declined',
+  cancelled: 'Cancelled',
+  seated: 'Seated',
+  no_show: 'No-show',
+};
+
+/** The states whose guests count as booked. */
+export const BOOKED_STATES: ReservationState[] = ['accepted', 'seated'];
+
+export function exceedsCapacity(
+  { partySize }: Pick<Reservation, 'partySize'>,
+  day: { bookedGuests: number; capacity: number },
+): boolean {
+  return day.bookedGuests + partySize > day.capacity;
+}

@@ -1,0 +1,55 @@
+// The zero of each decimal script that phone keyboards offer. NFKC covers the full-width forms.
+const SCRIPT_ZEROS = [
+  0x660, 0x6f0, 0x966, 0x9e6, 0xa66, 0xae6, 0xb66, 0xbe6, 0xc66, 0xce6, 0xd66, 0xe50, 0xed0, 0xf20,
+  0x1040, 0x17e0,
+];
+const INVISIBLE_MARKS = /[\u061c\u200b-\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
+
+/** Typed or pasted text with ASCII digits and without invisible marks, ready for a parser. */
+export function plainText(typed: string): string {
+  return typed
+    .normalize('NFKC')
+    .replace(INVISIBLE_MARKS, '')
+    .replace(/[\u0660-\u17e9]/g, (character) => {
+      const point = character.charCodeAt(0);
+      const zero = SCRIPT_ZEROS.find((start) => point >= start && point <= start + 9);
+      return zero === undefined ? character : String(point - zero);
+    })
+    .trim();
+}
+
+/** Equal for names that differ only in case, width or spacing. */
+export function nameKey(name: string): string {
+  return plainText(name).toLowerCase().replace(/\s+/g, ' ');
+}
+
+/** As `nameKey`, and without Latin accents, so that "creme" finds "Crème". */
+export function searchKey(text: string): string {
+  return nameKey(text)
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .normalize('NFC');
+}
+
+/** Whether every word of the query occurs in one of the fields. */
+export function matchesSearch(query: string, ...fields: (string | null)[]): boolean {
+  const haystack = searchKey(fields.join(' '));
+  return searchKey(query)
+    .split(' ')
+    .every((word) => haystack.includes(word));
+}
+
+/** A count as people type it (" 12", "１２", "١٢"), or null when it is not a whole number. */
+export function parseCount(typed: string): number | null {
+  const digits = plainText(typed);
+  return /^\d{1,9}$/.test(digits) ? Number(digits) : null;
+}
+
+export function countOf(count: number, one: string, many = `${one}s`): string {
+  return `${count} ${count === 1 ? one : many}`;
+}
+
+/** "7" reads as "Table 7"; "Patio 2" stays as it is. */
+export function tableLabel(name: string): string {
+  return /^[a-z]?\d+[a-z]?$/i.test(name) ? `Table ${name}` : name;
+}

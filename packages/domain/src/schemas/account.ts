@@ -1,0 +1,61 @@
+import { z } from 'zod';
+import { plainText } from '../rules/text';
+import { id, instant, name, storeRecord, text } from './common';
+import { storeSchema } from './store';
+
+// No character that means something in a mail header gets through.
+const ADDRESS =
+  /^[!#-'*+\-./-9=?^-~\u00a1-\uffff]+@([-0-9a-z\u00a1-\uffff]+\.)+[-0-9a-z\u00a1-\uffff]+$/;
+
+export const email = text(254)
+  .overwrite((typed) => plainText(typed).toLowerCase())
+  .refine((address) => ADDRESS.test(address), 'Enter an e-mail address, such as name@example.com.')
+  .meta({ format: 'email' });
+
+export const signInCode = text(32)
+  .overwrite((typed) => plainText(typed).replace(/[\s-]/g, ''))
+  .regex(/^\d{6}$/, 'The code has six digits.');
+
+export const roleSchema = z.enum(['owner', 'staff']);
+export type Role = z.infer<typeof roleSchema>;
+
+export const memberSchema = storeRecord
+  .extend({
+    userId: id,
+    email,
+    role: roleSchema,
+    pushToken: z.string().nullable().describe("The newest of the member's devices."),
+    active: z.boolean(),
+  })
+  .meta({ id: 'Member' });
+export type Member = z.infer<typeof memberSchema>;
+
+export const inviteSchema = storeRecord
+  .extend({ email, role: z.literal('staff'), expiresAt: instant, used: z.boolean() })
+  .meta({ id: 'Invite' });
+export type Invite = z.infer<typeof inviteSchema>;
+
+export const meSchema = z.object({
+  user: z.object({ id, email }),
+  member: memberSchema.nullable(),
+  store: storeSchema.nullable(),
+  invites: z.array(inviteSchema.extend({ storeName: name })),
+});
+export type Me = z.infer<typeof meSchema>;
+
+export const sessionSchema = z.object({ token: z.string() });
+
+export const passkeySchema = z
+  .object({ id, name, createdAt: instant, lastUsedAt: instant.nullable() })
+  .meta({ id: 'Passkey' });
+export type Passkey = z.infer<typeof passkeySchema>;
+
+export const passkeyOptionsSchema = z.object({
+  challengeId: id,
+  options: z.record(z.string(), z.unknown()).describe('WebAuthn options, in their JSON form.'),
+});
+
+export const passkeyAnswerSchema = z.object({
+  challengeId: id,
+  credential: z.looseObject({ id: text(1400) }).describe('A WebAuthn credential, as JSON.'),
+});

@@ -1,0 +1,104 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits';
+import {
+  arrayUpTo,
+  distinct,
+  id,
+  instant,
+  name,
+  note,
+  photoUrl,
+  priceCents,
+  sort,
+  storeRecord,
+  wholeNumber,
+} from './common';
+
+export const CHANNELS = ['dine_in', 'takeout', 'delivery'] as const;
+export const channelSchema = z.enum(CHANNELS);
+export type Channel = z.infer<typeof channelSchema>;
+
+export const categorySchema = storeRecord.extend({ name, sort }).meta({ id: 'Category' });
+export type Category = z.infer<typeof categorySchema>;
+
+const dishFields = z.object({
+  categoryId: id,
+  name,
+  priceCents,
+  description: note,
+  channels: arrayUpTo(channelSchema, 3, 'channels', 1).refine(distinct, 'A channel is repeated.'),
+  photoUrl: photoUrl.nullable(),
+  optionGroupIds: arrayUpTo(id, LIMITS.optionGroupsPerDish, 'option groups').refine(
+    distinct,
+    'An option group is repeated.',
+  ),
+  sort,
+  onSale: z.boolean(),
+  stock: wholeNumber(0, LIMITS.stock).nullable().describe('Portions left, or null for no count.'),
+});
+
+export const menuItemSchema = storeRecord
+  .extend({
+    ...dishFields.shape,
+    offSaleReason: z
+      .enum(['taken_off', 'sold_out'])
+      .nullable()
+      .describe('`taken_off` by a person, or `sold_out` by the count.'),
+    backOnSaleAt: instant.nullable(),
+    updatedAt: instant,
+  })
+  .meta({ id: 'MenuItem' });
+export type MenuItem = z.infer<typeof menuItemSchema>;
+
+export const newMenuItemSchema = dishFields
+  .partial()
+  .required({ categoryId: true, name: true, priceCents: true, channels: true });
+
+export const menuItemChangeSchema = dishFields.partial().extend({
+  untilNextOpeningDay: z
+    .literal(true)
+    .optional()
+    .describe('Takes the dish off sale until the store opens on its next day.'),
+  expected: dishFields
+    .partial()
+    .optional()
+    .describe('What the editor saw in the fields it changes. 409 if any has changed since.'),
+});
+export type MenuItemChange = z.infer<typeof menuItemChangeSchema>;
+
+const choiceSchema = z.object({ id, name, priceCents, onSale: z.boolean() });
+export type OptionChoice = z.infer<typeof choiceSchema>;
+
+const groupFields = z.object({
+  name,
+  minChoices: wholeNumber(0, LIMITS.choicesPerGroup),
+  maxChoices: wholeNumber(1, LIMITS.choicesPerGroup),
+  choices: arrayUpTo(
+    choiceSchema.partial({ id: true, onSale: true }),
+    LIMITS.choicesPerGroup,
+    'choices',
+    1,
+  ).describe('A choice keeps its `id` across edits; leave it out for a new one.'),
+});
+
+export const optionGroupSchema = storeRecord
+  .extend({ ...groupFields.shape, choices: z.array(choiceSchema) })
+  .meta({ id: 'OptionGroup' });
+export type OptionGroup = z.infer<typeof optionGroupSchema>;
+
+export const newOptionGroupSchema = groupFields
+  .refine(({ minChoices, maxChoices }) => minChoices <= maxChoices, {
+    path: ['minChoices'],
+    error: 'The least cannot be above the most.',
+  })
+  .refine(({ minChoices, choices }) => minChoices <= choices.length, {
+    path: ['minChoices'],
+    error: 'The least cannot be above the number of choices.',
+  });
+export const optionGroupChangeSchema = groupFields.extend({ expectedVersion: z.int() }).partial();
+
+export const sequenceSchema = z.object({
+  ids: arrayUpTo(id, LIMITS.dishes, 'ids')
+    .refine(distinct, 'An id is repeated.')
+    .describe('In their new order. Any that are left out follow.'),
+});

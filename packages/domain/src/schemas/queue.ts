@@ -1,0 +1,69 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits';
+import { date, id, instant, name, partySize, storeRecord, wholeNumber } from './common';
+
+export const ticketStateSchema = z.enum(['waiting', 'called', 'served', 'skipped']);
+export type TicketState = z.infer<typeof ticketStateSchema>;
+
+const spendCents = wholeNumber(0, LIMITS.spendCents).nullable();
+
+export const queueTicketSchema = storeRecord
+  .extend({
+    date,
+    hour: z.int().describe('The local hour in which it was taken.'),
+    number: z.int(),
+    partySize,
+    name: z.string().nullable(),
+    customerId: id.nullable().describe('Null for a walk-in added by staff.'),
+    customerPushToken: z.string().nullable(),
+    state: ticketStateSchema,
+    skipReason: z.enum(['no_show', 'left', 'expired']).nullable(),
+    notifiedNear: z.boolean(),
+    calls: z.int().describe('How many times it has been called.'),
+    quotedWaitMinutes: z.int().nullable(),
+    tableId: id.nullable(),
+    table: z.string().nullable(),
+    spendCents: spendCents.describe('Null when not recorded, which differs from 0.'),
+    spendHistory: z.array(
+      z.object({
+        at: instant,
+        byMemberId: id,
+        byEmail: z.string(),
+        fromCents: spendCents,
+        toCents: spendCents,
+      }),
+    ),
+    takenAt: instant,
+    firstCalledAt: instant.nullable().describe('The wait ends here.'),
+    calledAt: instant.nullable().describe('The latest call.'),
+    closedAt: instant.nullable().describe('When it was served or skipped.'),
+  })
+  .meta({ id: 'QueueTicket' });
+export type QueueTicket = z.infer<typeof queueTicketSchema>;
+
+export const ticketTransitionSchema = z.object({
+  expectedState: ticketStateSchema,
+  next: ticketStateSchema,
+  tableId: id.nullish().describe('Where a served party sits.'),
+});
+
+export const spendChangeSchema = z.object({ spendCents, expectedSpendCents: spendCents });
+
+export const displaySchema = storeRecord
+  .extend({ name, createdAt: instant })
+  .meta({ id: 'Display' });
+export type Display = z.infer<typeof displaySchema>;
+
+export const displayBoardSchema = z
+  .object({
+    storeName: name,
+    code: z.string().nullable().describe('The text to show as a QR; null while the queue is off.'),
+    called: z
+      .array(z.object({ number: z.int(), calledAt: instant }))
+      .describe('The latest call first.'),
+    next: z.array(z.int()),
+    waiting: z.int(),
+    version: z.int(),
+  })
+  .meta({ id: 'DisplayBoard' });
+export type DisplayBoard = z.infer<typeof displayBoardSchema>;
