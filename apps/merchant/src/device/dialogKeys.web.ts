@@ -7,11 +7,18 @@ export function onDismissKey(handler: () => boolean): () => void {
   return () => window.removeEventListener('keydown', listener, true);
 }
 
+const openers: (HTMLElement | null)[] = [];
+
 /** A dialog's ref: moves the focus into it, and back to its opener when it closes. */
-export function focusDialog(dialog: HTMLElement): () => void {
-  const opener = document.activeElement as HTMLElement | null;
-  if (!dialog.contains(opener)) dialog.focus({ preventScroll: true });
+export function focusDialog(dialog: HTMLElement | null): void {
+  if (dialog) {
+    openers.push(document.activeElement as HTMLElement | null);
+    if (!dialog.contains(document.activeElement)) dialog.focus({ preventScroll: true });
+    return;
+  }
+  const opener = openers.pop();
   // The opener is inert until the next paint.
-  return () =>
-    requestAnimationFrame(() => document.activeElement === document.body && opener?.focus());
+  requestAnimationFrame(() => {
+    if (document.activeElement === document.body) opener?.focus({ preventScroll: true });
+  });
 }

@@ -1,9 +1,19 @@
 import { router, type Href } from 'expo-router';
 
+let tabsInFront = false;
+
+/** The tabs' focus effect. The router's `canDismiss` misses a screen opened by its address. */
+export function trackTabsInFront(): () => void {
+  tabsInFront = true;
+  return () => {
+    tabsInFront = false;
+  };
+}
+
 /** Shows a tab or the Dashboard, closing any screens that were opened above the tabs. */
 export function goToTab(href: Href): void {
-  if (router.canDismiss()) router.dismissTo(href);
-  else router.navigate(href);
+  if (tabsInFront) router.navigate(href);
+  else router.dismissTo(href);
 }
 
 /** Goes back, or to `fallback` when this screen was opened by its address. */

@@ -1,9 +1,10 @@
 import type { Href } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import House from 'lucide-react-native/icons/house';
-import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { goBack, goToTab } from '@/lib/navigation';
+import { useMembership } from '@/stores/account';
 import { space } from '@/theme';
 import { IconButton } from './Button';
 import { ConnectionLabel } from './ConnectionLabel';
@@ -11,8 +12,6 @@ import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
-
-export const StoreName = createContext('');
 
 export interface ScreenHeaderProps {
   title: string;
@@ -23,7 +22,7 @@ export interface ScreenHeaderProps {
 }
 
 export function ScreenHeader({ title, back, actions }: ScreenHeaderProps): ReactElement {
-  const storeName = use(StoreName);
+  const storeName = useMembership(({ store }) => store.name);
   return (
     <Row style={styles.header}>
       {back && <IconButton icon={ArrowLeft} label="Back" onPress={() => goBack(back)} />}

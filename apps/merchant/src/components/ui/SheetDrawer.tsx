@@ -1,48 +1,29 @@
 import BottomSheet, {
-  BottomSheetFooter,
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
-  type BottomSheetFooterProps,
 } from '@gorhom/bottom-sheet';
-import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import { createContext, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, radius, space } from '@/theme';
-
-export interface SheetParts {
-  header: ReactNode;
-  footer: ReactNode;
-  children: ReactNode;
-}
 
 export const InBottomSheet = createContext(false);
 
-// The library takes its header and footer as component types. These stay the same and read
-// their content from here, so a render never remounts a button under a finger.
-const Parts = createContext<Omit<SheetParts, 'children'>>({ header: null, footer: null });
-
-function Handle(): ReactElement {
+function Background({ style }: BottomSheetBackgroundProps): ReactElement {
   const styles = useStyles();
   return (
-    <View>
+    <View style={[style, styles.background]}>
       <View style={styles.grip} />
-      {use(Parts).header}
     </View>
   );
 }
 
-function Footer(props: BottomSheetFooterProps): ReactElement {
-  const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
-  return (
-    <BottomSheetFooter {...props}>
-      <View style={[styles.footer, { paddingBottom: bottom }]}>{use(Parts).footer}</View>
-    </BottomSheetFooter>
-  );
-}
-
-function Background({ style }: BottomSheetBackgroundProps): ReactElement {
-  return <View style={[style, useStyles().background]} />;
+interface SheetDrawerProps {
+  header: ReactNode;
+  footer: ReactNode;
+  children: ReactNode;
+  draggable: boolean;
+  onDraggedAway: () => void;
 }
 
 const QUICK = { duration: 180 };
@@ -54,41 +35,55 @@ export function SheetDrawer({
   children,
   draggable,
   onDraggedAway,
-}: SheetParts & { draggable: boolean; onDraggedAway: () => void }): ReactElement {
-  const styles = useStyles();
-  const { top } = useSafeAreaInsets();
+}: SheetDrawerProps): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
+  const topInset = top + space.xl;
+  const room = useSafeAreaFrame().height - topInset;
+  // The library's own sizing counts the scrolling part alone, so the three parts are added here.
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const [bodyHeight, setBodyHeight] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const height = Math.min(room, Math.ceil(headerHeight + bodyHeight + footerHeight) + 1);
+
   return (
     <InBottomSheet value>
-      <Parts value={{ header, footer }}>
-        <BottomSheet
-          accessible={false}
-          accessibilityRole="none"
-          accessibilityLabel=""
-          animationConfigs={QUICK}
-          topInset={top + space.xl}
-          enablePanDownToClose={draggable}
-          enableContentPanningGesture={false}
-          keyboardBlurBehavior="restore"
-          onClose={onDraggedAway}
-          handleComponent={Handle}
-          footerComponent={Footer}
-          backgroundComponent={Background}
-        >
-          <BottomSheetScrollView
-            enableFooterMarginAdjustment
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
+      <BottomSheet
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel=""
+        animationConfigs={QUICK}
+        topInset={topInset}
+        snapPoints={[height]}
+        enableDynamicSizing={false}
+        enableOverDrag={false}
+        enablePanDownToClose={draggable}
+        keyboardBlurBehavior="restore"
+        onClose={onDraggedAway}
+        handleComponent={null}
+        backgroundComponent={Background}
+      >
+        <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
+          {header}
+        </View>
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View onLayout={({ nativeEvent }) => setBodyHeight(nativeEvent.layout.height)}>
             {children}
-          </BottomSheetScrollView>
-        </BottomSheet>
-      </Parts>
+          </View>
+        </BottomSheetScrollView>
+        <View
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          style={{ paddingBottom: bottom }}
+        >
+          {footer}
+        </View>
+      </BottomSheet>
     </InBottomSheet>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
   background: {
+    alignItems: 'center',
     backgroundColor: colors.page,
     borderTopLeftRadius: radius.xl,
     borderTopRightRadius: radius.xl,
@@ -96,14 +91,10 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.hairline,
   },
   grip: {
-    position: 'absolute',
-    alignSelf: 'center',
-    top: 6,
+    marginTop: 6,
     width: 36,
     height: 4,
     borderRadius: radius.round,
     backgroundColor: colors.hairline,
   },
-  content: { paddingBottom: 0 },
-  footer: { backgroundColor: colors.page },
 }));

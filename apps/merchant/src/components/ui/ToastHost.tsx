@@ -65,8 +65,10 @@ const useStyles = makeStyles((colors) => ({
     paddingHorizontal: space.lg,
     borderRadius: radius.md,
     backgroundColor: colors.text,
+    // A notice never holds up a tap on the header or the alarm bar beneath it.
+    pointerEvents: 'box-none',
   },
-  words: { paddingVertical: space.md },
+  words: { paddingVertical: space.md, pointerEvents: 'none' },
   action: { justifyContent: 'center' },
   underlined: { textDecorationLine: 'underline' },
 }));

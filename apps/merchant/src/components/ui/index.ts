@@ -9,6 +9,7 @@ export { Figure } from './Figure';
 export { Icon, type Glyph } from './Icon';
 export { Column, Row } from './Layout';
 export { ListRow, SwitchRow, Toggle } from './ListRow';
+export { MoneyField, moneyInput } from './MoneyField';
 export { QrCode } from './QrCode';
 export { Leader, SectionHeading, TearLine } from './Rules';
 export { listPadding, Screen } from './Screen';

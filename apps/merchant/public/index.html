@@ -1,0 +1,36 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="light dark" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        background: light-dark(#f7f3ea, #12100c);
+        touch-action: manipulation;
+      }
+      #root {
+        display: flex;
+      }
+      /* Focusing a field in a sheet that is still rising must not scroll the layer around it. */
+      [role='dialog'],
+      [role='dialog'] > div {
+        overflow: clip !important;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>The console needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

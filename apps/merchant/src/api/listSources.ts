@@ -1,0 +1,53 @@
+import {
+  bySort,
+  lineOrder,
+  oldestFirst,
+  type Page,
+  type Records,
+  type RecordType,
+} from '@roq/domain';
+import type { ListRules } from './changeLog';
+import { api } from './client';
+
+export interface ListSource<T> extends ListRules<T> {
+  readPage: (request: { query: { cursor?: string }; signal: AbortSignal }) => Promise<Page<T>>;
+  /** Polled behind the socket, in case an event is lost. */
+  polled?: true;
+}
+
+const collator = new Intl.Collator(undefined, { numeric: true });
+
+function byName(a: { name: string }, b: { name: string }): number {
+  return collator.compare(a.name, b.name);
+}
+
+/** For each kind of record, the one list that the app keeps whole and current. */
+export const listSources: { [Type in RecordType]: ListSource<Records[Type]> } = {
+  order: {
+    readPage: api.orders.list,
+    holds: ({ archivedAt }) => archivedAt === null,
+    order: oldestFirst,
+    polled: true,
+  },
+  ticket: { readPage: api.tickets.list, order: lineOrder, polled: true },
+  table: { readPage: api.tables.list, order: byName },
+  menuItem: { readPage: api.menuItems.list, order: bySort },
+  category: { readPage: api.categories.list, order: bySort },
+  optionGroup: { readPage: api.optionGroups.list, order: byName },
+  reservation: {
+    readPage: api.reservations.pending,
+    holds: ({ state }) => state === 'pending',
+    order: (a, b) => a.at.localeCompare(b.at),
+  },
+  announcement: {
+    readPage: api.announcements.list,
+    order: (a, b) => b.startsOn.localeCompare(a.startsOn),
+  },
+  holiday: {
+    readPage: api.holidays.list,
+    order: (a, b) => a.startDate.localeCompare(b.startDate),
+  },
+  member: { readPage: api.members.list, holds: ({ active }) => active },
+  invite: { readPage: api.invites.list, holds: ({ used }) => !used },
+  display: { readPage: api.displays.list },
+};

@@ -1,0 +1,84 @@
+import { readAllPages } from '@roq/client';
+import type { Order, QueueTicket, Records, RecordType } from '@roq/domain';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useConnection } from '@/stores/connection';
+import { api } from './client';
+import { listSources } from './listSources';
+import { queryClient } from './queryClient';
+import { keys } from './queryKeys';
+import { changeLogOf } from './records';
+
+const POLL_EVERY = 10_000;
+
+function shownList<Type extends RecordType>(type: Type): Records[Type][] | undefined {
+  return queryClient.getQueryData(keys.list(type));
+}
+
+async function readList<Type extends RecordType>(
+  type: Type,
+  signal: AbortSignal,
+): Promise<Records[Type][]> {
+  const log = changeLogOf(type);
+  const mark = log.mark();
+  const { readPage } = listSources[type];
+  const { items } = await readAllPages((cursor) => readPage({ query: { cursor }, signal }));
+  return log.reconcile(items, mark, shownList(type));
+}
+
+/**
+ * Every page of a list, kept current by events. With `select`, the component renders only when
+ * that part changes.
+ */
+export function useLiveList<Type extends RecordType, Selected = Records[Type][]>(
+  type: Type,
+  select?: (records: Records[Type][]) => Selected,
+): UseQueryResult<Selected> {
+  const socketLive = useConnection((connection) => connection.socketLive);
+  return useQuery({
+    queryKey: keys.list(type),
+    queryFn: ({ signal }) => readList(type, signal),
+    select,
+    refetchInterval: (listSources[type].polled || !socketLive) && POLL_EVERY,
+    // The alarm comes from the orders, and must ring in a hidden browser tab too.
+    refetchIntervalInBackground: type === 'order',
+    // Rows that mount as a list scrolls must not each ask again for what the socket keeps fresh.
+    refetchOnMount: ({ state }) => state.isInvalidated || !socketLive,
+  });
+}
+
+type ListHook<Type extends RecordType> = <Selected = Records[Type][]>(
+  select?: (records: Records[Type][]) => Selected,
+) => UseQueryResult<Selected>;
+
+export const useOpenOrders: ListHook<'order'> = (select) => useLiveList('order', select);
+export const useTickets: ListHook<'ticket'> = (select) => useLiveList('ticket', select);
+export const useTables: ListHook<'table'> = (select) => useLiveList('table', select);
+export const useMenuItems: ListHook<'menuItem'> = (select) => useLiveList('menuItem', select);
+export const useCategories: ListHook<'category'> = (select) => useLiveList('category', select);
+export const useOptionGroups: ListHook<'optionGroup'> = (select) =>
+  useLiveList('optionGroup', select);
+export const usePendingReservations: ListHook<'reservation'> = (select) =>
+  useLiveList('reservation', select);
+
+/** One record, also after it has left its list. It starts from the list's copy, if there is one. */
+function useLiveRecord<Type extends RecordType>(
+  type: Type,
+  id: string,
+  read: (request: { params: { id: string }; signal: AbortSignal }) => Promise<Records[Type]>,
+): UseQueryResult<Records[Type]> {
+  return useQuery<Records[Type]>({
+    queryKey: keys.record(type, id),
+    queryFn: async ({ signal }) => changeLogOf(type).newest(await read({ params: { id }, signal })),
+    initialData: () => shownList(type)?.find((record) => record.id === id),
+    refetchInterval: POLL_EVERY,
+    gcTime: POLL_EVERY,
+  });
+}
+
+export function useOrder(id: string): UseQueryResult<Order> {
+  return useLiveRecord('order', id, api.orders.get);
+}
+
+export function useTicket(id: string): UseQueryResult<QueueTicket> {
+  return useLiveRecord('ticket', id, api.tickets.get);
+}

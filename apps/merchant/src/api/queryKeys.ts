@@ -1,0 +1,16 @@
+import type { RecordType } from '@roq/domain';
+
+/** The key of every query. */
+export const keys = {
+  me: ['me'],
+  status: ['status'],
+  passkeys: ['passkeys'],
+  list: (type: RecordType) => ['list', type],
+  record: (type: RecordType, id: string) => ['record', type, id],
+  orderSearch: (number: string) => ['orderSearch', number],
+  ticketBill: (id: string) => ['ticketBill', id],
+  usualSpend: ['usualSpend'],
+  spendReport: (from: string, to: string) => ['spendReport', from, to],
+  reservations: (date: string) => ['reservations', date],
+  history: (date: string, channel: string | undefined) => ['history', date, channel],
+} as const;

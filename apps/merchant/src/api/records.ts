@@ -1,0 +1,54 @@
+// The one way in for a changed record, whether it came by socket or as a write's answer.
+import type { Records, RecordType } from '@roq/domain';
+import { onSessionEnd } from '@/stores/session';
+import { ChangeLog } from './changeLog';
+import { listSources } from './listSources';
+import { queryClient } from './queryClient';
+import { keys } from './queryKeys';
+
+const logs = new Map<RecordType, unknown>();
+onSessionEnd(() => logs.clear());
+
+export function changeLogOf<Type extends RecordType>(type: Type): ChangeLog<Records[Type]> {
+  if (!logs.has(type)) logs.set(type, new ChangeLog<Records[Type]>(listSources[type]));
+  return logs.get(type) as ChangeLog<Records[Type]>;
+}
+
+const GATHER_FOR = 150;
+const changedKinds = new Set<RecordType | 'store'>();
+
+/** Refetches the queries that name `kind` in `meta.refreshOn`, once for a burst of changes. */
+export function refreshDependents(kind: RecordType | 'store'): void {
+  if (changedKinds.has(kind)) return;
+  changedKinds.add(kind);
+  setTimeout(() => {
+    changedKinds.delete(kind);
+    void queryClient.invalidateQueries({
+      predicate: ({ meta }) => meta?.refreshOn?.includes(kind) ?? false,
+    });
+  }, GATHER_FOR);
+}
+
+export function putRecords<Type extends RecordType>(type: Type, records: Records[Type][]): void {
+  const log = changeLogOf(type);
+  const news = records.filter((record) => log.note(record));
+  if (news.length === 0) return;
+  queryClient.setQueryData<Records[Type][]>(
+    keys.list(type),
+    (list) => list && news.reduce((result, record) => log.apply(result, record), list),
+  );
+  for (const record of news) {
+    queryClient.setQueryData<Records[Type]>(keys.record(type, record.id), (shown) =>
+      shown && shown.version < record.version ? record : undefined,
+    );
+  }
+  refreshDependents(type);
+}
+
+export function dropRecord(type: RecordType, id: string): void {
+  changeLogOf(type).noteRemoval(id);
+  queryClient.setQueryData<{ id: string }[]>(keys.list(type), (list) =>
+    list?.filter((record) => record.id !== id),
+  );
+  refreshDependents(type);
+}

@@ -1,0 +1,109 @@
+import { ApiError } from '@roq/client';
+import type { Page, Records, RecordType, Store } from '@roq/domain';
+import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
+import { haptics } from '@/device/haptics';
+import { randomKey } from '@/lib/randomKey';
+import { toast } from '@/lib/toast';
+import { useOffline } from '@/stores/connection';
+import { queryClient } from './queryClient';
+import { dropRecord, putRecords } from './records';
+import { putStore } from './store';
+
+type Kind = RecordType | 'store';
+
+export interface ActionOptions<Input, Result> {
+  /** Pass `once` on to a route that creates something: it holds the idempotency key. */
+  send: (input: Input, once: { idempotencyKey: string }) => Promise<Result>;
+  /** The kind of record, or list of records, that the route answers with. It goes in the cache. */
+  saves?: Kind;
+  /** The kind of record that the route deletes. */
+  removes?: RecordType;
+  onSuccess?: (result: Result, input: Input) => unknown;
+  /** Return true when the screen shows this error itself, and no toast is wanted. */
+  onError?: (error: ApiError, input: Input) => boolean | void;
+}
+
+export interface Action<Input, Result> {
+  /** Never rejects: it resolves to undefined when the action failed, or is already under way. */
+  run: (input: Input) => Promise<Result | undefined>;
+  pending: boolean;
+  /** Offline, or pending. */
+  disabled: boolean;
+  /** What is being sent, for showing a change before the server has confirmed it. */
+  sending: Input | undefined;
+  error: ApiError | null;
+  reset: () => void;
+}
+
+function save(kind: Kind, answer: unknown): void {
+  if (kind === 'store') return putStore(answer as Store);
+  const saved = answer as Records[RecordType] | Page<Records[RecordType]>;
+  putRecords(kind, 'items' in saved ? saved.items : [saved]);
+}
+
+/** Another device was first, so this one catches up. */
+function catchUp({ status, details }: ApiError, kind: Kind | undefined): void {
+  if (status !== 409 && status !== 404) return;
+  if (kind && details?.current) save(kind, details.current);
+  void queryClient.invalidateQueries();
+}
+
+function report(error: ApiError): void {
+  haptics.error();
+  if (error.code !== 'unreachable') return toast.error(error.message);
+  toast.error(error.message, { detail: 'This may not have been saved. Check, then try again.' });
+}
+
+/** Any write to the server. */
+export function useAction<Input = void, Result = unknown>(
+  options: ActionOptions<Input, Result>,
+): Action<Input, Result> {
+  const { send, saves, removes, onSuccess, onError } = options;
+  const offline = useOffline();
+  // By input. An attempt that got no answer keeps its key, so that repeating it doubles nothing.
+  const attempts = useRef(new Map<string, { idempotencyKey: string; underWay: boolean }>());
+
+  const mutation = useMutation({
+    mutationFn: ({ input, idempotencyKey }: { input: Input; idempotencyKey: string }) =>
+      send(input, { idempotencyKey }),
+    onSuccess: async (result, { input }) => {
+      if (saves) save(saves, result);
+      if (removes) dropRecord(removes, (result as { id: string }).id);
+      await onSuccess?.(result, input);
+    },
+    onError: (error, { input }) => {
+      catchUp(error, saves ?? removes);
+      if (!onError?.(error, input)) report(error);
+    },
+  });
+
+  function run(input: Input): Promise<Result | undefined> {
+    const signature = JSON.stringify([input]);
+    const { idempotencyKey = randomKey(), underWay } = attempts.current.get(signature) ?? {};
+    if (offline) toast.error('You are offline', { detail: 'Nothing was changed.' });
+    if (offline || underWay) return Promise.resolve(undefined);
+    attempts.current.set(signature, { idempotencyKey, underWay: true });
+    return mutation.mutateAsync({ input, idempotencyKey }).then(
+      (result) => {
+        attempts.current.delete(signature);
+        return result;
+      },
+      (error: unknown) => {
+        const unanswered = error instanceof ApiError && (error.status === 0 || error.status >= 500);
+        if (unanswered) attempts.current.set(signature, { idempotencyKey, underWay: false });
+        else attempts.current.delete(signature);
+        return undefined;
+      },
+    );
+  }
+
+  return {
+    run,
+    pending: mutation.isPending,
+    disabled: offline || mutation.isPending,
+    sending: mutation.isPending ? mutation.variables.input : undefined,
+    error: mutation.error,
+    reset: mutation.reset,
+  };
+}

@@ -1,0 +1,37 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useStoreStatus } from '@/api/store';
+import { AccountLoading } from '@/components/account/AccountLoading';
+import { Column, Row } from '@/components/ui';
+import { useStoreLink } from '@/realtime/useStoreLink';
+import { useAccount } from '@/stores/account';
+import { useWidthClass } from '@/theme';
+import { SideRail } from './NavigationBar';
+import { OfflineBanner } from './OfflineBanner';
+
+interface ConsoleFrameProps {
+  /** Sits above every screen, for as long as somebody is signed in to a store. */
+  alarm?: ReactNode;
+  children: ReactNode;
+}
+
+export function ConsoleFrame(props: ConsoleFrameProps): ReactElement {
+  const storeId = useAccount(({ me }) => me?.store?.id);
+  return storeId ? <StoreFrame key={storeId} {...props} /> : <AccountLoading />;
+}
+
+function StoreFrame({ alarm, children }: ConsoleFrameProps): ReactElement {
+  const expanded = useWidthClass() === 'expanded';
+  useStoreLink();
+  // Keeps this device's clock in step with the server's, whichever screen is shown.
+  useStoreStatus();
+  return (
+    <>
+      <OfflineBanner />
+      {alarm}
+      <Row grow gap="none" align="stretch">
+        {expanded && <SideRail />}
+        <Column grow>{children}</Column>
+      </Row>
+    </>
+  );
+}

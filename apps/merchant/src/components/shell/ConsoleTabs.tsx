@@ -1,0 +1,27 @@
+import { useFocusEffect } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement, ReactNode } from 'react';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { trackTabsInFront } from '@/lib/navigation';
+import { useWidthClass } from '@/theme';
+import { TabBar } from './NavigationBar';
+
+/** The tab bar already keeps a screen clear of the home indicator. */
+function AboveTabBar({ children }: { children: ReactNode }): ReactElement {
+  const insets = useSafeAreaInsets();
+  const bottom = useWidthClass() === 'expanded' ? insets.bottom : 0;
+  return <SafeAreaInsetsContext value={{ ...insets, bottom }}>{children}</SafeAreaInsetsContext>;
+}
+
+export function ConsoleTabs(): ReactElement {
+  const expanded = useWidthClass() === 'expanded';
+  useFocusEffect(trackTabsInFront);
+  return (
+    <Tabs
+      backBehavior="history"
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <AboveTabBar>{children}</AboveTabBar>}
+      tabBar={() => !expanded && <TabBar />}
+    />
+  );
+}

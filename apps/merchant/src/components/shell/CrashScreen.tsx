@@ -1,0 +1,37 @@
+import { router, type ErrorBoundaryProps } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { queryClient } from '@/api/queryClient';
+import { EmptyState } from '@/components/ui';
+import { reportCrash } from '@/device/crashReports';
+import { makeStyles } from '@/theme';
+
+export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
+  const styles = useStyles();
+  useEffect(() => {
+    reportCrash(error);
+    SplashScreen.hide();
+  }, [error]);
+
+  async function startOver(): Promise<void> {
+    // Cached data may be what broke the screen.
+    queryClient.clear();
+    await retry();
+    router.replace('/');
+  }
+
+  return (
+    <View role="alert" style={styles.page}>
+      <EmptyState
+        icon={TriangleAlert}
+        title="Something went wrong"
+        message="Your orders and tickets are safe on the server. New orders will not ring until you go back."
+        action={{ label: 'Back to the Dashboard', onPress: startOver }}
+      />
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({ page: { flex: 1, backgroundColor: colors.page } }));

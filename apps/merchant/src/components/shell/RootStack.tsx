@@ -1,0 +1,25 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useMeQuery } from '@/api/account';
+import { useAccount } from '@/stores/account';
+import { useSession } from '@/stores/session';
+
+/** Who may see what. When the session changes, the router moves to the first allowed screen. */
+export function RootStack(): ReactElement {
+  useMeQuery();
+  const signedIn = useSession(({ token }) => token !== null);
+  const needsStore = useAccount(({ me }) => me?.store === null);
+  return (
+    <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+      <Stack.Protected guard={signedIn && !needsStore}>
+        <Stack.Screen name="(console)" />
+      </Stack.Protected>
+      <Stack.Protected guard={signedIn && needsStore}>
+        <Stack.Screen name="create-store" />
+      </Stack.Protected>
+      <Stack.Protected guard={!signedIn}>
+        <Stack.Screen name="sign-in" />
+      </Stack.Protected>
+    </Stack>
+  );
+}

@@ -1,0 +1,12 @@
+import * as SecureStore from 'expo-secure-store';
+
+// Readable while the phone is locked, for alerts, and never restored onto another phone.
+const options = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+type Slot = 'session' | 'display';
+
+export const tokenVault = {
+  read: (slot: Slot): string | null => SecureStore.getItem(slot, options),
+  write: (slot: Slot, token: string): void => SecureStore.setItem(slot, token, options),
+  erase: (slot: Slot): void => void SecureStore.deleteItemAsync(slot, options),
+};

@@ -1,0 +1,7 @@
+import { getRandomValues } from 'expo-crypto';
+
+/** For idempotency keys and local ids. Browsers withhold `randomUUID` from a page without HTTPS. */
+export function randomKey(): string {
+  const bytes = getRandomValues(new Uint8Array(16));
+  return Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0')).join('');
+}

@@ -1,0 +1,44 @@
+import type { Me, Member, Store } from '@roq/domain';
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+import { accountStorage, persistIn } from '@/device/storage';
+import { onSessionEnd } from './session';
+
+export interface Membership {
+  member: Member;
+  store: Store;
+}
+
+interface Account {
+  /** Null until the server has said who the token belongs to. */
+  me: Me | null;
+  /** Outlives `me` in memory, so that screens can still draw while a sign-out takes them down. */
+  lastMembership: Membership | null;
+}
+
+function withMembership(me: Me | null, before: Account): Account {
+  const membership = me?.member && me.store && { member: me.member, store: me.store };
+  return { me, lastMembership: membership ?? before.lastMembership };
+}
+
+export const useAccount = create<Account>()(
+  persist((): Account => ({ me: null, lastMembership: null }), {
+    name: 'account',
+    storage: persistIn<Pick<Account, 'me'>>(accountStorage),
+    partialize: ({ me }) => ({ me }),
+    merge: (saved, empty) => withMembership((saved as Partial<Account>)?.me ?? null, empty),
+  }),
+);
+
+export function setMe(me: Me | null): void {
+  useAccount.setState((before) => withMembership(me, before));
+}
+
+onSessionEnd(() => setMe(null));
+
+export function useMembership<T>(select: (membership: Membership) => T): T {
+  return useAccount(({ lastMembership }) => {
+    if (!lastMembership) throw new Error('Only the screens of a store can read its membership.');
+    return select(lastMembership);
+  });
+}
