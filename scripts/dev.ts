@@ -11,7 +11,7 @@ const { status } = spawnSync('turbo run dev', {
     ...toolEnv,
     // Work in progress stays away from the data that `npm start` serves.
     DATA_DIR: join(root, '.data'),
-    EXPO_PUBLIC_SERVER_URL: `http://localhost:${process.env.PORT ?? 4000}`,
+    EXPO_PUBLIC_API_URL: `http://localhost:${process.env.PORT ?? 4000}`,
     ...process.env,
   },
 });
