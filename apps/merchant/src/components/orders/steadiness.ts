@@ -1,0 +1,53 @@
+// Orders arrive and move while a thumb is on its way down. These keep its target where it was.
+import { useEffect, useState } from 'react';
+import { create } from 'zustand';
+
+const HOLD = 1200;
+
+const useHeld = create<boolean>(() => false);
+let release: ReturnType<typeof setTimeout> | undefined;
+
+/** Keeps every steady value as it is, until the finger has been away for a moment. */
+export function holdSteady(): void {
+  useHeld.setState(true, true);
+  clearTimeout(release);
+  release = setTimeout(() => useHeld.setState(false, true), HOLD);
+}
+
+/** Props for a view that holds things steady at each touch, and leaves the touch to its children. */
+export const holdOnTouch = {
+  onStartShouldSetResponderCapture(): boolean {
+    holdSteady();
+    return false;
+  },
+};
+
+/** `value`, or what it was when the present hold began. */
+export function useSteady<T>(value: T): T {
+  const held = useHeld();
+  const [kept, keep] = useState(value);
+  if (!held && kept !== value) keep(value);
+  return held ? kept : value;
+}
+
+/**
+ * True for `milliseconds` after `value` changes in a way that `counts`, by default in any way.
+ * A new `subject`, such as another order in a recycled card, starts afresh.
+ */
+export function useJustChanged<T>(
+  subject: string,
+  value: T,
+  milliseconds: number,
+  counts: (before: T, after: T) => boolean = () => true,
+): boolean {
+  const [seen, see] = useState({ subject, value, recent: false });
+  if (seen.subject !== subject) see({ subject, value, recent: false });
+  else if (seen.value !== value) see({ subject, value, recent: counts(seen.value, value) });
+
+  useEffect(() => {
+    if (!seen.recent) return;
+    const timer = setTimeout(() => see({ ...seen, recent: false }), milliseconds);
+    return () => clearTimeout(timer);
+  }, [seen, milliseconds]);
+  return seen.recent;
+}

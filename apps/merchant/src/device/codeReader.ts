@@ -1,0 +1,2 @@
+/** A phone reads codes with the system's own decoder. */
+export async function prepareCodeReader(): Promise<void> {}

@@ -1,0 +1,94 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import type { Notice, NotificationPermission, Notifier } from './notificationTypes';
+
+// Android fixes a channel's sound when the channel is made, so a new sound needs a new id.
+const ALARM = { channelId: 'new-orders-v1', name: 'New orders', sound: 'alarm.wav' };
+const CHIME = { channelId: 'updates-v1', name: 'Other updates', sound: 'chime.wav' };
+const ALARMING: unknown[] = ['new_order', 'order_reminder', 'order_cancelled', 'test'];
+
+// In front, the app sounds its own alarm. Only a test is meant to be seen as a notification too.
+Notifications.setNotificationHandler({
+  async handleNotification({ request }) {
+    const shown = request.content.data?.kind === 'test';
+    return {
+      shouldShowBanner: shown,
+      shouldShowList: shown,
+      shouldPlaySound: false,
+      shouldSetBadge: false,
+    };
+  },
+});
+
+/** Android 13 and later ask for permission only once a channel exists. */
+async function createChannels(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  for (const { channelId, name, sound } of [ALARM, CHIME]) {
+    await Notifications.setNotificationChannelAsync(channelId, {
+      name,
+      sound,
+      importance: Notifications.AndroidImportance.MAX,
+      vibrationPattern: [0, 400, 200, 400],
+      // The alarm volume stays up when the ringer is turned down.
+      audioAttributes: { usage: Notifications.AndroidAudioUsage.ALARM },
+    });
+  }
+}
+
+function permissionOf(answer: Notifications.NotificationPermissionsStatus): NotificationPermission {
+  if (answer.granted) return 'granted';
+  return answer.status === 'denied' ? 'denied' : 'undetermined';
+}
+
+function noticeOf({ request: { identifier, content } }: Notifications.Notification): Notice {
+  const { title, body, data } = content;
+  return { id: identifier, title: title ?? '', body: body ?? '', data: data ?? {} };
+}
+
+export const notifier: Notifier = {
+  asksUnprompted: true,
+  async permission() {
+    await createChannels();
+    return permissionOf(await Notifications.getPermissionsAsync());
+  },
+  async ask() {
+    await createChannels();
+    return permissionOf(await Notifications.requestPermissionsAsync());
+  },
+  systemToken: () =>
+    Notifications.getDevicePushTokenAsync().then(
+      ({ type, data }) => `${type}:${data}`,
+      // A build without the platform's push credentials has no such token.
+      () => null,
+    ),
+  async show({ id, title, body, data }) {
+    const { channelId, sound } = ALARMING.includes(data.kind) ? ALARM : CHIME;
+    await Notifications.scheduleNotificationAsync({
+      identifier: id,
+      content: { title, body, data, sound },
+      trigger: Platform.OS === 'android' ? { channelId } : null,
+    });
+  },
+  withdraw: (id) => Notifications.dismissNotificationAsync(id),
+  async setBadge(count) {
+    await Notifications.setBadgeCountAsync(count);
+  },
+  onRemote(handler) {
+    const subscription = Notifications.addNotificationReceivedListener((notification) => {
+      const { trigger } = notification.request;
+      if (trigger && 'type' in trigger && trigger.type === 'push') handler(noticeOf(notification));
+    });
+    return () => subscription.remove();
+  },
+  onOpened(handler) {
+    function open(response: Notifications.NotificationResponse | null): void {
+      if (!response) return;
+      Notifications.clearLastNotificationResponse();
+      handler(noticeOf(response.notification).data);
+    }
+    // The tap that started the app came before anyone was listening.
+    open(Notifications.getLastNotificationResponse());
+    const subscription = Notifications.addNotificationResponseReceivedListener(open);
+    return () => subscription.remove();
+  },
+};
