@@ -15,6 +15,10 @@ export function isOrderable(
   return item.onSale && item.channels.includes(channel);
 }
 
+export function portionsOf(lines: Pick<CartLine, 'qty'>[]): number {
+  return lines.reduce((sum, line) => sum + line.qty, 0);
+}
+
 export function portionsByItem(lines: Pick<CartLine, 'itemId' | 'qty'>[]): Map<string, number> {
   const portions = new Map<string, number>();
   for (const { itemId, qty } of lines) portions.set(itemId, (portions.get(itemId) ?? 0) + qty);

@@ -36,7 +36,13 @@ const quantities = (draft: { lines: DraftLine[] }) => draft.lines.map((line) => 
 
 describe('a draft', () => {
   it('joins the same dish, and keeps apart another note or option', () => {
-    const draft = draftOf(tea, soup, tea, { ...tea, note: 'No ice' }, { ...soup, optionIds: [SMALL] });
+    const draft = draftOf(
+      tea,
+      soup,
+      tea,
+      { ...tea, note: 'No ice' },
+      { ...soup, optionIds: [SMALL] },
+    );
     expect(quantities(draft)).toEqual([2, 1, 1, 1]);
   });
 

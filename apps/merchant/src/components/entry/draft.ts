@@ -41,10 +41,6 @@ export function emptyDraft(channel: Channel, tableId: string | null = null): Dra
   };
 }
 
-export function portionCount({ lines }: Draft): number {
-  return lines.reduce((sum, line) => sum + line.qty, 0);
-}
-
 function recipeOf({ itemId, optionIds, note }: DraftLine): string {
   return JSON.stringify([itemId, [...optionIds].sort(), note]);
 }

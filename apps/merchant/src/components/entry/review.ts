@@ -62,7 +62,8 @@ export function reviewDraft(draft: Draft, menu: MenuIndex, tableIds: string[]): 
   );
   if (draft.channel === 'dine_in') {
     const needsTable = draft.tableId !== null || tableIds.length > 0;
-    if (needsTable && !tableIds.includes(draft.tableId ?? '')) fieldErrors.tableId = 'Choose a table.';
+    if (needsTable && !tableIds.includes(draft.tableId ?? ''))
+      fieldErrors.tableId = 'Choose a table.';
   }
 
   return {

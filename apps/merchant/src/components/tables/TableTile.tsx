@@ -1,0 +1,77 @@
+import { portionsOf, tableLabel } from '@roq/domain';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useMoney } from '@/api/store';
+import type { FloorTable } from '@/api/tables';
+import { useSavedDraft } from '@/components/entry/drafts';
+import { Card, Column, Icon, Row, StateLabel, Text } from '@/components/ui';
+import { makeStyles, space } from '@/theme';
+import { openBill, openNewRound } from './links';
+import { partyWords, progressOf } from './tableWords';
+import { TimeAtTable } from './TimeAtTable';
+
+const EDGES = {
+  accent: 'accentFill',
+  good: 'good',
+  progress: 'progress',
+  quiet: 'outline',
+} as const;
+
+/** A free table leads straight to the menu, and an occupied one to its bill. */
+export function TableTile({ bill }: { bill: FloorTable }): ReactElement {
+  const styles = useStyles();
+  const { money } = useMoney();
+  const { table, party, rounds, occupiedSince } = bill;
+  const unsent = portionsOf(useSavedDraft(table.id)?.lines ?? []);
+  const progress = progressOf(bill);
+  return (
+    <Card
+      testID={`table-${table.name}`}
+      edge={occupiedSince ? EDGES[progress.tone] : undefined}
+      onPress={() => (occupiedSince ? openBill : openNewRound)(table.id)}
+      style={[styles.tile, !occupiedSince && styles.free]}
+    >
+      <Column gap="none">
+        <Text variant="heading" tone={occupiedSince ? 'text' : 'quiet'} numberOfLines={2}>
+          {tableLabel(table.name)}
+        </Text>
+        {party && (
+          <Text variant="caption" tone="quiet">
+            {partyWords(party)}
+          </Text>
+        )}
+      </Column>
+      <Column gap="xs">
+        {occupiedSince && (
+          <Row wrap gap="xs" align="baseline" justify="space-between">
+            {rounds.length > 0 && <Text variant="numberLarge">{money(bill.totalCents)}</Text>}
+            <TimeAtTable since={occupiedSince} />
+          </Row>
+        )}
+        <Row wrap gap="xs">
+          {occupiedSince && <StateLabel {...progress} />}
+          {unsent > 0 && <StateLabel label={`${unsent} unsent`} tone="accent" />}
+          {!occupiedSince && unsent === 0 && (
+            <>
+              <Text tone="quiet" grow>
+                Free
+              </Text>
+              <Icon glyph={Plus} tone="quiet" size={18} />
+            </>
+          )}
+        </Row>
+      </Column>
+    </Card>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  tile: {
+    flex: 1,
+    minHeight: 116,
+    margin: space.xs,
+    padding: space.md,
+    justifyContent: 'space-between',
+  },
+  free: { backgroundColor: colors.page, borderColor: colors.outline, borderStyle: 'dashed' },
+}));

@@ -1,0 +1,32 @@
+import { MINUTE, portionsOf, type Order, type Table, type TableBill } from '@roq/domain';
+
+/** "8 min", "1 h 05". */
+export function stayLength(since: string, now: number): string {
+  const minutes = Math.max(0, Math.floor((now - Date.parse(since)) / MINUTE));
+  if (minutes < 60) return `${minutes} min`;
+  return `${Math.floor(minutes / 60)} h ${String(minutes % 60).padStart(2, '0')}`;
+}
+
+export function partyWords({ number, partySize }: NonNullable<Table['party']>): string {
+  return `No. ${number} · Party of ${partySize}`;
+}
+
+interface Progress {
+  label: string;
+  tone: 'quiet' | 'accent' | 'good' | 'progress';
+}
+
+/** What an occupied table is waiting for. */
+export function progressOf({ rounds, cooking }: TableBill): Progress {
+  if (rounds.length === 0) return { label: 'Seated', tone: 'quiet' };
+  if (cooking.some(({ state }) => state === 'new')) return { label: 'New order', tone: 'accent' };
+  if (cooking.length === 0) return { label: 'All ready', tone: 'good' };
+  return {
+    label: `${portionsOf(cooking.flatMap(({ lines }) => lines))} cooking`,
+    tone: 'progress',
+  };
+}
+
+export function orderNumbers(orders: Order[]): string {
+  return orders.map(({ number }) => `#${number}`).join(', ');
+}
