@@ -9,6 +9,7 @@ export const keys = {
   record: (type: RecordType, id: string) => ['record', type, id],
   orderSearch: (number: string) => ['orderSearch', number],
   ticketBill: (id: string) => ['ticketBill', id],
+  displayBoard: (token: string) => ['displayBoard', token],
   usualSpend: ['usualSpend'],
   spendReport: (from: string, to: string) => ['spendReport', from, to],
   reservations: (date: string) => ['reservations', date],

@@ -47,3 +47,11 @@ export const typeScale = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typeScale;
+
+/** How wide each character of the number face is, as a share of its size. */
+export const MONO_ADVANCE = 0.6;
+
+/** The size at which so many characters of the number face fit a width. */
+export function monoSizeToFit(characters: number, width: number, largest: number): number {
+  return Math.min(largest, Math.floor(width / (characters * MONO_ADVANCE)));
+}

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useMeQuery } from '@/api/account';
 import { useAccount } from '@/stores/account';
+import { useDisplayToken } from '@/stores/display';
 import { useSession } from '@/stores/session';
 
 /** Who may see what. When the session changes, the router moves to the first allowed screen. */
@@ -9,6 +10,7 @@ export function RootStack(): ReactElement {
   useMeQuery();
   const signedIn = useSession(({ token }) => token !== null);
   const needsStore = useAccount(({ me }) => me?.store === null);
+  const isDisplay = useDisplayToken() !== null;
   return (
     <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
       <Stack.Protected guard={signedIn && !needsStore}>
@@ -17,9 +19,10 @@ export function RootStack(): ReactElement {
       <Stack.Protected guard={signedIn && needsStore}>
         <Stack.Screen name="create-store" />
       </Stack.Protected>
-      <Stack.Protected guard={!signedIn}>
+      <Stack.Protected guard={!signedIn && !isDisplay}>
         <Stack.Screen name="sign-in" />
       </Stack.Protected>
+      <Stack.Screen name="display" />
     </Stack>
   );
 }

@@ -1,0 +1,1 @@
+export { SpendReportScreen as default } from '@/components/report/SpendReportScreen';

@@ -1,0 +1,75 @@
+import type { DisplayBoard } from '@roq/domain';
+import MonitorOff from 'lucide-react-native/icons/monitor-off';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import { EmptyState, Loaded, Text } from '@/components/ui';
+import { useScreenAwake } from '@/device/keepAwake';
+import { speaker, useSoundBlocked } from '@/device/sound';
+import { useDisplayBoard } from '@/realtime/useDisplayBoard';
+import { space, useColors } from '@/theme';
+import { askToLeaveDisplay, HOLD_TO_LEAVE, leaveDisplay } from './handOver';
+import { NumberBoard } from './NumberBoard';
+
+/** Chimes for each call, a repeated one too, but not for those from before the screen opened. */
+function useCallChime(board: DisplayBoard | undefined): void {
+  const heard = useRef<Set<string>>(undefined);
+  useEffect(() => {
+    if (!board) return;
+    const calls = board.called.map(({ number, calledAt }) => `${number} ${calledAt}`);
+    const before = heard.current;
+    if (before && calls.some((call) => !before.has(call))) speaker.play('chime');
+    heard.current = new Set(calls);
+  }, [board]);
+}
+
+export function DoorDisplay({ token }: { token: string }): ReactElement {
+  const board = useDisplayBoard(token);
+  const revoked = board.error?.status === 401;
+  const soundBlocked = useSoundBlocked();
+  const { late } = useColors();
+  useScreenAwake(!revoked);
+  useCallChime(board.data);
+
+  if (revoked) {
+    return (
+      <EmptyState
+        icon={MonitorOff}
+        title="This display was revoked"
+        message="The owner can add a new one under Queue, by tapping the code."
+        action={{ label: 'Go to sign in', variant: 'outline', onPress: leaveDisplay }}
+      />
+    );
+  }
+  return (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      delayLongPress={HOLD_TO_LEAVE}
+      onLongPress={askToLeaveDisplay}
+      style={styles.screen}
+    >
+      {board.error && board.data && (
+        <Text
+          role="alert"
+          variant="heading"
+          tone="page"
+          align="center"
+          style={[styles.notice, { backgroundColor: late }]}
+        >
+          Offline – these numbers may be out of date
+        </Text>
+      )}
+      <Loaded query={board}>{(data) => <NumberBoard board={data} />}</Loaded>
+      {soundBlocked && (
+        <Text variant="caption" tone="quiet" align="center" style={styles.notice}>
+          The chime is off. Tap the screen once to turn it on.
+        </Text>
+      )}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, cursor: 'auto', userSelect: 'none' },
+  notice: { padding: space.sm },
+});

@@ -1,0 +1,77 @@
+import type { QueueTicket } from '@roq/domain';
+import Armchair from 'lucide-react-native/icons/armchair';
+import { useState, type ReactElement } from 'react';
+import { useCallNext } from '@/api/tickets';
+import { useJustChanged } from '@/components/orders/steadiness';
+import { Button, Row, Sheet, Text } from '@/components/ui';
+import { haptics } from '@/device/haptics';
+import { PartySizePicker } from './PartySizePicker';
+import { DOUBLE_TAP, TapShield } from './TapShield';
+import { partyWords } from './ticketWords';
+
+const USUAL_TABLE = 4;
+
+/** `line` is the waiting tickets, in order. */
+export function CallNextBar({ line }: { line: QueueTicket[] }): ReactElement {
+  const callNext = useCallNext();
+  const [fitting, setFitting] = useState(false);
+  const [seats, setSeats] = useState(USUAL_TABLE);
+  // The server can answer between the two halves of a double tap.
+  const [taps, setTaps] = useState(0);
+  const justTapped = useJustChanged('', taps, DOUBLE_TAP);
+  const [first] = line;
+  const fit = line.find(({ partySize }) => partySize <= seats);
+
+  async function call(shown: QueueTicket | undefined, maxPartySize?: number): Promise<void> {
+    if (!shown || justTapped) return;
+    setTaps(taps + 1);
+    if (!(await callNext.run({ shownId: shown.id, maxPartySize }))) return;
+    haptics.success();
+    setFitting(false);
+  }
+
+  return (
+    <>
+      <TapShield watch={taps}>
+        <Row wrap>
+          <Button
+            large
+            variant="outline"
+            icon={Armchair}
+            label="Fit"
+            accessibilityLabel="Fit a table"
+            disabled={!first || callNext.disabled}
+            onPress={() => setFitting(true)}
+          />
+          <Button
+            large
+            grow
+            label={first ? `Call next · ${first.number}` : 'Call next'}
+            disabled={!first || callNext.disabled}
+            onPress={() => call(first)}
+          />
+        </Row>
+      </TapShield>
+      <Sheet
+        open={fitting}
+        title="Fit a table"
+        onClose={() => setFitting(false)}
+        footer={
+          <Button
+            large
+            label={fit ? `Call No. ${fit.number}` : 'Nobody fits'}
+            disabled={!fit || callNext.disabled}
+            onPress={() => call(fit, seats)}
+          />
+        }
+      >
+        <PartySizePicker label="Seats" value={seats} onChange={setSeats} />
+        <Text tone="quiet" aria-live="polite" numberOfLines={2}>
+          {fit
+            ? `First in line that fits: No. ${fit.number} · ${partyWords(fit)}`
+            : `Every waiting party is larger than ${seats}.`}
+        </Text>
+      </Sheet>
+    </>
+  );
+}

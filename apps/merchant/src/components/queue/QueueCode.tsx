@@ -1,0 +1,116 @@
+import { formatCode } from '@roq/domain';
+import { router } from 'expo-router';
+import Monitor from 'lucide-react-native/icons/monitor';
+import Printer from 'lucide-react-native/icons/printer';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useIsOwner, useStore } from '@/api/store';
+import { useRotateQueueCode } from '@/api/tickets';
+import {
+  Column,
+  confirm,
+  ListRow,
+  QrCode,
+  RowGroup,
+  Sheet,
+  StateLabel,
+  Tappable,
+  Text,
+} from '@/components/ui';
+import { toast } from '@/lib/toast';
+import { space, useColors } from '@/theme';
+import { printPoster } from './poster';
+
+const LARGEST = 400;
+
+function useQueueCode(): string {
+  const { id, queueCode } = useStore();
+  return formatCode({ kind: 'queue', id, secret: queueCode });
+}
+
+function Code({ size }: { size: number }): ReactElement {
+  const off = !useStore().services.queue;
+  const { card } = useColors();
+  const label = off ? 'Queue code, greyed out' : 'Queue code';
+  return (
+    <View style={styles.centred}>
+      <QrCode value={useQueueCode()} size={size} label={label} greyedOut={off} />
+      {off && (
+        <View style={[styles.over, { backgroundColor: card }]}>
+          <StateLabel label="Queue off" />
+        </View>
+      )}
+    </View>
+  );
+}
+
+function CodeSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { name } = useStore();
+  const code = useQueueCode();
+  const isOwner = useIsOwner();
+  const rotate = useRotateQueueCode();
+  const { width, height } = useWindowDimensions();
+
+  async function replaceCode(): Promise<void> {
+    const agreed = await confirm({
+      title: 'Replace the queue code?',
+      message: 'Every printed copy stops working. Parties already in line keep their numbers.',
+      confirmLabel: 'Replace',
+      destructive: true,
+    });
+    if (agreed && (await rotate.run())) {
+      toast.success('Queue code replaced', { detail: 'Print a new poster for the door.' });
+    }
+  }
+
+  function print(): void {
+    printPoster(name, code).catch(() => toast.error('The poster could not be printed'));
+  }
+
+  function openDisplays(): void {
+    onClose();
+    router.push('/displays');
+  }
+
+  return (
+    <Sheet title="Take a number" onClose={onClose}>
+      <Column align="center" gap="sm">
+        <Code size={Math.min(LARGEST, width - 2 * space.lg, Math.max(200, height * 0.45))} />
+        <Text tone="quiet" align="center">
+          Customers scan this to join the line.
+        </Text>
+      </Column>
+      <RowGroup>
+        <ListRow icon={Printer} title="Print a poster" onPress={print} />
+        {isOwner && <ListRow icon={Monitor} title="Door displays" onPress={openDisplays} />}
+        {isOwner && (
+          <ListRow
+            icon={RefreshCw}
+            title="Replace the code"
+            disabled={rotate.disabled}
+            onPress={replaceCode}
+          />
+        )}
+      </RowGroup>
+    </Sheet>
+  );
+}
+
+/** The code that customers scan. A tap enlarges it, with what else can be done with it. */
+export function QueueCode({ size }: { size: number }): ReactElement {
+  const [enlarged, setEnlarged] = useState(false);
+  return (
+    <>
+      <Tappable aria-label="Enlarge or print the queue code" onPress={() => setEnlarged(true)}>
+        <Code size={size} />
+      </Tappable>
+      {enlarged && <CodeSheet onClose={() => setEnlarged(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  centred: { alignItems: 'center', justifyContent: 'center' },
+  over: { position: 'absolute', padding: space.xs, borderRadius: space.sm },
+});

@@ -1,0 +1,97 @@
+import type { QueueTicket } from '@roq/domain';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useMoney } from '@/api/store';
+import { useStoreTime } from '@/api/time';
+import { Column, Row, Tappable, Text } from '@/components/ui';
+import { makeStyles, radius, size, space } from '@/theme';
+import { RestoreButton } from './RestoreButton';
+import { joinFacts, partyWords, stateOf, visitWords } from './ticketWords';
+
+interface TicketRowProps {
+  ticket: QueueTicket;
+  /** Minutes still to wait. */
+  estimate: number | null;
+  /** Rows are drawn one by one, and together make a card. */
+  first: boolean;
+  last: boolean;
+  onPress: (ticket: QueueTicket) => void;
+}
+
+export function TicketRow({
+  ticket,
+  estimate,
+  first,
+  last,
+  onPress,
+}: TicketRowProps): ReactElement {
+  const styles = useStyles();
+  const { when } = useStoreTime();
+  const { money } = useMoney();
+  const { state, spendCents } = ticket;
+  const detail = {
+    waiting: joinFacts(`Taken ${when(ticket.takenAt)}`, ticket.customerId === null && 'walk-in'),
+    called: '',
+    served: joinFacts(when(ticket.closedAt ?? ticket.takenAt), visitWords(ticket)),
+    skipped: joinFacts(stateOf(ticket).label, when(ticket.closedAt ?? ticket.takenAt)),
+  }[state];
+
+  return (
+    <View style={[styles.card, first && styles.first, last && styles.last]}>
+      <Row style={!first && styles.divided}>
+        <Tappable testID="ticket-row" onPress={() => onPress(ticket)} style={styles.row}>
+          <Text variant="numberLarge" style={styles.number}>
+            {ticket.number}
+          </Text>
+          <Column grow gap="none">
+            <Text variant="strong" numberOfLines={2}>
+              {partyWords(ticket)}
+            </Text>
+            <Text variant="caption" tone="quiet">
+              {detail}
+            </Text>
+          </Column>
+          {estimate !== null && (
+            <Text variant="number" tone="quiet">
+              ~{estimate} min
+            </Text>
+          )}
+          {spendCents !== null && <Text variant="numberStrong">{money(spendCents)}</Text>}
+          {state === 'served' && spendCents === null && (
+            <Text variant="label" tone="accent" align="right" style={styles.prompt}>
+              Record spend
+            </Text>
+          )}
+        </Tappable>
+        {state === 'skipped' && <RestoreButton ticket={ticket} />}
+      </Row>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  card: {
+    paddingHorizontal: space.lg,
+    backgroundColor: colors.card,
+    borderColor: colors.hairline,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+  },
+  first: { borderTopWidth: 1, borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
+  last: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radius.lg,
+    borderBottomRightRadius: radius.lg,
+  },
+  divided: { borderTopWidth: 1, borderColor: colors.hairline },
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: size.mainAction + space.xs,
+    paddingVertical: space.sm,
+  },
+  number: { minWidth: space.xxl },
+  prompt: { maxWidth: '35%' },
+}));

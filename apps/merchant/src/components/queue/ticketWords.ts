@@ -1,0 +1,42 @@
+import {
+  countOf,
+  SKIP_REASON_LABELS,
+  tableLabel,
+  waitedMinutes,
+  type QueueTicket,
+} from '@roq/domain';
+import type { Tone } from '@/theme';
+
+export function joinFacts(...facts: (string | null | false | undefined)[]): string {
+  return facts.filter(Boolean).join(' · ');
+}
+
+/** A name is isolated, or one written right to left would take the numbers beside it along. */
+export function partyWords({ name, partySize }: QueueTicket): string {
+  return joinFacts(`Party of ${partySize}`, name && `\u2068${name}\u2069`);
+}
+
+export function visitWords(ticket: QueueTicket): string {
+  const waited = waitedMinutes(ticket);
+  return joinFacts(
+    ticket.table && tableLabel(ticket.table),
+    waited !== null && `waited ${waited} min`,
+  );
+}
+
+export function callsWords({ calls }: QueueTicket): string | null {
+  return calls > 1 ? `called ${countOf(calls, 'time')}` : null;
+}
+
+export function stateOf({ state, skipReason }: QueueTicket): { label: string; tone: Tone } {
+  switch (state) {
+    case 'waiting':
+      return { label: 'Waiting', tone: 'progress' };
+    case 'called':
+      return { label: 'Called', tone: 'accent' };
+    case 'served':
+      return { label: 'Served', tone: 'good' };
+    case 'skipped':
+      return { label: SKIP_REASON_LABELS[skipReason ?? 'no_show'], tone: 'quiet' };
+  }
+}

@@ -1,0 +1,61 @@
+import { countOf, ticketsMissingSpend, type SpendReport } from '@roq/domain';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTickets } from '@/api/lists';
+import { useMoney } from '@/api/store';
+import { SpendSheet } from '@/components/spend/SpendSheet';
+import { Button, Card, Row, Text } from '@/components/ui';
+import { monoSizeToFit, space } from '@/theme';
+import { changeWords, periodBeforeWords, rangeWords } from './figures';
+
+const ROOM = 280;
+
+export function TotalCard({ report }: { report: SpendReport }): ReactElement {
+  const { money } = useMoney();
+  const [spendId, setSpendId] = useState<string | null>(null);
+  const { from, to, totalCents, parties, served, missing, previous } = report;
+  // Only recent tickets are at hand. Older ones are reached through History.
+  const atHand = (useTickets(ticketsMissingSpend).data ?? []).filter(
+    ({ date }) => from <= date && date <= to,
+  );
+  const [first] = atHand;
+  const total = money(totalCents);
+  const change = changeWords(totalCents, previous.totalCents);
+  const before = `${money(previous.totalCents)} ${periodBeforeWords(report)}`;
+
+  return (
+    <Card role="group" aria-label="Total" style={styles.card}>
+      <Text variant="eyebrow" tone="quiet">
+        {rangeWords(report)}
+      </Text>
+      <Text
+        variant="figure"
+        allowFontScaling={false}
+        style={{ fontSize: monoSizeToFit(total.length, ROOM, 40) }}
+      >
+        {total}
+      </Text>
+      <Text variant="caption">{change ? `${change} on ${before}` : before}</Text>
+      <Row wrap gap="none" justify="space-between">
+        <Text variant="caption" tone="quiet">
+          {parties} of {countOf(served, 'served party', 'served parties')}
+        </Text>
+        {missing > 0 && (
+          <Button
+            variant="text"
+            label={first ? `Record ${atHand.length} missing` : `Find ${missing} in History`}
+            onPress={() => (first ? setSpendId(first.id) : router.push('/history'))}
+            style={styles.missing}
+          />
+        )}
+      </Row>
+      {spendId && <SpendSheet walk ticketId={spendId} onClose={() => setSpendId(null)} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.xs },
+  missing: { marginVertical: -space.md, marginHorizontal: -space.md },
+});

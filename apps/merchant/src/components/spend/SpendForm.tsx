@@ -1,0 +1,121 @@
+import { centsEach, type QueueTicket } from '@roq/domain';
+import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
+import { useRef, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
+import { useMoney } from '@/api/store';
+import { joinFacts, partyWords, visitWords } from '@/components/queue/ticketWords';
+import { Column, confirmDiscard, IconButton, Sheet, StateLabel, Text } from '@/components/ui';
+import { haptics } from '@/device/haptics';
+import { toast } from '@/lib/toast';
+import { afterKey, entryOf, type AmountEntry } from './amountEntry';
+import { AmountReadout } from './AmountReadout';
+import { BillOffer } from './BillOffer';
+import { Keypad } from './Keypad';
+import { SpendActions } from './SpendActions';
+import { useSpendEntry } from './useSpendEntry';
+
+interface SpendFormProps {
+  ticket: QueueTicket;
+  offeredCents: number | undefined;
+  /** How many parties come after this one. */
+  left: number;
+  onDone: () => void;
+  onClose: () => void;
+}
+
+export function SpendForm({
+  ticket,
+  offeredCents,
+  left,
+  onDone,
+  onClose,
+}: SpendFormProps): ReactElement {
+  const { currency, money } = useMoney();
+  const input = useRef<TextInput>(null);
+  const spend = useSpendEntry(ticket, offeredCents, (saved) => {
+    haptics.success();
+    toast.success(
+      saved === null
+        ? `No. ${ticket.number}'s spend cleared`
+        : `${money(saved)} recorded for No. ${ticket.number}`,
+    );
+    goOn();
+  });
+  const { entry, cents, problem } = spend;
+
+  function goOn(): void {
+    input.current?.focus();
+    onDone();
+  }
+
+  function enter(next: AmountEntry | null): void {
+    input.current?.focus();
+    if (!next) return haptics.warning();
+    haptics.tap();
+    spend.setEntry(next);
+  }
+
+  async function passOver(): Promise<void> {
+    if (!spend.dirty || (await confirmDiscard())) goOn();
+  }
+
+  function meaning(): string {
+    if (cents === 0) return 'They spent nothing';
+    if (!cents) return 'Not recorded';
+    return `${money(centsEach(cents, ticket.partySize) ?? 0)} a guest`;
+  }
+
+  return (
+    <Sheet
+      title={spend.recorded === null ? 'Record spend' : 'Correct spend'}
+      dirty={spend.dirty}
+      onClose={onClose}
+      accessory={
+        left > 0 ? (
+          <IconButton
+            plain
+            icon={ChevronsRight}
+            tone="quiet"
+            label="Next party, without saving"
+            disabled={spend.saving}
+            onPress={passOver}
+          />
+        ) : (
+          <StateLabel label="Served" tone="good" />
+        )
+      }
+      footer={<SpendActions spend={spend} left={left} onKeepTheirs={goOn} />}
+    >
+      <Text tone="quiet" numberOfLines={2} aria-live="polite">
+        <Text variant="numberStrong">No. {ticket.number}</Text>
+        {` · ${joinFacts(partyWords(ticket), visitWords(ticket))}`}
+      </Text>
+      <Column gap="none">
+        <AmountReadout
+          ref={input}
+          entry={entry}
+          currency={currency}
+          invalid={problem !== undefined}
+          onType={(text) => spend.setEntry({ text, offered: false })}
+          onSubmit={spend.save}
+        />
+        <Text
+          aria-live="polite"
+          align="center"
+          variant={problem ? 'caption' : 'numberSmall'}
+          tone={problem ? 'late' : 'quiet'}
+        >
+          {problem ?? meaning()}
+        </Text>
+      </Column>
+      {!spend.setback && (
+        <BillOffer ticket={ticket} onUse={(bill) => enter(entryOf(bill, currency))} />
+      )}
+      <Keypad
+        currency={currency}
+        onKey={(key) => enter(afterKey(entry, key, currency))}
+        onClear={() => enter(entryOf(null, currency))}
+      />
+    </Sheet>
+  );
+}
