@@ -1,4 +1,4 @@
-import { displaySchema } from '@roq/domain';
+import { fields } from '@roq/domain';
 import { useState, type ReactElement } from 'react';
 import { useAddDisplay, type NewDisplay } from '@/api/displays';
 import { Button, Column, confirm, QrCode, Sheet, Text, TextField } from '@/components/ui';
@@ -58,7 +58,7 @@ export function NewDisplaySheet({ onClose }: { onClose: () => void }): ReactElem
   const add = useAddDisplay();
   const [typed, setTyped] = useState('Front door');
   const [added, setAdded] = useState<NewDisplay>();
-  const name = displaySchema.shape.name.safeParse(typed);
+  const name = fields.name.safeParse(typed);
   if (added) return <LinkSheet display={added} onClose={onClose} />;
 
   async function submit(): Promise<void> {
