@@ -1,4 +1,4 @@
-export { palettes, radius, size, space, type Colors, type Tone } from './tokens';
+export { dishGrounds, palettes, radius, size, space, type Colors, type Tone } from './tokens';
 export { fonts, MONO_ADVANCE, monoSizeToFit, typeScale, type TextVariant } from './typography';
 export { makeStyles, useColors, useScheme } from './useTheme';
 export { useWidthClass, type WidthClass } from './widthClass';

@@ -59,3 +59,6 @@ export const size = {
   column: 720,
   panel: 480,
 } as const;
+
+/** Grounds for a dish with no photo. Each keeps a contrast of 3 with the light drawing on it. */
+export const dishGrounds = ['#a6522c', '#b8691f', '#74813f', '#a37c1c', '#8c4a4f', '#4f7a6b'];

@@ -1,9 +1,11 @@
 export { Banner } from './Banner';
 export { Button, IconButton, type ButtonProps } from './Button';
 export { Card, RowGroup } from './Card';
+export { CardRow } from './CardRow';
 export { confirm, confirmDiscard } from './confirm';
 export { ConnectionLabel } from './ConnectionLabel';
 export { DateField, TimeField } from './DateField';
+export { DayPicker } from './DayPicker';
 export { Field } from './Field';
 export { Figure } from './Figure';
 export { Icon, type Glyph } from './Icon';

@@ -1,0 +1,41 @@
+// A photo that fails to upload never holds up its record: it waits here, by the record's id.
+import { fields, type Announcement, type MenuItem } from '@roq/domain';
+import { create } from 'zustand';
+import { photoForm } from '@/device/photoForm';
+import { onSessionEnd } from '@/stores/session';
+import { api } from './client';
+import { useAction, type Action } from './useAction';
+
+const owners = { menuItem: api.menuItems, announcement: api.announcements };
+export type PhotoOwner = keyof typeof owners;
+
+const useUnsent = create<Record<string, string | undefined>>(() => ({}));
+onSessionEnd(() => useUnsent.setState({}, true));
+
+export function useUnsentPhoto(recordId: string): string | undefined {
+  return useUnsent((byRecord) => byRecord[recordId]);
+}
+
+export function setUnsentPhoto(recordId: string, uri: string | undefined): void {
+  useUnsent.setState({ [recordId]: uri });
+}
+
+/** Tells an upload's url from the address of a file on this device. */
+export function isUploaded(photo: string): boolean {
+  return fields.photoUrl.safeParse(photo).success;
+}
+
+export async function uploadPhoto(uri: string): Promise<string> {
+  return (await api.media.upload({ body: await photoForm(uri) })).url;
+}
+
+export function useRetryPhoto(
+  owner: PhotoOwner,
+): Action<{ id: string; uri: string }, MenuItem | Announcement> {
+  return useAction<{ id: string; uri: string }, MenuItem | Announcement>({
+    send: async ({ id, uri }) =>
+      owners[owner].update({ params: { id }, body: { photoUrl: await uploadPhoto(uri) } }),
+    saves: owner,
+    onSuccess: ({ id }) => setUnsentPhoto(id, undefined),
+  });
+}

@@ -1,0 +1,23 @@
+// Form fields that hold text as it was typed, and yield the number that the API takes.
+import { LIMITS, parseCount, parseMoney } from '@roq/domain';
+import { z } from 'zod';
+
+/** `whenEmpty` stands in for an empty field; without it, an empty field is an error. */
+export function typedPrice(currency: string, whenEmpty?: number): z.ZodType<number, string> {
+  return z.string().transform((typed, context) => {
+    const parsed = parseMoney(typed, currency, LIMITS.priceCents);
+    const cents = parsed.ok ? (parsed.cents ?? whenEmpty) : undefined;
+    if (cents === undefined) context.addIssue(parsed.ok ? 'Enter a price.' : parsed.message);
+    return cents ?? z.NEVER;
+  });
+}
+
+/** An empty field means that portions are not counted. */
+export const typedPortions = z.string().transform((typed, context) => {
+  if (typed.trim() === '') return null;
+  const count = parseCount(typed);
+  if (count === null || count > LIMITS.stock) {
+    context.addIssue(`Enter a whole number from 0 to ${LIMITS.stock}, or leave it empty.`);
+  }
+  return count;
+});
