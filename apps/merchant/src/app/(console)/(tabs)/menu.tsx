@@ -1,10 +1,1 @@
-import type { ReactElement } from 'react';
-import { LoadingState, Screen } from '@/components/ui';
-
-export default function MenuRoute(): ReactElement {
-  return (
-    <Screen title="Menu">
-      <LoadingState />
-    </Screen>
-  );
-}
+export { MenuScreen as default } from '@/components/menu/MenuScreen';

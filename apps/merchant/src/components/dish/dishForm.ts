@@ -1,0 +1,102 @@
+// A dish as Item Edit holds it, and the way back from there to what the API takes.
+import {
+  amountText,
+  CHANNEL_LABELS,
+  CHANNELS,
+  channelSchema,
+  fields,
+  LIMITS,
+  type Category,
+  type Channel,
+  type MenuItem,
+  type OptionGroup,
+} from '@roq/domain';
+import { z } from 'zod';
+import { typedPortions, typedPrice } from '@/components/forms/typedNumbers';
+
+/** In place of a category's id: the one named in `newCategory`, which is created with the dish. */
+export const NEW_CATEGORY = '';
+
+export interface DishValues {
+  name: string;
+  priceCents: string;
+  categoryId: string;
+  newCategory: string;
+  description: string;
+  channels: Channel[];
+  optionGroupIds: string[];
+  stock: string;
+  photoUrl: string | null;
+}
+
+export type DishEntry = Omit<DishValues, 'priceCents' | 'stock'> &
+  Pick<MenuItem, 'priceCents' | 'stock'>;
+
+export function dishValues(dish: MenuItem, currency: string): DishValues {
+  return {
+    name: dish.name,
+    priceCents: amountText(dish.priceCents, currency),
+    categoryId: dish.categoryId,
+    newCategory: '',
+    description: dish.description,
+    channels: dish.channels,
+    optionGroupIds: dish.optionGroupIds,
+    stock: String(dish.stock ?? ''),
+    photoUrl: dish.photoUrl,
+  };
+}
+
+export function blankDish(categoryId = NEW_CATEGORY): DishValues {
+  return {
+    name: '',
+    priceCents: '',
+    categoryId,
+    newCategory: '',
+    description: '',
+    channels: [...CHANNELS],
+    optionGroupIds: [],
+    stock: '',
+    photoUrl: null,
+  };
+}
+
+export function dishFormSchema(currency: string): z.ZodType<DishEntry, DishValues> {
+  return z
+    .object({
+      name: fields.name,
+      priceCents: typedPrice(currency),
+      categoryId: z.string(),
+      newCategory: fields.text(LIMITS.name),
+      description: fields.note,
+      channels: z.array(channelSchema).min(1, 'Choose at least one.'),
+      optionGroupIds: z
+        .array(z.string())
+        .max(LIMITS.optionGroupsPerDish, `Choose at most ${LIMITS.optionGroupsPerDish}.`),
+      stock: typedPortions,
+      photoUrl: z.string().nullable(),
+    })
+    .refine(({ categoryId, newCategory }) => categoryId !== NEW_CATEGORY || newCategory !== '', {
+      path: ['newCategory'],
+      error: 'Name the category, such as Mains.',
+      when: () => true,
+    });
+}
+
+export function describeDishField(
+  field: string,
+  dish: DishValues,
+  named: (Category | OptionGroup)[],
+): [name: string, value: string] {
+  const nameOf = (id: string): string | undefined => named.find((each) => each.id === id)?.name;
+  const words: Record<string, [string, string]> = {
+    name: ['The name', dish.name],
+    priceCents: ['The price', dish.priceCents],
+    categoryId: ['The category', nameOf(dish.categoryId) ?? ''],
+    description: ['The description', dish.description],
+    channels: ['Where it is offered', dish.channels.map((each) => CHANNEL_LABELS[each]).join(', ')],
+    optionGroupIds: ['The list of options', dish.optionGroupIds.map(nameOf).join(', ')],
+    stock: ['The portion count', dish.stock || 'not counted'],
+    photoUrl: ['The photo', dish.photoUrl ? 'a new photo' : 'no photo'],
+  };
+  return words[field] ?? [field, ''];
+}

@@ -1,0 +1,19 @@
+import { daysBetween, localTime, type Availability } from '@roq/domain';
+import type { ReactElement } from 'react';
+import { useStoreTime, useToday } from '@/api/time';
+import { StateLabel } from '@/components/ui';
+
+/** Draws nothing for a dish that is on sale with no count. */
+export function AvailabilityLabel({ dish }: { dish: Availability }): ReactElement | null {
+  if (dish.backOnSaleAt) return <BackLabel at={dish.backOnSaleAt} />;
+  if (dish.offSaleReason === 'sold_out') return <StateLabel label="Sold out" tone="late" />;
+  if (!dish.onSale) return <StateLabel label="Off sale" tone="late" />;
+  return dish.stock === null ? null : <StateLabel label={`${dish.stock} left`} tone="accent" />;
+}
+
+function BackLabel({ at }: { at: string }): ReactElement {
+  const back = localTime(at, useStoreTime().zone);
+  const days = daysBetween(useToday(), back.format('YYYY-MM-DD'));
+  const soon = [back.format('HH:mm'), 'tomorrow'][days];
+  return <StateLabel label={`Back ${soon ?? back.format('D MMM')}`} tone="late" />;
+}

@@ -1,0 +1,73 @@
+import { countOf } from '@roq/domain';
+import { router, type Href } from 'expo-router';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleOff from 'lucide-react-native/icons/circle-off';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useSetCategoryOnSale } from '@/api/menu';
+import { ListRow, RowGroup, Sheet } from '@/components/ui';
+import { haptics } from '@/device/haptics';
+import type { MenuSection } from './menuRows';
+
+interface CategorySheetProps {
+  section: MenuSection;
+  onClose: () => void;
+}
+
+export function CategorySheet({
+  section: { category, dishes },
+  onClose,
+}: CategorySheetProps): ReactElement {
+  const setOnSale = useSetCategoryOnSale(category.id);
+  const onSale = dishes.filter((dish) => dish.onSale).length;
+  const takenOff = dishes.filter((dish) => dish.offSaleReason === 'taken_off').length;
+
+  function open(href: Href): void {
+    onClose();
+    router.push(href);
+  }
+
+  async function switchAll(on: boolean): Promise<void> {
+    if (!(await setOnSale.run(on))) return;
+    haptics.success();
+    onClose();
+  }
+
+  return (
+    <Sheet title={category.name} onClose={onClose}>
+      <RowGroup>
+        <ListRow
+          icon={Plus}
+          title="Add a dish here"
+          onPress={() => open({ pathname: '/dishes/new', params: { categoryId: category.id } })}
+        />
+        {dishes.length > 1 && (
+          <ListRow
+            icon={ArrowUpDown}
+            title="Reorder dishes"
+            onPress={() => open(`/categories/${category.id}`)}
+          />
+        )}
+        {onSale > 0 && (
+          <ListRow
+            icon={CircleOff}
+            title="Take all off sale"
+            detail={`${countOf(onSale, 'dish is', 'dishes are')} on sale.`}
+            disabled={setOnSale.disabled}
+            onPress={() => switchAll(false)}
+          />
+        )}
+        {takenOff > 0 && (
+          <ListRow
+            icon={CircleCheck}
+            title="Put all back on sale"
+            detail="A dish with no portions left stays sold out."
+            disabled={setOnSale.disabled}
+            onPress={() => switchAll(true)}
+          />
+        )}
+      </RowGroup>
+    </Sheet>
+  );
+}

@@ -1,0 +1,115 @@
+import { CHANNEL_LABELS, CHANNELS, type MenuItem } from '@roq/domain';
+import { memo, type ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { setAvailability, useShownDish } from '@/api/availability';
+import { useIsOwner, useMoney } from '@/api/store';
+import { PhotoRetry } from '@/components/photos/PhotoRetry';
+import { CardRow, Leader, Row, Tappable, Text, Toggle } from '@/components/ui';
+import { useOffline } from '@/stores/connection';
+import { size, space, useColors } from '@/theme';
+import { AvailabilityLabel } from './AvailabilityLabel';
+import { DishThumbnail } from './DishThumbnail';
+import { OrdersHoldingLine } from './OrdersHolding';
+import { PriceEditor } from './PriceEditor';
+
+interface DishRowProps {
+  dish: MenuItem;
+  first: boolean;
+  last: boolean;
+  editingPrice: boolean;
+  onOpen: (dishId: string) => void;
+  onEditPrice: (dishId: string | undefined) => void;
+}
+
+export const DishRow = memo(function DishRow({
+  dish: saved,
+  first,
+  last,
+  editingPrice,
+  onOpen,
+  onEditPrice,
+}: DishRowProps): ReactElement {
+  const dish = useShownDish(saved);
+  const isOwner = useIsOwner();
+  const offline = useOffline();
+  const wash = useColors().pressed;
+  const { id, name, channels, onSale } = dish;
+  const tone = onSale ? 'text' : 'quiet';
+  const price = useMoney().money(dish.priceCents);
+  const figure = (
+    <Text variant="numberStrong" tone={tone}>
+      {price}
+    </Text>
+  );
+
+  return (
+    <CardRow first={first} last={last}>
+      <Row gap="md" role="group" aria-label={name} style={styles.row}>
+        {/* Under the rest, since a button cannot hold the price's button and the switch. */}
+        <Pressable
+          role="button"
+          aria-label={name}
+          onPress={() => onOpen(id)}
+          style={({ pressed }) => [StyleSheet.absoluteFill, pressed && { backgroundColor: wash }]}
+        />
+        <View style={styles.passive}>
+          <DishThumbnail dish={dish} />
+        </View>
+        <View style={styles.words}>
+          <Text variant="strong" tone={tone} style={styles.passive}>
+            {name}
+          </Text>
+          <Row wrap style={styles.facts}>
+            {isOwner && !offline ? (
+              <Tappable
+                aria-label={`${price}, change the price of ${name}`}
+                onPress={() => onEditPrice(id)}
+                style={styles.price}
+              >
+                {figure}
+                <View style={styles.underline}>
+                  <Leader />
+                </View>
+              </Tappable>
+            ) : (
+              <View style={styles.passive}>{figure}</View>
+            )}
+            <View style={styles.passive}>
+              <AvailabilityLabel dish={dish} />
+            </View>
+            {channels.length < CHANNELS.length && (
+              <Text variant="caption" tone="quiet" style={styles.passive}>
+                {channels.map((channel) => CHANNEL_LABELS[channel]).join(', ')} only
+              </Text>
+            )}
+          </Row>
+        </View>
+        <Toggle
+          label={`${name} on sale`}
+          value={onSale}
+          disabled={offline}
+          onChange={(next) => setAvailability(dish, { onSale: next })}
+        />
+      </Row>
+      {editingPrice && <PriceEditor key={id} dish={saved} onDone={() => onEditPrice(undefined)} />}
+      {!onSale && <OrdersHoldingLine dishId={id} onPress={() => onOpen(id)} />}
+      <PhotoRetry owner="menuItem" id={id} name={name} />
+    </CardRow>
+  );
+});
+
+const PRICE_HEIGHT = 22;
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  words: { flex: 1, gap: space.xxs, pointerEvents: 'box-none' },
+  facts: { rowGap: space.xxs, pointerEvents: 'box-none' },
+  passive: { pointerEvents: 'none' },
+  // The target reaches past the figure into the row's padding, and takes no room for it.
+  price: {
+    marginTop: -space.xs,
+    paddingTop: space.xs,
+    marginBottom: PRICE_HEIGHT + space.xs - size.target,
+  },
+  underline: { flexDirection: 'row', marginTop: -space.sm },
+});

@@ -1,0 +1,134 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { MenuItem } from '@roq/domain';
+import { router } from 'expo-router';
+import Copy from 'lucide-react-native/icons/copy';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Sunrise from 'lucide-react-native/icons/sunrise';
+import Utensils from 'lucide-react-native/icons/utensils';
+import type { ReactElement } from 'react';
+import { useForm, useFormState } from 'react-hook-form';
+import { z } from 'zod';
+import { setAvailability, useShownDish } from '@/api/availability';
+import { useDuplicateDish } from '@/api/menu';
+import { useIsOwner } from '@/api/store';
+import { typedPortions } from '@/components/forms/typedNumbers';
+import { Button, FormField, ListRow, Row, RowGroup, Sheet, SwitchRow } from '@/components/ui';
+import { haptics } from '@/device/haptics';
+import { toast } from '@/lib/toast';
+import { useOffline } from '@/stores/connection';
+import { AvailabilityLabel } from './AvailabilityLabel';
+import { OrdersHoldingList } from './OrdersHolding';
+
+const countSchema = z.object({ stock: typedPortions });
+
+interface DishSheetProps {
+  dish: MenuItem;
+  onClose: () => void;
+}
+
+/** What anyone on the floor may do to a dish, and the owner's way to the rest. */
+export function DishSheet({ dish: saved, onClose }: DishSheetProps): ReactElement {
+  const dish = useShownDish(saved);
+  const offline = useOffline();
+  const isOwner = useIsOwner();
+  const { control, handleSubmit } = useForm({
+    values: { stock: String(saved.stock ?? '') },
+    resetOptions: { keepDirtyValues: true },
+    resolver: zodResolver(countSchema),
+  });
+  const { isDirty, isSubmitting } = useFormState({ control });
+
+  const saveCount = handleSubmit(async ({ stock }) => {
+    if (await setAvailability(dish, { stock })) onClose();
+  });
+
+  function restUntilNextDay(): void {
+    haptics.tap();
+    void setAvailability(dish, { untilNextOpeningDay: true });
+    if (!isDirty) onClose();
+  }
+
+  const saveButton = (
+    <Button
+      large
+      label="Save count"
+      loading={isSubmitting}
+      disabled={offline}
+      onPress={saveCount}
+    />
+  );
+  const ownerActions = isOwner && <OwnerActions dish={dish} onLeave={onClose} />;
+  return (
+    <Sheet
+      title={dish.name}
+      accessory={<AvailabilityLabel dish={dish} />}
+      dirty={isDirty}
+      onClose={onClose}
+      footer={isDirty ? saveButton : ownerActions}
+    >
+      <RowGroup>
+        <SwitchRow
+          icon={Utensils}
+          title="On sale"
+          value={dish.onSale}
+          disabled={offline}
+          onChange={(onSale) => setAvailability(dish, { onSale })}
+        />
+        {dish.backOnSaleAt === null && (
+          <ListRow
+            icon={Sunrise}
+            title="Off until the next opening day"
+            detail="It comes back on sale by itself."
+            disabled={offline}
+            onPress={restUntilNextDay}
+          />
+        )}
+      </RowGroup>
+      <FormField
+        control={control}
+        name="stock"
+        label="Portions left"
+        placeholder="Not counted"
+        hint="Each order counts down, and at 0 the dish sells out."
+        mono
+        inputMode="numeric"
+        selectTextOnFocus
+        enterKeyHint="done"
+        onSubmitEditing={() => offline || saveCount()}
+      />
+      <OrdersHoldingList dishId={dish.id} onPress={onClose} />
+    </Sheet>
+  );
+}
+
+function OwnerActions({ dish, onLeave }: { dish: MenuItem; onLeave: () => void }): ReactElement {
+  const duplicate = useDuplicateDish();
+
+  function edit(id: string): void {
+    onLeave();
+    router.push(`/dishes/${id}`);
+  }
+
+  async function editCopy(): Promise<void> {
+    const copy = await duplicate.run(dish.id);
+    if (!copy) return;
+    toast.success('Copied', { detail: 'The copy stays off sale until you switch it on.' });
+    edit(copy.id);
+  }
+
+  return (
+    <Row wrap>
+      <Button
+        grow
+        large
+        variant="outline"
+        icon={Copy}
+        label="Duplicate"
+        loading={duplicate.pending}
+        disabled={duplicate.disabled}
+        onPress={editCopy}
+      />
+      <Button grow large icon={Pencil} label="Edit dish" onPress={() => edit(dish.id)} />
+    </Row>
+  );
+}

@@ -1,0 +1,86 @@
+import type { Category } from '@roq/domain';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsOwner } from '@/api/store';
+import { IconButton, listPadding, SectionHeading } from '@/components/ui';
+import { space } from '@/theme';
+import { DishRow } from './DishRow';
+import type { MenuRow } from './menuRows';
+
+interface MenuListProps {
+  rows: MenuRow[];
+  /** What the rows were filtered by. A new search starts from the top. */
+  search: string;
+  header?: ReactElement;
+  onOpenDish: (id: string) => void;
+  onOpenCategory: (id: string) => void;
+}
+
+export function MenuList({
+  rows,
+  search,
+  header,
+  onOpenDish,
+  onOpenCategory,
+}: MenuListProps): ReactElement {
+  const [pricedId, setPricedId] = useState<string>();
+  const list = useRef<FlashListRef<MenuRow>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [search]);
+  return (
+    <FlashList
+      ref={list}
+      maintainVisibleContentPosition={{ disabled: true }}
+      data={rows}
+      keyExtractor={({ key }) => key}
+      getItemType={({ kind }) => kind}
+      ListHeaderComponent={header}
+      contentContainerStyle={listPadding}
+      keyboardShouldPersistTaps="handled"
+      renderItem={({ item: row }) =>
+        row.kind === 'heading' ? (
+          <CategoryHeading category={row.category} count={row.count} onOpen={onOpenCategory} />
+        ) : (
+          <DishRow
+            dish={row.dish}
+            first={row.first}
+            last={row.last}
+            editingPrice={row.key === pricedId}
+            onOpen={onOpenDish}
+            onEditPrice={setPricedId}
+          />
+        )
+      }
+    />
+  );
+}
+
+interface CategoryHeadingProps {
+  category: Category;
+  count: number;
+  onOpen: (id: string) => void;
+}
+
+const CategoryHeading = memo(function CategoryHeading({
+  category: { id, name },
+  count,
+  onOpen,
+}: CategoryHeadingProps): ReactElement {
+  const action = useIsOwner() && (
+    <IconButton
+      plain
+      icon={Ellipsis}
+      tone="quiet"
+      label={`Actions for ${name}`}
+      onPress={() => onOpen(id)}
+    />
+  );
+  return (
+    <View style={!action && styles.alone}>
+      <SectionHeading title={name} count={count} action={action} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({ alone: { paddingVertical: space.sm } });
