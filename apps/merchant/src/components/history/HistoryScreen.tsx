@@ -1,0 +1,86 @@
+import { historyChannelSchema, type HistoryChannel } from '@roq/domain';
+import { FlashList } from '@shopify/flash-list';
+import Archive from 'lucide-react-native/icons/archive';
+import { useState, type ReactElement } from 'react';
+import { useHistory } from '@/api/history';
+import { useToday } from '@/api/time';
+import {
+  CardRow,
+  DayPicker,
+  EmptyState,
+  ErrorState,
+  listPadding,
+  Loaded,
+  LoadingState,
+  Screen,
+  Segments,
+} from '@/components/ui';
+import { DayTotal, HISTORY_CHANNEL_LABELS } from './DayTotal';
+import { HistoryRow } from './HistoryRow';
+
+const FILTERS = [
+  { value: 'all', label: 'All' } as const,
+  ...historyChannelSchema.options.map((value) => ({ value, label: HISTORY_CHANNEL_LABELS[value] })),
+];
+
+export function HistoryScreen(): ReactElement {
+  const today = useToday();
+  const [date, setDate] = useState(today);
+  const [filter, setFilter] = useState<HistoryChannel | 'all'>('all');
+  return (
+    <Screen
+      title="History"
+      back="/more"
+      scroll={false}
+      toolbar={
+        <>
+          <DayPicker value={date} max={today} onChange={setDate} />
+          <Segments plain label="Channel" options={FILTERS} value={filter} onChange={setFilter} />
+        </>
+      }
+    >
+      <Day key={date + filter} date={date} channel={filter === 'all' ? undefined : filter} />
+    </Screen>
+  );
+}
+
+function Day({ date, channel }: { date: string; channel?: HistoryChannel }): ReactElement {
+  const history = useHistory(date, channel);
+  const { hasNextPage, fetchNextPage, isFetchNextPageError, error } = history;
+  const readOn = (): void => void (hasNextPage && fetchNextPage({ cancelRefetch: false }));
+  const more = isFetchNextPageError ? (
+    <ErrorState message={error.message} onRetry={readOn} />
+  ) : (
+    <LoadingState />
+  );
+  return (
+    <Loaded query={history}>
+      {({ pages }) => {
+        const entries = pages.flatMap(({ items }) => items);
+        return (
+          <FlashList
+            data={entries}
+            keyExtractor={({ id }) => id}
+            contentContainerStyle={listPadding}
+            onEndReached={readOn}
+            onEndReachedThreshold={2}
+            ListHeaderComponent={pages[0] && <DayTotal day={pages[0]} channel={channel} />}
+            ListFooterComponent={hasNextPage ? more : null}
+            ListEmptyComponent={
+              <EmptyState
+                icon={Archive}
+                title="Nothing on this day"
+                message="Orders show here once they are checked out or cancelled, and tickets once they are served or skipped."
+              />
+            }
+            renderItem={({ item, index }) => (
+              <CardRow first={index === 0} last={index === entries.length - 1}>
+                <HistoryRow entry={item} />
+              </CardRow>
+            )}
+          />
+        );
+      }}
+    </Loaded>
+  );
+}

@@ -1,0 +1,49 @@
+// An archived order and a finished ticket, reduced to the one shape that a History row draws.
+import {
+  countOf,
+  orderHeading,
+  SKIP_REASON_LABELS,
+  type HistoryEntry,
+  type Order,
+  type QueueTicket,
+} from '@roq/domain';
+
+export interface HistoryLine {
+  number: string;
+  title: string;
+  detail: string;
+  at: string;
+  cents: number | null;
+  /** Why this line adds nothing to the day's total. */
+  exception?: { label: string; tone: 'late' | 'quiet' };
+}
+
+export function historyLine(entry: HistoryEntry): HistoryLine {
+  return entry.kind === 'order' ? orderLine(entry) : ticketLine(entry);
+}
+
+function orderLine(order: Order): HistoryLine {
+  const lost = order.state === 'cancelled' ? 'Cancelled' : order.writeOffReason && 'Written off';
+  const dishes = order.lines.map(({ qty, name }) => (qty > 1 ? `${qty}× ${name}` : name));
+  return {
+    number: `#${order.number}`,
+    title: orderHeading(order),
+    detail: order.cancelReason ?? order.writeOffReason ?? dishes.join(', '),
+    at: order.archivedAt ?? order.createdAt,
+    cents: order.totalCents,
+    exception: lost ? { label: lost, tone: 'late' } : undefined,
+  };
+}
+
+function ticketLine(ticket: QueueTicket): HistoryLine {
+  const skipped = ticket.state === 'skipped' && SKIP_REASON_LABELS[ticket.skipReason ?? 'no_show'];
+  const label = skipped || (ticket.spendCents === null && 'No spend');
+  return {
+    number: `No. ${ticket.number}`,
+    title: ['Queue', ticket.name].filter(Boolean).join(' · '),
+    detail: countOf(ticket.partySize, 'guest'),
+    at: ticket.closedAt ?? ticket.takenAt,
+    cents: ticket.spendCents,
+    exception: label ? { label, tone: 'quiet' } : undefined,
+  };
+}
