@@ -7,7 +7,7 @@ export const keys = {
   passkeys: ['passkeys'],
   list: (type: RecordType) => ['list', type],
   record: (type: RecordType, id: string) => ['record', type, id],
-  orderSearch: (number: string) => ['orderSearch', number],
+  cancellation: (id: string) => ['cancellation', id],
   ticketBill: (id: string) => ['ticketBill', id],
   displayBoard: (token: string) => ['displayBoard', token],
   usualSpend: ['usualSpend'],

@@ -3,6 +3,8 @@ import { useEffect, useState } from 'react';
 import { create } from 'zustand';
 
 const HOLD = 1200;
+/** Longer than the gap between the two taps of a double tap. */
+const DOUBLE_TAP = 700;
 
 const useHeld = create<boolean>(() => false);
 let release: ReturnType<typeof setTimeout> | undefined;
@@ -37,7 +39,7 @@ export function useSteady<T>(value: T): T {
 export function useJustChanged<T>(
   subject: string,
   value: T,
-  milliseconds: number,
+  milliseconds = DOUBLE_TAP,
   counts: (before: T, after: T) => boolean = () => true,
 ): boolean {
   const [seen, see] = useState({ subject, value, recent: false });

@@ -1,10 +1,1 @@
-import type { ReactElement } from 'react';
-import { LoadingState, Screen } from '@/components/ui';
-
-export default function OrdersRoute(): ReactElement {
-  return (
-    <Screen title="Orders">
-      <LoadingState />
-    </Screen>
-  );
-}
+export { OrdersScreen as default } from '@/components/orders/OrdersScreen';

@@ -1,0 +1,59 @@
+// The device's half of the push gateway. The server has `send`.
+import { pushSchema, type Push, type PushGateway } from '@roq/domain';
+import { create } from 'zustand';
+import { notifier } from '@/device/notifications';
+import type { NotificationPermission } from '@/device/notificationTypes';
+import { deviceStorage } from '@/device/storage';
+import { randomKey } from '@/lib/randomKey';
+import { onServerEvent } from '@/realtime/events';
+import { useConnection } from '@/stores/connection';
+import { api } from './client';
+import { useAction, type Action } from './useAction';
+
+/** Null until the system has been asked. */
+export const useNotificationPermission = create<NotificationPermission | null>(() => null);
+
+/** For a device that only its socket can reach. */
+function localToken(): string {
+  const token = deviceStorage.getString('pushToken') ?? `local:${randomKey()}`;
+  deviceStorage.set('pushToken', token);
+  return token;
+}
+
+export const pushGateway: Pick<PushGateway, 'register' | 'onReceive'> = {
+  async register() {
+    let permission = await notifier.permission();
+    if (permission === 'undetermined' && notifier.asksUnprompted) permission = await notifier.ask();
+    useNotificationPermission.setState(permission, true);
+    if (permission === 'denied') return null;
+    return (await notifier.systemToken()) ?? localToken();
+  },
+
+  onReceive(handler) {
+    const stopSocket = onServerEvent('push', handler);
+    const stopRelay = notifier.onRemote(({ id, title, body, data }) => {
+      // The socket has brought the same push already.
+      if (useConnection.getState().socketLive) return;
+      const known = pushSchema.shape.data.safeParse(data).data;
+      if (known) handler({ id, title, body, data: known, createdAt: new Date().toISOString() });
+    });
+    return () => {
+      stopSocket();
+      stopRelay();
+    };
+  },
+};
+
+/** Tells the server where this device's pushes go. */
+export async function registerDevice(): Promise<void> {
+  const pushToken = await pushGateway.register();
+  if (pushToken) await api.devices.register({ body: { pushToken } });
+}
+
+export async function allowNotifications(): Promise<void> {
+  useNotificationPermission.setState(await notifier.ask(), true);
+}
+
+export function useSendTestAlert(): Action<void, Push> {
+  return useAction({ send: () => api.devices.testAlert() });
+}

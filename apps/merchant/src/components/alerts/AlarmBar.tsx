@@ -1,0 +1,85 @@
+import { countOf, formatElapsed } from '@roq/domain';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { useNow } from '@/api/time';
+import { useSteady } from '@/components/orders/steadiness';
+import { Icon, Row, Tappable, Text } from '@/components/ui';
+import { makeStyles, radius, size, space, useWidthClass } from '@/theme';
+import { showOrder } from './showOrder';
+import { useAlarm } from './useAlarm';
+
+function OldestAge({ since }: { since: string }): ReactElement {
+  return (
+    <Text variant="numberSmall" tone="onAccent">
+      {`oldest ${formatElapsed(useNow() - Date.parse(since))}`}
+    </Text>
+  );
+}
+
+/** Rings, above every screen, for as long as an order is new. */
+export function AlarmBar(): ReactElement | null {
+  const styles = useStyles();
+  const wide = useWidthClass() !== 'compact';
+  const { waiting, ringing, quiet } = useAlarm();
+  const [oldest] = waiting;
+  // Its coming and going moves the whole screen, so that waits for a finger on the board to leave.
+  if (!useSteady(oldest !== undefined)) return null;
+
+  if (!oldest) {
+    return (
+      <Row style={[styles.bar, styles.done]}>
+        <Icon glyph={Check} tone="good" />
+        <Text variant="strong">No new orders</Text>
+      </Row>
+    );
+  }
+
+  const count = countOf(waiting.length, 'new order');
+  return (
+    <Row role="region" aria-label="Alarm" testID="alarm" gap="xs" style={styles.bar}>
+      <Tappable
+        aria-label={`${count}. View the oldest`}
+        onPress={() => showOrder(oldest, wide)}
+        style={styles.lead}
+      >
+        <Icon glyph={ringing ? BellRing : BellOff} tone="onAccent" />
+        <Row grow wrap style={styles.words}>
+          <Text role="alert" variant="strong" tone="onAccent" maxFontSizeMultiplier={1.5}>
+            {count}
+          </Text>
+          <OldestAge since={oldest.createdAt} />
+        </Row>
+        <Text variant="strong" tone="onAccent" maxFontSizeMultiplier={1.5}>
+          View
+        </Text>
+      </Tappable>
+      <Tappable
+        aria-label="Quiet for a minute"
+        disabled={!ringing}
+        onPress={quiet}
+        style={styles.quiet}
+      >
+        <Text variant="label" tone="onAccent" maxFontSizeMultiplier={1.5} style={styles.pill}>
+          {wide ? 'Quiet for a minute' : 'Quiet 1 min'}
+        </Text>
+      </Tappable>
+    </Row>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  bar: { minHeight: size.control, paddingHorizontal: space.lg, backgroundColor: colors.accentFill },
+  done: { backgroundColor: colors.card },
+  lead: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  words: { rowGap: 0 },
+  quiet: { justifyContent: 'center', marginLeft: space.sm },
+  pill: {
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderWidth: 1,
+    borderRadius: radius.sm,
+    borderColor: colors.onAccent,
+  },
+}));

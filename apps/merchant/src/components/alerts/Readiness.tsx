@@ -1,0 +1,61 @@
+import Bell from 'lucide-react-native/icons/bell';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import Wifi from 'lucide-react-native/icons/wifi';
+import type { ReactElement } from 'react';
+import { allowNotifications, useNotificationPermission } from '@/api/pushGateway';
+import { Button, ListRow, RowGroup, StateLabel } from '@/components/ui';
+import { useSoundBlocked } from '@/device/sound';
+import { openPermissionSettings } from '@/device/systemSettings';
+import { useConnectionStatus } from '@/stores/connection';
+
+const SOUND = {
+  on: { label: 'On', tone: 'good', detail: 'It rings until every new order is accepted.' },
+  off: { label: 'Off', tone: 'late', detail: 'The browser plays sound after one tap on the page.' },
+} as const;
+
+const PERMISSION = {
+  granted: { label: 'Allowed', tone: 'good', detail: 'Shown while the app is in the background.' },
+  denied: { label: 'Denied', tone: 'late', detail: 'The store may miss orders.' },
+  undetermined: { label: 'Not set', tone: 'accent', detail: 'Allow them to see orders elsewhere.' },
+  unavailable: {
+    label: 'None',
+    tone: 'quiet',
+    detail: 'This browser offers none here. Most need HTTPS. Keep this page in front.',
+  },
+} as const;
+
+const CONNECTION = {
+  live: { label: 'Live', tone: 'good', detail: 'Orders arrive as they are placed.' },
+  polling: { label: 'Polling', tone: 'progress', detail: 'Orders arrive within 10 seconds.' },
+  offline: { label: 'Offline', tone: 'late', detail: 'No order can arrive. Check the network.' },
+} as const;
+
+/** The three things that an alert depends on, as they are on this device now. */
+export function Readiness(): ReactElement {
+  const permission = useNotificationPermission() ?? 'undetermined';
+  const checks = [
+    { title: 'Sound', icon: Volume2, ...SOUND[useSoundBlocked() ? 'off' : 'on'] },
+    { title: 'Notifications', icon: Bell, ...PERMISSION[permission] },
+    { title: 'Connection', icon: Wifi, ...CONNECTION[useConnectionStatus()] },
+  ];
+  return (
+    <>
+      <RowGroup>
+        {checks.map(({ label, tone, ...words }) => (
+          <ListRow
+            key={words.title}
+            {...words}
+            testID={`check-${words.title.toLowerCase()}`}
+            trailing={<StateLabel label={label} tone={tone} />}
+          />
+        ))}
+      </RowGroup>
+      {permission === 'undetermined' && (
+        <Button variant="outline" label="Allow notifications" onPress={allowNotifications} />
+      )}
+      {permission === 'denied' && (
+        <Button variant="outline" label="Open settings" onPress={openPermissionSettings} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,95 @@
+// What this device does about pushes, and how it alerts from the background.
+import { countOf, orderHeading, type Order, type Push } from '@roq/domain';
+import { AppState } from 'react-native';
+import { watchOpenOrders } from '@/api/orderWatch';
+import { pushGateway } from '@/api/pushGateway';
+import { queryClient } from '@/api/queryClient';
+import { keys } from '@/api/queryKeys';
+import { isNew } from '@/components/orders/board';
+import { haptics } from '@/device/haptics';
+import { notifier } from '@/device/notifications';
+import type { Notice } from '@/device/notificationTypes';
+import { speaker } from '@/device/sound';
+import type { SoundName } from '@/device/soundFiles';
+import { goToTab } from '@/lib/navigation';
+import { toast } from '@/lib/toast';
+import { useConnection } from '@/stores/connection';
+import { usePreferences } from '@/stores/preferences';
+import { showOrder } from './showOrder';
+
+/** One notification stands for all the new orders, and leaves with the last of them. */
+const NEW_ORDERS = 'new-orders';
+
+function inBackground(): boolean {
+  return AppState.currentState === 'background';
+}
+
+export function sound(name: SoundName): void {
+  speaker.play(name, usePreferences.getState().alarmVolume);
+  haptics.warning();
+}
+
+function announce(waiting: Order[]): void {
+  const [oldest] = waiting;
+  if (!oldest || !inBackground()) return;
+  void notifier.show({
+    id: NEW_ORDERS,
+    title: countOf(waiting.length, 'new order'),
+    body: waiting
+      .slice(0, 4)
+      .map((order) => `#${order.number} ${orderHeading(order)}`)
+      .join('\n'),
+    data: { kind: 'new_order', orderId: oldest.id },
+  });
+}
+
+function tell(push: Push): void {
+  const { kind } = push.data;
+  if (inBackground() || kind === 'test') void notifier.show(push);
+  // A cancellation has its own notice and sound, which do not depend on this push.
+  if (kind === 'order_cancelled') return;
+  sound(kind === 'test' ? 'alarm' : 'chime');
+  toast.info(push.title, { detail: push.body });
+}
+
+/** Returns the function that stops it, and clears what it left on the device. */
+export function startNotifications(): () => void {
+  let waiting: Order[] = [];
+
+  function onOrders(orders: Order[]): void {
+    const before = waiting;
+    waiting = orders.filter(isNew);
+    void notifier.setBadge(waiting.length);
+    if (waiting.length === 0) void notifier.withdraw(NEW_ORDERS);
+    if (waiting.some(({ id }) => !before.some((known) => known.id === id))) announce(waiting);
+  }
+
+  function onPush(push: Push): void {
+    const { kind, orderId } = push.data;
+    const known = waiting.some(({ id }) => id === orderId);
+    const reminder = kind === 'order_reminder';
+    // A push only hints at an order. The list makes the card and the sound, so they come together.
+    if (orderId && (!useConnection.getState().socketLive || (reminder && !known))) {
+      void queryClient.invalidateQueries({ queryKey: keys.list('order') });
+    }
+    if (reminder) announce(waiting);
+    else if (kind !== 'new_order') tell(push);
+  }
+
+  function onOpened({ kind }: Notice['data']): void {
+    if (kind === 'reservation_request') goToTab('/reservations');
+    else if (kind !== 'test') showOrder(waiting[0]);
+  }
+
+  const leaving = AppState.addEventListener('change', () => announce(waiting));
+  const stops = [
+    watchOpenOrders(onOrders),
+    pushGateway.onReceive(onPush),
+    notifier.onOpened(onOpened),
+  ];
+  return () => {
+    leaving.remove();
+    stops.forEach((stop) => stop());
+    onOrders([]);
+  };
+}

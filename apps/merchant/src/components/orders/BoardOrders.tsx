@@ -1,0 +1,75 @@
+import { CHANNEL_LABELS, type Order } from '@roq/domain';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { changeLogOf } from '@/api/records';
+import { Column, EmptyState, listPadding, Row, SectionHeading } from '@/components/ui';
+import { useBoard } from '@/stores/board';
+import { space, useWidthClass } from '@/theme';
+import { inSegment, placeOrders, searchOrders, stageOf, STAGES, type Segment } from './board';
+import { OrderList } from './OrderList';
+import { holdOnTouch, useSteady } from './steadiness';
+
+interface BoardOrdersProps {
+  orders: Order[];
+  segment: Segment;
+}
+
+/** The cards: one list on a phone, and a column for each stage on a tablet. */
+export function BoardOrders({ orders, segment }: BoardOrdersProps): ReactElement {
+  const query = useBoard((board) => board.query?.trim() ?? '');
+  const visit = useBoard((board) => board.visit);
+  const columns = useWidthClass() === 'expanded';
+
+  // A card keeps its place under a finger, and shows the order as it is now, even once closed.
+  const places = placeOrders(useSteady(orders), orders);
+  const open = new Map(orders.map((order) => [order.id, order]));
+  const current = (order: Order): Order => open.get(order.id) ?? changeLogOf('order').newest(order);
+  const shown = query ? searchOrders(places, query) : inSegment(places, segment);
+  const listKey = [visit, segment, query].join();
+
+  if (shown.length === 0) return <NoOrders segment={segment} query={query} />;
+  if (!columns) {
+    return (
+      <Column grow {...holdOnTouch}>
+        <OrderList key={listKey} orders={shown.map(current)} contentContainerStyle={listPadding} />
+      </Column>
+    );
+  }
+  return (
+    <Row grow gap="md" align="stretch" style={styles.columns} {...holdOnTouch}>
+      {STAGES.map((stage) => {
+        const cards = shown.filter((order) => stageOf(order) === stage).map(current);
+        return (
+          <Column key={stage} grow gap="sm" role="group" aria-label={stage}>
+            <SectionHeading title={stage} count={cards.length} />
+            <OrderList key={listKey} orders={cards} />
+          </Column>
+        );
+      })}
+    </Row>
+  );
+}
+
+function NoOrders({ segment, query }: { segment: Segment; query: string }): ReactElement {
+  if (query) {
+    return (
+      <EmptyState
+        icon={SearchX}
+        title="No open order matches"
+        message="Try a number, a table or a name. Finished orders are in History."
+      />
+    );
+  }
+  const kind = segment === 'all' ? 'open' : CHANNEL_LABELS[segment].toLowerCase();
+  return (
+    <EmptyState
+      icon={ReceiptText}
+      title={`No ${kind} orders`}
+      message="A customer's order appears here and rings until it is accepted."
+    />
+  );
+}
+
+const styles = StyleSheet.create({ columns: { paddingHorizontal: space.lg } });

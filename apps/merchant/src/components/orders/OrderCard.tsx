@@ -1,0 +1,20 @@
+import type { Order } from '@roq/domain';
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { OrderTicket } from './OrderTicket';
+import { StepButton } from './StepButton';
+
+/** An open order with its next step. A tap on the ticket opens it. */
+export const OrderCard = memo(function OrderCard({ order }: { order: Order }): ReactElement {
+  return (
+    <OrderTicket
+      order={order}
+      testID={`order-${order.number}`}
+      onOpen={() => router.navigate(`/orders/${order.id}`)}
+      action={<StepButton order={order} style={styles.step} />}
+    />
+  );
+});
+
+const styles = StyleSheet.create({ step: { minWidth: '56%', marginLeft: 'auto' } });

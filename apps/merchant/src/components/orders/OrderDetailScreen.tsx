@@ -1,0 +1,112 @@
+import { canWriteOff, isCooking, tableLabel, type Order, type OrderLine } from '@roq/domain';
+import { router } from 'expo-router';
+import Ban from 'lucide-react-native/icons/ban';
+import CircleMinus from 'lucide-react-native/icons/circle-minus';
+import { useState, type ReactElement } from 'react';
+import { useOrder } from '@/api/lists';
+import { Banner, Button, IconButton, Loaded, Row, Screen } from '@/components/ui';
+import { useOffline } from '@/stores/connection';
+import { CancelSheet, RemoveLineSheet, WriteOffSheet } from './CorrectionSheets';
+import { OrderTicket } from './OrderTicket';
+import { OrderTimeline } from './OrderTimeline';
+import { StepButton } from './StepButton';
+
+type Correction = 'cancel' | 'writeOff' | OrderLine;
+
+/** An order in full, open or archived. */
+export function OrderDetailScreen({ id }: { id: string }): ReactElement {
+  const query = useOrder(id);
+  const order = query.data;
+  const [correction, setCorrection] = useState<Correction | null>(null);
+  return (
+    <Screen
+      back="/orders"
+      title={order ? `Order ${order.number}` : 'Order'}
+      footer={order && !order.archivedAt && <Actions order={order} onCorrect={setCorrection} />}
+    >
+      <Loaded query={query}>
+        {(loaded) => <Details order={loaded} onCorrect={setCorrection} />}
+      </Loaded>
+      {order && (
+        <CorrectionSheet order={order} kind={correction} onClose={() => setCorrection(null)} />
+      )}
+    </Screen>
+  );
+}
+
+interface PartProps {
+  order: Order;
+  onCorrect: (correction: Correction) => void;
+}
+
+function Details({ order, onCorrect }: PartProps): ReactElement {
+  const offline = useOffline();
+  const { cancelReason, writeOffReason, table, tableId } = order;
+  const lost = cancelReason ?? writeOffReason;
+  const removeButton = (line: OrderLine): ReactElement => (
+    <IconButton
+      plain
+      icon={CircleMinus}
+      tone="quiet"
+      label={`Remove ${line.name}`}
+      disabled={offline}
+      onPress={() => onCorrect(line)}
+    />
+  );
+  return (
+    <>
+      {lost ? <Banner tone="late" icon={Ban} title={lost} detail="It counts in no total." /> : null}
+      <OrderTicket
+        order={order}
+        testID="order-detail"
+        // Taking the last line off is cancelling.
+        lineAction={isCooking(order) && order.lines.length > 1 ? removeButton : undefined}
+      />
+      {table && tableId && !order.archivedAt ? (
+        <Button
+          variant="outline"
+          label={`See the bill of ${tableLabel(table)}`}
+          onPress={() => router.navigate(`/tables/${tableId}`)}
+        />
+      ) : null}
+      <OrderTimeline order={order} />
+    </>
+  );
+}
+
+function Actions({ order, onCorrect }: PartProps): ReactElement {
+  const offline = useOffline();
+  const cancellable = isCooking(order);
+  return (
+    <Row wrap>
+      {(cancellable || canWriteOff(order)) && (
+        <Button
+          large
+          variant="danger"
+          label={cancellable ? 'Cancel' : 'Write off'}
+          disabled={offline}
+          onPress={() => onCorrect(cancellable ? 'cancel' : 'writeOff')}
+        />
+      )}
+      <StepButton large grow order={order} />
+    </Row>
+  );
+}
+
+/** A sheet leaves by itself when another device has put its correction out of reach. */
+function CorrectionSheet({
+  kind,
+  ...props
+}: {
+  order: Order;
+  kind: Correction | null;
+  onClose: () => void;
+}): ReactElement | null {
+  const { order } = props;
+  if (kind === null) return null;
+  if (kind === 'writeOff') return canWriteOff(order) ? <WriteOffSheet {...props} /> : null;
+  if (!isCooking(order)) return null;
+  if (kind === 'cancel') return <CancelSheet {...props} />;
+  const line = order.lines.find(({ lineNo }) => lineNo === kind.lineNo);
+  return line ? <RemoveLineSheet {...props} line={line} /> : null;
+}

@@ -1,0 +1,95 @@
+import { orderHeading, type Order } from '@roq/domain';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { useMoney } from '@/api/store';
+import { Card, Column, Icon, Row, Tappable, TearLine, Text } from '@/components/ui';
+import { makeStyles, radius, space } from '@/theme';
+import { waitingSince } from './board';
+import { Age, useEdge } from './OrderAge';
+import { OrderLines } from './OrderLines';
+import { OrderStateLabel } from './OrderStateLabel';
+
+interface OrderTicketProps extends ComponentProps<typeof OrderLines> {
+  /** Makes all above the tear line one target. */
+  onOpen?: () => void;
+  /** Beside the total. */
+  action?: ReactNode;
+  testID?: string;
+}
+
+/** An order as a paper ticket. */
+export function OrderTicket({
+  order,
+  lineAction,
+  onOpen,
+  action,
+  testID,
+}: OrderTicketProps): ReactElement {
+  const styles = useStyles();
+  const { money } = useMoney();
+  const edge = useEdge(order);
+  const content = (
+    <>
+      <Heading order={order} />
+      {order.deliveryAddress ? (
+        <Row align="flex-start">
+          <Icon glyph={MapPin} tone="quiet" />
+          <Text grow selectable={!onOpen} style={styles.words}>
+            {order.deliveryAddress}
+          </Text>
+        </Row>
+      ) : null}
+      {order.note ? (
+        <Row align="flex-start" style={styles.note}>
+          <Icon glyph={MessageSquareWarning} tone="late" />
+          <Text grow variant="strong" tone="late" style={styles.words}>
+            {order.note}
+          </Text>
+        </Row>
+      ) : null}
+      <OrderLines order={order} lineAction={lineAction} />
+    </>
+  );
+  return (
+    <Card flush edge={edge} testID={testID}>
+      {onOpen ? (
+        <Tappable role="link" onPress={() => onOpen()} style={styles.body}>
+          {content}
+        </Tappable>
+      ) : (
+        <Column style={styles.body}>{content}</Column>
+      )}
+      <TearLine />
+      <Row wrap justify="space-between" style={styles.foot}>
+        {!action && <Text variant="strong">Total</Text>}
+        <Text variant="numberLarge">{money(order.totalCents)}</Text>
+        {action}
+      </Row>
+    </Card>
+  );
+}
+
+function Heading({ order }: { order: Order }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Row>
+      <Text variant="numberLarge">{`#${order.number}`}</Text>
+      <Text grow variant="strong" numberOfLines={3} style={styles.words}>
+        {orderHeading(order)}
+      </Text>
+      <Row wrap justify="flex-end" style={styles.status}>
+        <OrderStateLabel order={order} />
+        {!order.archivedAt && <Age since={waitingSince(order)} />}
+      </Row>
+    </Row>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  body: { padding: space.md, paddingRight: space.lg, gap: space.sm },
+  status: { maxWidth: '50%', rowGap: 0 },
+  words: { textAlign: 'left' },
+  note: { padding: space.sm, borderRadius: radius.sm, backgroundColor: colors.lateTint },
+  foot: { padding: space.md, paddingRight: space.lg },
+}));

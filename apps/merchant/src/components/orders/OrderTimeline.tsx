@@ -1,0 +1,52 @@
+import { ORDER_STATE_LABELS, type Order } from '@roq/domain';
+import type { ReactElement } from 'react';
+import { useStoreTime } from '@/api/time';
+import { Card, Column, Leader, Row, SectionHeading, Text } from '@/components/ui';
+
+interface Happening {
+  at: string;
+  what: string;
+  why?: string | null;
+}
+
+function happeningsOf(order: Order): Happening[] {
+  const steps = order.history.map(({ state, at }, index): Happening => {
+    if (state === 'cancelled') return { at, what: 'Cancelled', why: order.cancelReason };
+    if (state === 'archived' && order.writeOffReason) {
+      return { at, what: 'Written off', why: order.writeOffReason };
+    }
+    const source = order.customerId ? 'Placed by the customer' : 'Entered by staff';
+    return { at, what: ORDER_STATE_LABELS[state], why: index === 0 ? source : null };
+  });
+  const removals = order.removedLines.map(({ at, qty, name, reason }) => ({
+    at,
+    what: 'Line removed',
+    why: `${qty}× ${name}: ${reason}`,
+  }));
+  return [...steps, ...removals].sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
+}
+
+export function OrderTimeline({ order }: { order: Order }): ReactElement {
+  const { when } = useStoreTime();
+  return (
+    <>
+      <SectionHeading title="History" />
+      <Card role="list" aria-label="History">
+        {happeningsOf(order).map(({ at, what, why }, index) => (
+          <Column key={index} role="listitem" gap="none">
+            <Row wrap>
+              <Text variant="strong">{what}</Text>
+              <Leader />
+              <Text variant="number">{when(at)}</Text>
+            </Row>
+            {why ? (
+              <Text variant="caption" tone="quiet">
+                {why}
+              </Text>
+            ) : null}
+          </Column>
+        ))}
+      </Card>
+    </>
+  );
+}

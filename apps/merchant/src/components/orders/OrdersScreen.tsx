@@ -1,0 +1,76 @@
+import { channelSchema } from '@roq/domain';
+import { router, useLocalSearchParams } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import { useEffect, type ReactElement } from 'react';
+import { useOpenOrders } from '@/api/lists';
+import { NotificationsBanner } from '@/components/alerts/NotificationsBanner';
+import { PausedBanner } from '@/components/store/PauseControl';
+import { TablesView } from '@/components/tables/TablesView';
+import { IconButton, Loaded, Screen } from '@/components/ui';
+import { turnBoardTo, useBoard } from '@/stores/board';
+import { BoardOrders } from './BoardOrders';
+import { BoardToolbar, useSegment } from './BoardToolbar';
+import { ToCookView } from './ToCookView';
+
+/** `/orders?channel=takeout` turns the board once, and then leaves it to the user. */
+function useChannelLink(): void {
+  const linked = channelSchema.safeParse(useLocalSearchParams().channel).data;
+  useEffect(() => {
+    if (!linked) return;
+    turnBoardTo(linked);
+    router.setParams({ channel: undefined });
+  }, [linked]);
+}
+
+function BoardActions(): ReactElement {
+  const segment = useSegment();
+  const params = segment === 'all' ? {} : { channel: segment };
+  return (
+    <>
+      <IconButton icon={ScanLine} label="Scan" onPress={() => router.navigate('/scan')} />
+      <IconButton
+        icon={Plus}
+        label="New order"
+        onPress={() => router.navigate({ pathname: '/orders/new', params })}
+      />
+    </>
+  );
+}
+
+function Toolbar(): ReactElement {
+  return (
+    <>
+      <NotificationsBanner />
+      <PausedBanner />
+      <BoardToolbar orders={useOpenOrders().data ?? []} />
+    </>
+  );
+}
+
+function Board(): ReactElement {
+  const query = useOpenOrders();
+  const view = useBoard((board) => board.view);
+  const segment = useSegment();
+  if (view === 'tables') return <TablesView />;
+  return (
+    <Loaded query={query}>
+      {(orders) =>
+        view === 'cook' ? (
+          <ToCookView orders={orders} />
+        ) : (
+          <BoardOrders orders={orders} segment={segment} />
+        )
+      }
+    </Loaded>
+  );
+}
+
+export function OrdersScreen(): ReactElement {
+  useChannelLink();
+  return (
+    <Screen wide scroll={false} title="Orders" actions={<BoardActions />} toolbar={<Toolbar />}>
+      <Board />
+    </Screen>
+  );
+}

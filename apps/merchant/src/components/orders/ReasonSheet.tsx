@@ -1,0 +1,76 @@
+import { fields } from '@roq/domain';
+import { useState, type ReactElement } from 'react';
+import { Button, Choice, Row, Sheet, Text, TextField } from '@/components/ui';
+import { useOffline } from '@/stores/connection';
+
+interface ReasonSheetProps {
+  title: string;
+  /** What will happen. */
+  consequence: string;
+  /** The usual reasons, each one tap. */
+  suggestions: string[];
+  confirmLabel: string;
+  /** Resolves to nothing when it failed, and then the sheet stays with what was typed. */
+  onConfirm: (reason: string) => Promise<unknown>;
+  onClose: () => void;
+}
+
+/** Asks why, before something that cannot be taken back. */
+export function ReasonSheet(props: ReasonSheetProps): ReactElement {
+  const { title, consequence, suggestions, confirmLabel, onConfirm, onClose } = props;
+  const offline = useOffline();
+  const [reason, setReason] = useState('');
+  const [error, setError] = useState<string>();
+  const [sending, setSending] = useState(false);
+
+  function change(text: string): void {
+    setReason(text);
+    setError(undefined);
+  }
+
+  async function submit(): Promise<void> {
+    const checked = fields.reason.safeParse(reason);
+    if (!checked.success) return setError(checked.error.issues[0]?.message);
+    setSending(true);
+    if (await onConfirm(checked.data)) onClose();
+    else setSending(false);
+  }
+
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      dirty={reason.trim() !== '' && !suggestions.includes(reason)}
+      footer={
+        <Button
+          large
+          variant="danger"
+          label={confirmLabel}
+          loading={sending}
+          disabled={offline}
+          onPress={submit}
+        />
+      }
+    >
+      <Text tone="quiet">{consequence}</Text>
+      <Row wrap role="radiogroup" aria-label="Usual choices">
+        {suggestions.map((suggestion) => (
+          <Choice
+            key={suggestion}
+            role="radio"
+            label={suggestion}
+            selected={reason === suggestion}
+            onPress={() => change(suggestion)}
+          />
+        ))}
+      </Row>
+      <TextField
+        label="Reason"
+        value={reason}
+        error={error}
+        onChangeText={change}
+        onSubmitEditing={submit}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,50 @@
+import { nextStep, ORDER_STATE_LABELS, type Order } from '@roq/domain';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { useAdvanceOrder } from '@/api/orderActions';
+import { Button, type ButtonProps } from '@/components/ui';
+import { haptics } from '@/device/haptics';
+import { useOffline } from '@/stores/connection';
+import { isNew } from './board';
+import { holdSteady, useJustChanged } from './steadiness';
+
+interface StepButtonProps extends Pick<ButtonProps, 'large' | 'grow' | 'style'> {
+  order: Order;
+  /** In place of the step's own word, when that step archives the order. */
+  checkoutLabel?: string;
+}
+
+/**
+ * Moves an order one step on. After any change of state it rests, so that a tap meant for the last
+ * step never lands on the next one.
+ */
+export function StepButton({ order, checkoutLabel, ...look }: StepButtonProps): ReactElement {
+  const offline = useOffline();
+  const advance = useAdvanceOrder();
+  const resting = useJustChanged(order.id, order.state);
+  const step = nextStep(order);
+  // A list hands this button on to another order while the request is still out.
+  const sending = advance.sending?.id === order.id;
+
+  if (!step || resting) {
+    const label = order.state === 'archived' ? 'Checked out' : ORDER_STATE_LABELS[order.state];
+    const icon = order.state === 'cancelled' ? undefined : Check;
+    return <Button {...look} disabled variant="outline" icon={icon} label={label} onPress={noop} />;
+  }
+  return (
+    <Button
+      {...look}
+      variant={isNew(order) || look.large ? 'primary' : 'outline'}
+      label={(step.checksOut && checkoutLabel) || step.label}
+      loading={sending}
+      disabled={offline}
+      onPress={() => {
+        holdSteady();
+        haptics.tap();
+        void advance.run(order);
+      }}
+    />
+  );
+}
+
+function noop(): void {}
