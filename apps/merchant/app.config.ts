@@ -74,7 +74,14 @@ const config: ExpoConfig = {
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
-    ['expo-notifications', { icon: './assets/images/notification-icon.png', color: AMBER }],
+    [
+      'expo-notifications',
+      {
+        icon: './assets/images/notification-icon.png',
+        color: AMBER,
+        sounds: ['./assets/sounds/alarm.wav', './assets/sounds/chime.wav'],
+      },
+    ],
     // Android cannot allow plain HTTP by address range, so the sign-in screen draws that line.
     ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
     ...sourceMapUpload,

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StoreAlerts } from '@/components/alerts/StoreAlerts';
 import { ConsoleFrame } from '@/components/shell/ConsoleFrame';
 
 // A screen opened by its address still has the tabs beneath it.
@@ -7,7 +8,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 export default function ConsoleLayout(): ReactElement {
   return (
-    <ConsoleFrame>
+    <ConsoleFrame alarm={<StoreAlerts />}>
       <Stack screenOptions={{ headerShown: false }} />
     </ConsoleFrame>
   );

@@ -1,4 +1,10 @@
-import { isCooking, type MenuItem, type OptionGroup, type Order, type OrderLine } from '@roq/domain';
+import {
+  isCooking,
+  type MenuItem,
+  type OptionGroup,
+  type Order,
+  type OrderLine,
+} from '@roq/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMenuItems, useOptionGroups } from '@/api/lists';

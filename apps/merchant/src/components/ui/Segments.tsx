@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { haptics } from '@/device/haptics';
-import { makeStyles, radius, space } from '@/theme';
+import { fonts, makeStyles, radius, space } from '@/theme';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -9,13 +9,15 @@ export interface Segment<T> {
   value: T;
   label: string;
   count?: number;
+  /** How many of them are new. It is flagged in amber, also while another segment shows. */
+  waiting?: number;
 }
 
 interface SegmentsProps<T> {
   /** Names the group for a screen reader. */
   label: string;
   options: readonly Segment<T>[];
-  value: T;
+  value: T | null;
   onChange: (value: T) => void;
   /** Words alone, for a second level under the boxed one. */
   plain?: boolean;
@@ -35,12 +37,13 @@ export function Segments<T extends string | number>({
       {options.map((option) => {
         const selected = option.value === value;
         const plainTone = selected ? 'accent' : 'quiet';
+        const name = [option.label, option.count].join(' ').trim();
         return (
           <Tappable
             key={option.value}
             role="tab"
             aria-selected={selected}
-            aria-label={[option.label, option.count].join(' ').trim()}
+            aria-label={option.waiting ? `${name}, ${option.waiting} new` : name}
             onPress={() => {
               haptics.tap();
               onChange(option.value);
@@ -58,6 +61,16 @@ export function Segments<T extends string | number>({
                 {option.count}
               </Text>
             )}
+            {option.waiting ? (
+              <Text
+                variant="eyebrow"
+                tone="onAccent"
+                maxFontSizeMultiplier={1.2}
+                style={styles.flag}
+              >
+                {`${option.waiting} new`}
+              </Text>
+            ) : null}
           </Tappable>
         );
       })}
@@ -127,6 +140,17 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: radius.md,
     borderColor: colors.hairline,
     backgroundColor: colors.card,
+  },
+  flag: {
+    position: 'absolute',
+    top: -space.sm,
+    right: space.sm,
+    paddingHorizontal: 6,
+    overflow: 'hidden',
+    borderRadius: radius.sm,
+    backgroundColor: colors.accentFill,
+    fontFamily: fonts.monoBold,
+    letterSpacing: 0.3,
   },
   share: { flexGrow: 1 },
   chosen: { borderColor: colors.accentFill, backgroundColor: colors.tint },
