@@ -1,9 +1,9 @@
 import { canWriteOff, isCooking, tableLabel, type Order, type OrderLine } from '@roq/domain';
-import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import { useState, type ReactElement } from 'react';
 import { useOrder } from '@/api/lists';
+import { openBill } from '@/components/tables/links';
 import { Banner, Button, IconButton, Loaded, Row, Screen } from '@/components/ui';
 import { useOffline } from '@/stores/connection';
 import { CancelSheet, RemoveLineSheet, WriteOffSheet } from './CorrectionSheets';
@@ -66,7 +66,7 @@ function Details({ order, onCorrect }: PartProps): ReactElement {
         <Button
           variant="outline"
           label={`See the bill of ${tableLabel(table)}`}
-          onPress={() => router.navigate(`/tables/${tableId}`)}
+          onPress={() => openBill(tableId)}
         />
       ) : null}
       <OrderTimeline order={order} />
