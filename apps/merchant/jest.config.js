@@ -1,7 +1,8 @@
 const path = require('node:path');
 
 // pnpm keeps packages under .pnpm/NAME@VERSION. These ship untranspiled or as ES modules only.
-const UNTRANSPILED = 'react-native|expo|@gorhom|@shopify|@sentry|standard-navigation';
+const UNTRANSPILED =
+  'react-native|expo|@gorhom|@shopify|@sentry|standard-navigation|countries-and|country-to';
 const icons = path.dirname(require.resolve('lucide-react-native/icons/x'));
 
 function project(platform) {
@@ -10,9 +11,10 @@ function project(platform) {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testMatch: ['**/*.test.ts?(x)'],
-    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts', '<rootDir>/test/fakeServer.ts'],
     transformIgnorePatterns: [`/node_modules/\\.pnpm/(?![^/]*(${UNTRANSPILED}))`],
     moduleNameMapper: {
+      '^@test/(.*)$': '<rootDir>/test/$1',
       '^@/(.*)$': '<rootDir>/src/$1',
       '^lucide-react-native/icons/(.*)$': `${icons}/$1.js`,
       '^axios$': require.resolve('axios'),

@@ -32,7 +32,7 @@ async function readList<Type extends RecordType>(
 export function useLiveList<Type extends RecordType, Selected = Records[Type][]>(
   type: Type,
   select?: (records: Records[Type][]) => Selected,
-): UseQueryResult<Selected> {
+): UseQueryResult<NoInfer<Selected>> {
   const socketLive = useConnection((connection) => connection.socketLive);
   return useQuery({
     queryKey: keys.list(type),
@@ -48,7 +48,7 @@ export function useLiveList<Type extends RecordType, Selected = Records[Type][]>
 
 type ListHook<Type extends RecordType> = <Selected = Records[Type][]>(
   select?: (records: Records[Type][]) => Selected,
-) => UseQueryResult<Selected>;
+) => UseQueryResult<NoInfer<Selected>>;
 
 export const useOpenOrders: ListHook<'order'> = (select) => useLiveList('order', select);
 export const useTickets: ListHook<'ticket'> = (select) => useLiveList('ticket', select);

@@ -1,8 +1,9 @@
 // "Offline" means that our server does not answer. One failed request proves little, so it only
 // prompts a health check, and that check decides.
+import { createApi, type Api } from '@roq/client';
+import { backoff } from '@/lib/backoff';
 import { useConnection } from '@/stores/connection';
 import { useSession } from '@/stores/session';
-import { backoff } from '@/lib/backoff';
 import { api } from './client';
 import { refetchEverything } from './queryClient';
 
@@ -11,6 +12,18 @@ const CHECK_TIMEOUT = 4_000;
 let checking: AbortController | undefined;
 let retry: ReturnType<typeof setTimeout> | undefined;
 let failures = 0;
+
+function isHealthy(client: Api, signal?: AbortSignal): Promise<boolean> {
+  return client.system.health({ signal, timeout: CHECK_TIMEOUT }).then(
+    // A Wi-Fi sign-in page answers 200 too.
+    (answer) => answer?.status === 'ok',
+    () => false,
+  );
+}
+
+export function isServerAt(serverUrl: string): Promise<boolean> {
+  return isHealthy(createApi({ baseUrl: () => serverUrl, token: () => null }));
+}
 
 export function stopCheckingServer(): void {
   clearTimeout(retry);
@@ -23,11 +36,7 @@ export async function checkServer(): Promise<void> {
   stopCheckingServer();
   if (!useSession.getState().serverUrl) return;
   const { signal } = (checking = new AbortController());
-  const reachable = await api.system.health({ signal, timeout: CHECK_TIMEOUT }).then(
-    // A Wi-Fi sign-in page answers 200 too.
-    (answer) => answer?.status === 'ok',
-    () => false,
-  );
+  const reachable = await isHealthy(api, signal);
   if (signal.aborted) return;
   checking = undefined;
 

@@ -1,1 +1,1 @@
-export { LoadingState as default } from '@/components/ui';
+export { FirstStoreScreen as default } from '@/components/account/FirstStoreScreen';

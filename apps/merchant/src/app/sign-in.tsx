@@ -1,1 +1,1 @@
-export { LoadingState as default } from '@/components/ui';
+export { SignInScreen as default } from '@/components/account/SignInScreen';

@@ -1,10 +1,1 @@
-import type { ReactElement } from 'react';
-import { LoadingState, Screen } from '@/components/ui';
-
-export default function DashboardRoute(): ReactElement {
-  return (
-    <Screen title="Dashboard">
-      <LoadingState />
-    </Screen>
-  );
-}
+export { DashboardScreen as default } from '@/components/dashboard/DashboardScreen';

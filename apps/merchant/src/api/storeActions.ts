@@ -1,0 +1,37 @@
+import type { InputOf, Member, PAUSE_MINUTES, Routes, Store } from '@roq/domain';
+import { useMembership } from '@/stores/account';
+import { refreshMe } from './account';
+import { api } from './client';
+import { useAction, type Action } from './useAction';
+
+type NewStore = InputOf<Routes['stores']['create']>['body'];
+export type StoreChange = InputOf<Routes['stores']['update']>['body'];
+
+export function useCreateStore(): Action<NewStore, Store> {
+  return useAction({
+    send: (body, once) => api.stores.create({ body, ...once }),
+    onSuccess: refreshMe,
+  });
+}
+
+export function useAcceptInvite(): Action<string, Member> {
+  return useAction({
+    send: (inviteId, once) => api.invites.accept({ body: { inviteId }, ...once }),
+    onSuccess: refreshMe,
+  });
+}
+
+export function useUpdateStore(): Action<StoreChange, Store> {
+  const id = useMembership(({ store }) => store.id);
+  return useAction({ send: (body) => api.stores.update({ params: { id }, body }), saves: 'store' });
+}
+
+/** Takes the minutes to pause customers' orders for, or null to resume. */
+export function useSetPause(): Action<(typeof PAUSE_MINUTES)[number] | null, Store> {
+  const params = { id: useMembership(({ store }) => store.id) };
+  return useAction({
+    send: (minutes) =>
+      minutes ? api.stores.pause({ params, body: { minutes } }) : api.stores.resume({ params }),
+    saves: 'store',
+  });
+}

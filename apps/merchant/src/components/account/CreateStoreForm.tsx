@@ -1,0 +1,94 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { newStoreSchema, parseCount } from '@roq/domain';
+import { useState, type ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { useCreateStore } from '@/api/storeActions';
+import { HoursEditor } from '@/components/store/HoursEditor';
+import { CurrencyField, TimeZoneField } from '@/components/store/RegionFields';
+import { MONDAY_FIRST, USUAL_SPAN, withSpans } from '@/components/store/weeklyHours';
+import { Button, FormField } from '@/components/ui';
+import { guessRegion } from '@/device/region';
+import { toast } from '@/lib/toast';
+import { EntryPage } from './EntryPage';
+import { SignedInAs } from './SignedInAs';
+
+const schema = newStoreSchema.required({ currency: true }).extend({
+  capacity: z
+    .string()
+    .transform((typed) => parseCount(typed) ?? NaN)
+    .pipe(newStoreSchema.shape.capacity),
+});
+
+export function CreateStoreForm(): ReactElement {
+  const createStore = useCreateStore();
+  const [region] = useState(guessRegion);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: {
+      name: '',
+      capacity: '',
+      hours: withSpans([], MONDAY_FIRST, [USUAL_SPAN]),
+      ...region,
+    },
+  });
+  const create = handleSubmit(
+    (store) => createStore.run(store),
+    // The hours may be scrolled out of view, and have no one field to focus.
+    ({ hours }) => hours?.message && toast.error(hours.message),
+  );
+
+  return (
+    <EntryPage
+      title="Create your store"
+      lead="Joining a team instead? Ask its owner to invite you, and the invite will show here."
+      footer={
+        <Button
+          large
+          label="Create store"
+          loading={createStore.pending}
+          disabled={createStore.disabled}
+          onPress={create}
+        />
+      }
+    >
+      <FormField control={control} name="name" label="Store name" autoCapitalize="words" />
+      <FormField
+        mono
+        control={control}
+        name="capacity"
+        label="Seats"
+        hint="How many guests you can book for a day."
+        inputMode="numeric"
+      />
+      <Controller
+        control={control}
+        name="hours"
+        render={({ field, fieldState }) => (
+          <HoursEditor
+            value={field.value}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="timeZone"
+        render={({ field }) => <TimeZoneField value={field.value} onChange={field.onChange} />}
+      />
+      <Controller
+        control={control}
+        name="currency"
+        render={({ field }) => (
+          <CurrencyField
+            value={field.value}
+            onChange={field.onChange}
+            hint="This is fixed once you take your first order."
+          />
+        )}
+      />
+      <SignedInAs />
+    </EntryPage>
+  );
+}

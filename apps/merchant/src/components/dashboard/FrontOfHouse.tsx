@@ -1,0 +1,51 @@
+import { countOf, currentTicket, ticketsMissingSpend, waitingLine } from '@roq/domain';
+import Banknote from 'lucide-react-native/icons/banknote';
+import type { ReactElement } from 'react';
+import { useTickets } from '@/api/lists';
+import { useReservationDay } from '@/api/reservationDay';
+import { useToday } from '@/api/time';
+import { Banner, Figure, Row } from '@/components/ui';
+import { goToTab } from '@/lib/navigation';
+
+const UNKNOWN = '–';
+
+export function FrontOfHouse(): ReactElement {
+  const tickets = useTickets().data;
+  const bookings = useReservationDay(useToday()).data;
+  const toQueue = (): void => goToTab('/queue');
+  return (
+    <Row wrap align="stretch">
+      <Figure
+        label="Queue no."
+        value={(tickets && currentTicket(tickets)?.number) ?? UNKNOWN}
+        detail="current"
+        onPress={toQueue}
+      />
+      <Figure
+        label="Waiting"
+        value={tickets ? waitingLine(tickets).length : UNKNOWN}
+        detail="in line"
+        onPress={toQueue}
+      />
+      <Figure
+        label="Reserved"
+        value={bookings?.bookedGuests ?? UNKNOWN}
+        detail="guests"
+        onPress={() => goToTab('/reservations')}
+      />
+    </Row>
+  );
+}
+
+export function MissingSpendBanner(): ReactElement | null {
+  const missing = useTickets((tickets) => ticketsMissingSpend(tickets).length).data;
+  if (!missing) return null;
+  return (
+    <Banner
+      icon={Banknote}
+      tone="accent"
+      title={`${countOf(missing, 'served party has', 'served parties have')} no spend`}
+      action={{ label: 'Record', onPress: () => goToTab('/queue?view=served') }}
+    />
+  );
+}

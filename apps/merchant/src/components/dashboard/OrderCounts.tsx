@@ -1,0 +1,85 @@
+import { CHANNEL_LABELS, CHANNELS, type Channel, type Order, type OrderState } from '@roq/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useOpenOrders } from '@/api/lists';
+import { Loaded, Row, RowGroup, Tappable, Text } from '@/components/ui';
+import { goToTab } from '@/lib/navigation';
+import { space, type Tone } from '@/theme';
+
+const STAGES: { label: string; tone: Tone; states: OrderState[] }[] = [
+  { label: 'New', tone: 'accent', states: ['new'] },
+  { label: 'Preparing', tone: 'progress', states: ['accepted', 'preparing'] },
+  { label: 'Ready', tone: 'good', states: ['ready', 'out_for_delivery'] },
+];
+
+function ChannelRow({ channel, orders }: { channel: Channel; orders: Order[] }): ReactElement {
+  const stages = STAGES.map((stage) => ({
+    ...stage,
+    count: orders.filter((order) => order.channel === channel && stage.states.includes(order.state))
+      .length,
+  }));
+  const spoken = stages.map(({ count, label }) => `${count} ${label.toLowerCase()}`).join(', ');
+  return (
+    <Tappable
+      aria-label={`${CHANNEL_LABELS[channel]}: ${spoken}`}
+      onPress={() => goToTab(`/orders?channel=${channel}`)}
+      style={styles.row}
+    >
+      <Text variant="strong" grow>
+        {CHANNEL_LABELS[channel]}
+      </Text>
+      {stages.map(({ label, tone, count }) => (
+        <Text
+          key={label}
+          variant="numberLarge"
+          align="center"
+          tone={count > 0 ? tone : 'quiet'}
+          style={[styles.cell, count === 0 && styles.zero]}
+        >
+          {count}
+        </Text>
+      ))}
+    </Tappable>
+  );
+}
+
+export function OrderCounts(): ReactElement {
+  return (
+    <Loaded query={useOpenOrders()}>
+      {(orders) => (
+        <RowGroup>
+          <Row aria-hidden gap="none" justify="flex-end" style={styles.head}>
+            {STAGES.map(({ label }) => (
+              <Text
+                key={label}
+                variant="caption"
+                tone="quiet"
+                align="center"
+                maxFontSizeMultiplier={1.1}
+                style={styles.cell}
+              >
+                {label}
+              </Text>
+            ))}
+          </Row>
+          {CHANNELS.map((channel) => (
+            <ChannelRow key={channel} channel={channel} orders={orders} />
+          ))}
+        </RowGroup>
+      )}
+    </Loaded>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { padding: space.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 52,
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+  },
+  cell: { width: 68 },
+  zero: { fontSize: 15 },
+});

@@ -1,0 +1,51 @@
+import { CURRENCIES, formatMoney } from '@roq/domain';
+import { getAllCountries, getAllTimezones } from 'countries-and-timezones';
+import countryToCurrency from 'country-to-currency';
+import type { ReactElement } from 'react';
+import { PickOneField, type Option, type PickOneProps } from './PickOneField';
+
+function timeZones(): Option[] {
+  const countries = getAllCountries();
+  // Many capitals, such as Oslo, are only aliases of another country's zone, but people look for them.
+  return Object.values(getAllTimezones({ deprecated: true }))
+    .filter((zone) => zone.name === 'UTC' || (zone.countries[0] && zone.name.includes('/')))
+    .map((zone) => ({
+      value: zone.name,
+      title: zone.name.replaceAll('_', ' '),
+      detail: zone.countries.map((id) => countries[id].name).join(', '),
+    }));
+}
+
+function currencies(): Option[] {
+  const countries = Object.values(getAllCountries());
+  return CURRENCIES.map((code) => ({
+    value: code,
+    title: `${code} · ${formatMoney(1250, code)}`,
+    detail: countries
+      .filter(({ id }) => countryToCurrency[id] === code)
+      .map(({ name }) => name)
+      .join(', '),
+  }));
+}
+
+export function TimeZoneField(props: PickOneProps): ReactElement {
+  return (
+    <PickOneField
+      {...props}
+      label="Time zone"
+      searchLabel="Search by city or country"
+      listOptions={timeZones}
+    />
+  );
+}
+
+export function CurrencyField(props: PickOneProps): ReactElement {
+  return (
+    <PickOneField
+      {...props}
+      label="Currency"
+      searchLabel="Search by code or country"
+      listOptions={currencies}
+    />
+  );
+}

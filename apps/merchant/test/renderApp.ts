@@ -1,0 +1,27 @@
+import { act, cleanup } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+import { queryClient } from '@/api/queryClient';
+import { useConnection } from '@/stores/connection';
+import { beginSession, chooseServer, endSession } from '@/stores/session';
+
+/** Lets timers and the answers that they wait for run. `renderApp` turns fake timers on. */
+export function pass(milliseconds = 0) {
+  return act(() => jest.advanceTimersByTimeAsync(milliseconds));
+}
+
+/** The whole routed app, talking to the fake server. */
+export async function renderApp(initialUrl = '/', { signedIn = true } = {}) {
+  if (signedIn) {
+    chooseServer('http://10.0.0.2:4000');
+    beginSession('token');
+  }
+  await renderRouter('./src/app', { initialUrl });
+  await pass(100);
+}
+
+afterEach(async () => {
+  await cleanup();
+  endSession();
+  queryClient.clear();
+  useConnection.setState(useConnection.getInitialState());
+});
