@@ -1,5 +1,6 @@
-import { historyChannelSchema, type HistoryChannel } from '@roq/domain';
+import { historyChannelSchema, historyQuerySchema, type HistoryChannel } from '@roq/domain';
 import { FlashList } from '@shopify/flash-list';
+import { useLocalSearchParams } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import { useState, type ReactElement } from 'react';
 import { useHistory } from '@/api/history';
@@ -23,10 +24,12 @@ const FILTERS = [
   ...historyChannelSchema.options.map((value) => ({ value, label: HISTORY_CHANNEL_LABELS[value] })),
 ];
 
+/** Starts on the `date` and `channel` of its address, where it has valid ones. */
 export function HistoryScreen(): ReactElement {
+  const asked = historyQuerySchema.safeParse(useLocalSearchParams()).data;
   const today = useToday();
-  const [date, setDate] = useState(today);
-  const [filter, setFilter] = useState<HistoryChannel | 'all'>('all');
+  const [date, setDate] = useState(asked?.date ?? today);
+  const [filter, setFilter] = useState<HistoryChannel | 'all'>(asked?.channel ?? 'all');
   return (
     <Screen
       title="History"

@@ -1,12 +1,12 @@
 // An archived order and a finished ticket, reduced to the one shape that a History row draws.
 import {
-  countOf,
   orderHeading,
-  SKIP_REASON_LABELS,
+  tableLabel,
   type HistoryEntry,
   type Order,
   type QueueTicket,
 } from '@roq/domain';
+import { joinFacts, partyWords, stateOf } from '@/components/queue/ticketWords';
 
 export interface HistoryLine {
   number: string;
@@ -36,12 +36,12 @@ function orderLine(order: Order): HistoryLine {
 }
 
 function ticketLine(ticket: QueueTicket): HistoryLine {
-  const skipped = ticket.state === 'skipped' && SKIP_REASON_LABELS[ticket.skipReason ?? 'no_show'];
+  const skipped = ticket.state === 'skipped' && stateOf(ticket).label;
   const label = skipped || (ticket.spendCents === null && 'No spend');
   return {
     number: `No. ${ticket.number}`,
-    title: ['Queue', ticket.name].filter(Boolean).join(' · '),
-    detail: countOf(ticket.partySize, 'guest'),
+    title: joinFacts('Queue', ticket.table && tableLabel(ticket.table)),
+    detail: partyWords(ticket),
     at: ticket.closedAt ?? ticket.takenAt,
     cents: ticket.spendCents,
     exception: label ? { label, tone: 'quiet' } : undefined,

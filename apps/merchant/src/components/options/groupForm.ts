@@ -3,6 +3,7 @@ import {
   amountText,
   countOf,
   fields,
+  LIMITS,
   nameKey,
   newOptionGroupSchema,
   type MenuItem,
@@ -47,7 +48,7 @@ export function groupFormSchema(currency: string): z.ZodType<GroupEntry, GroupVa
   const row = z
     .object({
       choiceId: z.string().optional(),
-      name: fields.name.or(z.string().trim().length(0)),
+      name: fields.text(LIMITS.name),
       price: typedPrice(currency, 0),
     })
     .refine(({ name, price }) => name !== '' || price === 0, {
