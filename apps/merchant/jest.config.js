@@ -12,6 +12,8 @@ function project(platform) {
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testMatch: ['**/*.test.ts?(x)'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts', '<rootDir>/test/fakeServer.ts'],
+    // Faked microtasks can clear a timer just as it fires, which breaks the fake clock.
+    fakeTimers: { doNotFake: ['nextTick', 'queueMicrotask'] },
     transformIgnorePatterns: [`/node_modules/\\.pnpm/(?![^/]*(${UNTRANSPILED}))`],
     moduleNameMapper: {
       '^@test/(.*)$': '<rootDir>/test/$1',

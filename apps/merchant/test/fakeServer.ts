@@ -54,6 +54,7 @@ export const server = {
     answers.clear();
     server.on(routes.system.health, () => ({ status: 'ok' }));
     server.on(routes.auth.me, () => aMe());
+    server.on(routes.devices.register, ({ body }) => body);
     server.on(routes.stores.status, () => aStatus());
   },
 };

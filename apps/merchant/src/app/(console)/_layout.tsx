@@ -2,9 +2,14 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StoreAlerts } from '@/components/alerts/StoreAlerts';
 import { ConsoleFrame } from '@/components/shell/ConsoleFrame';
+import { CrashScreen } from '@/components/shell/CrashScreen';
 
-// A screen opened by its address still has the tabs beneath it.
-export const unstable_settings = { anchor: '(tabs)' };
+export const unstable_settings = {
+  // A screen opened by its address still has the tabs beneath it.
+  anchor: '(tabs)',
+  // A screen that breaks leaves the socket, the alarm and the other screens running.
+  screenErrorBoundary: CrashScreen,
+};
 
 export default function ConsoleLayout(): ReactElement {
   return (

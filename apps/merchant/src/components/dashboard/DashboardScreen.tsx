@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useIsOwner } from '@/api/store';
+import { NotificationsBanner } from '@/components/alerts/NotificationsBanner';
 import { PauseControl, PausedBanner } from '@/components/store/PauseControl';
 import { ServiceSwitches } from '@/components/store/ServiceSwitches';
 import { Column, Row, Screen, SectionHeading, Text } from '@/components/ui';
@@ -16,6 +17,7 @@ export function DashboardScreen(): ReactElement {
   return (
     <Screen title="Dashboard" wide={twoColumns}>
       <OpeningStatus />
+      <NotificationsBanner />
       <PausedBanner />
       <MissingSpendBanner />
       {isOwner && <GetReady />}

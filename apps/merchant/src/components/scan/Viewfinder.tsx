@@ -28,7 +28,8 @@ export function Viewfinder({ onCode }: { onCode: (code: string) => void }): Reac
     const title = host.insecure ? 'The camera needs HTTPS' : 'The camera did not start';
     return <Banner icon={CameraOff} title={title} detail={BY_NUMBER} />;
   }
-  if (access === 'denied') return <Banner icon={CameraOff} title="The camera is off" detail={BY_NUMBER} />;
+  if (access === 'denied')
+    return <Banner icon={CameraOff} title="The camera is off" detail={BY_NUMBER} />;
   return (
     <View style={styles.window}>
       {access === 'granted' && focused ? (

@@ -1,4 +1,4 @@
-import { router, type ErrorBoundaryProps } from 'expo-router';
+import type { ErrorBoundaryProps } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, type ReactElement } from 'react';
@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { queryClient } from '@/api/queryClient';
 import { EmptyState } from '@/components/ui';
 import { reportCrash } from '@/device/crashReports';
+import { goToTab } from '@/lib/navigation';
 import { makeStyles } from '@/theme';
 
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
@@ -17,9 +18,9 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
 
   async function startOver(): Promise<void> {
     // Cached data may be what broke the screen.
-    queryClient.clear();
+    queryClient.removeQueries({ type: 'inactive' });
     await retry();
-    router.replace('/');
+    goToTab('/');
   }
 
   return (
@@ -27,7 +28,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
       <EmptyState
         icon={TriangleAlert}
         title="Something went wrong"
-        message="Your orders and tickets are safe on the server. New orders will not ring until you go back."
+        message="Your orders and tickets are safe on the server."
         action={{ label: 'Back to the Dashboard', onPress: startOver }}
       />
     </View>
