@@ -1,5 +1,5 @@
 // An order that a waiter is putting together. Every change is a pure function of the draft.
-import { LIMITS, type Channel, type OrderRequest } from '@roq/domain';
+import { LIMITS, type Channel, type MenuItem, type OrderRequest } from '@roq/domain';
 
 export interface DraftLine {
   itemId: string;
@@ -39,6 +39,15 @@ export function emptyDraft(channel: Channel, tableId: string | null = null): Dra
     lines: [],
     attempt: null,
   };
+}
+
+export function isBlank({ lines, tableName, customerName, deliveryAddress, note }: Draft): boolean {
+  return lines.length === 0 && !(tableName || customerName || deliveryAddress || note);
+}
+
+/** One plain portion. */
+export function lineOf({ id, name, priceCents }: MenuItem): DraftLine {
+  return { itemId: id, name, quotedCents: priceCents, qty: 1, optionIds: [], note: '' };
 }
 
 function recipeOf({ itemId, optionIds, note }: DraftLine): string {

@@ -5,7 +5,7 @@ import { persist } from 'zustand/middleware';
 import { accountStorage, persistIn } from '@/device/storage';
 import { serverNow } from '@/stores/clock';
 import { onSessionEnd } from '@/stores/session';
-import type { Draft } from './draft';
+import { isBlank, type Draft } from './draft';
 
 /** Longer than a shift, and shorter than the server remembers an idempotency key. */
 const DRAFT_LASTS = 12 * HOUR;
@@ -40,14 +40,14 @@ export function dropDraft(slot: string): void {
 /** Last night's half-taken order must not greet today's guests. */
 export function dropOldDrafts(): void {
   for (const [slot, saved] of Object.entries(useDrafts.getState())) {
-    if (saved && serverNow() - saved.savedAt > DRAFT_LASTS) dropDraft(slot);
+    if (saved && (isBlank(saved.draft) || serverNow() - saved.savedAt > DRAFT_LASTS)) dropDraft(slot);
   }
 }
 
 /** A party's unsent round follows it to its new table, unless one is being taken there. */
 export function moveDraft(fromTableId: string, toTableId: string): void {
   const draft = savedDraft(fromTableId);
-  if (!draft || savedDraft(toTableId)?.lines.length) return;
+  if (!draft || draft.attempt || savedDraft(toTableId)?.lines.length) return;
   saveDraft(toTableId, { ...draft, tableId: toTableId });
   dropDraft(fromTableId);
 }

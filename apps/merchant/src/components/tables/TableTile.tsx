@@ -22,7 +22,8 @@ export function TableTile({ bill }: { bill: FloorTable }): ReactElement {
   const styles = useStyles();
   const { money } = useMoney();
   const { table, party, rounds, occupiedSince } = bill;
-  const unsent = portionsOf(useSavedDraft(table.id)?.lines ?? []);
+  const draft = useSavedDraft(table.id);
+ const unsent = portionsOf(draft?.lines ?? []);
   const progress = progressOf(bill);
   return (
     <Card
@@ -50,7 +51,7 @@ export function TableTile({ bill }: { bill: FloorTable }): ReactElement {
         )}
         <Row wrap gap="xs">
           {occupiedSince && <StateLabel {...progress} />}
-          {unsent > 0 && <StateLabel label={`${unsent} unsent`} tone="accent" />}
+          {unsent > 0 && <StateLabel label={draft?.attempt ? 'Unconfirmed' : `${unsent} unsent`} tone="accent" />}
           {!occupiedSince && unsent === 0 && (
             <>
               <Text tone="quiet" grow>

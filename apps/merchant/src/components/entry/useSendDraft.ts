@@ -1,0 +1,42 @@
+import { orderHeading, type Order } from '@roq/domain';
+import { api } from '@/api/client';
+import { queryClient } from '@/api/queryClient';
+import { useAction, type Action } from '@/api/useAction';
+import { haptics } from '@/device/haptics';
+import { randomKey } from '@/lib/randomKey';
+import { toast } from '@/lib/toast';
+import { requestOf } from './draft';
+import { dropDraft, savedDraft, saveDraft } from './drafts';
+
+/** Only these prove that no order was made: a repeat of one that was gets its first answer. */
+const VERDICTS = [400, 404, 413, 422];
+
+/** Takes the total that is on screen. A draft with an attempt repeats that attempt instead. */
+export function useSendDraft(slot: string): Action<number, Order> {
+  return useAction({
+    send: (totalCents: number) => {
+      const draft = savedDraft(slot);
+      if (!draft) return Promise.reject(new Error('This order has already been sent.'));
+      const attempt = draft.attempt ?? { key: randomKey(), body: requestOf(draft, totalCents) };
+      // Saved first, since the app may be closed before the answer comes.
+      saveDraft(slot, { ...draft, attempt });
+      return api.orders.create({ body: attempt.body, idempotencyKey: attempt.key });
+    },
+    saves: 'order',
+    onSuccess: (order) => {
+      dropDraft(slot);
+      haptics.success();
+      toast.success(`Order #${order.number} sent`, { detail: orderHeading(order) });
+    },
+    onError: ({ status }) => {
+      haptics.error();
+      const draft = savedDraft(slot);
+      if (draft && VERDICTS.includes(status)) {
+        saveDraft(slot, { ...draft, attempt: null });
+        // This device's menu, tables or hours were behind.
+        void queryClient.invalidateQueries();
+      }
+      return true;
+    },
+  });
+}
