@@ -8,7 +8,7 @@ import { queryClient } from './queryClient';
 import { keys } from './queryKeys';
 import { changeLogOf } from './records';
 
-const POLL_EVERY = 10_000;
+export const POLL_EVERY = 10_000;
 
 function shownList<Type extends RecordType>(type: Type): Records[Type][] | undefined {
   return queryClient.getQueryData(keys.list(type));

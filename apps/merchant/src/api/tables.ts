@@ -1,10 +1,13 @@
+import type { ApiError } from '@roq/client';
 import {
   billOf,
   MINUTE,
+  type Page,
   type ResponseOf,
   type Routes,
   type Table,
   type TableBill,
+  type TableRange,
 } from '@roq/domain';
 import { api } from './client';
 import { useOpenOrders, useTables } from './lists';
@@ -36,7 +39,7 @@ export function useFloor(): Floor {
   };
 }
 
-type Checkout = ResponseOf<Routes['tables']['checkout']>;
+export type Checkout = ResponseOf<Routes['tables']['checkout']>;
 
 /** Names the rounds and the total that were on screen, so that nothing unseen is checked out. */
 export function useCheckOutTable(): Action<FloorTable, Checkout> {
@@ -70,4 +73,40 @@ export function useMoveParty(id: string): Action<string, ResponseOf<Routes['tabl
 
 export function useFreeTable(id: string): Action<void, Table> {
   return useAction({ send: () => api.tables.free({ params: { id } }), saves: 'table' });
+}
+
+export function useAddTable(): Action<string, Table> {
+  return useAction({
+    send: (name: string, once) => api.tables.create({ body: { name }, ...once }),
+    saves: 'table',
+    onError: isNameTaken,
+  });
+}
+
+export function useAddTableRange(): Action<TableRange, Page<Table>> {
+  return useAction({
+    send: (body: TableRange, once) => api.tables.createRange({ body, ...once }),
+    saves: 'table',
+  });
+}
+
+export function useRenameTable(id: string): Action<string, Table> {
+  return useAction({
+    send: (name: string) => api.tables.update({ params: { id }, body: { name } }),
+    saves: 'table',
+    onError: isNameTaken,
+  });
+}
+
+export function useRotateTableCode(id: string): Action<void, Table> {
+  return useAction({ send: () => api.tables.rotateCode({ params: { id } }), saves: 'table' });
+}
+
+export function useDeleteTable(id: string): Action<void, Table> {
+  return useAction({ send: () => api.tables.remove({ params: { id } }), removes: 'table' });
+}
+
+/** A form shows this beside its field. */
+export function isNameTaken(error: ApiError | null): boolean {
+  return error?.code === 'name_taken';
 }

@@ -1,9 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { newStoreSchema, parseCount } from '@roq/domain';
+import { newStoreSchema } from '@roq/domain';
 import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { z } from 'zod';
 import { useCreateStore } from '@/api/storeActions';
+import { typedCount } from '@/components/forms/typedNumbers';
 import { HoursEditor } from '@/components/store/HoursEditor';
 import { CurrencyField, TimeZoneField } from '@/components/store/RegionFields';
 import { MONDAY_FIRST, USUAL_SPAN, withSpans } from '@/components/store/weeklyHours';
@@ -14,10 +14,7 @@ import { EntryPage } from './EntryPage';
 import { SignedInAs } from './SignedInAs';
 
 const schema = newStoreSchema.required({ currency: true }).extend({
-  capacity: z
-    .string()
-    .transform((typed) => parseCount(typed) ?? NaN)
-    .pipe(newStoreSchema.shape.capacity),
+  capacity: typedCount(newStoreSchema.shape.capacity),
 });
 
 export function CreateStoreForm(): ReactElement {

@@ -14,7 +14,12 @@ interface DraftLineRowProps {
   onEdit: () => void;
 }
 
-export function DraftLineRow({ line, frozen, onQuantity, onEdit }: DraftLineRowProps): ReactElement {
+export function DraftLineRow({
+  line,
+  frozen,
+  onQuantity,
+  onEdit,
+}: DraftLineRowProps): ReactElement {
   const { amount, money } = useMoney();
   const { name, qty, note, optionNames, priceCents, quotedCents, problem } = line;
   return (

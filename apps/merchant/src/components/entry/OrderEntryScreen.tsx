@@ -1,10 +1,4 @@
-import {
-  CHANNEL_LABELS,
-  CHANNEL_SERVICES,
-  CHANNELS,
-  tableLabel,
-  type Channel,
-} from '@roq/domain';
+import { CHANNEL_LABELS, CHANNEL_SERVICES, CHANNELS, tableLabel, type Channel } from '@roq/domain';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { useTables } from '@/api/lists';
@@ -55,7 +49,12 @@ export function OrderEntryScreen({ tableId, channel }: OrderEntryScreenProps): R
       scroll={false}
       wide
       actions={
-        <IconButton icon={Trash} label="Discard order" disabled={isBlank(draft)} onPress={discard} />
+        <IconButton
+          icon={Trash}
+          label="Discard order"
+          disabled={isBlank(draft)}
+          onPress={discard}
+        />
       }
       toolbar={
         !tableId && (

@@ -40,7 +40,8 @@ export function dropDraft(slot: string): void {
 /** Last night's half-taken order must not greet today's guests. */
 export function dropOldDrafts(): void {
   for (const [slot, saved] of Object.entries(useDrafts.getState())) {
-    if (saved && (isBlank(saved.draft) || serverNow() - saved.savedAt > DRAFT_LASTS)) dropDraft(slot);
+    if (saved && (isBlank(saved.draft) || serverNow() - saved.savedAt > DRAFT_LASTS))
+      dropDraft(slot);
   }
 }
 

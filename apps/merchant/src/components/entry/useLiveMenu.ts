@@ -1,7 +1,7 @@
 import type { MenuIndex } from '@roq/domain';
-import { useMemo } from 'react';
-import { useCategories, useMenuItems, useOptionGroups } from '@/api/lists';
-import { groupByCategory, type MenuSection } from '@/components/menu/menuRows';
+import { useOptionGroups } from '@/api/lists';
+import type { MenuSection } from '@/components/menu/menuRows';
+import { useMenuSections, type MenuQuery } from '@/components/menu/useMenuSections';
 
 export interface LiveMenu extends MenuIndex {
   sections: MenuSection[];
@@ -11,27 +11,18 @@ function byId<T extends { id: string }>(records: T[]): Map<string, T> {
   return new Map(records.map((record) => [record.id, record]));
 }
 
-export function useLiveMenu(): {
-  data: LiveMenu | undefined;
-  error: Error | null;
-  refetch: () => unknown;
-} {
-  const queries = [useCategories(), useMenuItems(), useOptionGroups()] as const;
-  const [{ data: categories }, { data: items }, { data: groups }] = queries;
-  const data = useMemo(
-    () =>
-      categories &&
-      items &&
+/** The menu to pick from, and to price by. */
+export function useLiveMenu(): Omit<MenuQuery, 'data'> & { data: LiveMenu | undefined } {
+  const { data: sections, error, refetch } = useMenuSections();
+  const { data: groups, error: groupError, refetch: refetchGroups } = useOptionGroups();
+  return {
+    data: sections &&
       groups && {
-        sections: groupByCategory(categories, items),
-        items: byId(items),
+        sections,
+        items: byId(sections.flatMap(({ dishes }) => dishes)),
         optionGroups: byId(groups),
       },
-    [categories, items, groups],
-  );
-  return {
-    data,
-    error: queries.find(({ error }) => error)?.error ?? null,
-    refetch: () => queries.map(({ refetch }) => refetch()),
+    error: error ?? groupError,
+    refetch: () => Promise.all([refetch(), refetchGroups()]),
   };
 }

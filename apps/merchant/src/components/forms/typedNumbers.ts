@@ -21,3 +21,11 @@ export const typedPortions = z.string().transform((typed, context) => {
   }
   return count;
 });
+
+/** A whole number in any script, which `rule` then checks. */
+export function typedCount(rule: z.ZodType<number, number>): z.ZodType<number, string> {
+  return z
+    .string()
+    .transform((typed) => parseCount(typed) ?? NaN)
+    .pipe(rule);
+}

@@ -2,14 +2,11 @@ import { formatCode } from '@roq/domain';
 import { router } from 'expo-router';
 import Monitor from 'lucide-react-native/icons/monitor';
 import Printer from 'lucide-react-native/icons/printer';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useIsOwner, useStore } from '@/api/store';
-import { useRotateQueueCode } from '@/api/tickets';
 import {
   Column,
-  confirm,
   ListRow,
   QrCode,
   RowGroup,
@@ -21,6 +18,7 @@ import {
 import { toast } from '@/lib/toast';
 import { space, useColors } from '@/theme';
 import { printPoster } from './poster';
+import { ReplaceCodeRow } from './ReplaceCodeRow';
 
 const LARGEST = 400;
 
@@ -49,20 +47,7 @@ function CodeSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { name } = useStore();
   const code = useQueueCode();
   const isOwner = useIsOwner();
-  const rotate = useRotateQueueCode();
   const { width, height } = useWindowDimensions();
-
-  async function replaceCode(): Promise<void> {
-    const agreed = await confirm({
-      title: 'Replace the queue code?',
-      message: 'Every printed copy stops working. Parties already in line keep their numbers.',
-      confirmLabel: 'Replace',
-      destructive: true,
-    });
-    if (agreed && (await rotate.run())) {
-      toast.success('Queue code replaced', { detail: 'Print a new poster for the door.' });
-    }
-  }
 
   function print(): void {
     printPoster(name, code).catch(() => toast.error('The poster could not be printed'));
@@ -84,14 +69,7 @@ function CodeSheet({ onClose }: { onClose: () => void }): ReactElement {
       <RowGroup>
         <ListRow icon={Printer} title="Print a poster" onPress={print} />
         {isOwner && <ListRow icon={Monitor} title="Door displays" onPress={openDisplays} />}
-        {isOwner && (
-          <ListRow
-            icon={RefreshCw}
-            title="Replace the code"
-            disabled={rotate.disabled}
-            onPress={replaceCode}
-          />
-        )}
+        {isOwner && <ReplaceCodeRow />}
       </RowGroup>
     </Sheet>
   );

@@ -23,7 +23,7 @@ export function TableTile({ bill }: { bill: FloorTable }): ReactElement {
   const { money } = useMoney();
   const { table, party, rounds, occupiedSince } = bill;
   const draft = useSavedDraft(table.id);
- const unsent = portionsOf(draft?.lines ?? []);
+  const unsent = portionsOf(draft?.lines ?? []);
   const progress = progressOf(bill);
   return (
     <Card
@@ -51,7 +51,9 @@ export function TableTile({ bill }: { bill: FloorTable }): ReactElement {
         )}
         <Row wrap gap="xs">
           {occupiedSince && <StateLabel {...progress} />}
-          {unsent > 0 && <StateLabel label={draft?.attempt ? 'Unconfirmed' : `${unsent} unsent`} tone="accent" />}
+          {unsent > 0 && (
+            <StateLabel label={draft?.attempt ? 'Unconfirmed' : `${unsent} unsent`} tone="accent" />
+          )}
           {!occupiedSince && unsent === 0 && (
             <>
               <Text tone="quiet" grow>

@@ -1,5 +1,7 @@
 import { formatCode, tableLabel, type Table } from '@roq/domain';
+import { printPage } from '@/device/print';
 import { html, qrMarkup, type PrintedPage } from '@/lib/html';
+import { toast } from '@/lib/toast';
 
 const CSS = `
   @page { margin: 10mm }
@@ -18,7 +20,7 @@ export function tableCode({ storeId, code }: Table): string {
 }
 
 /** Labelled codes, three across, with lines to cut along. */
-export async function codeSheet(storeName: string, tables: Table[]): Promise<PrintedPage> {
+async function codeSheet(storeName: string, tables: Table[]): Promise<PrintedPage> {
   const cards = await Promise.all(
     tables.map(
       async (table) =>
@@ -31,4 +33,12 @@ export async function codeSheet(storeName: string, tables: Table[]): Promise<Pri
     ),
   );
   return { title: `${storeName}: table codes`, css: CSS, body: html`${cards}` };
+}
+
+export async function printCodes(storeName: string, tables: Table[]): Promise<void> {
+  try {
+    await printPage(await codeSheet(storeName, tables));
+  } catch {
+    toast.error('The codes could not be printed');
+  }
 }

@@ -27,6 +27,10 @@ export function progressOf({ rounds, cooking }: TableBill): Progress {
   };
 }
 
-export function orderNumbers(orders: Order[]): string {
-  return orders.map(({ number }) => `#${number}`).join(', ');
+export function heldUpWords(cooking: Order[]): string {
+  const rounds = cooking.map(
+    ({ number, round }) => `#${number}${round ? ` (round ${round})` : ''}`,
+  );
+  const them = cooking.length === 1 ? 'it' : 'them';
+  return `Still cooking: ${rounds.join(', ')}. Mark ${them} ready or cancel ${them} first.`;
 }

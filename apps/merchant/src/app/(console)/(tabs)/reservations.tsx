@@ -1,10 +1,1 @@
-import type { ReactElement } from 'react';
-import { LoadingState, Screen } from '@/components/ui';
-
-export default function ReservationsRoute(): ReactElement {
-  return (
-    <Screen title="Reservations">
-      <LoadingState />
-    </Screen>
-  );
-}
+export { ReservationsScreen as default } from '@/components/reservations/ReservationsScreen';

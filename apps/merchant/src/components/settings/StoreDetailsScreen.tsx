@@ -1,0 +1,110 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { countOf, storeSchema } from '@roq/domain';
+import type { ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTimeZoneImpact } from '@/api/settings';
+import { useStore } from '@/api/store';
+import { useUpdateStore } from '@/api/storeActions';
+import { changesTo } from '@/components/forms/changes';
+import { typedCount } from '@/components/forms/typedNumbers';
+import { CurrencyField, TimeZoneField } from '@/components/store/RegionFields';
+import { Button, confirm, FormField, Screen, useUnsavedGuard } from '@/components/ui';
+import { goBack } from '@/lib/navigation';
+import { toast } from '@/lib/toast';
+
+const schema = storeSchema
+  .pick({ name: true, timeZone: true, currency: true })
+  .extend({ capacity: typedCount(storeSchema.shape.capacity) });
+
+function confirmZone(bookings: number): Promise<boolean> {
+  const shifted =
+    bookings === 0
+      ? 'No future booking is affected.'
+      : `${countOf(bookings, 'future booking')} would show at another hour.`;
+  return confirm({
+    title: 'Change the time zone?',
+    message: `${shifted} Opening hours and holidays follow the new zone.`,
+    confirmLabel: 'Change',
+  });
+}
+
+function confirmCurrency(currency: string): Promise<boolean> {
+  return confirm({
+    title: `Change the currency to ${currency}?`,
+    message: 'Prices are not converted, so check every dish afterwards.',
+    confirmLabel: 'Change',
+  });
+}
+
+export function StoreDetailsScreen(): ReactElement {
+  const store = useStore();
+  const update = useUpdateStore();
+  const impact = useTimeZoneImpact();
+  const { name, timeZone, currency } = store;
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(schema),
+    values: { name, timeZone, currency, capacity: String(store.capacity) },
+    resetOptions: { keepDirtyValues: true },
+  });
+  const release = useUnsavedGuard(formState.isDirty);
+
+  const save = handleSubmit(async (edited) => {
+    const { changes } = changesTo(store, edited);
+    if (changes.timeZone) {
+      const shift = await impact.run(changes.timeZone);
+      if (!shift || !(await confirmZone(shift.bookings))) return;
+    }
+    if (changes.currency && !(await confirmCurrency(changes.currency))) return;
+    if (!(await update.run(changes))) return;
+    toast.success('Store details saved');
+    release();
+    goBack('/settings');
+  });
+
+  return (
+    <Screen
+      title="Store details"
+      back="/settings"
+      footer={
+        <Button
+          large
+          label="Save"
+          loading={update.pending || impact.pending}
+          disabled={update.disabled}
+          onPress={save}
+        />
+      }
+    >
+      <FormField control={control} name="name" label="Store name" autoCapitalize="words" />
+      <FormField
+        mono
+        control={control}
+        name="capacity"
+        label="Seats"
+        hint="Accepting more guests than this for a day brings a warning."
+        inputMode="numeric"
+      />
+      <Controller
+        control={control}
+        name="timeZone"
+        render={({ field }) => <TimeZoneField value={field.value} onChange={field.onChange} />}
+      />
+      <Controller
+        control={control}
+        name="currency"
+        render={({ field: { value, onChange } }) => (
+          <CurrencyField
+            value={value}
+            onChange={onChange}
+            hint="It cannot be changed after the first order or spend."
+            error={
+              update.error?.code === 'currency_fixed' && value !== currency
+                ? update.error.message
+                : undefined
+            }
+          />
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,88 @@
+import { tableLabel } from '@roq/domain';
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import { useState, type ReactElement } from 'react';
+import { useMoney } from '@/api/store';
+import { useFloor, type Checkout } from '@/api/tables';
+import { OrderCard } from '@/components/orders/OrderCard';
+import { SpendSheet } from '@/components/spend/SpendSheet';
+import { EmptyState, IconButton, Loaded, Screen, SectionHeading } from '@/components/ui';
+import { haptics } from '@/device/haptics';
+import { goBack } from '@/lib/navigation';
+import { toast } from '@/lib/toast';
+import { useOffline } from '@/stores/connection';
+import { BillActions } from './BillActions';
+import { BillSummary } from './BillSummary';
+import { MoveSheet } from './MoveSheet';
+
+const leave = (): void => goBack('/orders');
+
+/** One table: its rounds and what they come to. */
+export function BillScreen({ tableId }: { tableId: string }): ReactElement {
+  const { money } = useMoney();
+  const offline = useOffline();
+  const floor = useFloor();
+  const [moving, setMoving] = useState(false);
+  const [paid, setPaid] = useState<Checkout | null>(null);
+  const bill = floor.data?.find(({ table }) => table.id === tableId);
+
+  function finish(checkout: Checkout): void {
+    haptics.success();
+    toast.success(`${tableLabel(checkout.table.name)} checked out`, {
+      detail: money(checkout.totalCents),
+    });
+    if (checkout.ticket?.spendCents === null) setPaid(checkout);
+    else leave();
+  }
+
+  return (
+    <Screen
+      title={bill ? tableLabel(bill.table.name) : 'Table'}
+      back="/orders"
+      actions={
+        bill?.occupiedSince && (
+          <IconButton
+            icon={ArrowRightLeft}
+            label="Move to another table"
+            disabled={offline}
+            onPress={() => setMoving(true)}
+          />
+        )
+      }
+      footer={bill && <BillActions bill={bill} onCheckedOut={finish} />}
+    >
+      <Loaded query={floor}>
+        {() =>
+          bill?.occupiedSince ? (
+            <>
+              <BillSummary bill={bill} since={bill.occupiedSince} onFreed={leave} />
+              {bill.rounds.length > 0 && (
+                <SectionHeading title="Rounds" count={bill.rounds.length} />
+              )}
+              {bill.rounds.map((order) => (
+                <OrderCard key={order.id} order={order} />
+              ))}
+            </>
+          ) : (
+            <EmptyState
+              icon={LayoutGrid}
+              title={bill ? 'This table is free' : 'This table no longer exists'}
+              message={bill ? 'Add a round when guests sit down.' : 'Go back to pick another.'}
+            />
+          )
+        }
+      </Loaded>
+      {moving && bill && <MoveSheet table={bill.table} onClose={() => setMoving(false)} />}
+      {paid?.ticket && (
+        <SpendSheet
+          ticketId={paid.ticket.id}
+          initialCents={paid.totalCents}
+          onClose={() => {
+            setPaid(null);
+            leave();
+          }}
+        />
+      )}
+    </Screen>
+  );
+}
