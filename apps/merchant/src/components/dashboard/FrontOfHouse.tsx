@@ -2,7 +2,7 @@ import { countOf, currentTicket, ticketsMissingSpend, waitingLine } from '@roq/d
 import Banknote from 'lucide-react-native/icons/banknote';
 import type { ReactElement } from 'react';
 import { useTickets } from '@/api/lists';
-import { useReservationDay } from '@/api/reservationDay';
+import { useReservationDay } from '@/api/reservations';
 import { useToday } from '@/api/time';
 import { Banner, Figure, Row } from '@/components/ui';
 import { goToTab } from '@/lib/navigation';

@@ -28,12 +28,14 @@ export function MoreScreen(): ReactElement {
           detail="What walk-in parties spent"
           onPress={() => router.push('/reports/queue-spend')}
         />
-        <ListRow
-          icon={LayoutGrid}
-          title="Tables"
-          detail="Table names and their codes"
-          onPress={() => router.push('/tables')}
-        />
+        {isOwner && (
+          <ListRow
+            icon={LayoutGrid}
+            title="Tables"
+            detail="Table names and their codes"
+            onPress={() => router.push('/tables')}
+          />
+        )}
         <ListRow
           icon={Megaphone}
           title="Announcements"

@@ -1,0 +1,87 @@
+import { Refusal, routes } from '@roq/domain';
+import { page, server } from '@test/fakeServer';
+import { anOrder } from '@test/records';
+import { pass, renderApp } from '@test/renderApp';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { accountStorage } from '@/device/storage';
+import { endSession } from '@/stores/session';
+import { addLine, emptyDraft, lineOf } from './draft';
+import { COUNTER, dropOldDrafts, moveDraft, savedDraft, saveDraft } from './drafts';
+
+const category = { id: 'drinks', name: 'Drinks', sort: 0, version: 1 };
+const tea: any = {
+  id: '00000000-0000-4000-8000-000000000001',
+  version: 1,
+  categoryId: category.id,
+  name: 'Jasmine tea',
+  priceCents: 350,
+  channels: ['takeout'],
+  optionGroupIds: [],
+  onSale: true,
+  stock: null,
+};
+
+async function press(name: string | RegExp) {
+  await fireEvent.press(screen.getByRole('button', { name }));
+  await pass(10);
+}
+
+async function takeAnOrder() {
+  server.on(routes.categories.list, () => page([category]));
+  server.on(routes.menuItems.list, () => page([tea]));
+  await renderApp('/orders/new?channel=takeout');
+  await press(/^Add Jasmine tea/);
+}
+
+it('repeats the very same request after a failure that proves nothing', async () => {
+  await takeAnOrder();
+  server.on(routes.orders.create, () => {
+    throw new Refusal('internal', 'Something went wrong.');
+  });
+  await press('Send · $3.50');
+  expect(screen.getByText('This order may have reached the kitchen')).toBeTruthy();
+  expect(screen.queryByRole('button', { name: 'Increase Jasmine tea' })).toBeNull();
+
+  server.on(routes.orders.create, () => anOrder({ state: 'accepted' }));
+  await press('Send again');
+  const [first, second] = server.sentTo(routes.orders.create);
+  expect(second.body).toEqual(first.body);
+  expect(second.headers['Idempotency-Key']).toBe(first.headers['Idempotency-Key']);
+  expect(savedDraft(COUNTER)).toBeUndefined();
+});
+
+it('shows a price that the server had first, and sends the new total under a new key', async () => {
+  await takeAnOrder();
+  server.on(routes.menuItems.list, () => page([{ ...tea, priceCents: 400, version: 2 }]));
+  server.on(routes.orders.create, () => {
+    throw new Refusal('price_changed', 'A price has changed.');
+  });
+  await press('Send · $3.50');
+  expect(screen.getByText('Price changed from $3.50 to $4.00 each.')).toBeTruthy();
+
+  await press('Send · $4.00');
+  const [first, second] = server.sentTo(routes.orders.create);
+  expect(second.body.expectedTotalCents).toBe(400);
+  expect(second.headers['Idempotency-Key']).not.toBe(first.headers['Idempotency-Key']);
+});
+
+it('wipes drafts at sign-out', async () => {
+  await takeAnOrder();
+  expect(accountStorage.getString('orderDrafts')).toContain('Jasmine tea');
+  await act(async () => endSession());
+  expect(savedDraft(COUNTER)).toBeUndefined();
+  expect(accountStorage.getString('orderDrafts')).toBeUndefined();
+});
+
+it('moves a draft with its party, and forgets it by the next day', () => {
+  jest.useFakeTimers();
+  saveDraft('seven', addLine(emptyDraft('dine_in', 'seven'), lineOf(tea)));
+  moveDraft('seven', 'eight');
+  dropOldDrafts();
+  expect(savedDraft('seven')).toBeUndefined();
+  expect(savedDraft('eight')).toMatchObject({ tableId: 'eight', lines: [{ qty: 1 }] });
+
+  jest.setSystemTime(Date.now() + 13 * 3_600_000);
+  dropOldDrafts();
+  expect(savedDraft('eight')).toBeUndefined();
+});
