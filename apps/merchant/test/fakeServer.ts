@@ -6,6 +6,7 @@ import { aMe, aStatus } from './records';
 
 interface Request {
   route: Route | undefined;
+  url: string;
   body: any;
   query: any;
   headers: any;
@@ -70,6 +71,7 @@ axios.defaults.adapter = async (config) => {
   const route = routeOf(method, url);
   const request = {
     route,
+    url,
     query,
     headers,
     body: typeof data === 'string' ? JSON.parse(data) : data,

@@ -46,6 +46,32 @@ jest.mock('expo-audio', () => {
   };
 });
 
+jest.mock('expo-notifications', () => {
+  const listen = () => jest.fn(() => ({ remove: jest.fn() }));
+  const allowed = async () => ({ granted: true, status: 'granted' });
+  return {
+    AndroidImportance: { MAX: 7 },
+    AndroidAudioUsage: { ALARM: 4 },
+    setNotificationHandler: jest.fn(),
+    setNotificationChannelAsync: jest.fn(async () => null),
+    getPermissionsAsync: jest.fn(allowed),
+    requestPermissionsAsync: jest.fn(allowed),
+    getDevicePushTokenAsync: jest.fn(async () => ({ type: 'system', data: 'token' })),
+    scheduleNotificationAsync: jest.fn(async () => 'id'),
+    dismissNotificationAsync: jest.fn(async () => undefined),
+    setBadgeCountAsync: jest.fn(async () => true),
+    getLastNotificationResponse: jest.fn(() => null),
+    clearLastNotificationResponse: jest.fn(),
+    addNotificationReceivedListener: listen(),
+    addNotificationResponseReceivedListener: listen(),
+  };
+});
+
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => undefined),
+  deactivateKeepAwake: jest.fn(async () => undefined),
+}));
+
 // FlashList draws no rows until it has measured itself.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const box = (height) => () => ({ x: 0, y: 0, width: 400, height });

@@ -1,6 +1,7 @@
 import { CHANNEL_LABELS, CHANNELS, type Order } from '@roq/domain';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
+import { PauseControl } from '@/components/store/PauseControl';
 import { Button, Column, IconButton, Row, SearchField, Segments } from '@/components/ui';
 import { turnBoardTo, useBoard, type BoardView } from '@/stores/board';
 import { useWidthClass } from '@/theme';
@@ -64,6 +65,7 @@ export function BoardToolbar({ orders }: { orders: Order[] }): ReactElement {
             onChange={(chosen) => useBoard.setState({ view: chosen })}
           />
         </Column>
+        <PauseControl compact />
         <IconButton
           plain
           icon={Search}

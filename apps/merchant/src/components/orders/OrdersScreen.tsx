@@ -5,6 +5,7 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useEffect, type ReactElement } from 'react';
 import { useOpenOrders } from '@/api/lists';
 import { NotificationsBanner } from '@/components/alerts/NotificationsBanner';
+import { PausedBanner } from '@/components/store/PauseControl';
 import { TablesView } from '@/components/tables/TablesView';
 import { IconButton, Loaded, Screen } from '@/components/ui';
 import { turnBoardTo, useBoard } from '@/stores/board';
@@ -41,6 +42,7 @@ function Toolbar(): ReactElement {
   return (
     <>
       <NotificationsBanner />
+      <PausedBanner />
       <BoardToolbar orders={useOpenOrders().data ?? []} />
     </>
   );

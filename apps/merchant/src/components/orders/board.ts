@@ -40,6 +40,8 @@ export function typedOrderNumber(typed: string): string | null {
 /** By number, table or name. A whole number finds that order or that table, not 12 for "2". */
 export function searchOrders(orders: Order[], query: string): Order[] {
   const number = typedOrderNumber(query);
+  if (number !== null && query.includes('#'))
+    return orders.filter((order) => order.number === number);
   return orders.filter((order) =>
     number === null
       ? matchesSearch(query, orderHeading(order), order.customerName, order.deliveryAddress)

@@ -3,6 +3,7 @@ import { useIsFocused } from 'expo-router';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { CameraDenied } from '@/components/photos/CameraDenied';
 import { Banner, LoadingState, Text } from '@/components/ui';
 import { useCameraAccess } from '@/device/cameraAccess';
 import { host } from '@/device/host';
@@ -28,8 +29,7 @@ export function Viewfinder({ onCode }: { onCode: (code: string) => void }): Reac
     const title = host.insecure ? 'The camera needs HTTPS' : 'The camera did not start';
     return <Banner icon={CameraOff} title={title} detail={BY_NUMBER} />;
   }
-  if (access === 'denied')
-    return <Banner icon={CameraOff} title="The camera is off" detail={BY_NUMBER} />;
+  if (access === 'denied') return <CameraDenied detail={BY_NUMBER} />;
   return (
     <View style={styles.window}>
       {access === 'granted' && focused ? (

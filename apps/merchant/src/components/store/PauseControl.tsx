@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useIsOwner, useStore } from '@/api/store';
 import { useSetPause } from '@/api/storeActions';
 import { useFromNow, useStoreTime } from '@/api/time';
-import { Banner, Button, Sheet, Text } from '@/components/ui';
+import { Banner, Button, IconButton, Sheet, Text } from '@/components/ui';
 
 /** When the pause ends, or null while there is none. */
 function usePausedUntil(): string | null {
@@ -35,21 +35,25 @@ export function PausedBanner(): ReactElement | null {
 }
 
 /** Lets the owner stop customers' orders while the kitchen catches up. */
-export function PauseControl(): ReactElement | null {
+export function PauseControl({ compact }: { compact?: boolean }): ReactElement | null {
   const [open, setOpen] = useState(false);
   const until = usePausedUntil();
   const isOwner = useIsOwner();
   const setPause = useSetPause();
   if (!isOwner) return null;
+  const opener = {
+    icon: Pause,
+    label: until ? 'Change the pause' : 'Pause orders',
+    disabled: setPause.disabled,
+    onPress: () => setOpen(true),
+  };
   return (
     <>
-      <Button
-        variant="outline"
-        icon={Pause}
-        label={until ? 'Change the pause' : 'Pause orders'}
-        disabled={setPause.disabled}
-        onPress={() => setOpen(true)}
-      />
+      {compact ? (
+        <IconButton plain tone="quiet" {...opener} />
+      ) : (
+        <Button variant="outline" {...opener} />
+      )}
       <Sheet open={open} title="Pause orders" onClose={() => setOpen(false)}>
         <Text tone="quiet">
           Customers cannot order for this long. Ordering then resumes by itself.

@@ -1,0 +1,205 @@
+import { HOUR, MINUTE, routes } from '@roq/domain';
+import { server } from '@test/fakeServer';
+import { openKitchen } from '@test/kitchen';
+import { anOrder, aStatus } from '@test/records';
+import { pass } from '@test/renderApp';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import * as Audio from 'expo-audio';
+import * as KeepAwake from 'expo-keep-awake';
+import * as Linking from 'expo-linking';
+import * as Notifications from 'expo-notifications';
+import { AppState, Platform } from 'react-native';
+import { haptics } from '@/device/haptics';
+import { speaker } from '@/device/sound';
+import { endSession } from '@/stores/session';
+
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  openSettings: jest.fn(),
+}));
+
+const [a, b] = [
+  anOrder({ number: '1' }),
+  anOrder({ number: '2', channel: 'takeout', table: null }),
+];
+const player = Audio.createAudioPlayer(0);
+const ring = jest.spyOn(speaker, 'ring');
+const stopRinging = jest.spyOn(speaker, 'stopRinging');
+const play = jest.spyOn(speaker, 'play');
+const buzz = jest.spyOn(haptics, 'warning');
+const shown = () => Notifications.scheduleNotificationAsync.mock.calls.map(([request]) => request);
+const lastCall = (spy) => spy.mock.invocationCallOrder.at(-1) ?? 0;
+const ringing = () => lastCall(ring) > lastCall(stopRinging);
+const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
+
+const appStateListeners = new Set<(state: string) => void>();
+
+async function moveTo(state) {
+  AppState.currentState = state;
+  await act(() => [...appStateListeners].forEach((listener) => listener(state)));
+  await pass(50);
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  AppState.currentState = 'active';
+  AppState.addEventListener = (_type, listener: any) => {
+    appStateListeners.add(listener);
+    return { remove: () => void appStateListeners.delete(listener) };
+  };
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: true, status: 'granted' });
+});
+
+test('orders from before the app opened ring on any tab, in silent mode, until the last is accepted', async () => {
+  const kitchen = await openKitchen('/menu', [a, b]);
+  expect(ringing()).toBe(true);
+  expect(Audio.setAudioModeAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ playsInSilentMode: true }),
+  );
+  expect(player).toMatchObject({ loop: true, volume: 1 });
+  expect(screen.getByText('2 new orders')).toBeOnTheScreen();
+  expect(Notifications.setBadgeCountAsync).toHaveBeenLastCalledWith(2);
+
+  await kitchen.change(a, { state: 'accepted' });
+  buzz.mockClear();
+  await pass(6000);
+  expect(ringing()).toBe(true);
+  expect(buzz).toHaveBeenCalledTimes(2);
+
+  await press(/View the oldest/);
+  await screen.findByTestId('order-2');
+
+  await kitchen.change(b, { state: 'accepted' });
+  expect(ringing()).toBe(false);
+  expect(player.pause).toHaveBeenCalled();
+  expect(screen.queryByTestId('alarm')).toBeNull();
+  expect(Notifications.setBadgeCountAsync).toHaveBeenLastCalledWith(0);
+});
+
+test('quiet lasts a minute, and ends early when another order comes', async () => {
+  const kitchen = await openKitchen('/more', [a]);
+  await press('Quiet for a minute');
+  await pass(MINUTE - 1000);
+  expect(ringing()).toBe(false);
+  await pass(1000);
+  expect(ringing()).toBe(true);
+
+  await press('Quiet for a minute');
+  expect(ringing()).toBe(false);
+  await kitchen.change(b);
+  expect(ringing()).toBe(true);
+  await kitchen.change(b, { state: 'accepted' });
+  expect(ringing()).toBe(true);
+});
+
+test('signing out stops the alarm and clears the badge', async () => {
+  await openKitchen('/more', [a]);
+  await act(endSession);
+  expect(ringing()).toBe(false);
+  expect(Notifications.setBadgeCountAsync).toHaveBeenLastCalledWith(0);
+});
+
+test('in the background, an order raises one notification, which leads to it and leaves with it', async () => {
+  const kitchen = await openKitchen('/more');
+  await moveTo('background');
+  await kitchen.change(b);
+  await kitchen.push('new_order', 'New order', b.id);
+  expect(shown()).toEqual([
+    {
+      identifier: 'new-orders',
+      content: expect.objectContaining({
+        title: '1 new order',
+        body: '#2 Takeout',
+        sound: 'alarm.wav',
+      }),
+      trigger: Platform.OS === 'android' ? { channelId: 'new-orders-v1' } : null,
+    },
+  ]);
+  await kitchen.push('order_reminder', 'Still waiting', b.id);
+  expect(shown()).toHaveLength(2);
+
+  await moveTo('active');
+  const [onTap] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
+  await act(() => onTap({ notification: { request: shown()[0] } }));
+  await screen.findByTestId('order-2');
+
+  Notifications.dismissNotificationAsync.mockClear();
+  await kitchen.change(b, { state: 'accepted' });
+  expect(Notifications.dismissNotificationAsync).toHaveBeenCalledWith('new-orders');
+  expect(shown()).toHaveLength(2);
+});
+
+test('with the socket down, a relayed push fetches its order, which then rings', async () => {
+  const kitchen = await openKitchen('/more');
+  await act(() => server.sockets.at(-1).onclose({ code: 1006 }));
+  kitchen.save(a);
+  const id = '00000000-0000-4000-8000-000000000000';
+  const content = { title: 'New order', data: { kind: 'new_order', storeId: id, orderId: id } };
+  const [onRemote] = Notifications.addNotificationReceivedListener.mock.lastCall;
+  await act(() => onRemote({ request: { content, trigger: { type: 'push' } } }));
+  await pass(50);
+  expect(ringing()).toBe(true);
+});
+
+test("another device's staff order chimes once, and does not ring", async () => {
+  const kitchen = await openKitchen('/more');
+  await kitchen.change({ ...a, state: 'accepted' });
+  await kitchen.push('staff_order', 'Order 1 entered', a.id);
+  await pass(11_000);
+  expect(play.mock.calls).toEqual([['chime', 1]]);
+  expect(ring).not.toHaveBeenCalled();
+  expect(shown()).toEqual([]);
+});
+
+test('only a recent cancellation tells the kitchen to stop, and it stays until it is seen', async () => {
+  const orders = ['1', '2', '3'].map((number) => anOrder({ number, state: 'preparing' }));
+  const kitchen = await openKitchen('/more', orders);
+  const ago = (milliseconds) => new Date(Date.now() - milliseconds).toISOString();
+  kitchen.save(orders[0], { state: 'cancelled', archivedAt: ago(0) });
+  kitchen.save(orders[1], { state: 'archived', archivedAt: ago(0) });
+  kitchen.save(orders[2], { state: 'cancelled', archivedAt: ago(2 * HOUR) });
+  await pass(11_000);
+  await pass(20_000);
+  expect(screen.getByText('#1 cancelled. Stop cooking it.')).toBeOnTheScreen();
+  expect(play.mock.calls).toEqual([['cancelled', 1]]);
+  await press('Got it');
+  expect(screen.queryByTestId('cancellations')).toBeNull();
+});
+
+test("the device asks once its channels exist, and registers the system's token", async () => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, status: 'undetermined' });
+  await openKitchen('/more');
+  expect(server.sentTo(routes.devices.register)[0].body).toEqual({ pushToken: 'system:token' });
+  const channels = Notifications.setNotificationChannelAsync;
+  expect(lastCall(channels)).toBeLessThan(lastCall(Notifications.requestPermissionsAsync));
+  expect(channels.mock.calls[0]).toEqual(
+    Platform.OS === 'android'
+      ? ['new-orders-v1', expect.objectContaining({ sound: 'alarm.wav' })]
+      : undefined,
+  );
+});
+
+test('denied notifications warn until they are allowed in settings, and orders still ring', async () => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, status: 'denied' });
+  await openKitchen('/orders', [a]);
+  expect(screen.getByText('The store may miss orders.')).toBeOnTheScreen();
+  expect(server.sentTo(routes.devices.register)).toEqual([]);
+  expect(ringing()).toBe(true);
+  await press('Turn on');
+  expect(Linking.openSettings).toHaveBeenCalled();
+
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: true, status: 'granted' });
+  Notifications.getDevicePushTokenAsync.mockRejectedValueOnce(new Error('No credentials'));
+  await moveTo('active');
+  expect(screen.queryByText('The store may miss orders.')).toBeNull();
+  expect(server.sentTo(routes.devices.register)[0].body.pushToken).toMatch(/^local:/);
+});
+
+test('the screen stays awake while the store is open', async () => {
+  await openKitchen('/more');
+  expect(KeepAwake.activateKeepAwakeAsync).toHaveBeenCalled();
+  expect(KeepAwake.deactivateKeepAwake).not.toHaveBeenCalled();
+  server.on(routes.stores.status, () => aStatus({ open: false, closedReason: 'outside_hours' }));
+  await pass(MINUTE + 1000);
+  expect(KeepAwake.deactivateKeepAwake).toHaveBeenCalled();
+});
