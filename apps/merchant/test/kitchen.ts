@@ -10,11 +10,13 @@ export async function openKitchen(url: string, initial: Order[] = []) {
   server.on(routes.orders.list, () => page(open()));
   server.on(routes.orders.get, ({ url }) => orders.get(url.split('/').at(-1)));
   await renderApp(url);
-  await act(() => server.sockets.at(-1).accept());
+  const socket = server.sockets.at(-1);
+  socket.send = () => socket.receive({ type: 'pong' });
+  await act(() => socket.accept());
   await pass(100);
 
   async function emit(type: string, data: object) {
-    await act(() => server.sockets.at(-1).receive({ type, data }));
+    await act(() => socket.receive({ type, data }));
     await pass(50);
   }
 

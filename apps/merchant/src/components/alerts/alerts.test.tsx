@@ -6,17 +6,11 @@ import { pass } from '@test/renderApp';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Audio from 'expo-audio';
 import * as KeepAwake from 'expo-keep-awake';
-import * as Linking from 'expo-linking';
 import * as Notifications from 'expo-notifications';
-import { AppState, Platform } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 import { haptics } from '@/device/haptics';
 import { speaker } from '@/device/sound';
 import { endSession } from '@/stores/session';
-
-jest.mock('expo-linking', () => ({
-  ...jest.requireActual('expo-linking'),
-  openSettings: jest.fn(),
-}));
 
 const [a, b] = [
   anOrder({ number: '1' }),

@@ -43,7 +43,7 @@ test('the age turns amber at 6 minutes and red at 12', async () => {
       state: 'preparing',
       createdAt: new Date(Date.now() - minutes * MINUTE).toISOString(),
     });
-  await openKitchen('/orders', [aged(1, 12.1), aged(2, 6.1), aged(3, 5)]);
+  await openKitchen('/orders', [aged(1, 12.1), aged(2, 6.1), aged(3, 5.5)]);
   const { late, accent, quiet } = palettes.light;
   expect(card(1).getByText(/^12:/)).toHaveStyle({ color: late });
   expect(card(2).getByText(/^6:/)).toHaveStyle({ color: accent });

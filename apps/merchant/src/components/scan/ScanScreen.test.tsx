@@ -5,15 +5,11 @@ import { anOrder } from '@test/records';
 import { pass } from '@test/renderApp';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
-import * as Linking from 'expo-linking';
+import { Linking } from 'react-native';
 
 jest.mock('expo-camera', () => ({
   CameraView: require('react-native').View,
   Camera: { requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })) },
-}));
-jest.mock('expo-linking', () => ({
-  ...jest.requireActual('expo-linking'),
-  openSettings: jest.fn(),
 }));
 
 const id = '00000000-0000-4000-8000-000000000001';
