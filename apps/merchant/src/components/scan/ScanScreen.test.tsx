@@ -3,7 +3,7 @@ import { page, server } from '@test/fakeServer';
 import { openKitchen } from '@test/kitchen';
 import { anOrder } from '@test/records';
 import { pass } from '@test/renderApp';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { Linking } from 'react-native';
 
@@ -20,7 +20,7 @@ const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 async function hold(data, frames = 1) {
   for (let frame = 0; frame < frames; frame++) {
     const camera = screen.getByTestId('camera', { includeHiddenElements: true });
-    void camera.props.onBarcodeScanned({ data });
+    await act(() => void camera.props.onBarcodeScanned({ data }));
     await pass(300);
   }
 }
