@@ -10,6 +10,7 @@ import { useToday } from '@/api/time';
 import { changesTo } from '@/components/forms/changes';
 import { DeletedElsewhere } from '@/components/forms/DeletedElsewhere';
 import { SaveOrSettle } from '@/components/forms/SaveOrSettle';
+import { useLeaveEditor } from '@/components/forms/useLeaveEditor';
 import { useSharedForm } from '@/components/forms/useSharedForm';
 import { PhotoField } from '@/components/photos/PhotoField';
 import { saveWithPhoto } from '@/components/photos/saveWithPhoto';
@@ -22,9 +23,7 @@ import {
   RowGroup,
   Screen,
   SwitchRow,
-  useUnsavedGuard,
 } from '@/components/ui';
-import { goBack } from '@/lib/navigation';
 import {
   announcementFormSchema,
   announcementValues,
@@ -46,7 +45,6 @@ export function AnnouncementEditor({
   const today = useToday();
   const existing = deleted ? undefined : announcement;
   const [resizing, setResizing] = useState(false);
-  const [left, setLeft] = useState(false);
   const { form, values, dirty, saving, clashes } = useSharedForm(
     announcement ? announcementValues(announcement) : blankAnnouncement(today),
     announcementFormSchema,
@@ -55,16 +53,10 @@ export function AnnouncementEditor({
   const { errors } = useFormState({ control });
   const setPhoto = (photo: string | null): void => setValue('photoUrl', photo);
   const earliestEnd = values.startsOn > today ? values.startsOn : today;
-  const release = useUnsavedGuard(dirty);
+  const { left, leave } = useLeaveEditor(dirty, '/announcements');
   const add = useAddAnnouncement();
   const change = useChangeAnnouncement(existing?.id ?? '');
   const remove = useDeleteAnnouncement();
-
-  function leave(): void {
-    setLeft(true);
-    release();
-    goBack('/announcements');
-  }
 
   const save = form.handleSubmit(async (entry) => {
     const saved = await saveWithPhoto({

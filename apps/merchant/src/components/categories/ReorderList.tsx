@@ -11,6 +11,9 @@ import { useOffline } from '@/stores/connection';
 import { space } from '@/theme';
 import { inSequence, moved } from './sequence';
 
+/** Up to this length a few steps reach the top, and names can use the room of that button. */
+const SHORT_LIST = 6;
+
 interface ReorderListProps<T> {
   records: T[];
   reorder: Action<string[], unknown>;
@@ -46,16 +49,18 @@ export function ReorderList<T extends { id: string; name: string }>({
               { icon: ArrowUpToLine, way: 'to the top', to: 0 },
               { icon: ArrowUp, way: 'up', to: Math.max(index - 1, 0) },
               { icon: ArrowDown, way: 'down', to: Math.min(index + 1, lastIndex) },
-            ].map(({ icon, way, to }) => (
-              <IconButton
-                key={way}
-                plain
-                icon={icon}
-                label={`Move ${item.name} ${way}`}
-                disabled={offline || to === index}
-                onPress={() => move(index, to)}
-              />
-            ))}
+            ]
+              .slice(shown.length > SHORT_LIST ? 0 : 1)
+              .map(({ icon, way, to }) => (
+                <IconButton
+                  key={way}
+                  plain
+                  icon={icon}
+                  label={`Move ${item.name} ${way}`}
+                  disabled={offline || to === index}
+                  onPress={() => move(index, to)}
+                />
+              ))}
           </Row>
         </CardRow>
       )}

@@ -5,19 +5,11 @@ import { useDeleteDish } from '@/api/menu';
 import { useMoney } from '@/api/store';
 import { DeletedElsewhere } from '@/components/forms/DeletedElsewhere';
 import { SaveOrSettle } from '@/components/forms/SaveOrSettle';
+import { useLeaveEditor } from '@/components/forms/useLeaveEditor';
 import { useSharedForm } from '@/components/forms/useSharedForm';
 import { PhotoField } from '@/components/photos/PhotoField';
 import { PhotoRetry } from '@/components/photos/PhotoRetry';
-import {
-  Button,
-  confirm,
-  FormField,
-  moneyInput,
-  Row,
-  Screen,
-  useUnsavedGuard,
-} from '@/components/ui';
-import { goBack } from '@/lib/navigation';
+import { Button, confirm, FormField, moneyInput, Row, Screen } from '@/components/ui';
 import { toast } from '@/lib/toast';
 import { CategoryChoice, ChannelChoice, OptionGroupChoice } from './DishChoices';
 import { blankDish, describeDishField, dishFormSchema, dishValues } from './dishForm';
@@ -35,26 +27,26 @@ export function DishEditor({ dish, deleted, categories, startIn }: DishEditorPro
   const groups = useOptionGroups().data ?? [];
   const [blank] = useState(() => blankDish(startIn ?? categories[0]?.id));
   const [resizing, setResizing] = useState(false);
-  const [left, setLeft] = useState(false);
   const { form, values, dirty, saving, clashes } = useSharedForm(
     dish ? dishValues(dish, currency) : blank,
     dishFormSchema(currency),
   );
   const { control } = form;
   const setPhoto = (photo: string | null): void => form.setValue('photoUrl', photo);
-  const release = useUnsavedGuard(dirty);
+  const { left, leave } = useLeaveEditor(dirty, '/menu');
   const saveDish = useSaveDish(deleted ? undefined : dish, categories, setPhoto);
   const remove = useDeleteDish();
 
-  function leave(): void {
-    setLeft(true);
-    release();
-    goBack('/menu');
-  }
-
-  const save = form.handleSubmit(async (entry) => {
-    if (await saveDish(entry)) leave();
-  });
+  const save = form.handleSubmit(
+    async (entry) => {
+      if (await saveDish(entry)) leave();
+    },
+    ({ channels, optionGroupIds }) => {
+      // A wrong text field takes the focus and scrolls into view. These two cannot.
+      const message = (channels ?? optionGroupIds)?.message;
+      if (message) toast.error(message);
+    },
+  );
 
   async function askToDelete({ id, name }: MenuItem): Promise<void> {
     const agreed = await confirm({

@@ -68,10 +68,13 @@ export function dishFormSchema(currency: string): z.ZodType<DishEntry, DishValue
       categoryId: z.string(),
       newCategory: fields.text(LIMITS.name),
       description: fields.note,
-      channels: z.array(channelSchema).min(1, 'Choose at least one.'),
+      channels: z.array(channelSchema).min(1, 'Choose dine-in, takeout or delivery.'),
       optionGroupIds: z
         .array(z.string())
-        .max(LIMITS.optionGroupsPerDish, `Choose at most ${LIMITS.optionGroupsPerDish}.`),
+        .max(
+          LIMITS.optionGroupsPerDish,
+          `Choose at most ${LIMITS.optionGroupsPerDish} option groups.`,
+        ),
       stock: typedPortions,
       photoUrl: z.string().nullable(),
     })

@@ -16,7 +16,7 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }): ReactElement {
     router.push(entry.kind === 'order' ? `/orders/${entry.id}` : `/tickets/${entry.id}`);
   return (
     <Tappable onPress={open} style={styles.row}>
-      <Row align="baseline">
+      <Row align="flex-start">
         <Text variant="numberStrong">{number}</Text>
         <Text variant="strong" numberOfLines={2} grow>
           {title}

@@ -55,6 +55,7 @@ export function CategorySheet({
             title="Take all off sale"
             detail={`${countOf(onSale, 'dish is', 'dishes are')} on sale.`}
             disabled={setOnSale.disabled}
+            trailing={false}
             onPress={() => switchAll(false)}
           />
         )}
@@ -62,8 +63,9 @@ export function CategorySheet({
           <ListRow
             icon={CircleCheck}
             title="Put all back on sale"
-            detail="A dish with no portions left stays sold out."
+            detail="Sold-out dishes stay off."
             disabled={setOnSale.disabled}
+            trailing={false}
             onPress={() => switchAll(true)}
           />
         )}

@@ -10,9 +10,9 @@ import { useForm, useFormState } from 'react-hook-form';
 import { z } from 'zod';
 import { setAvailability, useShownDish } from '@/api/availability';
 import { useDuplicateDish } from '@/api/menu';
-import { useIsOwner } from '@/api/store';
+import { useIsOwner, useMoney } from '@/api/store';
 import { typedPortions } from '@/components/forms/typedNumbers';
-import { Button, FormField, ListRow, Row, RowGroup, Sheet, SwitchRow } from '@/components/ui';
+import { Button, FormField, ListRow, Row, RowGroup, Sheet, SwitchRow, Text } from '@/components/ui';
 import { haptics } from '@/device/haptics';
 import { toast } from '@/lib/toast';
 import { useOffline } from '@/stores/connection';
@@ -31,6 +31,7 @@ export function DishSheet({ dish: saved, onClose }: DishSheetProps): ReactElemen
   const dish = useShownDish(saved);
   const offline = useOffline();
   const isOwner = useIsOwner();
+  const { money } = useMoney();
   const { control, handleSubmit } = useForm({
     values: { stock: String(saved.stock ?? '') },
     resetOptions: { keepDirtyValues: true },
@@ -61,11 +62,14 @@ export function DishSheet({ dish: saved, onClose }: DishSheetProps): ReactElemen
   return (
     <Sheet
       title={dish.name}
-      accessory={<AvailabilityLabel dish={dish} />}
       dirty={isDirty}
       onClose={onClose}
       footer={isDirty ? saveButton : ownerActions}
     >
+      <Row wrap>
+        <Text variant="numberStrong">{money(dish.priceCents)}</Text>
+        <AvailabilityLabel dish={dish} />
+      </Row>
       <RowGroup>
         <SwitchRow
           icon={Utensils}
@@ -80,6 +84,7 @@ export function DishSheet({ dish: saved, onClose }: DishSheetProps): ReactElemen
             title="Off until the next opening day"
             detail="It comes back on sale by itself."
             disabled={offline}
+            trailing={false}
             onPress={restUntilNextDay}
           />
         )}
