@@ -1,14 +1,15 @@
 import { DefaultTheme, type Theme } from 'expo-router';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme as base, type MD3Theme } from 'react-native-paper';
 import { palettes } from './tokens';
 import { fonts } from './typography';
 import type { Scheme } from './useTheme';
 
+// Importing Paper's MD3 themes by name would bundle every one of its components.
 export function paperTheme(scheme: Scheme): MD3Theme {
-  const base = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
   const colors = palettes[scheme];
   return {
     ...base,
+    dark: scheme === 'dark',
     fonts: configureFonts({
       config: { fontFamily: fonts.words, fontWeight: 'normal', letterSpacing: 0 },
     }),
