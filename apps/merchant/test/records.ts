@@ -1,4 +1,4 @@
-import type { Me, Order, Role, Store, StoreStatus } from '@roq/domain';
+import type { Me, Order, QueueTicket, Role, Store, StoreStatus } from '@roq/domain';
 
 const createdAt = '2027-01-08T12:00:00.000Z';
 
@@ -73,6 +73,36 @@ export function anOrder(changes: Partial<Order> = {}): Order {
     writeOffReason: null,
     createdAt,
     archivedAt: null,
+    ...changes,
+  };
+}
+
+export function aTicket(changes: Partial<QueueTicket> = {}): QueueTicket {
+  const takenAt = new Date().toISOString();
+  return {
+    id: `ticket-${changes.number ?? 1}`,
+    storeId: 'store',
+    version: 1,
+    date: takenAt.slice(0, 10),
+    hour: 12,
+    number: 1,
+    partySize: 2,
+    name: null,
+    customerId: 'customer',
+    customerPushToken: null,
+    state: 'waiting',
+    skipReason: null,
+    notifiedNear: false,
+    calls: 0,
+    quotedWaitMinutes: null,
+    tableId: null,
+    table: null,
+    spendCents: null,
+    spendHistory: [],
+    takenAt,
+    firstCalledAt: null,
+    calledAt: null,
+    closedAt: null,
     ...changes,
   };
 }

@@ -1,10 +1,10 @@
 import type { QueueTicket } from '@roq/domain';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useMoney } from '@/api/store';
 import { useStoreTime } from '@/api/time';
-import { Column, Row, Tappable, Text } from '@/components/ui';
-import { makeStyles, radius, size, space } from '@/theme';
+import { CardRow, Column, Row, Tappable, Text } from '@/components/ui';
+import { size, space } from '@/theme';
 import { RestoreButton } from './RestoreButton';
 import { joinFacts, partyWords, stateOf, visitWords } from './ticketWords';
 
@@ -12,7 +12,6 @@ interface TicketRowProps {
   ticket: QueueTicket;
   /** Minutes still to wait. */
   estimate: number | null;
-  /** Rows are drawn one by one, and together make a card. */
   first: boolean;
   last: boolean;
   onPress: (ticket: QueueTicket) => void;
@@ -25,7 +24,6 @@ export function TicketRow({
   last,
   onPress,
 }: TicketRowProps): ReactElement {
-  const styles = useStyles();
   const { when } = useStoreTime();
   const { money } = useMoney();
   const { state, spendCents } = ticket;
@@ -37,8 +35,8 @@ export function TicketRow({
   }[state];
 
   return (
-    <View style={[styles.card, first && styles.first, last && styles.last]}>
-      <Row style={!first && styles.divided}>
+    <CardRow first={first} last={last}>
+      <Row style={styles.slice}>
         <Tappable testID="ticket-row" onPress={() => onPress(ticket)} style={styles.row}>
           <Text variant="numberLarge" style={styles.number}>
             {ticket.number}
@@ -65,25 +63,12 @@ export function TicketRow({
         </Tappable>
         {state === 'skipped' && <RestoreButton ticket={ticket} />}
       </Row>
-    </View>
+    </CardRow>
   );
 }
 
-const useStyles = makeStyles((colors) => ({
-  card: {
-    paddingHorizontal: space.lg,
-    backgroundColor: colors.card,
-    borderColor: colors.hairline,
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-  },
-  first: { borderTopWidth: 1, borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
-  last: {
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: radius.lg,
-    borderBottomRightRadius: radius.lg,
-  },
-  divided: { borderTopWidth: 1, borderColor: colors.hairline },
+const styles = StyleSheet.create({
+  slice: { paddingHorizontal: space.lg },
   row: {
     flex: 1,
     flexDirection: 'row',
@@ -94,4 +79,4 @@ const useStyles = makeStyles((colors) => ({
   },
   number: { minWidth: space.xxl },
   prompt: { maxWidth: '35%' },
-}));
+});

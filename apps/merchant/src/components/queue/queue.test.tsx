@@ -1,0 +1,97 @@
+import { alreadyUpdated, Refusal, routes } from '@roq/domain';
+import { page, server } from '@test/fakeServer';
+import { aTicket } from '@test/records';
+import { pass, renderApp } from '@test/renderApp';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { speaker } from '@/device/sound';
+import { becomeDisplay, stopBeingDisplay } from '@/stores/display';
+import { chooseServer } from '@/stores/session';
+
+async function tap(name: string | RegExp) {
+  await fireEvent.press(screen.getByRole('button', { name }));
+  await pass(50);
+}
+
+function called(number) {
+  const calledAt = new Date().toISOString();
+  return aTicket({ number, state: 'called', calls: 1, calledAt, version: 2 });
+}
+
+test('a double tap calls one party, even when the server answers in between', async () => {
+  server.on(routes.tickets.list, () => page([aTicket({ number: 1 }), aTicket({ number: 2 })]));
+  server.on(routes.tickets.callNext, () => called(1));
+  await renderApp('/queue');
+  await tap('Call next · 1');
+  await tap('Call next · 2');
+  expect(server.sentTo(routes.tickets.callNext)).toHaveLength(1);
+});
+
+test('a call with no answer is retried under its key, until the line has moved', async () => {
+  server.on(routes.tickets.list, () => page([aTicket({ number: 1 }), aTicket({ number: 2 })]));
+  await renderApp('/queue');
+  await tap('Call next · 1');
+  await pass(1000);
+  await tap('Call next · 1');
+  server.sockets[0].receive({ type: 'ticket', data: called(1) });
+  await pass(100);
+  await pass(1000);
+  await tap('Call next · 2');
+
+  const [first, retry, next] = server
+    .sentTo(routes.tickets.callNext)
+    .map(({ headers }) => headers['Idempotency-Key']);
+  expect(retry).toBe(first);
+  expect(next).not.toBe(first);
+});
+
+test("the keypad needs no screen keyboard, and a save whose answer was lost isn't a conflict", async () => {
+  const ticket = aTicket({ state: 'served' });
+  server.on(routes.tickets.get, () => ticket);
+  await renderApp('/tickets/ticket-1');
+  await tap('Record spend');
+  for (const key of ['4', '2', 'Decimal point', '5']) await tap(key);
+  expect(screen.getByLabelText('Amount in USD')).toHaveProp('showSoftInputOnFocus', false);
+  expect(screen.getByText('$21.25 a guest')).toBeOnTheScreen();
+
+  await tap('Save');
+  expect(screen.getByLabelText('Amount in USD')).toHaveDisplayValue('42.5');
+
+  server.on(routes.tickets.setSpend, () => {
+    throw alreadyUpdated({ ...ticket, spendCents: 4250, version: 2 });
+  });
+  await tap('Try again');
+  expect(screen.queryByLabelText('Amount in USD')).toBeNull();
+  expect(screen.getByText('$42.50')).toBeOnTheScreen();
+});
+
+test('a display starts on its numbers, chimes for new calls only, and goes dark when revoked', async () => {
+  const play = jest.spyOn(speaker, 'play');
+  const call = (number) => ({ number, calledAt: new Date().toISOString() });
+  const board = { storeName: 'Juniper', code: 'q:a:B', called: [call(7)], next: [], waiting: 0 };
+  server.on(routes.displays.board, () => ({ ...board, version: 1 }));
+  chooseServer('http://10.0.0.2:4000');
+  becomeDisplay('display-token');
+  await renderApp('/', { signedIn: false });
+  expect(server.sentTo(routes.displays.board)[0].headers.Authorization).toBe(
+    'Bearer display-token',
+  );
+  expect(play).not.toHaveBeenCalled();
+
+  const [socket] = server.sockets;
+  const eight = call(8);
+  socket.receive({ type: 'board', data: { ...board, called: [eight], version: 2 } });
+  await pass(50);
+  socket.receive({ type: 'board', data: { ...board, called: [eight], waiting: 1, version: 3 } });
+  await pass(50);
+  expect(play.mock.calls).toEqual([['chime']]);
+
+  server.on(routes.displays.board, () => {
+    throw new Refusal('unauthorized', 'Sign in.');
+  });
+  socket.onclose({ code: 4401 });
+  await pass(50);
+  expect(screen.getByText('This display was revoked')).toBeOnTheScreen();
+  await tap('Go to sign in');
+  expect(screen.queryByText('This display was revoked')).toBeNull();
+  stopBeingDisplay();
+});
