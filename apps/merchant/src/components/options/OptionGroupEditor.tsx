@@ -10,14 +10,7 @@ import { useLastKnown } from '@/components/forms/useLastKnown';
 import { useSharedForm } from '@/components/forms/useSharedForm';
 import { Button, confirm, Field, FormField, Row, Sheet, Stepper } from '@/components/ui';
 import { ChoiceRows } from './ChoiceRows';
-import {
-  BLANK_GROUP,
-  describeGroupField,
-  groupFormSchema,
-  groupValues,
-  usage,
-  withSaleState,
-} from './groupForm';
+import { BLANK_GROUP, describeGroupField, groupFormSchema, groupValues, usage } from './groupForm';
 
 interface OptionGroupEditorProps {
   /** Left out for a new one. */
@@ -44,7 +37,7 @@ export function OptionGroupEditor({
   const { errors } = useFormState({ control });
 
   const save = form.handleSubmit(async (entry) => {
-    const saved = await saveGroup.run({ group, body: withSaleState(entry, group) });
+    const saved = await saveGroup.run({ group, body: entry });
     if (!saved) return;
     onSaved?.(saved);
     onClose();

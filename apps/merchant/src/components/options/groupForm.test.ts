@@ -1,4 +1,4 @@
-import { groupFormSchema, withSaleState } from './groupForm';
+import { groupFormSchema } from './groupForm';
 
 function read(choices, bounds = {}) {
   const group = { name: 'Size', minChoices: 0, maxChoices: 1, choices, ...bounds };
@@ -29,18 +29,4 @@ test.each([
   ],
 ])('a mistake is named beside its field (%#)', (choices, bounds, error) => {
   expect(read(choices, bounds)).toEqual([error]);
-});
-
-test('an edit leaves a sold-out choice sold out, and adds one that was removed as new', () => {
-  const group = { choices: [{ id: 'a', name: 'Large', priceCents: 0, onSale: false }] };
-  const entry = {
-    choices: [
-      { id: 'a', name: 'Big' },
-      { id: 'gone', name: 'Small' },
-    ],
-  };
-  expect(withSaleState(entry, group).choices).toEqual([
-    { id: 'a', name: 'Big', onSale: false },
-    { name: 'Small' },
-  ]);
 });

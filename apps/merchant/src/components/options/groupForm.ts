@@ -77,15 +77,6 @@ export function groupFormSchema(currency: string): z.ZodType<GroupEntry, GroupVa
     .pipe(newOptionGroupSchema);
 }
 
-/** The editor has no say in what is sold out, so each choice that stays keeps its state. */
-export function withSaleState(entry: GroupEntry, group: OptionGroup | undefined): GroupEntry {
-  const choices = entry.choices.map((choice) => {
-    const saved = group?.choices.find(({ id }) => id === choice.id);
-    return { ...choice, id: saved?.id, onSale: saved?.onSale };
-  });
-  return { ...entry, choices };
-}
-
 export function describeGroupField(
   field: string,
   group: GroupValues,
