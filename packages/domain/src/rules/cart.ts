@@ -6,6 +6,8 @@ import type { CartLine, OrderLine } from '../schemas/order';
 export interface MenuIndex {
   items: ReadonlyMap<string, MenuItem>;
   optionGroups: ReadonlyMap<string, OptionGroup>;
+  /** Lets a refusal name a dish that has been deleted. */
+  deletedNames?: ReadonlyMap<string, string>;
 }
 
 export function isOrderable(
@@ -37,7 +39,8 @@ export function priceCart(cart: CartLine[], channel: Channel, menu: MenuIndex): 
     const item = menu.items.get(itemId);
     const orderable = item !== undefined && isOrderable(item, channel);
     if (orderable && portions <= (item.stock ?? Infinity)) return [];
-    return [{ itemId, name: item?.name ?? null, left: orderable ? item.stock : 0 }];
+    const name = item?.name ?? menu.deletedNames?.get(itemId) ?? null;
+    return [{ itemId, name, left: orderable ? item.stock : 0 }];
   });
   if (unavailable.length > 0) {
     const sentences = unavailable.map(({ name, left }) => {

@@ -55,7 +55,22 @@ export const passkeyOptionsSchema = z.object({
   options: z.record(z.string(), z.unknown()).describe('WebAuthn options, in their JSON form.'),
 });
 
+const encoded = z.string().max(20_000);
+
 export const passkeyAnswerSchema = z.object({
   challengeId: id,
-  credential: z.looseObject({ id: text(1400) }).describe('A WebAuthn credential, as JSON.'),
+  credential: z
+    .object({
+      id: text(1400),
+      rawId: encoded,
+      type: encoded,
+      response: z.object({
+        clientDataJSON: encoded,
+        attestationObject: encoded.optional(),
+        authenticatorData: encoded.optional(),
+        signature: encoded.optional(),
+        userHandle: encoded.nullish(),
+      }),
+    })
+    .describe('A WebAuthn credential, as JSON.'),
 });

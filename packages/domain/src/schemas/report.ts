@@ -37,7 +37,9 @@ const bar = z.object({ totalCents: z.int(), parties: z.int() });
 
 export const spendReportSchema = spendFiguresSchema
   .extend({
-    previous: spendFiguresSchema.describe('The same number of days, just before.'),
+    previous: spendFiguresSchema
+      .nullable()
+      .describe('The same number of days, just before. Null for staff.'),
     byDay: z.array(bar.extend({ date })).describe('Every day of the range.'),
     byHour: z.array(bar.extend({ hour: z.int() })).describe('First to last hour with a spend.'),
     byPartySize: z.array(bar.extend({ partySize: z.int() })),

@@ -1,0 +1,112 @@
+// Finds who a token belongs to.
+import { DAY, isoOf, MINUTE, Refusal, type Role } from '@roq/domain';
+import { LRUCache } from 'lru-cache';
+import type { Customer, StoreRow } from '../db/schema';
+import { digest } from '../secrets';
+import type { Services } from '../services';
+
+/** Both count from the last use. */
+export const SESSION_LASTS = 60 * DAY;
+export const CUSTOMER_LASTS = 400 * DAY;
+
+export interface AccountCaller {
+  sessionId: string;
+  user: { id: string; email: string };
+}
+
+export interface MemberCaller extends AccountCaller {
+  member: { id: string; role: Role };
+  store: StoreRow;
+}
+
+export interface DisplayCaller {
+  id: string;
+  storeId: string;
+}
+
+export function unauthorized(): Refusal {
+  return new Refusal('unauthorized', 'Sign in to continue.');
+}
+
+export class Callers {
+  // Nothing revokes or changes a customer, so this cannot go stale. Members are never cached.
+  private readonly customers = new LRUCache<string, Customer>({ max: 10_000, ttl: 10 * MINUTE });
+
+  constructor(private readonly services: Services) {}
+
+  async account(token: string): Promise<AccountCaller> {
+    const { sessionId, user } = await this.signedIn(token);
+    return { sessionId, user };
+  }
+
+  async member(token: string): Promise<MemberCaller> {
+    const caller = await this.signedIn(token);
+    if ('store' in caller) return caller;
+    throw new Refusal('no_store', 'Create a store, or accept an invite, first.');
+  }
+
+  async customer(token: string): Promise<Customer> {
+    const tokenHash = digest(token);
+    const known = this.customers.get(tokenHash);
+    if (known) return known;
+    const { lastUsedAt, ...customer } = await this.services.database.everyStore
+      .selectFrom('customers')
+      .select(['id', 'name', 'pushToken', 'lastUsedAt'])
+      .where('tokenHash', '=', tokenHash)
+      .executeTakeFirstOrThrow(unauthorized);
+    await this.keepAlive('customers', customer.id, lastUsedAt, CUSTOMER_LASTS);
+    this.customers.set(tokenHash, customer);
+    return customer;
+  }
+
+  display(token: string): Promise<DisplayCaller> {
+    return this.services.database.everyStore
+      .selectFrom('display_tokens')
+      .select(['displayId as id', 'storeId'])
+      .where('tokenHash', '=', digest(token))
+      .executeTakeFirstOrThrow(unauthorized);
+  }
+
+  private async signedIn(token: string): Promise<AccountCaller | MemberCaller> {
+    const { sessionId, lastUsedAt, userId, email, memberId, role, ...store } =
+      await this.services.database.everyStore
+        .selectFrom('sessions')
+        .innerJoin('users', 'users.id', 'sessions.userId')
+        .leftJoin('members', (join) =>
+          join.onRef('members.userId', '=', 'users.id').on((eb) => eb.ref('active')),
+        )
+        .leftJoin('stores', 'stores.id', 'members.storeId')
+        .selectAll('stores')
+        .select([
+          'sessions.id as sessionId',
+          'lastUsedAt',
+          'users.id as userId',
+          'email',
+          'members.id as memberId',
+          'role',
+        ])
+        .where('tokenHash', '=', digest(token))
+        .executeTakeFirstOrThrow(unauthorized);
+    await this.keepAlive('sessions', sessionId, lastUsedAt, SESSION_LASTS);
+    const account = { sessionId, user: { id: userId, email } };
+    if (!memberId || !role) return account;
+    return { ...account, member: { id: memberId, role }, store: store as StoreRow };
+  }
+
+  private async keepAlive(
+    table: 'sessions' | 'customers',
+    id: string,
+    lastUsedAt: string,
+    lasts: number,
+  ): Promise<void> {
+    const now = this.services.clock.now();
+    const idle = now - Date.parse(lastUsedAt);
+    if (idle > lasts) throw unauthorized();
+    if (idle < DAY) return;
+    await this.services.database.everyStore
+      .updateTable(table)
+      .set({ lastUsedAt: isoOf(now) })
+      .where('id', '=', id)
+      .execute();
+  }
+}

@@ -1,0 +1,75 @@
+import { notFound, routes } from '@roq/domain';
+import { wholeList } from '../db/paging';
+import type { Endpoints } from '../http/endpoints';
+import { asPush, pushTo } from '../outbox/enqueue';
+import type { Services } from '../services';
+import { describeAccount } from './me';
+import { addPasskey, beginRegistration, beginSignIn, usePasskey } from './passkeys';
+import { endSessions, registerDevice, startSession, writeAccount } from './sessions';
+import { mailSignInCode, useSignInCode } from './sign-in-codes';
+
+const PASSKEY_FIELDS = ['id', 'name', 'createdAt', 'lastUsedAt'] as const;
+
+export function accountRoutes(api: Endpoints, services: Services): void {
+  const { auth, passkeys, devices } = routes;
+  const db = services.database.everyStore;
+
+  api.on(auth.requestCode, async ({ body }) => {
+    await mailSignInCode(services, body.email);
+    return { delivery: services.mailer.delivery };
+  });
+  api.on(auth.verifyCode, async ({ body }) => {
+    await useSignInCode(services, body.email, body.code);
+    return startSession(services, body.email);
+  });
+  api.on(auth.signOut, async ({ caller }) => {
+    await services.database.transact([], (transaction) =>
+      endSessions(transaction, 'id', caller.sessionId),
+    );
+    return {};
+  });
+  api.on(auth.me, ({ caller }) => describeAccount(services, caller));
+
+  api.on(passkeys.registerOptions, ({ caller }) => beginRegistration(services, caller));
+  api.on(passkeys.register, (call) =>
+    writeAccount(services, call, (transaction) =>
+      addPasskey(services, transaction, call.caller, call.body),
+    ),
+  );
+  api.on(passkeys.signInOptions, () => beginSignIn(services));
+  api.on(passkeys.signIn, async ({ body }) =>
+    startSession(services, await usePasskey(services, body)),
+  );
+  api.on(passkeys.list, async ({ caller }) =>
+    wholeList(
+      await db
+        .selectFrom('passkeys')
+        .select(PASSKEY_FIELDS)
+        .where('userId', '=', caller.user.id)
+        .orderBy('id')
+        .execute(),
+    ),
+  );
+  api.on(passkeys.remove, ({ caller, params }) =>
+    db
+      .deleteFrom('passkeys')
+      .where('id', '=', params.id)
+      .where('userId', '=', caller.user.id)
+      .returning(PASSKEY_FIELDS)
+      .executeTakeFirstOrThrow(() => notFound('passkey')),
+  );
+
+  api.on(devices.register, async ({ caller, body }) => {
+    await registerDevice(services, caller.sessionId, body.pushToken);
+    return body;
+  });
+  api.write(devices.testAlert, (writer, { caller }) =>
+    asPush(
+      pushTo(writer, `member:${caller.member.id}`, {
+        title: 'Test alert',
+        body: 'Alerts from the server reach this device.',
+        data: { kind: 'test' },
+      }),
+    ),
+  );
+}

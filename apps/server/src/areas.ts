@@ -1,0 +1,44 @@
+import { routes } from '@roq/domain';
+import type { FastifyInstance } from 'fastify';
+import { sql } from 'kysely';
+import { serveAppAssociations } from './accounts/app-associations';
+import { accountRoutes } from './accounts/routes';
+import { announcementRoutes } from './announcements/routes';
+import { customerRoutes } from './customers/routes';
+import { historyRoutes } from './history/routes';
+import type { Endpoints } from './http/endpoints';
+import { mediaRoutes } from './media/routes';
+import { menuRoutes } from './menu/routes';
+import { orderRoutes } from './orders/routes';
+import { queueRoutes } from './queue/routes';
+import { reportRoutes } from './reports/routes';
+import { reservationRoutes } from './reservations/routes';
+import type { Services } from './services';
+import { staffRoutes } from './staff/routes';
+import { storeRoutes } from './stores/routes';
+import { tableRoutes } from './tables/routes';
+
+const AREAS: ((api: Endpoints, services: Services) => void)[] = [
+  accountRoutes,
+  storeRoutes,
+  staffRoutes,
+  menuRoutes,
+  mediaRoutes,
+  orderRoutes,
+  tableRoutes,
+  queueRoutes,
+  reportRoutes,
+  historyRoutes,
+  reservationRoutes,
+  announcementRoutes,
+  customerRoutes,
+];
+
+export function addAreas(app: FastifyInstance, api: Endpoints, services: Services): void {
+  for (const addRoutes of AREAS) addRoutes(api, services);
+  serveAppAssociations(app, services.settings);
+  api.on(routes.system.health, async () => {
+    await sql`SELECT`.execute(services.database.everyStore);
+    return { status: 'ok' as const };
+  });
+}

@@ -1,0 +1,37 @@
+import { notFound, type Records } from '@roq/domain';
+import type { Database } from '../db/database';
+import { RECORD_TABLES, type Customer } from '../db/schema';
+import type { StoreWriter } from '../db/store-writer';
+
+type Owned = 'order' | 'ticket' | 'reservation';
+
+interface OwnCall {
+  caller: Customer;
+  params: { id: string };
+}
+
+/** Another customer's record is as unknown as one that does not exist. */
+export async function ownRecord<Type extends Owned>(
+  database: Database,
+  type: Type,
+  { caller, params }: OwnCall,
+): Promise<Records[Type]> {
+  const record: unknown = await database.everyStore
+    .selectFrom(RECORD_TABLES[type] as 'orders')
+    .selectAll()
+    .where('id', '=', params.id)
+    .where('customerId', '=', caller.id)
+    .executeTakeFirstOrThrow(() => notFound(type));
+  return record as Records[Type];
+}
+
+/** Hands `work` the record as it stands under its store's lock. */
+export async function changeOwnRecord<Type extends Owned, Result>(
+  database: Database,
+  type: Type,
+  call: OwnCall,
+  work: (writer: StoreWriter, record: Records[Type]) => Result | Promise<Result>,
+): Promise<Result> {
+  const { id, storeId } = await ownRecord(database, type, call);
+  return database.writeStore(storeId, async (writer) => work(writer, await writer.find(type, id)));
+}

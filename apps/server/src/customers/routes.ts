@@ -1,0 +1,59 @@
+import {
+  isoOf,
+  narrow,
+  publicStoreSchema,
+  routes,
+  type Service,
+  type StoreFront,
+} from '@roq/domain';
+import { newId } from '../db/ids';
+import { readPage } from '../db/paging';
+import type { StoreReader } from '../db/store-reader';
+import type { Endpoints } from '../http/endpoints';
+import { asPush } from '../outbox/enqueue';
+import { newToken } from '../secrets';
+import type { Services } from '../services';
+import { calendarOf, closureOf, openStatus } from '../stores/opening';
+
+async function storeFront(reader: StoreReader): Promise<StoreFront> {
+  const [calendar, tables] = await Promise.all([calendarOf(reader), reader.count('table')]);
+  const accepting = { ...reader.store.services };
+  for (const service of Object.keys(accepting) as Service[]) {
+    accepting[service] = closureOf(reader, calendar, service, 'customer') === null;
+  }
+  return {
+    ...narrow(publicStoreSchema, reader.store),
+    ...openStatus(reader, calendar),
+    accepting,
+    needsTableCode: tables > 0,
+  };
+}
+
+/** The customer's own routes. Those for orders, tickets and the like are with their areas. */
+export function customerRoutes(api: Endpoints, { database, clock }: Services): void {
+  const { customer } = routes;
+
+  api.on(customer.startSession, async ({ body }) => {
+    const [id, { token, tokenHash }] = [newId(), newToken('customer')];
+    await database.everyStore
+      .insertInto('customers')
+      .values({
+        id,
+        tokenHash,
+        name: body.name || null,
+        pushToken: body.pushToken ?? null,
+        lastUsedAt: isoOf(clock.now()),
+      })
+      .execute();
+    return { token, customerId: id };
+  });
+  api.on(customer.store, async ({ params }) => storeFront(await database.readStore(params.id)));
+  api.on(customer.pushes, async ({ caller, query: { cursor } }) => {
+    const inbox = database.everyStore
+      .selectFrom('outbox')
+      .selectAll()
+      .where('address', '=', `customer:${caller.id}`);
+    const page = await readPage(inbox, { cursor });
+    return { ...page, items: page.items.map(asPush) };
+  });
+}

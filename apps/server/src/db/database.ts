@@ -1,0 +1,108 @@
+import { notFound } from '@roq/domain';
+import { sql } from 'kysely';
+import type pg from 'pg';
+import type { Clock } from '../clock';
+import { enterScope, kyselyOver, send, type Scope } from './connection';
+import type { Db, StoreRow } from './schema';
+import { anyOf } from './sql';
+import { StoreReader } from './store-reader';
+import { StoreWriter } from './store-writer';
+import { Transaction } from './transaction';
+
+/**
+ * The only way to the data. Never call it from inside one of its own transactions: the embedded
+ * database has one connection, so that would wait for ever.
+ */
+export class Database {
+  /** For accounts, jobs, and finding the store that a customer's record belongs to. */
+  readonly everyStore: Db = this.within('all');
+
+  constructor(
+    private readonly pool: pg.Pool,
+    private readonly clock: Clock,
+    private readonly hooks: {
+      /** Without a relay, a push is complete once it is in the inbox and on the sockets. */
+      relaysPushes: boolean;
+      committed: (transaction: Transaction) => void;
+    },
+  ) {}
+
+  within(scope: Scope): Db {
+    return kyselyOver(async (statement) => {
+      const client = await this.pool.connect();
+      const sent = [enterScope(client, scope), send(client, statement)] as const;
+      await Promise.allSettled(sent);
+      client.release();
+      return (await Promise.all(sent))[1];
+    });
+  }
+
+  reader(store: StoreRow): StoreReader {
+    return new StoreReader(this.within([store.id]), store, this.clock.now());
+  }
+
+  async readStore(storeId: string): Promise<StoreReader> {
+    const store = await this.within([storeId])
+      .selectFrom('stores')
+      .selectAll()
+      .where('id', '=', storeId)
+      .executeTakeFirstOrThrow(() => notFound('store'));
+    return this.reader(store);
+  }
+
+  async transact<Result>(
+    scope: Scope,
+    work: (transaction: Transaction) => Promise<Result>,
+  ): Promise<Result> {
+    const client = await this.pool.connect();
+    const transaction = new Transaction(client, scope);
+    let result: Result;
+    try {
+      result = await work(transaction);
+      await transaction.commit();
+    } catch (error) {
+      throw await transaction.rollBack(error);
+    } finally {
+      client.release();
+    }
+    this.hooks.committed(transaction);
+    return result;
+  }
+
+  /**
+   * Every write to a store holds that store's lock, so a use case can read, decide and write with
+   * no race to think about. Locks are taken in id order, so two servers cannot deadlock.
+   */
+  async lockStores(transaction: Transaction, storeIds: string[]): Promise<StoreWriter[]> {
+    const stores = await transaction.db
+      .updateTable('stores')
+      .set({ revision: sql`revision + 1` })
+      .where('id', 'in', (eb) =>
+        eb
+          .selectFrom('stores')
+          .select('id')
+          .where('id', '=', anyOf(storeIds))
+          .orderBy('id')
+          .forNoKeyUpdate(),
+      )
+      .returningAll()
+      .execute();
+    const now = this.clock.now();
+    return stores.map((store) => new StoreWriter(transaction, store, now, this.hooks.relaysPushes));
+  }
+
+  async lockStore(transaction: Transaction, storeId: string): Promise<StoreWriter> {
+    const [writer] = await this.lockStores(transaction, [storeId]);
+    if (!writer) throw notFound('store');
+    return writer;
+  }
+
+  writeStore<Result>(
+    storeId: string,
+    work: (writer: StoreWriter) => Result | Promise<Result>,
+  ): Promise<Result> {
+    return this.transact([storeId], async (transaction) =>
+      work(await this.lockStore(transaction, storeId)),
+    );
+  }
+}

@@ -1,0 +1,88 @@
+import type { Member, Passkey, Push, Records, Store } from '@roq/domain';
+import type { Kysely } from 'kysely';
+
+export interface StoreRow extends Store {
+  revision: number;
+  /** The owner has been mailed about the present run of unanswered orders. */
+  ownerWasMailed: boolean;
+}
+
+export interface OutboxRow {
+  id: string;
+  storeId: string;
+  medium: 'push' | 'mail';
+  /** An e-mail address, or the `Topic` whose devices get the push. */
+  address: string;
+  exceptSessionId: string | null;
+  title: string;
+  body: string;
+  data: Push['data'] | null;
+  urgent: boolean;
+  createdAt: string;
+  expiresAt: string;
+  dueAt: string | null;
+}
+
+export interface Customer {
+  id: string;
+  name: string | null;
+  pushToken: string | null;
+}
+
+/** The records whose rows are exactly what the API sends. */
+export const RECORD_TABLES = {
+  order: 'orders',
+  ticket: 'queue_tickets',
+  table: 'dining_tables',
+  menuItem: 'menu_items',
+  category: 'categories',
+  optionGroup: 'option_groups',
+  reservation: 'reservations',
+  announcement: 'announcements',
+  holiday: 'holidays',
+  invite: 'invites',
+  display: 'displays',
+} as const;
+export type RowType = keyof typeof RECORD_TABLES;
+export type TableOf<Type extends RowType> = (typeof RECORD_TABLES)[Type];
+
+export type Tables = { [Type in RowType as TableOf<Type>]: Records[Type] } & {
+  users: { id: string; email: string; createdAt: string };
+  sign_in_codes: {
+    id: string;
+    email: string;
+    codeHash: string;
+    wrongTries: number;
+    used: boolean;
+    createdAt: string;
+  };
+  sessions: { id: string; tokenHash: string; userId: string; lastUsedAt: string };
+  devices: { tokenHash: string; id: string; pushToken: string; sessionId: string };
+  passkeys: Passkey & { userId: string; credentialId: string; publicKey: string; counter: number };
+  passkey_challenges: { id: string; challenge: string; userId: string | null; createdAt: string };
+  customers: Customer & { tokenHash: string; lastUsedAt: string };
+  stores: StoreRow;
+  members: Omit<Member, 'email' | 'pushToken'>;
+  media: {
+    id: string;
+    storeId: string;
+    photo: Buffer;
+    thumbnail: Buffer;
+    unusedSince: string | null;
+  };
+  deleted_dishes: { id: string; storeId: string; name: string; createdAt: string };
+  order_reminders: { orderId: string; storeId: string; count: number; lastAt: string };
+  queue_days: { storeId: string; date: string; tally: Record<string, number> };
+  display_tokens: { tokenHash: string; storeId: string; displayId: string };
+  subscriptions: { storeId: string; customerId: string };
+  outbox: OutboxRow;
+  idempotency_keys: {
+    keyHash: string;
+    storeId: string | null;
+    bodyHash: string;
+    response: unknown;
+    createdAt: string;
+  };
+};
+
+export type Db = Kysely<Tables>;

@@ -1,0 +1,69 @@
+import { isoOf, localDate, notFound, type Records, type Zone } from '@roq/domain';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { zoneNamed } from '../zones';
+import {
+  RECORD_TABLES,
+  type Db,
+  type RowType,
+  type StoreRow,
+  type TableOf,
+  type Tables,
+} from './schema';
+
+const NOUNS: Partial<Record<RowType, string>> = { menuItem: 'dish', optionGroup: 'option group' };
+
+/** One store at one moment. */
+export class StoreReader {
+  /** `now`, as records hold it. */
+  readonly at: string;
+
+  constructor(
+    readonly db: Db,
+    public store: StoreRow,
+    readonly now: number,
+  ) {
+    this.at = isoOf(now);
+  }
+
+  get zone(): Zone {
+    return zoneNamed(this.store.timeZone);
+  }
+
+  get today(): string {
+    return localDate(this.now, this.zone);
+  }
+
+  /** The store's rows of one type, with no columns chosen yet. */
+  from<Type extends RowType>(type: Type): SelectQueryBuilder<Tables, TableOf<Type>, object> {
+    // Kysely cannot type a query on a table that is not known yet; all of these have "storeId".
+    return this.db
+      .selectFrom(RECORD_TABLES[type] as 'orders')
+      .where('storeId', '=', this.store.id) as never;
+  }
+
+  select<Type extends RowType>(
+    type: Type,
+  ): SelectQueryBuilder<Tables, TableOf<Type>, Records[Type]> {
+    return this.from(type).selectAll() as never;
+  }
+
+  /** In the order of their creation. */
+  async all<Type extends RowType>(type: Type): Promise<Records[Type][]> {
+    return (await this.select(type)
+      .orderBy(sql`id`)
+      .execute()) as Records[Type][];
+  }
+
+  async find<Type extends RowType>(type: Type, id: string): Promise<Records[Type]> {
+    return (await this.select(type)
+      .where(sql`id`, '=', id)
+      .executeTakeFirstOrThrow(() => notFound(NOUNS[type] ?? type))) as Records[Type];
+  }
+
+  async count(type: RowType): Promise<number> {
+    const { count } = await this.from(type)
+      .select(sql<number>`count(*)`.as('count'))
+      .executeTakeFirstOrThrow();
+    return count;
+  }
+}

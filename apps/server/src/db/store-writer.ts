@@ -1,0 +1,85 @@
+import {
+  narrow,
+  Refusal,
+  storeSchema,
+  type MerchantEvent,
+  type Records,
+  type Store,
+} from '@roq/domain';
+import { newId } from './ids';
+import { RECORD_TABLES, type RowType, type StoreRow } from './schema';
+import { asColumns, withoutUndefined } from './sql';
+import { StoreReader } from './store-reader';
+import type { Transaction } from './transaction';
+
+export type Fields<Type extends RowType> = Omit<Records[Type], 'id' | 'storeId' | 'version'>;
+
+/** A store under its lock. Each change raises the record's version and tells the devices. */
+export class StoreWriter extends StoreReader {
+  constructor(
+    readonly transaction: Transaction,
+    store: StoreRow,
+    now: number,
+    readonly relaysPushes: boolean,
+  ) {
+    super(transaction.db, store, now);
+  }
+
+  insert<Type extends RowType>(type: Type, fields: Fields<Type>): Records[Type] {
+    const record = { ...fields, id: newId(), storeId: this.store.id, version: 1 } as Records[Type];
+    this.transaction.insert(RECORD_TABLES[type], record as never);
+    this.emit({ type, data: record } as MerchantEvent);
+    return record;
+  }
+
+  /** `record` must have been read under this lock. */
+  update<Type extends RowType>(
+    type: Type,
+    record: Records[Type],
+    changes: Partial<Fields<Type>>,
+  ): Records[Type] {
+    const updated = this.save(RECORD_TABLES[type], record, changes);
+    this.emit({ type, data: updated } as MerchantEvent);
+    return updated;
+  }
+
+  remove<Type extends RowType>(type: Type, record: Records[Type]): Records[Type] {
+    this.transaction.write(
+      this.db.deleteFrom(RECORD_TABLES[type] as 'orders').where('id', '=', record.id),
+    );
+    this.emit({ type: 'removed', data: { type, id: record.id } });
+    return record;
+  }
+
+  updateStore(changes: Partial<Store>): Store {
+    this.store = this.save('stores', this.store, changes);
+    const store = narrow(storeSchema, this.store);
+    this.emit({ type: 'store', data: store });
+    return store;
+  }
+
+  emit(event: MerchantEvent): void {
+    this.transaction.notices.push({ kind: 'event', storeId: this.store.id, event });
+  }
+
+  async requireRoom(type: RowType, limit: number, plural: string, adding = 1): Promise<void> {
+    if ((await this.count(type)) + adding > limit) {
+      throw new Refusal('limit_reached', `A store can have at most ${limit} ${plural}.`);
+    }
+  }
+
+  private save<Row extends { id: string; version: number }>(
+    table: string,
+    row: Row,
+    changes: object,
+  ): Row {
+    const changed = { ...withoutUndefined(changes), version: row.version + 1 };
+    this.transaction.write(
+      this.db
+        .updateTable(table as 'orders')
+        .set(asColumns(changed))
+        .where('id', '=', row.id),
+    );
+    return { ...row, ...changed };
+  }
+}

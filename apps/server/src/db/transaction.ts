@@ -1,0 +1,76 @@
+import type { Compilable } from 'kysely';
+import type pg from 'pg';
+import type { Notice } from '../realtime/notices';
+import { enterScope, kyselyOver, send, type Scope, type Statement } from './connection';
+import type { Db, OutboxRow, Tables } from './schema';
+
+/**
+ * A transaction that waits for the database as rarely as it can: only a read costs a round trip.
+ * Writes are sent ahead, in order, and their failure surfaces at the commit.
+ */
+export class Transaction {
+  readonly db: Db = kyselyOver((statement) => {
+    this.flushInserts();
+    return send(this.client, statement);
+  });
+  /** Both are handed on once the commit has succeeded. */
+  readonly notices: Notice[] = [];
+  readonly messages: OutboxRow[] = [];
+
+  private readonly unawaited: Promise<unknown>[] = [];
+  private readonly inserts = new Map<string, object[]>();
+  private failure: unknown;
+
+  constructor(
+    private readonly client: pg.ClientBase,
+    scope: Scope,
+  ) {
+    this.track(enterScope(client, scope));
+    this.track(client.query('BEGIN'));
+  }
+
+  /** Rows for one table travel in one statement. They must all have the same fields. */
+  insert<Table extends keyof Tables>(table: Table, row: Tables[Table]): void {
+    const rows = this.inserts.get(table);
+    if (rows) rows.push(row);
+    else this.inserts.set(table, [row]);
+  }
+
+  write(query: Compilable): void {
+    this.flushInserts();
+    this.sendAhead(query.compile());
+  }
+
+  async commit(): Promise<void> {
+    this.flushInserts();
+    this.track(this.client.query('COMMIT'));
+    await Promise.all(this.unawaited);
+    if (this.failure) throw this.failure;
+  }
+
+  /** Answers with the root cause: after a failed write, reads only say "transaction aborted". */
+  async rollBack(error: unknown): Promise<unknown> {
+    await Promise.all(this.unawaited);
+    const cause = this.failure ?? error;
+    await this.client.query('ROLLBACK').catch(() => undefined);
+    return cause;
+  }
+
+  private flushInserts(): void {
+    for (const [table, rows] of this.inserts) {
+      this.sendAhead({
+        sql: `INSERT INTO ${table} SELECT * FROM json_populate_recordset(null::${table}, $1)`,
+        parameters: [JSON.stringify(rows)],
+      });
+    }
+    this.inserts.clear();
+  }
+
+  private sendAhead(statement: Statement): void {
+    this.track(send(this.client, statement));
+  }
+
+  private track(sent: Promise<unknown>): void {
+    this.unawaited.push(sent.catch((error: unknown) => (this.failure ??= error)));
+  }
+}

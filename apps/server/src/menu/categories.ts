@@ -1,0 +1,96 @@
+import {
+  bySort,
+  changeAvailability,
+  LIMITS,
+  notFound,
+  Refusal,
+  type Category,
+  type MenuItem,
+} from '@roq/domain';
+import { requireFreeName } from '../db/names';
+import type { StoreReader } from '../db/store-reader';
+import type { StoreWriter } from '../db/store-writer';
+import { saveDish } from './dishes';
+
+async function dishesIn(reader: StoreReader, categoryId: string): Promise<MenuItem[]> {
+  await reader.find('category', categoryId);
+  return (await reader.select('menuItem').where('categoryId', '=', categoryId).execute()).sort(
+    bySort,
+  );
+}
+
+export async function addCategory(
+  writer: StoreWriter,
+  { name, sort }: { name: string; sort?: number },
+): Promise<Category> {
+  await writer.requireRoom('category', LIMITS.categories, 'categories');
+  const others = await writer.all('category');
+  requireFreeName(others, name);
+  return writer.insert('category', {
+    name,
+    sort: sort ?? Math.max(-1, ...others.map((other) => other.sort)) + 1,
+  });
+}
+
+export async function changeCategory(
+  writer: StoreWriter,
+  id: string,
+  change: { name?: string; sort?: number },
+): Promise<Category> {
+  const category = await writer.find('category', id);
+  if (change.name) requireFreeName(await writer.all('category'), change.name, id);
+  return writer.update('category', category, change);
+}
+
+export async function deleteCategory(writer: StoreWriter, id: string): Promise<Category> {
+  if ((await dishesIn(writer, id)).length > 0) {
+    throw new Refusal('category_not_empty', 'Move or delete its dishes first.');
+  }
+  return writer.remove('category', await writer.find('category', id));
+}
+
+/** Saves only the records that moved. Those that `ids` leaves out keep their order, at the end. */
+function resequence<Item extends Category | MenuItem>(
+  items: Item[],
+  ids: string[],
+  noun: string,
+  move: (item: Item, sort: number) => Item,
+): Item[] {
+  const rest = new Map(items.sort(bySort).map((item) => [item.id, item]));
+  const listed = ids.map((id) => {
+    const item = rest.get(id);
+    if (!item) throw notFound(noun);
+    rest.delete(id);
+    return item;
+  });
+  return [...listed, ...rest.values()].map((item, sort) =>
+    item.sort === sort ? item : move(item, sort),
+  );
+}
+
+export async function reorderCategories(writer: StoreWriter, ids: string[]): Promise<Category[]> {
+  return resequence(await writer.all('category'), ids, 'category', (category, sort) =>
+    writer.update('category', category, { sort }),
+  );
+}
+
+export async function reorderDishes(
+  writer: StoreWriter,
+  categoryId: string,
+  ids: string[],
+): Promise<MenuItem[]> {
+  return resequence(await dishesIn(writer, categoryId), ids, 'dish', (dish, sort) =>
+    saveDish(writer, dish, { sort }),
+  );
+}
+
+/** Counts are kept, so a dish with no portions left stays sold out. */
+export async function setCategoryOnSale(
+  writer: StoreWriter,
+  id: string,
+  onSale: boolean,
+): Promise<MenuItem[]> {
+  return (await dishesIn(writer, id)).map((dish) =>
+    saveDish(writer, dish, changeAvailability(dish, { onSale, stock: dish.stock })),
+  );
+}

@@ -1,0 +1,79 @@
+import {
+  alreadyUpdated,
+  LIMITS,
+  newOptionGroupSchema,
+  notFound,
+  Refusal,
+  type OptionChoice,
+  type OptionGroup,
+  type optionGroupChangeSchema,
+} from '@roq/domain';
+import { sql, type SqlBool } from 'kysely';
+import type { z } from 'zod';
+import { newId } from '../db/ids';
+import type { StoreWriter } from '../db/store-writer';
+import { saveDish } from './dishes';
+
+type NewGroup = z.infer<typeof newOptionGroupSchema>;
+
+/** A choice keeps its id, so that carts stay valid. Any id that is not the group's own is new. */
+function identified(choices: NewGroup['choices'], existing: OptionChoice[]): OptionChoice[] {
+  const unclaimed = new Map(existing.map((choice) => [choice.id, choice]));
+  return choices.map(({ id = '', name, priceCents, onSale }) => {
+    const before = unclaimed.get(id);
+    unclaimed.delete(id);
+    return {
+      id: before?.id ?? newId(),
+      name,
+      priceCents,
+      onSale: onSale ?? before?.onSale ?? true,
+    };
+  });
+}
+
+export async function addOptionGroup(writer: StoreWriter, group: NewGroup): Promise<OptionGroup> {
+  await writer.requireRoom('optionGroup', LIMITS.optionGroups, 'option groups');
+  return writer.insert('optionGroup', { ...group, choices: identified(group.choices, []) });
+}
+
+export async function changeOptionGroup(
+  writer: StoreWriter,
+  id: string,
+  { expectedVersion, ...change }: z.infer<typeof optionGroupChangeSchema>,
+): Promise<OptionGroup> {
+  const group = await writer.find('optionGroup', id);
+  if (expectedVersion !== undefined && expectedVersion !== group.version)
+    throw alreadyUpdated(group);
+  const { data, error } = newOptionGroupSchema.safeParse({ ...group, ...change });
+  if (error)
+    throw new Refusal('invalid_request', error.issues.map(({ message }) => message).join(' '));
+  return writer.update('optionGroup', group, {
+    ...data,
+    choices: identified(data.choices, group.choices),
+  });
+}
+
+export async function setChoiceOnSale(
+  writer: StoreWriter,
+  { id, choiceId }: { id: string; choiceId: string },
+  onSale: boolean,
+): Promise<OptionGroup> {
+  const group = await writer.find('optionGroup', id);
+  if (!group.choices.some((choice) => choice.id === choiceId)) throw notFound('choice');
+  const choices = group.choices.map((choice) =>
+    choice.id === choiceId ? { ...choice, onSale } : choice,
+  );
+  return writer.update('optionGroup', group, { choices });
+}
+
+export async function deleteOptionGroup(writer: StoreWriter, id: string): Promise<OptionGroup> {
+  const group = await writer.find('optionGroup', id);
+  const dishes = await writer
+    .select('menuItem')
+    .where(sql<SqlBool>`"optionGroupIds"::jsonb ? ${id}`)
+    .execute();
+  for (const dish of dishes) {
+    saveDish(writer, dish, { optionGroupIds: dish.optionGroupIds.filter((each) => each !== id) });
+  }
+  return writer.remove('optionGroup', group);
+}

@@ -1,0 +1,114 @@
+import { isoOf, MINUTE } from '@roq/domain';
+import type { OutboxRow } from '../db/schema';
+import { anyOf } from '../db/sql';
+import type { Services } from '../services';
+
+const LONGEST_PAUSE = 30_000;
+const REJECTED_RETRY = 5 * MINUTE;
+
+/** The receiver works but turned these messages down, so others need not wait behind them. */
+export class Rejected extends Error {}
+
+export interface Carrier {
+  medium: OutboxRow['medium'];
+  batchSize: number;
+  /** Longer than `deliver` can take. A dead server's messages are taken over after this. */
+  lease: number;
+  deliver(messages: OutboxRow[]): Promise<void>;
+}
+
+/** Delivers what the outbox owes, at least once: the urgent first, and otherwise in order. */
+export class Courier {
+  private running?: Promise<void>;
+  private wokenAgain = false;
+  private failures = 0;
+  private pausedUntil = 0;
+  private stopped = false;
+
+  constructor(
+    private readonly services: Services,
+    readonly carrier: Carrier,
+  ) {}
+
+  /** Resolves when nothing more is due. It never rejects. */
+  wake(): Promise<void> {
+    this.wokenAgain = true;
+    return (this.running ??= this.drain().finally(() => (this.running = undefined)));
+  }
+
+  async stop(): Promise<void> {
+    this.stopped = true;
+    await this.running;
+  }
+
+  private async drain(): Promise<void> {
+    const { clock, log } = this.services;
+    // A pause that ends further off than the longest one means that the clock was set back.
+    const paused = (): boolean =>
+      clock.now() < this.pausedUntil && this.pausedUntil - clock.now() <= LONGEST_PAUSE;
+    while (this.wokenAgain && !this.stopped && !paused()) {
+      this.wokenAgain = false;
+      try {
+        if (await this.deliverBatch()) this.wokenAgain = true;
+        this.failures = 0;
+      } catch (error) {
+        // The whole medium pauses, so that "Ready" never overtakes a delayed "Order received".
+        this.pausedUntil = clock.now() + Math.min(1_000 * 2 ** this.failures++, LONGEST_PAUSE);
+        log.warn(
+          `Could not send ${this.carrier.medium}, and will retry: ${(error as Error).message}`,
+        );
+      }
+    }
+  }
+
+  /** Answers whether more may be due. */
+  private async deliverBatch(): Promise<boolean> {
+    const now = this.services.clock.now();
+    const claimed = await this.claim(now);
+    if (claimed.length === 0) return false;
+    const current = claimed
+      .filter(({ expiresAt }) => Date.parse(expiresAt) > now)
+      .sort((a, b) => Number(b.urgent) - Number(a.urgent) || (a.id < b.id ? -1 : 1));
+    try {
+      if (current.length > 0) await this.carrier.deliver(current);
+      await this.reschedule(claimed, null);
+    } catch (error) {
+      const rejected = error instanceof Rejected;
+      await this.reschedule(claimed, isoOf(rejected ? now + REJECTED_RETRY : now));
+      if (!rejected) throw error;
+      this.services.log.warn(`A ${this.carrier.medium} was turned down: ${error.message}`);
+    }
+    return claimed.length === this.carrier.batchSize;
+  }
+
+  private claim(now: number): Promise<OutboxRow[]> {
+    return this.services.database.everyStore
+      .with(
+        (cte) => cte('due').materialized(),
+        (db) =>
+          db
+            .selectFrom('outbox')
+            .select('id')
+            .where('medium', '=', this.carrier.medium)
+            .where('dueAt', '<=', isoOf(now))
+            .orderBy('urgent', 'desc')
+            .orderBy('id')
+            .limit(this.carrier.batchSize)
+            .forUpdate()
+            .skipLocked(),
+      )
+      .updateTable('outbox')
+      .set({ dueAt: isoOf(now + this.carrier.lease) })
+      .where('id', 'in', (eb) => eb.selectFrom('due').select('id'))
+      .returningAll()
+      .execute();
+  }
+
+  private async reschedule(messages: OutboxRow[], dueAt: string | null): Promise<void> {
+    await this.services.database.everyStore
+      .updateTable('outbox')
+      .set({ dueAt })
+      .where('id', '=', anyOf(messages.map(({ id }) => id)))
+      .execute();
+  }
+}

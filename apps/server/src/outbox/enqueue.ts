@@ -1,0 +1,91 @@
+import { DAY, HOUR, isoOf, MINUTE, type Push, type PushKind } from '@roq/domain';
+import { newId } from '../db/ids';
+import type { OutboxRow } from '../db/schema';
+import type { StoreWriter } from '../db/store-writer';
+import { fitPush } from '../push/fit';
+import type { Topic } from '../realtime/notices';
+
+/** How long each kind of push is worth delivering. */
+const LIFETIMES: Record<PushKind, number> = {
+  new_order: 10 * MINUTE,
+  order_reminder: MINUTE,
+  staff_order: 10 * MINUTE,
+  order_cancelled: 30 * MINUTE,
+  reservation_request: DAY,
+  test: MINUTE,
+  order: HOUR,
+  queue_near: 15 * MINUTE,
+  queue_turn: 15 * MINUTE,
+  reservation: DAY,
+  announcement: DAY,
+};
+
+export interface PushDraft {
+  title: string;
+  body: string;
+  data: Omit<Push['data'], 'storeId'>;
+  /** The device that caused the push, and so does not need it. */
+  exceptSessionId?: string;
+}
+
+export function asPush({ id, title, body, data, createdAt }: OutboxRow): Push {
+  return { id, title, body, data: data as Push['data'], createdAt };
+}
+
+function enqueue(
+  writer: StoreWriter,
+  lifetime: number,
+  message: Omit<OutboxRow, 'id' | 'storeId' | 'createdAt' | 'expiresAt'>,
+): OutboxRow {
+  const expiresAt = isoOf(writer.now + lifetime);
+  const row = {
+    ...message,
+    id: newId(),
+    storeId: writer.store.id,
+    createdAt: writer.at,
+    expiresAt,
+  };
+  writer.transaction.insert('outbox', row);
+  writer.transaction.messages.push(row);
+  return row;
+}
+
+export function pushTo(writer: StoreWriter, address: Topic, draft: PushDraft): OutboxRow {
+  const data = { ...draft.data, storeId: writer.store.id };
+  return enqueue(writer, LIFETIMES[data.kind], {
+    medium: 'push',
+    address,
+    exceptSessionId: draft.exceptSessionId ?? null,
+    title: draft.title,
+    body: fitPush(draft.title, draft.body),
+    data,
+    urgent: data.kind !== 'announcement',
+    dueAt: writer.relaysPushes ? writer.at : null,
+  });
+}
+
+export function pushToStaff(writer: StoreWriter, draft: PushDraft): void {
+  pushTo(writer, `staff:${writer.store.id}`, draft);
+}
+
+/** Walk-ins and orders entered by staff have nobody to tell. */
+export function pushToCustomer(
+  writer: StoreWriter,
+  customerId: string | null,
+  draft: PushDraft,
+): void {
+  if (customerId) pushTo(writer, `customer:${customerId}`, draft);
+}
+
+export function mailTo(writer: StoreWriter, address: string, subject: string, text: string): void {
+  enqueue(writer, DAY, {
+    medium: 'mail',
+    address,
+    exceptSessionId: null,
+    title: subject,
+    body: text,
+    data: null,
+    urgent: false,
+    dueAt: writer.at,
+  });
+}

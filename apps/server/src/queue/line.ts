@@ -1,0 +1,92 @@
+// Reading the line as it stands.
+import {
+  calledTickets,
+  customerTicketSchema,
+  estimateWaitMinutes,
+  formatCode,
+  isoOf,
+  narrow,
+  PACE_CALLS,
+  PACE_WINDOW,
+  queuePace,
+  SERVED_STAYS_LISTED,
+  TICKET_LASTS,
+  waitingLine,
+  type CustomerTicket,
+  type DisplayBoard,
+  type Page,
+  type QueueTicket,
+} from '@roq/domain';
+import { readPage } from '../db/paging';
+import type { StoreReader } from '../db/store-reader';
+
+const NEXT_ON_DISPLAY = 8;
+
+export interface Line {
+  /** Waiting or called. */
+  tickets: QueueTicket[];
+  waiting: QueueTicket[];
+  pace: number | null;
+}
+
+export function ticketsInLine(reader: StoreReader): Promise<QueueTicket[]> {
+  return reader.select('ticket').where('closedAt', 'is', null).execute();
+}
+
+export async function readLine(reader: StoreReader): Promise<Line> {
+  const [tickets, calls] = await Promise.all([
+    ticketsInLine(reader),
+    reader
+      .from('ticket')
+      .select(['takenAt', 'firstCalledAt'])
+      .where('firstCalledAt', '>=', isoOf(reader.now - PACE_WINDOW))
+      .orderBy('firstCalledAt', 'desc')
+      .limit(PACE_CALLS)
+      .execute(),
+  ]);
+  return { tickets, waiting: waitingLine(tickets), pace: queuePace(calls, reader.now) };
+}
+
+/** Also a ticket skipped just after midnight, so that its party can still be restored. */
+export function listTickets(
+  reader: StoreReader,
+  cursor: string | undefined,
+): Promise<Page<QueueTicket>> {
+  const listed = reader
+    .select('ticket')
+    .where((eb) =>
+      eb.or([
+        eb('date', '=', reader.today),
+        eb('closedAt', 'is', null),
+        eb('closedAt', '>', isoOf(reader.now - SERVED_STAYS_LISTED)).and(
+          eb('state', '=', 'served').or('takenAt', '>', isoOf(reader.now - TICKET_LASTS)),
+        ),
+      ]),
+    );
+  // By the time taken, which no index offers: ordering by id would walk every ticket ever taken.
+  return readPage(listed, { cursor, by: 'takenAt' });
+}
+
+export function customerViewOf(
+  ticket: QueueTicket,
+  { waiting, pace }: Omit<Line, 'tickets'>,
+): CustomerTicket {
+  const position = waiting.findIndex(({ id }) => id === ticket.id) + 1 || null;
+  const estimatedWaitMinutes = position && estimateWaitMinutes(position, pace);
+  return narrow(customerTicketSchema, { ...ticket, position, estimatedWaitMinutes });
+}
+
+export function boardOf({ store }: StoreReader, { tickets, waiting }: Line): DisplayBoard {
+  return {
+    storeName: store.name,
+    code: store.services.queue
+      ? formatCode({ kind: 'queue', id: store.id, secret: store.queueCode })
+      : null,
+    called: calledTickets(tickets).flatMap(({ number, calledAt }) =>
+      calledAt ? { number, calledAt } : [],
+    ),
+    next: waiting.slice(0, NEXT_ON_DISPLAY).map(({ number }) => number),
+    waiting: waiting.length,
+    version: store.revision,
+  };
+}

@@ -1,0 +1,53 @@
+import { alreadyUpdated, isInLine, routes } from '@roq/domain';
+import { changeOwnRecord, ownRecord } from '../customers/own-record';
+import type { Endpoints } from '../http/endpoints';
+import type { Services } from '../services';
+import { callAgain, callNext, moveTicket, skip } from './calling';
+import { addDisplay, revokeDisplay } from './displays';
+import { boardOf, customerViewOf, listTickets, readLine } from './line';
+import { billOfTicket, correctParty, recordSpend, requireQueueCode, takeTicket } from './tickets';
+
+const OUT_OF_LINE = { waiting: [], pace: null };
+
+export function queueRoutes(api: Endpoints, { database }: Services): void {
+  const { tickets, displays, customer } = routes;
+
+  api.read(tickets.list, (reader, { query }) => listTickets(reader, query.cursor));
+  api.read(tickets.get, (reader, { params }) => reader.find('ticket', params.id));
+  api.read(tickets.bill, (reader, { params }) => billOfTicket(reader, params.id));
+  api.write(tickets.create, (writer, { body }) => takeTicket(writer, body));
+  api.write(tickets.update, (writer, { params, body }) => correctParty(writer, params.id, body));
+  api.write(tickets.callNext, (writer, { body }) => callNext(writer, body.maxPartySize));
+  api.write(tickets.callAgain, (writer, { params, body }) =>
+    callAgain(writer, params.id, body.expectedCalls),
+  );
+  api.write(tickets.transition, (writer, { params, body }) => moveTicket(writer, params.id, body));
+  api.write(tickets.setSpend, (writer, { caller, params, body }) =>
+    recordSpend(writer, params.id, body, caller),
+  );
+
+  api.list(displays.list, 'display');
+  api.write(displays.create, (writer, { body }) => addDisplay(writer, body.name));
+  api.write(displays.remove, (writer, { params }) => revokeDisplay(writer, params.id));
+  api.on(displays.board, async ({ caller }) => {
+    const reader = await database.readStore(caller.storeId);
+    return boardOf(reader, await readLine(reader));
+  });
+
+  api.on(customer.takeTicket, ({ caller, params, body, attempt }) =>
+    api.writeOnce(params.id, attempt, async (writer) => {
+      requireQueueCode(writer, body.code);
+      return customerViewOf(await takeTicket(writer, body, caller), await readLine(writer));
+    }),
+  );
+  api.on(customer.ticket, async (call) => {
+    const ticket = await ownRecord(database, 'ticket', call);
+    return customerViewOf(ticket, await readLine(await database.readStore(ticket.storeId)));
+  });
+  api.on(customer.leaveLine, (call) =>
+    changeOwnRecord(database, 'ticket', call, async (writer, ticket) => {
+      if (!isInLine(ticket)) throw alreadyUpdated(customerViewOf(ticket, OUT_OF_LINE));
+      return customerViewOf(await skip(writer, ticket, 'left'), OUT_OF_LINE);
+    }),
+  );
+}

@@ -1,0 +1,47 @@
+// Decides who hears of a change, and how much of it they may see.
+import { narrow, publicMenuItemSchema, publicStoreSchema, type MerchantEvent } from '@roq/domain';
+import { customerViewOf } from '../orders/customer-view';
+import type { LineWatch } from '../queue/line-watch';
+import type { Hub } from './hub';
+import type { Notice } from './notices';
+
+const MENU_TYPES = ['menuItem', 'category', 'optionGroup'];
+
+export function fanOut(hub: Hub, lines: LineWatch, notice: Notice): void {
+  if (notice.kind === 'close') return hub.close(notice.topic, notice.code);
+  if (notice.kind === 'push') {
+    return hub.send(notice.topic, { type: 'push', data: notice.push }, notice.except);
+  }
+  const { storeId, event } = notice;
+  hub.send(`staff:${storeId}`, event);
+  if (hub.has(`customers:${storeId}`) || event.type === 'order' || event.type === 'reservation') {
+    tellCustomers(hub, storeId, event);
+  }
+  if (event.type === 'ticket') lines.changed(storeId, event.data);
+  if (event.type === 'store') lines.changed(storeId);
+}
+
+function tellCustomers(hub: Hub, storeId: string, event: MerchantEvent): void {
+  const following = `customers:${storeId}` as const;
+  switch (event.type) {
+    case 'order': {
+      const owner = `customer:${event.data.customerId}` as const;
+      if (hub.has(owner)) hub.send(owner, { type: 'order', data: customerViewOf(event.data) });
+      return;
+    }
+    case 'reservation':
+      return hub.send(`customer:${event.data.customerId}`, event);
+    case 'menuItem':
+      return hub.send(following, {
+        type: 'menuItem',
+        data: narrow(publicMenuItemSchema, event.data),
+      });
+    case 'store':
+      return hub.send(following, { type: 'store', data: narrow(publicStoreSchema, event.data) });
+    case 'category':
+    case 'optionGroup':
+      return hub.send(following, event);
+    case 'removed':
+      if (MENU_TYPES.includes(event.data.type)) hub.send(following, event);
+  }
+}

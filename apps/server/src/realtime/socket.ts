@@ -1,0 +1,75 @@
+import websocket from '@fastify/websocket';
+import { Refusal, SOCKET_CLOSE, socketHelloSchema } from '@roq/domain';
+import type { FastifyInstance } from 'fastify';
+import type { WebSocket } from 'ws';
+import type { Callers } from '../accounts/callers';
+import { isTokenOf } from '../secrets';
+import type { Hub } from './hub';
+import type { Topic } from './notices';
+
+const HELLO_WITHIN = 10_000;
+const PING_EVERY = 30_000;
+export const TRY_AGAIN = 1013;
+
+export async function serveSocket(app: FastifyInstance, hub: Hub, callers: Callers): Promise<void> {
+  await app.register(websocket, { options: { maxPayload: 1024 } });
+
+  const unanswered = new WeakSet<WebSocket>();
+  const pings = setInterval(() => {
+    for (const socket of app.websocketServer.clients) {
+      if (unanswered.has(socket)) socket.terminate();
+      else socket.ping();
+      unanswered.add(socket);
+    }
+  }, PING_EVERY).unref();
+  app.addHook('onClose', async () => clearInterval(pings));
+
+  const description =
+    'A WebSocket. Send {token} (a customer adds storeId), get {type: "ready"}, then {type, data}.';
+  app.get('/events', { websocket: true, schema: { hide: true, description } }, (socket) => {
+    const impatience = setTimeout(() => socket.close(SOCKET_CLOSE.badHello), HELLO_WITHIN);
+    socket.on('close', () => clearTimeout(impatience));
+    socket.on('pong', () => unanswered.delete(socket));
+    socket.once('message', (hello) => {
+      clearTimeout(impatience);
+      admit(socket, String(hello)).catch((error: unknown) => socket.close(closeCodeOf(error)));
+    });
+  });
+
+  async function admit(socket: WebSocket, message: string): Promise<void> {
+    const hello = socketHelloSchema.parse(JSON.parse(message));
+    const topics = await topicsOf(callers, hello);
+    if (socket.readyState !== socket.OPEN) return;
+    hub.join(socket, topics);
+    socket.send('{"type":"ready"}');
+    socket.on('message', () => {
+      if (socket.bufferedAmount === 0) socket.send('{"type":"pong"}');
+    });
+    // A revocation between the look-up and the join found no socket to close, so look again.
+    await topicsOf(callers, hello);
+  }
+}
+
+async function topicsOf(
+  callers: Callers,
+  { token, storeId }: { token: string; storeId?: string },
+): Promise<Topic[]> {
+  if (isTokenOf('customer', token)) {
+    const { id } = await callers.customer(token);
+    return storeId ? [`customer:${id}`, `customers:${storeId}`] : [`customer:${id}`];
+  }
+  if (isTokenOf('display', token)) {
+    const display = await callers.display(token);
+    return [`display:${display.id}`, `displays:${display.storeId}`];
+  }
+  const { sessionId, member, store } = await callers.member(token);
+  return [`session:${sessionId}`, `member:${member.id}`, `staff:${store.id}`];
+}
+
+function closeCodeOf(error: unknown): number {
+  if (error instanceof Refusal) {
+    return error.code === 'no_store' ? SOCKET_CLOSE.noStore : SOCKET_CLOSE.unauthorized;
+  }
+  const malformed = error instanceof SyntaxError || (error as Error).name === 'ZodError';
+  return malformed ? SOCKET_CLOSE.badHello : TRY_AGAIN;
+}

@@ -1,0 +1,16 @@
+import type { Logger } from 'pino';
+import type { Clock } from './clock';
+import type { Database } from './db/database';
+import type { Mailer } from './mail/mailer';
+import type { Settings } from './settings';
+
+/** What the areas stand on. */
+export interface Services {
+  settings: Settings;
+  clock: Clock;
+  log: Logger;
+  database: Database;
+  mailer: Mailer;
+  /** The origin that links and passkeys use. */
+  publicUrl(): string;
+}

@@ -1,0 +1,65 @@
+import { DAY, isoOf, LIMITS, notFound, Refusal, type Invite, type Member } from '@roq/domain';
+import type { AccountCaller } from '../accounts/callers';
+import type { StoreWriter } from '../db/store-writer';
+import type { Transaction } from '../db/transaction';
+import { mailTo } from '../outbox/enqueue';
+import type { Services } from '../services';
+import { addMember, membersOf } from './members';
+
+const INVITE_DAYS = 7;
+
+/** An address has one open invite: inviting it again renews that one, and mails it again. */
+export async function sendInvite(
+  { publicUrl }: Services,
+  writer: StoreWriter,
+  email: string,
+  replacing?: Invite,
+): Promise<Invite> {
+  if ((await membersOf(writer)).some((member) => member.email === email)) {
+    throw new Refusal('already_member', `${email} is already on the staff.`);
+  }
+  const open = await writer
+    .select('invite')
+    .where('email', '=', email)
+    .where('used', '=', false)
+    .executeTakeFirst();
+  if (open && replacing && open.id !== replacing.id) writer.remove('invite', open);
+  const renewed = replacing ?? open;
+  if (!renewed) await writer.requireRoom('invite', LIMITS.invites, 'invites');
+
+  const { name } = writer.store;
+  mailTo(
+    writer,
+    email,
+    `Join ${name}`,
+    `You are invited to the staff of ${name}.\n\nSign in with this e-mail address, in the app or at ${publicUrl()}/app/\nThe invite lasts ${INVITE_DAYS} days.`,
+  );
+  const fields = {
+    email,
+    role: 'staff',
+    expiresAt: isoOf(writer.now + INVITE_DAYS * DAY),
+    used: false,
+  } as const;
+  return renewed ? writer.update('invite', renewed, fields) : writer.insert('invite', fields);
+}
+
+export async function acceptInvite(
+  { database }: Services,
+  transaction: Transaction,
+  { user }: AccountCaller,
+  inviteId: string,
+): Promise<Member> {
+  const { storeId } = await transaction.db
+    .selectFrom('invites')
+    .select('storeId')
+    .where('id', '=', inviteId)
+    .executeTakeFirstOrThrow(() => notFound('invite'));
+  const writer = await database.lockStore(transaction, storeId);
+  const invite = await writer.find('invite', inviteId);
+  if (invite.email !== user.email) throw notFound('invite');
+  if (invite.used || invite.expiresAt <= writer.at) {
+    throw new Refusal('invite_expired', 'This invite has expired or was used. Ask for a new one.');
+  }
+  writer.update('invite', invite, { used: true });
+  return addMember(writer, user.id, invite.role);
+}

@@ -1,0 +1,80 @@
+import { notFound, Refusal, type Member, type Role } from '@roq/domain';
+import type { SelectQueryBuilder } from 'kysely';
+import { endSessions } from '../accounts/sessions';
+import { newId } from '../db/ids';
+import type { Db, Tables } from '../db/schema';
+import type { StoreReader } from '../db/store-reader';
+import type { StoreWriter } from '../db/store-writer';
+
+/** The active members. A removed one's row stays, since histories point to it. */
+export function selectMembers(db: Db): SelectQueryBuilder<Tables, 'members' | 'users', Member> {
+  return db
+    .selectFrom('members')
+    .innerJoin('users', 'users.id', 'members.userId')
+    .selectAll('members')
+    .select((eb) => [
+      'email',
+      eb
+        .selectFrom('devices')
+        .innerJoin('sessions', 'sessions.id', 'devices.sessionId')
+        .select('pushToken')
+        .whereRef('sessions.userId', '=', 'members.userId')
+        .orderBy('devices.id', 'desc')
+        .limit(1)
+        .as('pushToken'),
+    ])
+    .where((eb) => eb.ref('active'));
+}
+
+export function membersOf({ db, store }: StoreReader): Promise<Member[]> {
+  return selectMembers(db).where('storeId', '=', store.id).orderBy('members.id').execute();
+}
+
+/** Call it under the account's lock, in a transaction that sees every store. */
+export async function addMember(writer: StoreWriter, userId: string, role: Role): Promise<Member> {
+  const membership = selectMembers(writer.db).where('members.userId', '=', userId);
+  if (await membership.executeTakeFirst()) {
+    throw new Refusal('already_member', 'This account already belongs to a store.');
+  }
+  writer.transaction.insert('members', {
+    id: newId(),
+    storeId: writer.store.id,
+    userId,
+    role,
+    active: true,
+    version: 1,
+  });
+  const member = await membership.executeTakeFirstOrThrow();
+  writer.emit({ type: 'member', data: member });
+  return member;
+}
+
+/** Removal ends the member's sessions, and with them the sockets and pushes. */
+export async function changeMember(
+  writer: StoreWriter,
+  id: string,
+  change: { role?: Role; active?: false },
+): Promise<Member> {
+  const members = await membersOf(writer);
+  const member = members.find((each) => each.id === id);
+  if (!member) throw notFound('member');
+  const changes = {
+    role: change.role ?? member.role,
+    active: change.active ?? true,
+    version: member.version + 1,
+  };
+  const changed = { ...member, ...changes };
+  const after = members.map((each) => (each === member ? changed : each));
+  if (!after.some(({ role, active }) => active && role === 'owner')) {
+    throw new Refusal('last_owner', 'A store needs an owner.');
+  }
+
+  writer.transaction.write(writer.db.updateTable('members').set(changes).where('id', '=', id));
+  if (changed.active) {
+    writer.emit({ type: 'member', data: changed });
+    return changed;
+  }
+  await endSessions(writer.transaction, 'userId', member.userId);
+  writer.emit({ type: 'removed', data: { type: 'member', id } });
+  return { ...changed, pushToken: null };
+}

@@ -1,0 +1,34 @@
+import { routes } from '@roq/domain';
+import { writeAccount } from '../accounts/sessions';
+import { wholeList } from '../db/paging';
+import type { Endpoints } from '../http/endpoints';
+import type { Services } from '../services';
+import { acceptInvite, sendInvite } from './invites';
+import { changeMember, membersOf } from './members';
+
+export function staffRoutes(api: Endpoints, services: Services): void {
+  const { invites, members } = routes;
+
+  api.list(invites.list, 'invite');
+  api.write(invites.create, (writer, { body }) => sendInvite(services, writer, body.email));
+  api.write(invites.update, async (writer, { params, body }) => {
+    const invite = await writer.find('invite', params.id);
+    return sendInvite(services, writer, body.email ?? invite.email, invite);
+  });
+  api.write(invites.remove, async (writer, { params }) =>
+    writer.remove('invite', await writer.find('invite', params.id)),
+  );
+  for (const route of [invites.accept, members.create]) {
+    api.on(route, (call) =>
+      writeAccount(services, call, (transaction) =>
+        acceptInvite(services, transaction, call.caller, call.body.inviteId),
+      ),
+    );
+  }
+
+  api.read(members.list, async (reader) => wholeList(await membersOf(reader)));
+  api.write(members.update, (writer, { params, body }) => changeMember(writer, params.id, body));
+  api.write(members.remove, (writer, { params }) =>
+    changeMember(writer, params.id, { active: false }),
+  );
+}

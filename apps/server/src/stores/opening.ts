@@ -1,0 +1,86 @@
+// Whether a store takes a request at this moment.
+import {
+  addDays,
+  closedReason,
+  DAY,
+  isoOf,
+  nextOpening,
+  openingAt,
+  Refusal,
+  type Calendar,
+  type Holiday,
+  type Service,
+  type StoreStatus,
+} from '@roq/domain';
+import type { StoreReader } from '../db/store-reader';
+import { zoneOffsets } from '../zones';
+
+const CLOSED_MESSAGES = {
+  service_off: 'This service is turned off.',
+  holiday: 'The store is closed for a holiday.',
+  outside_hours: 'The store is closed now (outside hours).',
+  paused: 'The store has paused orders for a short while.',
+  closed_day: 'The store is closed on that day.',
+};
+type Closure = keyof typeof CLOSED_MESSAGES;
+
+export function storeClosed(reason: Closure): Refusal {
+  return new Refusal('store_closed', CLOSED_MESSAGES[reason], { reason });
+}
+
+export function calendarWith({ store, zone }: StoreReader, holidays: Holiday[]): Calendar {
+  return { hours: store.hours, holidays, zone };
+}
+
+/** Yesterday's holidays count too, for a span that runs past midnight. */
+export async function calendarOf(reader: StoreReader): Promise<Calendar> {
+  const holidays = await reader
+    .select('holiday')
+    .where('endDate', '>=', addDays(reader.today, -1))
+    .execute();
+  return calendarWith(reader, holidays);
+}
+
+/** Why a service takes nothing now, or null if it does. A pause holds only customers' orders. */
+export function closureOf(
+  { store, now, at }: StoreReader,
+  calendar: Calendar,
+  service: Service,
+  by: 'customer' | 'staff',
+): Closure | null {
+  if (!store.services[service]) return 'service_off';
+  if (service === 'reservations') return null;
+  const paused = by === 'customer' && service !== 'queue' && (store.pausedUntil ?? '') > at;
+  return closedReason(calendar, now) ?? (paused ? 'paused' : null);
+}
+
+export function requireOpen(...request: Parameters<typeof closureOf>): void {
+  const closure = closureOf(...request);
+  if (closure) throw storeClosed(closure);
+}
+
+export function openStatus(
+  { now, at, today }: StoreReader,
+  calendar: Calendar,
+): Omit<StoreStatus, 'offsets'> {
+  const opening = openingAt(calendar, now);
+  const next = opening ? null : nextOpening(calendar, now);
+  return {
+    now: at,
+    today,
+    open: opening !== undefined,
+    closedReason: closedReason(calendar, now),
+    closesAt: opening ? isoOf(opening.end) : null,
+    nextOpenAt: next === null ? null : isoOf(next),
+  };
+}
+
+export async function statusOf(reader: StoreReader): Promise<StoreStatus> {
+  const { store, now } = reader;
+  const offsets = zoneOffsets(
+    store.timeZone,
+    Math.min(now, Date.parse(store.createdAt)),
+    now + 731 * DAY,
+  );
+  return { ...openStatus(reader, await calendarOf(reader)), offsets };
+}

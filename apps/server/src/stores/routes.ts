@@ -1,0 +1,53 @@
+import {
+  ENDS_TOO_EARLY,
+  isoOf,
+  LIMITS,
+  MINUTE,
+  narrow,
+  Refusal,
+  routes,
+  storeSchema,
+} from '@roq/domain';
+import { writeAccount } from '../accounts/sessions';
+import type { Endpoints } from '../http/endpoints';
+import { newCode } from '../secrets';
+import type { Services } from '../services';
+import { statusOf } from './opening';
+import { changeStore, countShiftedBookings, createStore, deleteStore } from './settings';
+
+export function storeRoutes(api: Endpoints, services: Services): void {
+  const { stores, holidays } = routes;
+
+  api.on(stores.create, (call) =>
+    writeAccount(services, call, (transaction, at) =>
+      createStore(services, transaction, call.caller, call.body, at),
+    ),
+  );
+  api.read(stores.get, ({ store }) => narrow(storeSchema, store));
+  api.read(stores.status, statusOf);
+  api.write(stores.update, (writer, { body }) => changeStore(writer, body));
+  api.read(stores.timeZoneImpact, async (reader, { query }) => ({
+    bookings: await countShiftedBookings(reader, query.timeZone),
+  }));
+  api.write(stores.pause, (writer, { body }) =>
+    writer.updateStore({ pausedUntil: isoOf(writer.now + body.minutes * MINUTE) }),
+  );
+  api.write(stores.resume, (writer) => writer.updateStore({ pausedUntil: null }));
+  api.write(stores.rotateQueueCode, (writer) => writer.updateStore({ queueCode: newCode() }));
+  api.write(stores.remove, (writer, { body }) => deleteStore(writer, body.name));
+
+  api.list(holidays.list, 'holiday', (a, b) => a.startDate.localeCompare(b.startDate));
+  api.write(holidays.create, async (writer, { body }) => {
+    await writer.requireRoom('holiday', LIMITS.holidays, 'holidays');
+    return writer.insert('holiday', { note: '', ...body });
+  });
+  api.write(holidays.update, async (writer, { params, body }) => {
+    const holiday = await writer.find('holiday', params.id);
+    const { startDate, endDate } = { ...holiday, ...body };
+    if (endDate < startDate) throw new Refusal('invalid_request', ENDS_TOO_EARLY);
+    return writer.update('holiday', holiday, body);
+  });
+  api.write(holidays.remove, async (writer, { params }) =>
+    writer.remove('holiday', await writer.find('holiday', params.id)),
+  );
+}

@@ -1,0 +1,98 @@
+import {
+  BOOKED_STATES,
+  nameKey,
+  narrow,
+  Refusal,
+  SOCKET_CLOSE,
+  storeSchema,
+  type newStoreSchema,
+  type Store,
+  type storeChangeSchema,
+} from '@roq/domain';
+import type { z } from 'zod';
+import type { AccountCaller } from '../accounts/callers';
+import { newId } from '../db/ids';
+import { anyOf, withoutUndefined } from '../db/sql';
+import type { StoreReader } from '../db/store-reader';
+import type { StoreWriter } from '../db/store-writer';
+import type { Transaction } from '../db/transaction';
+import { newCode } from '../secrets';
+import type { Services } from '../services';
+import { addMember } from '../staff/members';
+import { checkedZoneName, zoneNamed } from '../zones';
+
+export async function createStore(
+  { database }: Services,
+  transaction: Transaction,
+  { user }: AccountCaller,
+  { currency = 'USD', queueNotifyAhead = 3, ...fields }: z.infer<typeof newStoreSchema>,
+  at: string,
+): Promise<Store> {
+  const store: Store = {
+    ...fields,
+    id: newId(),
+    timeZone: checkedZoneName(fields.timeZone),
+    currency,
+    queueNotifyAhead,
+    services: { dineIn: false, takeout: false, delivery: false, reservations: false, queue: false },
+    queueCode: newCode(),
+    pausedUntil: null,
+    createdAt: at,
+    version: 1,
+  };
+  transaction.insert('stores', { ...store, revision: 0, ownerWasMailed: false });
+  await addMember(await database.lockStore(transaction, store.id), user.id, 'owner');
+  return store;
+}
+
+async function hasTakings(reader: StoreReader): Promise<boolean> {
+  const found = await Promise.all([
+    reader.from('order').select('id').limit(1).execute(),
+    reader.from('ticket').select('id').where('spendCents', 'is not', null).limit(1).execute(),
+  ]);
+  return found.flat().length > 0;
+}
+
+export async function changeStore(
+  writer: StoreWriter,
+  { services, timeZone, ...changes }: z.infer<typeof storeChangeSchema>,
+): Promise<Store> {
+  const { store } = writer;
+  if (changes.currency && changes.currency !== store.currency && (await hasTakings(writer))) {
+    throw new Refusal(
+      'currency_fixed',
+      'The currency cannot change once there is an order or a spend.',
+    );
+  }
+  return writer.updateStore({
+    ...changes,
+    timeZone: timeZone && checkedZoneName(timeZone),
+    services: services && { ...store.services, ...withoutUndefined(services) },
+  });
+}
+
+/** The future bookings that another time zone would show at another hour. */
+export async function countShiftedBookings(reader: StoreReader, timeZone: string): Promise<number> {
+  const other = zoneNamed(checkedZoneName(timeZone));
+  const bookings = await reader
+    .from('reservation')
+    .select('at')
+    .where('at', '>', reader.at)
+    .where('state', '=', anyOf(['pending' as const, ...BOOKED_STATES]))
+    .execute();
+  return bookings.map(({ at }) => Date.parse(at)).filter((at) => other(at) !== reader.zone(at))
+    .length;
+}
+
+/** Every record and photo goes with the store's row. The accounts stay, with no store. */
+export function deleteStore({ transaction, db, store }: StoreWriter, typedName: string): Store {
+  if (nameKey(typedName) !== nameKey(store.name)) {
+    throw new Refusal('name_mismatch', "That is not the store's name, so nothing was deleted.");
+  }
+  transaction.write(db.deleteFrom('stores').where('id', '=', store.id));
+  for (const audience of ['staff', 'displays'] as const) {
+    const code = audience === 'staff' ? SOCKET_CLOSE.noStore : SOCKET_CLOSE.unauthorized;
+    transaction.notices.push({ kind: 'close', topic: `${audience}:${store.id}`, code });
+  }
+  return narrow(storeSchema, store);
+}

@@ -1,0 +1,17 @@
+import { defineConfig } from '@playwright/test';
+import { launchOptions, PHONE } from './support/browser';
+
+export default defineConfig({
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: {
+    launchOptions,
+    viewport: PHONE,
+    permissions: ['notifications'],
+    screenshot: 'only-on-failure',
+  },
+});
