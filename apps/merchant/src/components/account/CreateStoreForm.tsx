@@ -8,7 +8,7 @@ import { HoursEditor } from '@/components/store/HoursEditor';
 import { CurrencyField, TimeZoneField } from '@/components/store/RegionFields';
 import { MONDAY_FIRST, USUAL_SPAN, withSpans } from '@/components/store/weeklyHours';
 import { Button, FormField } from '@/components/ui';
-import { guessRegion } from '@/device/region';
+import { guessCurrency, guessTimeZone } from '@/device/region';
 import { toast } from '@/lib/toast';
 import { EntryPage } from './EntryPage';
 import { SignedInAs } from './SignedInAs';
@@ -19,14 +19,15 @@ const schema = newStoreSchema.required({ currency: true }).extend({
 
 export function CreateStoreForm(): ReactElement {
   const createStore = useCreateStore();
-  const [region] = useState(guessRegion);
-  const { control, handleSubmit } = useForm({
+  const [timeZone] = useState(guessTimeZone);
+  const { control, handleSubmit, getValues, setValue } = useForm({
     resolver: zodResolver(schema),
     defaultValues: {
       name: '',
       capacity: '',
       hours: withSpans([], MONDAY_FIRST, [USUAL_SPAN]),
-      ...region,
+      timeZone,
+      currency: guessCurrency(timeZone),
     },
   });
   const create = handleSubmit(
@@ -34,6 +35,13 @@ export function CreateStoreForm(): ReactElement {
     // The hours may be scrolled out of view, and have no one field to focus.
     ({ hours }) => hours?.message && toast.error(hours.message),
   );
+
+  /** The currency follows the zone until it has been picked by hand. */
+  function moveTo(zone: string): void {
+    const guessed = getValues('currency') === guessCurrency(getValues('timeZone'));
+    if (guessed) setValue('currency', guessCurrency(zone));
+    setValue('timeZone', zone);
+  }
 
   return (
     <EntryPage
@@ -72,7 +80,7 @@ export function CreateStoreForm(): ReactElement {
       <Controller
         control={control}
         name="timeZone"
-        render={({ field }) => <TimeZoneField value={field.value} onChange={field.onChange} />}
+        render={({ field }) => <TimeZoneField value={field.value} onChange={moveTo} />}
       />
       <Controller
         control={control}

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { useIsOwner } from '@/api/store';
+import { useState, type ReactElement } from 'react';
+import { useIsOwner, useStore } from '@/api/store';
 import { NotificationsBanner } from '@/components/alerts/NotificationsBanner';
 import { PauseControl, PausedBanner } from '@/components/store/PauseControl';
 import { ServiceSwitches } from '@/components/store/ServiceSwitches';
@@ -12,8 +12,33 @@ import { OrderCounts } from './OrderCounts';
 
 export function DashboardScreen(): ReactElement {
   const isOwner = useIsOwner();
+  const { services } = useStore();
   const twoColumns = useWidthClass() === 'expanded';
+  // Decided once, so that the switches never move away under the finger that flips one.
+  const [openedIdle] = useState(isOwner && !Object.values(services).includes(true));
   const Halves = twoColumns ? Row : Column;
+
+  const counts = (
+    <Column key="counts" grow={twoColumns}>
+      <SectionHeading title="Open orders" />
+      <OrderCounts />
+      <SectionHeading title="Today at the door" />
+      <FrontOfHouse />
+    </Column>
+  );
+  const switches = (
+    <Column key="switches" grow={twoColumns}>
+      <SectionHeading title="Services" />
+      <ServiceSwitches />
+      {(services.dineIn || services.takeout || services.delivery) && <PauseControl />}
+      {!isOwner && (
+        <Text variant="caption" tone="quiet">
+          Only the owner can turn a service on or off.
+        </Text>
+      )}
+    </Column>
+  );
+
   return (
     <Screen title="Dashboard" wide={twoColumns}>
       <OpeningStatus />
@@ -22,22 +47,7 @@ export function DashboardScreen(): ReactElement {
       <MissingSpendBanner />
       {isOwner && <GetReady />}
       <Halves gap={twoColumns ? 'xl' : 'md'} align="stretch">
-        <Column grow={twoColumns}>
-          <SectionHeading title="Open orders" />
-          <OrderCounts />
-          <SectionHeading title="Today at the door" />
-          <FrontOfHouse />
-        </Column>
-        <Column grow={twoColumns}>
-          <SectionHeading title="Services" />
-          <ServiceSwitches />
-          <PauseControl />
-          {!isOwner && (
-            <Text variant="caption" tone="quiet">
-              Only the owner can turn a service on or off.
-            </Text>
-          )}
-        </Column>
+        {openedIdle && !twoColumns ? [switches, counts] : [counts, switches]}
       </Halves>
     </Screen>
   );

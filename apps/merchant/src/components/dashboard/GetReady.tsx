@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useMenuItems, useTables } from '@/api/lists';
 import { useStore } from '@/api/store';
 import { ListRow, RowGroup, SectionHeading } from '@/components/ui';
@@ -16,7 +16,12 @@ export function GetReady(): ReactElement | null {
   const hasTables = useTables(hasAny).data;
   const takesOrders = dineIn || takeout || delivery;
   const serving = takesOrders || reservations || queue;
-  if (hasDishes === undefined || (serving && (hasDishes || !takesOrders))) return null;
+  const unready = hasDishes !== undefined && !(serving && (hasDishes || !takesOrders));
+  // Once shown it stays until the Dashboard is left, or the switches under it would jump.
+  const focused = useIsFocused();
+  const [shown, setShown] = useState(unready);
+  if (shown !== unready && (unready || !focused)) setShown(unready);
+  if (!shown) return null;
 
   const steps = [
     {
@@ -31,7 +36,7 @@ export function GetReady(): ReactElement | null {
       done: hasTables,
       onPress: () => router.push('/tables'),
     },
-    { title: 'Turn on a service', detail: 'Use the switches on this screen.', done: serving },
+    { title: 'Turn on a service', detail: 'Use the switches below.', done: serving },
   ];
   return (
     <>

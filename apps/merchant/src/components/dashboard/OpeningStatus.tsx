@@ -1,10 +1,10 @@
+import { formatDate } from '@roq/domain';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Moon from 'lucide-react-native/icons/moon';
 import type { ReactElement } from 'react';
 import { useStore, useStoreStatus } from '@/api/store';
 import { useStoreTime } from '@/api/time';
 import { Banner, Row, StateLabel, Text } from '@/components/ui';
-import { formatDate } from '@roq/domain';
 
 const CLOSED = {
   holiday: { icon: CalendarOff, title: 'Closed now (holiday)' },
