@@ -2,22 +2,22 @@ import { countOf, type SpendReport } from '@roq/domain';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ReactElement } from 'react';
 import { useMoney } from '@/api/store';
-import { Card, Column, EmptyState, Figure, Row, StateLabel, Text } from '@/components/ui';
+import {
+  Card,
+  Column,
+  EmptyState,
+  Figure,
+  ListRow,
+  Row,
+  RowGroup,
+  SectionHeading,
+  StateLabel,
+  Text,
+} from '@/components/ui';
 import { dateBars, hourBars, partySizeBars } from './bars';
 import { ChartSection } from './ChartSection';
-import { comparisons, minutesFigure, moneyFigure, periodBeforeWords } from './figures';
+import { lineFigures, mainFigures, moneyFigure, periodBeforeWords } from './figures';
 import { TotalCard } from './TotalCard';
-
-function Figures({ report }: { report: SpendReport }): ReactElement {
-  const { currency } = useMoney();
-  return (
-    <Row wrap align="stretch">
-      {comparisons(report, report.previous, currency).map(({ label, value, before }) => (
-        <Figure key={label} label={label} value={value} detail={`was ${before}`} />
-      ))}
-    </Row>
-  );
-}
 
 function LostSpend({ report }: { report: SpendReport }): ReactElement | null {
   const { currency } = useMoney();
@@ -40,29 +40,10 @@ function LostSpend({ report }: { report: SpendReport }): ReactElement | null {
         {lostEstimateCents === null
           ? 'Record some spend to see what they might have spent.'
           : 'This is their guests at the spend a guest of those who stayed.'}
-        {previous.lostEstimateCents !== null &&
+        {previous?.lostEstimateCents != null &&
           ` It was ~${moneyFigure(previous.lostEstimateCents, currency)} ${periodBeforeWords(report)}.`}
       </Text>
     </Card>
-  );
-}
-
-function Quotes({ report }: { report: SpendReport }): ReactElement | null {
-  const { medianQuotedMinutes, medianQuoteErrorMinutes, previous } = report;
-  if (medianQuotedMinutes === null) return null;
-  return (
-    <Row wrap align="stretch">
-      <Figure
-        label="Quoted wait"
-        value={minutesFigure(medianQuotedMinutes)}
-        detail={`was ${minutesFigure(previous.medianQuotedMinutes)}`}
-      />
-      <Figure
-        label="Quotes off by"
-        value={minutesFigure(medianQuoteErrorMinutes)}
-        detail={`was ${minutesFigure(previous.medianQuoteErrorMinutes)}`}
-      />
-    </Row>
   );
 }
 
@@ -100,15 +81,38 @@ export function ReportBody({
   report: SpendReport;
   split: boolean;
 }): ReactElement {
+  const { currency } = useMoney();
   const charts = <Charts report={report} />;
   return (
     <Row gap="lg" align="flex-start">
       <Column grow gap="sm">
         <TotalCard report={report} />
-        <Figures report={report} />
+        <Row wrap align="stretch">
+          {mainFigures(report, currency).map((figure) => (
+            <Figure key={figure.label} {...figure} />
+          ))}
+        </Row>
         {!split && charts}
+        <SectionHeading title="The line" />
+        <RowGroup>
+          {lineFigures(report).map(({ label, value, detail }) => (
+            <ListRow
+              key={label}
+              title={label}
+              trailing={
+                <Column gap="none" align="flex-end">
+                  <Text variant="numberStrong">{value}</Text>
+                  {detail && (
+                    <Text variant="caption" tone="quiet">
+                      {detail}
+                    </Text>
+                  )}
+                </Column>
+              }
+            />
+          ))}
+        </RowGroup>
         <LostSpend report={report} />
-        <Quotes report={report} />
       </Column>
       {split && <Column grow>{charts}</Column>}
     </Row>

@@ -21,8 +21,8 @@ export function TotalCard({ report }: { report: SpendReport }): ReactElement {
   );
   const [first] = atHand;
   const total = money(totalCents);
-  const change = changeWords(totalCents, previous.totalCents);
-  const before = `${money(previous.totalCents)} ${periodBeforeWords(report)}`;
+  const change = previous && changeWords(totalCents, previous.totalCents);
+  const before = previous && `${money(previous.totalCents)} ${periodBeforeWords(report)}`;
 
   return (
     <Card role="group" aria-label="Total" style={styles.card}>
@@ -36,7 +36,7 @@ export function TotalCard({ report }: { report: SpendReport }): ReactElement {
       >
         {total}
       </Text>
-      <Text variant="caption">{change ? `${change} on ${before}` : before}</Text>
+      {before && <Text variant="caption">{change ? `${change} on ${before}` : before}</Text>}
       <Row wrap gap="none" justify="space-between">
         <Text variant="caption" tone="quiet">
           {parties} of {countOf(served, 'served party', 'served parties')}

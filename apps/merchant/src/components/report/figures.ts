@@ -1,14 +1,22 @@
 // The words for a report's figures, each set beside the period before.
-import { daysBetween, formatDate, formatMoney, type SpendFigures } from '@roq/domain';
+import {
+  daysBetween,
+  formatDate,
+  formatMoney,
+  type SpendFigures,
+  type SpendReport,
+} from '@roq/domain';
 import type { DateRange } from '@/api/reports';
 
-export const NO_FIGURE = '–';
+const NO_FIGURE = '–';
 
 export interface Comparison {
   label: string;
   value: string;
-  before: string;
+  detail: string | undefined;
 }
+
+type Reading = (figures: SpendFigures) => string;
 
 export function moneyFigure(cents: number | null, currency: string): string {
   return cents === null ? NO_FIGURE : formatMoney(Math.round(cents), currency);
@@ -25,23 +33,30 @@ export function shareFigure(share: number | null): string {
   return `${share < 1 ? Math.min(99, Math.round(share * 100)) : 100}%`;
 }
 
-export function comparisons(
-  now: SpendFigures,
-  before: SpendFigures,
-  currency: string,
-): Comparison[] {
-  const compare = (label: string, read: (figures: SpendFigures) => string): Comparison => ({
-    label,
-    value: read(now),
-    before: read(before),
-  });
+/** Staff are sent no period before. */
+function compare(report: SpendReport, label: string, read: Reading): Comparison {
+  const { previous } = report;
+  return { label, value: read(report), detail: previous ? `was ${read(previous)}` : undefined };
+}
+
+export function mainFigures(report: SpendReport, currency: string): Comparison[] {
   return [
-    compare('Per party', (each) => moneyFigure(each.perPartyCents, currency)),
-    compare('Per guest', (each) => moneyFigure(each.perGuestCents, currency)),
-    compare('Median wait', (each) => minutesFigure(each.medianWaitMinutes)),
-    compare('Recorded', (each) => shareFigure(each.recordedShare)),
-    compare('Skipped or left', (each) => shareFigure(each.lostShare)),
-    compare('Tickets', (each) => String(each.taken)),
+    compare(report, 'Per party', (each) => moneyFigure(each.perPartyCents, currency)),
+    compare(report, 'Per guest', (each) => moneyFigure(each.perGuestCents, currency)),
+    compare(report, 'Wait', (each) => minutesFigure(each.medianWaitMinutes)),
+  ];
+}
+
+export function lineFigures(report: SpendReport): Comparison[] {
+  return [
+    compare(report, 'Tickets taken', (each) => String(each.taken)),
+    compare(report, 'Served with a spend', (each) => shareFigure(each.recordedShare)),
+    compare(report, 'Skipped or left', (each) => shareFigure(each.lostShare)),
+    compare(report, 'Median wait', (each) => minutesFigure(each.medianWaitMinutes)),
+    compare(report, 'Median quoted wait', (each) => minutesFigure(each.medianQuotedMinutes)),
+    compare(report, 'Median miss of a quote', (each) =>
+      minutesFigure(each.medianQuoteErrorMinutes),
+    ),
   ];
 }
 

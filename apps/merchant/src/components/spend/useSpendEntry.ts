@@ -55,8 +55,6 @@ export function useSpendEntry(
   const setSpend = useSetSpend((error) => {
     const theirs = error.details?.current as QueueTicket | undefined;
     if (!theirs) setSetback({ kind: 'failure', why: error.message });
-    // An earlier try went through and only its answer was lost, or a colleague typed the same.
-    else if (theirs.spendCents === cents) onSaved(cents);
     else {
       setRecorded(theirs.spendCents);
       setSetback({ kind: 'conflict', theirs });
