@@ -6,6 +6,7 @@ import type { Hub } from './hub';
 import type { Notice } from './notices';
 
 const MENU_TYPES = ['menuItem', 'category', 'optionGroup'];
+const OWNER_TYPES = ['member', 'invite', 'display'];
 
 export function fanOut(hub: Hub, lines: LineWatch, notice: Notice): void {
   if (notice.kind === 'close') return hub.close(notice.topic, notice.code);
@@ -13,6 +14,9 @@ export function fanOut(hub: Hub, lines: LineWatch, notice: Notice): void {
     return hub.send(notice.topic, { type: 'push', data: notice.push }, notice.except);
   }
   const { storeId, event } = notice;
+  if (OWNER_TYPES.includes(event.type === 'removed' ? event.data.type : event.type)) {
+    return hub.send(`owners:${storeId}`, event);
+  }
   hub.send(`staff:${storeId}`, event);
   if (hub.has(`customers:${storeId}`) || event.type === 'order' || event.type === 'reservation') {
     tellCustomers(hub, storeId, event);

@@ -5,6 +5,9 @@ import type { Topic } from './notices';
 // A device this far behind is cut off. It reconnects and refetches, so it loses nothing.
 const MOST_BUFFERED_BYTES = 8 * 1024 * 1024;
 
+/** The close code on which a device reconnects at once, and refetches. */
+export const TRY_AGAIN = 1013;
+
 export type SocketEvent = MerchantEvent | CustomerEvent | DisplayEvent | LinkEvent;
 
 /** This server's sockets, by topic. */

@@ -4,12 +4,11 @@ import type { FastifyInstance } from 'fastify';
 import type { WebSocket } from 'ws';
 import type { Callers } from '../accounts/callers';
 import { isTokenOf } from '../secrets';
-import type { Hub } from './hub';
+import { TRY_AGAIN, type Hub } from './hub';
 import type { Topic } from './notices';
 
 const HELLO_WITHIN = 10_000;
 const PING_EVERY = 30_000;
-export const TRY_AGAIN = 1013;
 
 export async function serveSocket(app: FastifyInstance, hub: Hub, callers: Callers): Promise<void> {
   await app.register(websocket, { options: { maxPayload: 1024 } });
@@ -45,8 +44,8 @@ export async function serveSocket(app: FastifyInstance, hub: Hub, callers: Calle
     socket.on('message', () => {
       if (socket.bufferedAmount === 0) socket.send('{"type":"pong"}');
     });
-    // A revocation between the look-up and the join found no socket to close, so look again.
-    await topicsOf(callers, hello);
+    // A change of rights between the look-up and the join found no socket to close, so look again.
+    if (String(await topicsOf(callers, hello)) !== String(topics)) socket.close(TRY_AGAIN);
   }
 }
 
@@ -63,7 +62,8 @@ async function topicsOf(
     return [`display:${display.id}`, `displays:${display.storeId}`];
   }
   const { sessionId, member, store } = await callers.member(token);
-  return [`session:${sessionId}`, `member:${member.id}`, `staff:${store.id}`];
+  const topics: Topic[] = [`session:${sessionId}`, `member:${member.id}`, `staff:${store.id}`];
+  return member.role === 'owner' ? [...topics, `owners:${store.id}`] : topics;
 }
 
 function closeCodeOf(error: unknown): number {

@@ -5,6 +5,7 @@ import { newId } from '../db/ids';
 import type { Db, Tables } from '../db/schema';
 import type { StoreReader } from '../db/store-reader';
 import type { StoreWriter } from '../db/store-writer';
+import { TRY_AGAIN } from '../realtime/hub';
 
 /** The active members. A removed one's row stays, since histories point to it. */
 export function selectMembers(db: Db): SelectQueryBuilder<Tables, 'members' | 'users', Member> {
@@ -72,6 +73,9 @@ export async function changeMember(
   writer.transaction.write(writer.db.updateTable('members').set(changes).where('id', '=', id));
   if (changed.active) {
     writer.emit({ type: 'member', data: changed });
+    if (changed.role !== member.role) {
+      writer.transaction.notices.push({ kind: 'close', topic: `member:${id}`, code: TRY_AGAIN });
+    }
     return changed;
   }
   await endSessions(writer.transaction, 'userId', member.userId);
