@@ -22,6 +22,7 @@ import type { StoreReader } from '../db/store-reader';
 import type { StoreWriter } from '../db/store-writer';
 import { digest } from '../secrets';
 import type { Services } from '../services';
+import { bearerToken } from './bearer';
 import type { RateLimits } from './rate-limits';
 
 interface CallerByAccess {
@@ -64,10 +65,8 @@ export class Endpoints {
       url: route.path,
       schema: schemaOf(route),
       onRequest: async (request, reply) => {
-        await this.limits.checkAddress(route, request, reply);
-        const caller = await this.identify(route, request);
-        this.callerOf.set(request, caller);
-        if (caller) await this.limits.checkCaller(route, request, reply);
+        this.callerOf.set(request, await this.identify(route, request));
+        await this.limits.check(route, request, reply);
       },
       preValidation: (request, _reply, done) => {
         request.body ??= {};
@@ -128,7 +127,7 @@ export class Endpoints {
 
   private async identify(route: Route, request: FastifyRequest): Promise<Caller> {
     if (route.access === 'public') return null;
-    const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
+    const token = bearerToken(request);
     if (route.access !== 'staff' && route.access !== 'owner')
       return this.callers[route.access](token);
 
