@@ -1,5 +1,6 @@
 import { fields, Refusal, type Page } from '@roq/domain';
 import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { z } from 'zod';
 
 export const PAGE_SIZE = 200;
 
@@ -33,7 +34,9 @@ export function afterCursor<Schema, Table extends keyof Schema, Row>(
   if (!cursor) return ordered;
 
   const key = cursor.split('_');
-  const parts = by ? [fields.instant, fields.id] : [fields.id];
+  const parts = by
+    ? [z.iso.datetime({ precision: 3 }).pipe(fields.instant), fields.id]
+    : [fields.id];
   if (key.length !== parts.length || parts.some((part, at) => !part.safeParse(key[at]).success)) {
     throw new Refusal('invalid_request', 'cursor: Use the nextCursor of the page before.');
   }

@@ -69,6 +69,9 @@ export class Endpoints {
         await this.limits.check(route, request, reply);
       },
       preValidation: (request, _reply, done) => {
+        if (request.isMultipart() && !route.upload) {
+          return done(new Refusal('unsupported_media', 'Send the body as JSON.'));
+        }
         request.body ??= {};
         done();
       },
@@ -149,7 +152,7 @@ function attemptOf(route: Route, request: FastifyRequest, caller: Caller): Attem
   const who = 'store' in caller ? caller.member.id : 'user' in caller ? caller.user.id : caller.id;
   return {
     keyHash: digest(JSON.stringify([who, route.path, request.params, key])),
-    bodyHash: digest(JSON.stringify(request.body)),
+    bodyHash: digest(route.body ? JSON.stringify(request.body) : ''),
   };
 }
 

@@ -1,6 +1,7 @@
 import { LIMITS, Refusal } from '@roq/domain';
 
 const THUMBNAIL_EDGE = 192;
+const MOST_WAITING_BYTES = 8 * LIMITS.photoBytes;
 const SIGNATURES = ['ffd8ff', '89504e470d0a1a0a'];
 
 function notAPhoto(): Refusal {
@@ -9,10 +10,17 @@ function notAPhoto(): Refusal {
 
 // One at a time: a photo at the limit takes over 100 MB to decode.
 let previous: Promise<unknown> = Promise.resolve();
+let waitingBytes = 0;
 
 /** Upright JPEGs with no metadata, never enlarged. */
 export function preparePhoto(upload: Buffer): Promise<{ photo: Buffer; thumbnail: Buffer }> {
-  const prepared = previous.then(() => resize(upload));
+  if (waitingBytes + upload.length > MOST_WAITING_BYTES) {
+    throw new Refusal('rate_limited', 'Too many photos are being prepared. Try again shortly.');
+  }
+  waitingBytes += upload.length;
+  const prepared = previous
+    .then(() => resize(upload))
+    .finally(() => (waitingBytes -= upload.length));
   previous = prepared.catch(() => undefined);
   return prepared;
 }

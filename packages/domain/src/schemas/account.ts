@@ -9,7 +9,10 @@ const ADDRESS =
 
 export const email = text(254)
   .overwrite((typed) => plainText(typed).toLowerCase())
-  .refine((address) => ADDRESS.test(address), 'Enter an e-mail address, such as name@example.com.')
+  .refine(
+    (address) => address.length <= 254 && ADDRESS.test(address),
+    'Enter an e-mail address, such as name@example.com.',
+  )
   .meta({ format: 'email' });
 
 export const signInCode = text(32)

@@ -25,7 +25,7 @@ export function text(maxLength: number): z.ZodString {
       (value) =>
         value.length <= maxLength ||
         (value.length <= 2 * maxLength && [...value].length <= maxLength),
-      `Use at most ${maxLength} characters.`,
+      { error: `Use at most ${maxLength} characters.`, abort: true },
     )
     .refine(isStorable, 'This holds a character that cannot be stored.')
     .meta({ maxLength });
