@@ -83,6 +83,7 @@ export function writeAccount<Result>(
   { database, clock }: Services,
   { caller, attempt }: { caller: AccountCaller; attempt: Attempt | undefined },
   work: (transaction: Transaction, at: string) => Promise<Result>,
+  storeOf?: (result: Result) => string,
 ): Promise<Result> {
   return database.transact('all', async (transaction) => {
     transaction.write(
@@ -93,6 +94,8 @@ export function writeAccount<Result>(
         .forNoKeyUpdate(),
     );
     const at = isoOf(clock.now());
-    return once({ transaction, storeId: null, at }, attempt, () => work(transaction, at));
+    return once({ transaction, storeId: storeOf ?? null, at }, attempt, () =>
+      work(transaction, at),
+    );
   });
 }

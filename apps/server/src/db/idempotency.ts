@@ -27,17 +27,19 @@ export function replay<Answer>(kept: KeptAnswer, attempt: Attempt): Answer {
   throw new Refusal('idempotency_mismatch', 'This Idempotency-Key was used with another request.');
 }
 
-interface Keeper {
+interface Keeper<Answer> {
   transaction: Transaction;
-  storeId: string | null;
+  /** The store that the kept answer is deleted with, or how to tell it from the answer. */
+  storeId: string | null | ((answer: Answer) => string);
   at: string;
 }
 
-export function keep(
-  { transaction, storeId, at }: Keeper,
+export function keep<Answer>(
+  { transaction, storeId: owner, at }: Keeper<Answer>,
   attempt: Attempt,
-  response: unknown,
+  response: Answer,
 ): KeptAnswer {
+  const storeId = typeof owner === 'function' ? owner(response) : owner;
   const kept = { ...attempt, storeId, response, createdAt: at };
   transaction.insert('idempotency_keys', kept);
   return kept;
@@ -45,7 +47,7 @@ export function keep(
 
 /** Does `work` for the first success of an attempt, and gives each retry that same answer. */
 export async function once<Answer>(
-  keeper: Keeper,
+  keeper: Keeper<NoInfer<Answer>>,
   attempt: Attempt | undefined,
   work: () => Answer | Promise<Answer>,
 ): Promise<Answer> {

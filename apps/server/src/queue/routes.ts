@@ -1,5 +1,6 @@
 import { alreadyUpdated, isInLine, routes } from '@roq/domain';
 import { changeOwnRecord, ownRecord } from '../customers/own-record';
+import { bearerToken } from '../http/bearer';
 import type { Endpoints } from '../http/endpoints';
 import type { Services } from '../services';
 import { callAgain, callNext, moveTicket, skip } from './calling';
@@ -27,7 +28,11 @@ export function queueRoutes(api: Endpoints, { database }: Services): void {
   );
 
   api.list(displays.list, 'display');
-  api.write(displays.create, (writer, { body }) => addDisplay(writer, body.name));
+  api.on(displays.create, ({ caller, body, request, attempt }) =>
+    database.writeStore(caller.store.id, (writer) =>
+      addDisplay(writer, body.name, bearerToken(request), attempt),
+    ),
+  );
   api.write(displays.remove, (writer, { params }) => revokeDisplay(writer, params.id));
   api.on(displays.board, async ({ caller }) => {
     const reader = await database.readStore(caller.storeId);

@@ -20,8 +20,11 @@ export function staffRoutes(api: Endpoints, services: Services): void {
   );
   for (const route of [invites.accept, members.create]) {
     api.on(route, (call) =>
-      writeAccount(services, call, (transaction) =>
-        acceptInvite(services, transaction, call.caller, call.body.inviteId),
+      writeAccount(
+        services,
+        call,
+        (transaction) => acceptInvite(services, transaction, call.caller, call.body.inviteId),
+        (member) => member.storeId,
       ),
     );
   }

@@ -19,8 +19,11 @@ export function storeRoutes(api: Endpoints, services: Services): void {
   const { stores, holidays } = routes;
 
   api.on(stores.create, (call) =>
-    writeAccount(services, call, (transaction, at) =>
-      createStore(services, transaction, call.caller, call.body, at),
+    writeAccount(
+      services,
+      call,
+      (transaction, at) => createStore(services, transaction, call.caller, call.body, at),
+      (store) => store.id,
     ),
   );
   api.read(stores.get, ({ store }) => narrow(storeSchema, store));
