@@ -70,6 +70,7 @@ const variables = z.object({
     .default('Restaurant Ordering Queue <no-reply@localhost>'),
   PUSH_RELAY_URL: z
     .url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' })
+    .refine((url) => !/^[^/]*\/\/[^/?#]*@/.test(url), 'must not hold a user name or password')
     .optional(),
   PUSH_RELAY_SECRET: z.string().optional(),
   RATE_LIMIT: word.pipe(z.stringbool('must be on or off')).default(true),

@@ -66,17 +66,26 @@ export class Courier {
     const now = this.services.clock.now();
     const claimed = await this.claim(now);
     if (claimed.length === 0) return false;
-    const current = claimed
-      .filter(({ expiresAt }) => Date.parse(expiresAt) > now)
-      .sort((a, b) => Number(b.urgent) - Number(a.urgent) || (a.id < b.id ? -1 : 1));
-    try {
-      if (current.length > 0) await this.carrier.deliver(current);
-      await this.reschedule(claimed, null);
-    } catch (error) {
-      const rejected = error instanceof Rejected;
-      await this.reschedule(claimed, isoOf(rejected ? now + REJECTED_RETRY : now));
-      if (!rejected) throw error;
-      this.services.log.warn(`A ${this.carrier.medium} was turned down: ${error.message}`);
+    claimed.sort((a, b) => Number(b.urgent) - Number(a.urgent) || (a.id < b.id ? -1 : 1));
+    const parts = [claimed];
+    for (let part; (part = parts.shift());) {
+      const current = part.filter(({ expiresAt }) => Date.parse(expiresAt) > now);
+      try {
+        if (current.length > 0) await this.carrier.deliver(current);
+        await this.reschedule(part, null);
+      } catch (error) {
+        if (!(error instanceof Rejected)) {
+          await this.reschedule([...part, ...parts.flat()], isoOf(now));
+          throw error;
+        }
+        if (part.length > 1) {
+          // Halved until the culprit is alone: one customer's bad token must not hold up an alert.
+          parts.unshift(part.slice(0, part.length / 2), part.slice(part.length / 2));
+        } else {
+          await this.reschedule(part, isoOf(now + REJECTED_RETRY));
+          this.services.log.warn(`A ${this.carrier.medium} was turned down: ${error.message}`);
+        }
+      }
     }
     return claimed.length === this.carrier.batchSize;
   }

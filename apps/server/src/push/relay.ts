@@ -82,7 +82,7 @@ export function pushRelay(
       },
       redirect: 'error',
       signal: AbortSignal.timeout(ANSWER_WITHIN),
-    });
+    }).catch((error: Error) => Promise.reject(error.cause ?? error));
     await response.body?.cancel();
     if (response.ok) return;
     const Failure = REJECTS_THE_BATCH.includes(response.status) ? Rejected : Error;
