@@ -11,9 +11,10 @@ const CHANNEL = 'roq_notices';
 const PART_LENGTH = 7_800;
 const CHECK_EVERY = 1_000;
 const ANSWER_WITHIN = 5_000;
+const DEAD_AFTER_CHECKS = 3;
 
 /** `hello`: I have just connected. `lost`: and notices of mine did not reach you. */
-type Message = Notice[] | 'hello' | 'lost';
+type Message = Notice[] | 'hello' | 'lost' | 'goodbye';
 
 interface Listener {
   notices(notices: Notice[]): void;
@@ -23,7 +24,8 @@ interface Listener {
 
 export class Peers {
   private readonly id = randomUUID();
-  private readonly partsFrom = new Map<string, string>();
+  /** For each running peer, the checks since it was last heard. */
+  private readonly silences = new Map<string, number>();
   private client?: pg.Client;
   private unsent: Notice[] = [];
   private sending = false;
@@ -50,6 +52,7 @@ export class Peers {
     clearInterval(this.timer);
     await this.checking;
     if (this.unsent.length > 0) await this.notify(this.unsent.splice(0));
+    await this.notify('goodbye');
     await this.client?.end();
   }
 
@@ -79,14 +82,16 @@ export class Peers {
       .catch((error: Error) => this.drop(client, error));
   }
 
-  private receive(payload: string): void {
+  private receive(payload: string, partsFrom: Map<string, string>): void {
     const [from = '', partsLeft, part] = payload.split(' ');
     if (from === this.id) return;
-    const encoded = (this.partsFrom.get(from) ?? '') + part;
-    if (partsLeft !== '0') return void this.partsFrom.set(from, encoded);
-    this.partsFrom.delete(from);
+    const encoded = (partsFrom.get(from) ?? '') + part;
+    if (partsLeft !== '0') return void partsFrom.set(from, encoded);
+    partsFrom.delete(from);
     this.heardOfPeer = true;
     const message = JSON.parse(Buffer.from(encoded, 'base64').toString()) as Message;
+    if (message === 'goodbye') return void this.silences.delete(from);
+    this.silences.set(from, 0);
     if (Array.isArray(message)) return this.listener.notices(message);
     if (message === 'lost') this.listener.missed();
     // Answered, so that the newcomer learns that it is not alone.
@@ -96,7 +101,7 @@ export class Peers {
   private async check(): Promise<void> {
     const client = this.client ?? this.newClient();
     try {
-      if (this.client) return void (await client.query('SELECT'));
+      if (this.client) return await this.beat(client);
       await client.connect();
       await client.query(`LISTEN ${CHANNEL}`);
       this.client = client;
@@ -107,11 +112,24 @@ export class Peers {
     }
   }
 
+  /** A peer that dies between a commit and its notice leaves a gap that only its silence shows. */
+  private async beat(client: pg.Client): Promise<void> {
+    await (this.silences.size > 0 ? this.notify([]) : client.query('SELECT'));
+    for (const [peer, checks] of this.silences) {
+      this.silences.set(peer, checks + 1);
+      if (checks < DEAD_AFTER_CHECKS) continue;
+      this.silences.delete(peer);
+      this.listener.missed();
+    }
+  }
+
   private newClient(): pg.Client {
     const { connection } = postgresEngine(this.databaseUrl);
     const client = new pg.Client({ ...connection, pipeline: true, query_timeout: ANSWER_WITHIN });
     client.on('error', (error) => this.drop(client, error));
-    client.on('notification', ({ payload }) => this.receive(payload ?? ''));
+    // Kept with the connection, so that half a message is dropped with it.
+    const partsFrom = new Map<string, string>();
+    client.on('notification', ({ payload }) => this.receive(payload ?? '', partsFrom));
     return client;
   }
 
@@ -119,6 +137,7 @@ export class Peers {
     if (this.client === client) {
       this.log.warn(`Lost the link to other servers, and will reconnect: ${error.message}`);
       this.client = undefined;
+      this.silences.clear();
     }
     this.wasCutOff = true;
     client.end().catch(() => undefined);
