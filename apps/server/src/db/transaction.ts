@@ -20,6 +20,7 @@ export class Transaction {
   private readonly unawaited: Promise<unknown>[] = [];
   private readonly inserts = new Map<string, object[]>();
   private failure: unknown;
+  private ending = 'COMMIT';
 
   constructor(
     private readonly client: pg.ClientBase,
@@ -41,9 +42,14 @@ export class Transaction {
     this.sendAhead(query.compile());
   }
 
+  /** For work that only took locks: it then ends with no change, and no sync to wait for. */
+  discard(): void {
+    this.ending = 'ROLLBACK';
+  }
+
   async commit(): Promise<void> {
     this.flushInserts();
-    this.track(this.client.query('COMMIT'));
+    this.track(this.client.query(this.ending));
     await Promise.all(this.unawaited);
     if (this.failure) throw this.failure;
   }

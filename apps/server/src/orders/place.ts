@@ -47,7 +47,7 @@ export function placeOrders(
       ),
     ]);
 
-    return placements.map((placement) => {
+    const outcomes = placements.map((placement) => {
       const { storeId, attempt } = placement;
       try {
         const desk = desks.get(storeId);
@@ -66,6 +66,8 @@ export function placeOrders(
         throw error;
       }
     });
+    if (outcomes.every((outcome) => outcome instanceof Refusal)) transaction.discard();
+    return outcomes;
   });
 }
 

@@ -11,7 +11,11 @@ const HELLO_WITHIN = 10_000;
 const PING_EVERY = 30_000;
 
 export async function serveSocket(app: FastifyInstance, hub: Hub, callers: Callers): Promise<void> {
-  await app.register(websocket, { options: { maxPayload: 1024 } });
+  await app.register(websocket, {
+    options: { maxPayload: 1024 },
+    // A malformed frame is the caller's fault, and must not be a way to fill the log.
+    errorHandler: (_error, socket) => socket.terminate(),
+  });
 
   const unanswered = new WeakSet<WebSocket>();
   const pings = setInterval(() => {

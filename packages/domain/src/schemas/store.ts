@@ -38,7 +38,8 @@ const currency = z
   .string()
   .trim()
   .toUpperCase()
-  .refine((code) => CURRENCIES.includes(code), 'Use an ISO 4217 code, such as USD.');
+  .refine((code) => CURRENCIES.includes(code), 'Use an ISO 4217 code, such as USD.')
+  .meta({ pattern: '^[A-Z]{3}$' });
 
 const storeSettings = z.object({
   name,
