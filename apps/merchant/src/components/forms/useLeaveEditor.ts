@@ -1,13 +1,9 @@
-import { useNavigation, type Href } from 'expo-router';
+import { router, useNavigation, type Href } from 'expo-router';
 import { useState } from 'react';
 import { useUnsavedGuard } from '@/components/ui';
-import { goBack } from '@/lib/navigation';
 
-/** Guards unsaved input. `leave` is for after a save or a delete, and asks nothing. */
-export function useLeaveEditor(
-  dirty: boolean,
-  fallback: Href,
-): { left: boolean; leave: () => void } {
+/** Guards unsaved input. After a save or a delete, `leave` shows the list and asks nothing. */
+export function useLeaveEditor(dirty: boolean, list: Href): { left: boolean; leave: () => void } {
   const navigation = useNavigation();
   const release = useUnsavedGuard(dirty);
   const [left, setLeft] = useState(false);
@@ -17,7 +13,7 @@ export function useLeaveEditor(
     // A slow save can end after its editor was left, and must not close some other screen.
     if (!navigation.isFocused()) return;
     setLeft(true);
-    goBack(fallback);
+    router.dismissTo(list);
   }
 
   return { left, leave };

@@ -56,7 +56,7 @@ export const DishRow = memo(function DishRow({
           <DishThumbnail dish={dish} />
         </View>
         <View style={styles.words}>
-          <Text variant="strong" tone={tone} style={styles.passive}>
+          <Text variant="strong" tone={tone} style={styles.name}>
             {name}
           </Text>
           <Row wrap style={styles.facts}>
@@ -102,8 +102,9 @@ const PRICE_HEIGHT = 22;
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: space.lg, paddingVertical: space.md },
-  words: { flex: 1, gap: space.xxs, pointerEvents: 'box-none' },
-  facts: { rowGap: space.xxs, pointerEvents: 'box-none' },
+  words: { flex: 1, alignItems: 'flex-start', gap: space.xxs, pointerEvents: 'box-none' },
+  name: { maxWidth: '100%', pointerEvents: 'none' },
+  facts: { alignSelf: 'stretch', rowGap: space.xxs, pointerEvents: 'box-none' },
   passive: { pointerEvents: 'none' },
   // The target reaches past the figure into the row's padding, and takes no room for it.
   price: {
