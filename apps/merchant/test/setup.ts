@@ -87,25 +87,3 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 for (const picker of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
   jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${picker}`, () => ({}));
 }
-
-jest.mock('expo-notifications', () => {
-  const granted = async () => ({ granted: true, status: 'granted' });
-  const subscribe = () => ({ remove: jest.fn() });
-  const done = async () => undefined;
-  return {
-    AndroidImportance: { MAX: 'max' },
-    AndroidAudioUsage: { ALARM: 'alarm' },
-    setNotificationHandler: jest.fn(),
-    setNotificationChannelAsync: jest.fn(done),
-    getPermissionsAsync: jest.fn(granted),
-    requestPermissionsAsync: jest.fn(granted),
-    getDevicePushTokenAsync: jest.fn(async () => ({ type: 'phone', data: 'push-token' })),
-    scheduleNotificationAsync: jest.fn(done),
-    dismissNotificationAsync: jest.fn(done),
-    setBadgeCountAsync: jest.fn(done),
-    addNotificationReceivedListener: jest.fn(subscribe),
-    addNotificationResponseReceivedListener: jest.fn(subscribe),
-    getLastNotificationResponse: jest.fn(() => null),
-    clearLastNotificationResponse: jest.fn(),
-  };
-});

@@ -3,6 +3,7 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useNow } from '@/api/time';
 import { useSteady } from '@/components/orders/steadiness';
 import { Icon, Row, Tappable, Text } from '@/components/ui';
@@ -45,12 +46,12 @@ export function AlarmBar(): ReactElement | null {
         style={styles.lead}
       >
         <Icon glyph={ringing ? BellRing : BellOff} tone="onAccent" />
-        <Row grow wrap style={styles.words}>
+        <View style={styles.words}>
           <Text role="alert" variant="strong" tone="onAccent" maxFontSizeMultiplier={1.5}>
             {count}
           </Text>
           <OldestAge since={oldest.createdAt} />
-        </Row>
+        </View>
         <Text variant="strong" tone="onAccent" maxFontSizeMultiplier={1.5}>
           View
         </Text>
@@ -73,7 +74,13 @@ const useStyles = makeStyles((colors) => ({
   bar: { minHeight: size.control, paddingHorizontal: space.lg, backgroundColor: colors.accentFill },
   done: { backgroundColor: colors.card },
   lead: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  words: { rowGap: 0 },
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+  },
   quiet: { justifyContent: 'center', marginLeft: space.sm },
   pill: {
     paddingHorizontal: space.sm,

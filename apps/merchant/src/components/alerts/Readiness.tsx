@@ -16,7 +16,11 @@ const SOUND = {
 const PERMISSION = {
   granted: { label: 'Allowed', tone: 'good', detail: 'Shown while the app is in the background.' },
   denied: { label: 'Denied', tone: 'late', detail: 'The store may miss orders.' },
-  undetermined: { label: 'Not set', tone: 'accent', detail: 'Allow them to see orders elsewhere.' },
+  undetermined: {
+    label: 'Not set',
+    tone: 'accent',
+    detail: 'They show orders that come while you are in another window.',
+  },
   unavailable: {
     label: 'None',
     tone: 'quiet',

@@ -1,7 +1,8 @@
-import { canWriteOff, isCooking, tableLabel, type Order, type OrderLine } from '@roq/domain';
+import { canWriteOff, isCooking, type Order, type OrderLine } from '@roq/domain';
 import Ban from 'lucide-react-native/icons/ban';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useOrder } from '@/api/lists';
 import { openBill } from '@/components/tables/links';
 import { Banner, Button, IconButton, Loaded, Row, Screen } from '@/components/ui';
@@ -41,7 +42,7 @@ interface PartProps {
 
 function Details({ order, onCorrect }: PartProps): ReactElement {
   const offline = useOffline();
-  const { cancelReason, writeOffReason, table, tableId } = order;
+  const { cancelReason, writeOffReason, tableId } = order;
   const lost = cancelReason ?? writeOffReason;
   const removeButton = (line: OrderLine): ReactElement => (
     <IconButton
@@ -62,12 +63,8 @@ function Details({ order, onCorrect }: PartProps): ReactElement {
         // Taking the last line off is cancelling.
         lineAction={isCooking(order) && order.lines.length > 1 ? removeButton : undefined}
       />
-      {table && tableId && !order.archivedAt ? (
-        <Button
-          variant="outline"
-          label={`See the bill of ${tableLabel(table)}`}
-          onPress={() => openBill(tableId)}
-        />
+      {tableId && !order.archivedAt ? (
+        <Button variant="outline" label="See the table's bill" onPress={() => openBill(tableId)} />
       ) : null}
       <OrderTimeline order={order} />
     </>
@@ -85,6 +82,7 @@ function Actions({ order, onCorrect }: PartProps): ReactElement {
           variant="danger"
           label={cancellable ? 'Cancel' : 'Write off'}
           disabled={offline}
+          style={styles.correction}
           onPress={() => onCorrect(cancellable ? 'cancel' : 'writeOff')}
         />
       )}
@@ -110,3 +108,6 @@ function CorrectionSheet({
   const line = order.lines.find(({ lineNo }) => lineNo === kind.lineNo);
   return line ? <RemoveLineSheet {...props} line={line} /> : null;
 }
+
+// As wide for either label, so that the step beside it stays where it is.
+const styles = StyleSheet.create({ correction: { minWidth: 104 } });

@@ -2,6 +2,7 @@ import { orderHeading, type Order } from '@roq/domain';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useMoney } from '@/api/store';
 import { Card, Column, Icon, Row, Tappable, TearLine, Text } from '@/components/ui';
 import { makeStyles, radius, space } from '@/theme';
@@ -70,25 +71,38 @@ export function OrderTicket({
   );
 }
 
+/** How many characters fit between the number and the state, at the usual text size. */
+const SHORT_HEADING = 17;
+
+/** Its shape depends on nothing that a step changes, so that a step moves no button. */
 function Heading({ order }: { order: Order }): ReactElement {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const heading = orderHeading(order);
+  const inline = order.channel !== 'delivery' && heading.length * fontScale <= SHORT_HEADING;
+  const words = (
+    <Text grow={inline} variant="strong" style={styles.words}>
+      {heading}
+    </Text>
+  );
   return (
-    <Row>
-      <Text variant="numberLarge">{`#${order.number}`}</Text>
-      <Text grow variant="strong" numberOfLines={3} style={styles.words}>
-        {orderHeading(order)}
-      </Text>
-      <Row wrap justify="flex-end" style={styles.status}>
-        <OrderStateLabel order={order} />
-        {!order.archivedAt && <Age since={waitingSince(order)} />}
+    <Column gap="none">
+      <Row wrap={!inline} justify="space-between">
+        <Text variant="numberLarge">{`#${order.number}`}</Text>
+        {inline && words}
+        <Row wrap={!inline} style={!inline && styles.status}>
+          <OrderStateLabel order={order} />
+          {!order.archivedAt && <Age since={waitingSince(order)} />}
+        </Row>
       </Row>
-    </Row>
+      {!inline && words}
+    </Column>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
   body: { padding: space.md, paddingRight: space.lg, gap: space.sm },
-  status: { maxWidth: '50%', rowGap: 0 },
+  status: { flexShrink: 1 },
   words: { textAlign: 'left' },
   note: { padding: space.sm, borderRadius: radius.sm, backgroundColor: colors.lateTint },
   foot: { padding: space.md, paddingRight: space.lg },

@@ -10,14 +10,11 @@ import { useJustChanged } from '@/components/orders/steadiness';
 import { StepButton } from '@/components/orders/StepButton';
 import { Banner, Button, Choice, Row, Sheet } from '@/components/ui';
 
-/** What stands between this order and handing it over. `found` is the order as it was scanned. */
-function Standing({ order, found }: { order: Order; found: Order }): ReactElement | null {
+/** Whether this order can be handed over. `found` is the order as it was scanned. */
+function Standing({ order, found }: { order: Order; found: Order }): ReactElement {
   const { when } = useStoreTime();
-  if (canCheckOut(order)) return null;
-  if (isCooking(order)) {
-    const detail = 'Move it on with the button below once the kitchen has.';
-    return <Banner tone="accent" icon={Clock} title="Not ready yet" detail={detail} />;
-  }
+  if (canCheckOut(order)) return <Banner icon={CircleCheck} title="Ready to hand over" />;
+  if (isCooking(order)) return <Banner tone="accent" icon={Clock} title="Not ready yet" />;
   const lost = order.cancelReason ?? order.writeOffReason;
   if (lost) {
     const title = order.cancelReason ? 'This order was cancelled' : 'This order was written off';
