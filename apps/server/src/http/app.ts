@@ -12,7 +12,8 @@ import { serveOpenApi } from './openapi';
 /** Fastify with everything but the API's own routes. */
 export async function createApp({ settings, log }: Services): Promise<FastifyInstance> {
   const app = Fastify({
-    loggerInstance: log as FastifyBaseLogger,
+    // The multipart plugin traces a request's headers.
+    loggerInstance: log.child({}, { redact: ['*.headers'] }) as FastifyBaseLogger,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: LIMITS.jsonBytes,
     requestTimeout: 120_000,
