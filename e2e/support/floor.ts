@@ -1,0 +1,36 @@
+// What a waiter does at the tables, for the tests that share it.
+import type { Page } from '@playwright/test';
+import type { Shop } from './test';
+
+/** Screens under the one in front stay in the page, so only what shows counts. */
+export const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true }).filter({ visible: true });
+
+export const shown = (page: Page, text: string | RegExp) =>
+  page.getByText(text, { exact: true }).filter({ visible: true });
+
+export const dishButton = (page: Page, name: string) => button(page, new RegExp(`^Add ${name},`));
+
+export const tile = (page: Page, name: string) => page.getByTestId(`table-${name}`);
+
+export const showTables = (page: Page) => page.getByRole('tab', { name: 'Tables' }).click();
+
+/** Tables 1, 2 and 3. */
+export async function addTables(shop: Shop) {
+  return (await shop.api.tables.createRange({ body: { from: 1, to: 3 } })).items;
+}
+
+export async function addSizedDish(shop: Shop) {
+  const size = await shop.api.optionGroups.create({
+    body: {
+      name: 'Size',
+      minChoices: 1,
+      maxChoices: 1,
+      choices: [
+        { name: 'Regular', priceCents: 0 },
+        { name: 'Large', priceCents: 275 },
+      ],
+    },
+  });
+  return shop.addDish('Dan dan noodles', 1199, { optionGroupIds: [size.id] });
+}

@@ -1,0 +1,119 @@
+import { addTables, button, dishButton, shown, showTables, tile } from './support/floor';
+import { expect, line, SMALL_PHONE, test } from './support/test';
+
+test.use({ viewport: SMALL_PHONE });
+
+test('the owner adds, renames, re-codes, prints and deletes tables', async ({ shop, openConsole }) => {
+  const page = await openConsole('/tables');
+  const tables = async () => (await shop.api.tables.list()).items;
+
+  await button(page, 'Add tables').click();
+  await page.getByLabel('Last number').fill(' ３');
+  await button(page, 'Add 3 tables').click();
+  await expect(button(page, 'Print 3 codes')).toBeVisible();
+
+  await button(page, 'Table 2').click();
+  const before = (await tables())[1];
+  await button(page, 'Replace the code').click();
+  await button(page, 'Replace').click();
+  await expect.poll(async () => (await tables())[1].code).not.toBe(before.code);
+  await expect(shop.order({ channel: 'dine_in', tableCode: before.code })).rejects.toMatchObject({
+    code: 'invalid_code',
+  });
+  await page.getByLabel('Name or number').fill('1');
+  await button(page, 'Save name').click();
+  await expect(page.getByRole('dialog').getByRole('alert')).toContainText('1');
+  await page.getByLabel('Name or number').fill('<b>窓際</b>');
+  await button(page, 'Save name').click();
+
+  await button(page, 'Table 3').click();
+  await button(page, 'Delete the table').click();
+  await button(page, 'Delete').click();
+  await button(page, 'Print 2 codes').click();
+  const sheet = page.frameLocator('#print-frame');
+  await expect(sheet.locator('h2')).toHaveCount(2);
+  expect((await sheet.locator('h2').allTextContents()).sort()).toEqual(['<b>窓際</b>', 'Table 1']);
+  await expect(sheet.locator('figure svg')).toHaveCount(2);
+});
+
+test('three dishes take five taps at a free table, and six at an occupied one', async ({ shop, openConsole }) => {
+  const [table] = await addTables(shop);
+  const page = await openConsole('/orders', (await shop.addStaff()).token);
+  await showTables(page);
+
+  const dishes = Object.values(shop.dishes).map(({ name }) => dishButton(page, name));
+  const send = button(page, 'Send · $25.00');
+  for (const target of [tile(page, '1'), ...dishes, send]) await target.click();
+  await expect(tile(page, '1')).toContainText('3 cooking');
+  for (const target of [tile(page, '1'), button(page, 'Add a round'), ...dishes, send]) {
+    await target.click();
+  }
+
+  await expect(page.getByTestId('running-bill')).toHaveText('$50.00');
+  expect((await shop.api.orders.list()).items).toMatchObject(
+    [1, 2].map((round) => ({ round, tableId: table.id, state: 'accepted', totalCents: 2500 })),
+  );
+});
+
+test('a draft survives a reload, and a lost answer never doubles it', async ({ shop, openConsole }) => {
+  const page = await openConsole('/orders/new?channel=delivery');
+  await dishButton(page, 'Jasmine tea').dblclick();
+  await button(page, 'Add the address · $7.00').click();
+  await expect(button(page, 'Send · $7.00')).toBeDisabled();
+  await page.getByLabel('Delivery address').fill('شارع الميناء 12');
+  await page.reload();
+
+  // The server takes the order, and its answer goes missing.
+  await page.route(
+    (url) => url.pathname === '/orders',
+    async (route) => {
+      if (route.request().method() !== 'POST') return route.continue();
+      await route.fetch();
+      await route.abort();
+    },
+  );
+  await button(page, 'Send · $7.00').click();
+  await expect(shown(page, 'This order may have reached the kitchen')).toBeVisible();
+  await page.unrouteAll();
+
+  // Neither a reload, an edit nor a change of menu can turn it into another order.
+  await shop.api.menuItems.update({ params: shop.dishes.tea, body: { priceCents: 999, onSale: false } });
+  await page.reload();
+  await page.getByRole('tab', { name: 'Takeout' }).click();
+  await expect(page.getByLabel('Delivery address')).not.toBeEditable();
+  await expect(page.getByTestId('draft-total')).toHaveText('$7.00');
+  await button(page, 'Send again').click();
+  await expect(shown(page, 'Order #1 sent')).toBeVisible();
+  expect((await shop.api.orders.list()).items).toMatchObject([
+    { channel: 'delivery', deliveryAddress: 'شارع الميناء 12', totalCents: 700 },
+  ]);
+});
+
+test('a checkout refuses a round that arrived unseen, and a party can be let go', async ({ page, shop, openConsole }) => {
+  const [one, two] = await addTables(shop);
+  const round = async () =>
+    shop.advance(
+      await shop.order({ channel: 'dine_in', tableCode: one.code, lines: [line(shop.dishes.tea)] }),
+      'ready',
+    );
+  await round();
+  await shop.servedParty(2, two.id);
+  await openConsole(`/tables/${one.id}`);
+
+  // The round comes in between the tap and its arrival at the server.
+  let late: Promise<unknown> | undefined;
+  await page.route('**/tables/*/checkout', async (route) => {
+    await (late ??= round());
+    await route.continue();
+  });
+  await button(page, 'Check out · $3.50').click();
+  await expect(shown(page, '#2 has just arrived. Check the bill again.')).toBeVisible();
+  expect((await shop.api.orders.list()).items).toHaveLength(2);
+  await button(page, 'Check out · $7.00').click();
+
+  await showTables(page);
+  await expect(tile(page, '1')).toContainText('Free');
+  await tile(page, '2').click();
+  await button(page, 'Free table').click();
+  await expect(shown(page, '0 of 3 occupied')).toBeVisible();
+});
