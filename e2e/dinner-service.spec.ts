@@ -1,7 +1,19 @@
-import { addSizedDish, addTables, button, dishButton, shown, showTables, tile } from './support/floor';
+import {
+  addSizedDish,
+  addTables,
+  button,
+  dishButton,
+  shown,
+  showTables,
+  tile,
+} from './support/floor';
 import { expect, line, TABLET, test } from './support/test';
 
-test('a dinner service on two consoles comes out right to the cent', async ({ shop, openConsole, openOtherConsole }) => {
+test('a dinner service on two consoles comes out right to the cent', async ({
+  shop,
+  openConsole,
+  openOtherConsole,
+}) => {
   const { noodles, dumplings, tea } = shop.dishes;
   const [one, two] = await addTables(shop);
   await addSizedDish(shop);
@@ -34,7 +46,7 @@ test('a dinner service on two consoles comes out right to the cent', async ({ sh
     await expect(shown(waiter, 'Dan dan noodles, Size: choose 1.')).toBeVisible();
     await waiter.getByRole('radio', { name: 'Large' }).click();
     await waiter.getByLabel('Note for this dish').fill('No peanuts 花生');
-    await button(waiter, 'Add · $14.74').click();
+    await button(waiter, 'Add · $14.74').dblclick();
     await dishButton(waiter, 'Pork dumplings').click();
     await dishButton(waiter, 'Jasmine tea').click();
     await expect(button(waiter, 'Send · $27.24')).toBeEnabled();
@@ -43,7 +55,7 @@ test('a dinner service on two consoles comes out right to the cent', async ({ sh
   await test.step('in mid-cart a dish sells out and a price rises', async () => {
     await shop.order({ channel: 'dine_in', tableCode: two.code, lines: [line(dumplings, 2)] });
     await shop.api.menuItems.update({ params: tea, body: { priceCents: 395 } });
-    await expect(dishButton(waiter, 'Pork dumplings')).toBeDisabled();
+    await expect(dishButton(waiter, 'Pork dumplings')).toBeHidden();
     await button(waiter, 'Check the order · $18.69').click();
     await expect(shown(waiter, 'Pork dumplings is not available.')).toBeVisible();
     await expect(shown(waiter, 'Price changed from $3.50 to $3.95 each.')).toBeVisible();
@@ -91,7 +103,8 @@ test('a dinner service on two consoles comes out right to the cent', async ({ sh
     await expect(pass.getByTestId(/^order-\d+$/)).toHaveCount(1);
 
     expect((await shop.api.tickets.get({ params: ticket })).spendCents).toBe(5904);
-    const day = (channel?: 'dine_in') => shop.api.history.list({ query: { date: ticket.date, channel } });
+    const day = (channel?: 'dine_in') =>
+      shop.api.reports.history({ query: { date: ticket.date, channel } });
     expect((await day('dine_in')).totalCents).toBe(5904);
     expect((await day()).totalCents).toBe(5904);
   });

@@ -12,7 +12,10 @@ function accept(shop: Shop, { id }: { id: string }) {
   return shop.api.reservations.transition({ params: { id }, body });
 }
 
-test('acceptance 8: accepting above capacity shows the day’s total and warns first', async ({ shop, openConsole }) => {
+test('acceptance 8: accepting above capacity shows the day’s total and warns first', async ({
+  shop,
+  openConsole,
+}) => {
   await accept(shop, await request(shop, 'Okafor', 12));
   await request(shop, '林美玲', 10, 3 * HOUR);
   const page = await openConsole('/reservations');
@@ -32,12 +35,16 @@ test('acceptance 8: accepting above capacity shows the day’s total and warns f
   await expect(card).toContainText('Accepted');
 });
 
-test('a host seats, marks a no-show, and is led to requests on other days', async ({ shop, openConsole }) => {
+test('a host seats, marks a no-show, and is led to requests on other days', async ({
+  shop,
+  openConsole,
+}) => {
   await accept(shop, await request(shop, 'Ito', 4));
   await accept(shop, await request(shop, 'Berg', 3));
   const page = await openConsole('/reservations', (await shop.addStaff()).token);
   const card = (name: string) => page.getByTestId(`reservation-${name}`);
-  const booked = (guests: number) => page.getByRole('heading', { name: `Booked guests: ${guests} / 20` });
+  const booked = (guests: number) =>
+    page.getByRole('heading', { name: `Booked guests: ${guests} / 20` });
   const agree = (name: string) => page.getByRole('dialog').getByRole('button', { name }).click();
 
   await card('Ito').getByRole('button', { name: 'Seat' }).click();

@@ -2,7 +2,10 @@ import { DAY, isoOf } from '@roq/domain';
 import { button, shown } from './support/floor';
 import { expect, test } from './support/test';
 
-test('acceptance 10: a holiday that covers today closes the store to orders', async ({ shop, openConsole }) => {
+test('acceptance 10: a holiday that covers today closes the store to orders', async ({
+  shop,
+  openConsole,
+}) => {
   const page = await openConsole('/settings/holidays');
   await button(page, 'Add a holiday').click();
   await page.getByLabel('Note (optional)').fill('Stocktaking');
@@ -29,7 +32,11 @@ test('acceptance 11: staff are not shown Settings', async ({ shop, openConsole, 
   await expect(page.getByText('Delete the store')).toHaveCount(0);
 });
 
-test('the owner changes the store, its hours and its staff, and then deletes it', async ({ world, shop, openConsole }) => {
+test('the owner changes the store, its hours and its staff, and then deletes it', async ({
+  world,
+  shop,
+  openConsole,
+}) => {
   const guest = await shop.customer();
   await guest.reserve(shop.id, { name: 'Ito', partySize: 2, at: isoOf(Date.now() + DAY) });
   const staff = await shop.addStaff();

@@ -3,7 +3,10 @@ import { expect, line, SMALL_PHONE, test } from './support/test';
 
 test.use({ viewport: SMALL_PHONE });
 
-test('the owner adds, renames, re-codes, prints and deletes tables', async ({ shop, openConsole }) => {
+test('the owner adds, renames, re-codes, prints and deletes tables', async ({
+  shop,
+  openConsole,
+}) => {
   const page = await openConsole('/tables');
   const tables = async () => (await shop.api.tables.list()).items;
 
@@ -36,7 +39,10 @@ test('the owner adds, renames, re-codes, prints and deletes tables', async ({ sh
   await expect(sheet.locator('figure svg')).toHaveCount(2);
 });
 
-test('three dishes take five taps at a free table, and six at an occupied one', async ({ shop, openConsole }) => {
+test('three dishes take five taps at a free table, and six at an occupied one', async ({
+  shop,
+  openConsole,
+}) => {
   const [table] = await addTables(shop);
   const page = await openConsole('/orders', (await shop.addStaff()).token);
   await showTables(page);
@@ -55,7 +61,10 @@ test('three dishes take five taps at a free table, and six at an occupied one', 
   );
 });
 
-test('a draft survives a reload, and a lost answer never doubles it', async ({ shop, openConsole }) => {
+test('a draft survives a reload, and a lost answer never doubles it', async ({
+  shop,
+  openConsole,
+}) => {
   const page = await openConsole('/orders/new?channel=delivery');
   await dishButton(page, 'Jasmine tea').dblclick();
   await button(page, 'Add the address · $7.00').click();
@@ -77,7 +86,10 @@ test('a draft survives a reload, and a lost answer never doubles it', async ({ s
   await page.unrouteAll();
 
   // Neither a reload, an edit nor a change of menu can turn it into another order.
-  await shop.api.menuItems.update({ params: shop.dishes.tea, body: { priceCents: 999, onSale: false } });
+  await shop.api.menuItems.update({
+    params: shop.dishes.tea,
+    body: { priceCents: 999, onSale: false },
+  });
   await page.reload();
   await page.getByRole('tab', { name: 'Takeout' }).click();
   await expect(page.getByLabel('Delivery address')).not.toBeEditable();
@@ -89,7 +101,11 @@ test('a draft survives a reload, and a lost answer never doubles it', async ({ s
   ]);
 });
 
-test('a checkout refuses a round that arrived unseen, and a party can be let go', async ({ page, shop, openConsole }) => {
+test('a checkout refuses a round that arrived unseen, and a party can be let go', async ({
+  page,
+  shop,
+  openConsole,
+}) => {
   const [one, two] = await addTables(shop);
   const round = async () =>
     shop.advance(

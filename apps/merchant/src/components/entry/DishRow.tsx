@@ -25,28 +25,33 @@ export const DishRow = memo(function DishRow({
 }: DishRowProps): ReactElement {
   const styles = useStyles();
   const { money } = useMoney();
+  const words = (
+    <Column grow gap="none">
+      <Text variant="strong" tone={dish.onSale ? 'text' : 'quiet'} style={styles.name}>
+        {dish.name}
+      </Text>
+      <Row wrap style={styles.facts}>
+        <Text variant="numberSmall" tone="quiet">
+          {money(dish.priceCents)}
+        </Text>
+        {dish.optionGroupIds.length > 0 && (
+          <Text variant="caption" tone="quiet">
+            Options
+          </Text>
+        )}
+        <AvailabilityLabel dish={dish} />
+      </Row>
+    </Column>
+  );
+  if (!dish.onSale) return <View style={styles.row}>{words}</View>;
   return (
     <View style={styles.slot}>
       <Tappable
         aria-label={`Add ${dish.name}, ${money(dish.priceCents)}${count > 0 ? `, ${count} added` : ''}`}
-        disabled={!dish.onSale}
         onPress={() => onAdd(dish)}
         style={styles.row}
       >
-        <Column grow gap="none">
-          <Text variant="strong">{dish.name}</Text>
-          <Row wrap>
-            <Text variant="numberSmall" tone="quiet">
-              {money(dish.priceCents)}
-            </Text>
-            {dish.optionGroupIds.length > 0 && (
-              <Text variant="caption" tone="quiet">
-                Options
-              </Text>
-            )}
-            <AvailabilityLabel dish={dish} />
-          </Row>
-        </Column>
+        {words}
         <View style={[styles.disc, count > 0 && styles.filled]}>
           {count > 0 ? (
             <Text variant="numberStrong" tone="onAccent" maxFontSizeMultiplier={1.3}>
@@ -74,10 +79,13 @@ const useStyles = makeStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: DISC + space.md,
+    minHeight: DISC + 2 * space.sm,
     paddingVertical: space.sm,
     paddingLeft: space.lg,
     paddingRight: space.md,
   },
+  name: { textAlign: 'left' },
+  facts: { rowGap: 0 },
   disc: {
     width: DISC,
     height: DISC,

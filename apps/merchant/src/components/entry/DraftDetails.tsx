@@ -1,8 +1,10 @@
+import { tableLabel } from '@roq/domain';
 import type { ReactElement } from 'react';
 import { useTables } from '@/api/lists';
 import { TablePicker } from '@/components/tables/TablePicker';
-import { Field, TextField } from '@/components/ui';
+import { Field, ListRow, RowGroup } from '@/components/ui';
 import type { Draft } from './draft';
+import { DraftField } from './DraftField';
 import type { Review } from './review';
 import type { EditDraft } from './useDraft';
 
@@ -14,36 +16,68 @@ interface DraftDetailsProps {
   edit: EditDraft;
 }
 
-/** Who the order is for, and the note for the kitchen. */
-export function DraftDetails({ draft, errors, seated, edit }: DraftDetailsProps): ReactElement {
-  const hasTables = useTables((tables) => tables.length > 0).data;
+/** Who the order is for. */
+export function DraftDetails({
+  draft,
+  errors,
+  seated,
+  edit,
+}: DraftDetailsProps): ReactElement | null {
+  const tables = useTables().data ?? [];
+  const table = tables.find(({ id }) => id === draft.tableId);
   const frozen = draft.attempt !== null;
-  const bind = (field: 'tableName' | 'customerName' | 'deliveryAddress' | 'note'): object => ({
-    value: draft[field],
-    readOnly: frozen,
-    error: errors[field === 'tableName' ? 'table' : field],
-    onChangeText: (text: string) => edit((now) => ({ ...now, [field]: text })),
-  });
-  const dineIn = draft.channel === 'dine_in';
-  return (
-    <>
-      {dineIn && !hasTables && <TextField label="Table" {...bind('tableName')} />}
-      {dineIn && hasTables && (!seated || errors.tableId) && (
-        <Field label="Table" error={errors.tableId}>
-          <TablePicker
-            selectedId={draft.tableId}
-            disabled={frozen}
-            onPick={({ id }) => edit((now) => ({ ...now, tableId: id }))}
+  const bound = { draft, edit };
+  const seatAt = (tableId: string | null): void => edit((now) => ({ ...now, tableId }));
+
+  if (draft.channel !== 'dine_in') {
+    return (
+      <>
+        <DraftField
+          {...bound}
+          field="customerName"
+          label="Customer's name"
+          autoCapitalize="words"
+          error={errors.customerName}
+        />
+        {draft.channel === 'delivery' && (
+          <DraftField
+            {...bound}
+            field="deliveryAddress"
+            label="Delivery address"
+            error={errors.deliveryAddress}
           />
-        </Field>
-      )}
-      {!dineIn && (
-        <TextField label="Customer's name" autoCapitalize="words" {...bind('customerName')} />
-      )}
-      {draft.channel === 'delivery' && (
-        <TextField label="Delivery address" {...bind('deliveryAddress')} />
-      )}
-      <TextField label="Note for the kitchen" {...bind('note')} />
-    </>
+        )}
+      </>
+    );
+  }
+  if (tables.length === 0) {
+    // The draft's table may have been the store's last.
+    const editName: EditDraft = (change) => edit((now) => ({ ...change(now), tableId: null }));
+    return (
+      <DraftField
+        draft={draft}
+        edit={editName}
+        field="tableName"
+        label="Table"
+        error={errors.table ?? errors.tableId}
+      />
+    );
+  }
+  if (!table) {
+    return (
+      <Field label="Choose a table">
+        <TablePicker disabled={frozen} onPick={({ id }) => seatAt(id)} />
+      </Field>
+    );
+  }
+  return seated ? null : (
+    <RowGroup>
+      <ListRow
+        title={tableLabel(table.name)}
+        detail="Change the table"
+        disabled={frozen}
+        onPress={() => seatAt(null)}
+      />
+    </RowGroup>
   );
 }

@@ -52,34 +52,40 @@ export function DraftLineRow({
           {`Price changed from ${money(quotedCents)} to ${money(priceCents)} each.`}
         </Text>
       )}
-      {!frozen && (
-        <Row wrap justify="space-between">
-          {problem ? (
-            <Button
-              variant="danger"
-              label="Remove"
-              accessibilityLabel={`Remove ${name}`}
-              onPress={() => onQuantity(0)}
-            />
-          ) : null}
+      <Row wrap justify="space-between">
+        <Button
+          variant="text"
+          icon={Pencil}
+          label={problem ? 'Change' : optionNames.length > 0 ? 'Options, note' : 'Note'}
+          accessibilityLabel={`Change ${name}`}
+          disabled={frozen}
+          onPress={onEdit}
+          style={styles.flush}
+        />
+        {problem ? (
           <Button
-            variant="text"
-            icon={Pencil}
-            label={problem ? 'Change' : optionNames.length > 0 ? 'Options, note' : 'Note'}
-            accessibilityLabel={`Change ${name}`}
-            onPress={onEdit}
-            style={!problem && styles.flush}
+            variant="danger"
+            label="Remove"
+            accessibilityLabel={`Remove ${name}`}
+            onPress={() => onQuantity(0)}
           />
-          {!problem && <Stepper label={name} value={qty} max={LIMITS.qty} onChange={onQuantity} />}
-        </Row>
-      )}
+        ) : (
+          <Stepper
+            label={name}
+            value={qty}
+            max={LIMITS.qty}
+            disabled={frozen}
+            onChange={onQuantity}
+          />
+        )}
+      </Row>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   line: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.sm },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, textAlign: 'left' },
   leader: { minWidth: space.md, paddingTop: space.sm },
   struck: { textDecorationLine: 'line-through' },
   flush: { marginLeft: -space.sm },

@@ -4,6 +4,7 @@ import { useMoney } from '@/api/store';
 import { Card, Column, listPadding, Row, TearLine, Text } from '@/components/ui';
 import { space } from '@/theme';
 import { replaceLine, type Draft } from './draft';
+import { DraftField } from './DraftField';
 import { DraftLineRow } from './DraftLineRow';
 import type { Review } from './review';
 import type { EditDraft } from './useDraft';
@@ -13,9 +14,8 @@ interface DraftTicketProps {
   review: Review;
   edit: EditDraft;
   onEditLine: (index: number) => void;
-  /** The order's other fields. They come first when one of them must be filled in. */
-  details: ReactNode;
-  detailsFirst: boolean;
+  /** Who the order is for. */
+  children: ReactNode;
 }
 
 /** The order as the kitchen will read it. */
@@ -24,23 +24,20 @@ export function DraftTicket({
   review,
   edit,
   onEditLine,
-  details,
-  detailsFirst,
+  children,
 }: DraftTicketProps): ReactElement {
   const { money } = useMoney();
-  // The kitchen may already have a frozen draft, and then what the menu says now is beside the point.
-  const sentCents = draft.attempt?.body.expectedTotalCents;
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[listPadding, styles.content]}
     >
-      {detailsFirst && details}
+      {children}
       <Card flush>
         {review.lines.map((line, index) => (
           <Column key={index} gap="none">
             <DraftLineRow
-              line={draft.attempt ? { ...line, problem: null } : line}
+              line={line}
               frozen={draft.attempt !== null}
               onEdit={() => onEditLine(index)}
               onQuantity={(qty) =>
@@ -63,12 +60,18 @@ export function DraftTicket({
               Total
             </Text>
             <Text variant="numberLarge" testID="draft-total">
-              {money(sentCents ?? review.totalCents)}
+              {money(review.totalCents)}
             </Text>
           </Row>
         )}
       </Card>
-      {!detailsFirst && details}
+      <DraftField
+        label="Note for the kitchen"
+        field="note"
+        draft={draft}
+        error={review.fieldErrors.note}
+        edit={edit}
+      />
     </ScrollView>
   );
 }

@@ -1,10 +1,12 @@
 import { portionsByItem, type MenuItem } from '@roq/domain';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useJustChanged } from '@/components/orders/steadiness';
 import { Row } from '@/components/ui';
 import { haptics } from '@/device/haptics';
 import { goBack } from '@/lib/navigation';
 import { toast } from '@/lib/toast';
+import { useLeave } from '@/lib/useLeave';
 import { size, space, useWidthClass } from '@/theme';
 import { DishPicker } from './DishPicker';
 import { addLine, lineOf, removePortion, replaceLine, type Draft, type DraftLine } from './draft';
@@ -34,12 +36,15 @@ export function OrderComposer({
 }: OrderComposerProps): ReactElement {
   const split = useWidthClass() !== 'compact';
   const { reset, ...send } = useSendDraft(slot);
+  const leave = useLeave(() => goBack('/orders'));
   const [reviewing, setReviewing] = useState(false);
   const [opened, setOpened] = useState<{ line: DraftLine; index?: number } | null>(null);
 
   const review = reviewDraft(draft, menu, tableIds);
   const inDoubt = draft.attempt !== null && !send.pending;
   const ticketShown = reviewing || inDoubt;
+  // Send lies under a sheet's Add, and under "Check the order": a double tap must not reach it.
+  const justUncovered = useJustChanged(slot, `${ticketShown} ${opened === null}`, 450);
 
   // A refusal is about the draft as it was sent, so the next change dismisses it.
   function amend(change: (draft: Draft) => Draft): void {
@@ -70,7 +75,7 @@ export function OrderComposer({
   }
 
   async function sendOrder(): Promise<void> {
-    if (await send.run(review.totalCents)) goBack('/orders');
+    if (await send.run(review)) leave();
     else if (savedDraft(slot)) setReviewing(true);
   }
 
@@ -81,6 +86,7 @@ export function OrderComposer({
         draft={draft}
         review={review}
         sending={send.pending}
+        resting={justUncovered}
         onSend={sendOrder}
         panes={split ? undefined : { ticketShown, showTicket: setReviewing }}
       />
@@ -92,16 +98,14 @@ export function OrderComposer({
       review={review}
       edit={amend}
       onEditLine={(index) => setOpened({ index, line: draft.lines[index] as DraftLine })}
-      detailsFirst={slot === COUNTER && draft.channel !== 'takeout'}
-      details={
-        <DraftDetails
-          draft={draft}
-          errors={review.fieldErrors}
-          seated={slot !== COUNTER}
-          edit={amend}
-        />
-      }
-    />
+    >
+      <DraftDetails
+        draft={draft}
+        errors={review.fieldErrors}
+        seated={slot !== COUNTER}
+        edit={amend}
+      />
+    </DraftTicket>
   );
 
   return (

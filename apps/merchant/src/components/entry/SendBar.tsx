@@ -10,6 +10,7 @@ interface SendBarProps {
   draft: Draft;
   review: Review;
   sending: boolean;
+  resting: boolean;
   onSend: () => void;
   /** A phone shows either the menu or the ticket. Left out where both are in view. */
   panes?: { ticketShown: boolean; showTicket: (shown: boolean) => void };
@@ -20,7 +21,14 @@ function whatIsMissing({ fieldErrors }: Review): string {
   return fieldErrors.deliveryAddress ? 'Add the address' : 'Check the order';
 }
 
-export function SendBar({ draft, review, sending, onSend, panes }: SendBarProps): ReactElement {
+export function SendBar({
+  draft,
+  review,
+  sending,
+  resting,
+  onSend,
+  panes,
+}: SendBarProps): ReactElement {
   const { money } = useMoney();
   const offline = useOffline();
   const portions = portionsOf(draft.lines);
@@ -55,7 +63,7 @@ export function SendBar({ draft, review, sending, onSend, panes }: SendBarProps)
         grow
         label={portions > 0 ? `Send · ${money(review.totalCents)}` : 'Send'}
         loading={sending}
-        disabled={offline || !review.sendable}
+        disabled={offline || resting || !review.sendable}
         onPress={onSend}
       />
     </Row>

@@ -90,6 +90,12 @@ describe('a draft against the menu', () => {
     expect(review.lines).toMatchObject([{ problem: null }, { name: 'Tea', problem }]);
   });
 
+  it('shows an unanswered attempt as it was sent', () => {
+    const sent = { ...draft, attempt: { key: 'key', body: requestOf(draft, 3250) } };
+    const review = reviewDraft(sent, menuWith({ priceCents: 400, onSale: false }), [TABLE]);
+    expect(review).toMatchObject({ totalCents: 3250, sendable: true, repriced: false });
+  });
+
   it('counts portions across lines', () => {
     const split = draftOf(tea, { ...tea, note: 'No ice' });
     expect(reviewDraft(split, menuWith({ stock: 2 }), [TABLE]).totalCents).toBe(700);

@@ -5,7 +5,7 @@ export interface DraftLine {
   itemId: string;
   /** Kept so that a dish which leaves the menu can still be named. */
   name: string;
-  /** For one, with its options, as the waiter saw it when adding the line. */
+  /** For one, with its options, as the waiter last agreed to it. */
   quotedCents: number;
   qty: number;
   optionIds: string[];

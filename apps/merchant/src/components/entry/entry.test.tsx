@@ -24,6 +24,7 @@ const tea: any = {
 async function press(name: string | RegExp) {
   await fireEvent.press(screen.getByRole('button', { name }));
   await pass(10);
+  await pass(500);
 }
 
 async function takeAnOrder() {
@@ -40,7 +41,7 @@ it('repeats the very same request after a failure that proves nothing', async ()
   });
   await press('Send · $3.50');
   expect(screen.getByText('This order may have reached the kitchen')).toBeTruthy();
-  expect(screen.queryByRole('button', { name: 'Increase Jasmine tea' })).toBeNull();
+  expect(screen.getByRole('button', { name: 'Increase Jasmine tea' })).toBeDisabled();
 
   server.on(routes.orders.create, () => anOrder({ state: 'accepted' }));
   await press('Send again');

@@ -50,9 +50,11 @@ export function reviewLine(
 
 export function reviewDraft(draft: Draft, menu: MenuIndex, tableIds: string[]): Review {
   const portions = portionsByItem(draft.lines);
-  const lines = draft.lines.map((line) =>
-    reviewLine(line, draft.channel, menu, portions.get(line.itemId)),
-  );
+  const lines = draft.lines.map((line) => {
+    const reviewed = reviewLine(line, draft.channel, menu, portions.get(line.itemId));
+    // The kitchen may already have an attempt, whatever the menu has said since.
+    return draft.attempt ? { ...reviewed, priceCents: line.quotedCents, problem: null } : reviewed;
+  });
   const sound = lines.filter((line) => line.problem === null);
   const totalCents = totalOf(sound);
 
@@ -60,11 +62,9 @@ export function reviewDraft(draft: Draft, menu: MenuIndex, tableIds: string[]): 
   const fieldErrors: Review['fieldErrors'] = Object.fromEntries(
     (issues ?? []).map(({ path, message }) => [path[0], message]),
   );
-  if (draft.channel === 'dine_in') {
-    const needsTable = draft.tableId !== null || tableIds.length > 0;
-    if (needsTable && !tableIds.includes(draft.tableId ?? ''))
-      fieldErrors.tableId = 'Choose a table.';
-  }
+  const needsTable = draft.channel === 'dine_in' && (draft.tableId !== null || tableIds.length > 0);
+  if (needsTable && !tableIds.includes(draft.tableId ?? ''))
+    fieldErrors.tableId = 'Choose a table.';
 
   return {
     lines,

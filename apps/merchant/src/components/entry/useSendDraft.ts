@@ -7,19 +7,27 @@ import { randomKey } from '@/lib/randomKey';
 import { toast } from '@/lib/toast';
 import { requestOf } from './draft';
 import { dropDraft, savedDraft, saveDraft } from './drafts';
+import type { Review } from './review';
 
 /** Only these prove that no order was made: a repeat of one that was gets its first answer. */
 const VERDICTS = [400, 404, 413, 422];
 
-/** Takes the total that is on screen. A draft with an attempt repeats that attempt instead. */
-export function useSendDraft(slot: string): Action<number, Order> {
+/** Takes the draft as it is on screen. One with an attempt repeats that attempt instead. */
+export function useSendDraft(slot: string): Action<Review, Order> {
   return useAction({
-    send: (totalCents: number) => {
+    send: (review: Review) => {
       const draft = savedDraft(slot);
       if (!draft) return Promise.reject(new Error('This order has already been sent.'));
-      const attempt = draft.attempt ?? { key: randomKey(), body: requestOf(draft, totalCents) };
+      const attempt = draft.attempt ?? {
+        key: randomKey(),
+        body: requestOf(draft, review.totalCents),
+      };
+      const lines = draft.lines.map((line, index) => ({
+        ...line,
+        quotedCents: review.lines[index]?.priceCents ?? line.quotedCents,
+      }));
       // Saved first, since the app may be closed before the answer comes.
-      saveDraft(slot, { ...draft, attempt });
+      saveDraft(slot, { ...draft, lines, attempt });
       return api.orders.create({ body: attempt.body, idempotencyKey: attempt.key });
     },
     saves: 'order',

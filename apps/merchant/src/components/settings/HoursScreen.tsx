@@ -6,10 +6,12 @@ import { HoursEditor } from '@/components/store/HoursEditor';
 import { Button, Screen, Text, useUnsavedGuard } from '@/components/ui';
 import { goBack } from '@/lib/navigation';
 import { toast } from '@/lib/toast';
+import { useLeave } from '@/lib/useLeave';
 
 export function HoursScreen(): ReactElement {
   const store = useStore();
   const update = useUpdateStore();
+  const leave = useLeave(() => goBack('/settings'));
   const [edited, setEdited] = useState<WeekdayHours[] | null>(null);
   const release = useUnsavedGuard(edited !== null);
   const hours = edited ?? store.hours;
@@ -19,7 +21,7 @@ export function HoursScreen(): ReactElement {
     if (!(await update.run({ hours }))) return;
     toast.success('Opening hours saved');
     release();
-    goBack('/settings');
+    leave();
   }
 
   return (

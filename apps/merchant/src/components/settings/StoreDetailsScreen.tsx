@@ -11,6 +11,7 @@ import { CurrencyField, TimeZoneField } from '@/components/store/RegionFields';
 import { Button, confirm, FormField, Screen, useUnsavedGuard } from '@/components/ui';
 import { goBack } from '@/lib/navigation';
 import { toast } from '@/lib/toast';
+import { useLeave } from '@/lib/useLeave';
 
 const schema = storeSchema
   .pick({ name: true, timeZone: true, currency: true })
@@ -39,6 +40,7 @@ function confirmCurrency(currency: string): Promise<boolean> {
 export function StoreDetailsScreen(): ReactElement {
   const store = useStore();
   const update = useUpdateStore();
+  const leave = useLeave(() => goBack('/settings'));
   const impact = useTimeZoneImpact();
   const { name, timeZone, currency } = store;
   const { control, handleSubmit, formState } = useForm({
@@ -58,7 +60,7 @@ export function StoreDetailsScreen(): ReactElement {
     if (!(await update.run(changes))) return;
     toast.success('Store details saved');
     release();
-    goBack('/settings');
+    leave();
   });
 
   return (

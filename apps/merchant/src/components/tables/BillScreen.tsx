@@ -1,27 +1,35 @@
-import { tableLabel } from '@roq/domain';
+import { canCheckOut, tableLabel, type Order } from '@roq/domain';
+import { router } from 'expo-router';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useState, type ReactElement } from 'react';
 import { useMoney } from '@/api/store';
 import { useFloor, type Checkout } from '@/api/tables';
 import { OrderCard } from '@/components/orders/OrderCard';
+import { OrderTicket } from '@/components/orders/OrderTicket';
 import { SpendSheet } from '@/components/spend/SpendSheet';
 import { EmptyState, IconButton, Loaded, Screen, SectionHeading } from '@/components/ui';
 import { haptics } from '@/device/haptics';
-import { goBack } from '@/lib/navigation';
+import { goToTab } from '@/lib/navigation';
 import { toast } from '@/lib/toast';
+import { useLeave } from '@/lib/useLeave';
 import { useOffline } from '@/stores/connection';
 import { BillActions } from './BillActions';
 import { BillSummary } from './BillSummary';
 import { MoveSheet } from './MoveSheet';
 
-const leave = (): void => goBack('/orders');
+/** A ready round has no button of its own here, which could be taken for the table's checkout. */
+function Round({ order }: { order: Order }): ReactElement {
+  if (!canCheckOut(order)) return <OrderCard order={order} />;
+  return <OrderTicket order={order} onOpen={() => router.navigate(`/orders/${order.id}`)} />;
+}
 
 /** One table: its rounds and what they come to. */
 export function BillScreen({ tableId }: { tableId: string }): ReactElement {
   const { money } = useMoney();
   const offline = useOffline();
   const floor = useFloor();
+  const leave = useLeave(() => goToTab('/orders'));
   const [moving, setMoving] = useState(false);
   const [paid, setPaid] = useState<Checkout | null>(null);
   const bill = floor.data?.find(({ table }) => table.id === tableId);
@@ -60,7 +68,7 @@ export function BillScreen({ tableId }: { tableId: string }): ReactElement {
                 <SectionHeading title="Rounds" count={bill.rounds.length} />
               )}
               {bill.rounds.map((order) => (
-                <OrderCard key={order.id} order={order} />
+                <Round key={order.id} order={order} />
               ))}
             </>
           ) : (

@@ -33,22 +33,25 @@ export function TableTile({ bill }: { bill: FloorTable }): ReactElement {
       style={[styles.tile, !occupiedSince && styles.free]}
     >
       <Column gap="none">
-        <Text variant="heading" tone={occupiedSince ? 'text' : 'quiet'} numberOfLines={2}>
-          {tableLabel(table.name)}
-        </Text>
+        <Row wrap gap="xs" align="baseline" justify="space-between" style={styles.heading}>
+          <Text
+            variant="heading"
+            tone={occupiedSince ? 'text' : 'quiet'}
+            numberOfLines={2}
+            style={styles.name}
+          >
+            {tableLabel(table.name)}
+          </Text>
+          {occupiedSince && <TimeAtTable since={occupiedSince} />}
+        </Row>
         {party && (
           <Text variant="caption" tone="quiet">
             {partyWords(party)}
           </Text>
         )}
       </Column>
-      <Column gap="xs">
-        {occupiedSince && (
-          <Row wrap gap="xs" align="baseline" justify="space-between">
-            {rounds.length > 0 && <Text variant="numberLarge">{money(bill.totalCents)}</Text>}
-            <TimeAtTable since={occupiedSince} />
-          </Row>
-        )}
+      <Column gap="xxs">
+        {rounds.length > 0 && <Text variant="numberLarge">{money(bill.totalCents)}</Text>}
         <Row wrap gap="xs">
           {occupiedSince && <StateLabel {...progress} />}
           {unsent > 0 && (
@@ -71,10 +74,14 @@ export function TableTile({ bill }: { bill: FloorTable }): ReactElement {
 const useStyles = makeStyles((colors) => ({
   tile: {
     flex: 1,
-    minHeight: 116,
+    // Tall enough for a party and a bill, so that rows keep their height as tables fill.
+    minHeight: 118,
+    gap: 0,
     margin: space.xs,
     padding: space.md,
     justifyContent: 'space-between',
   },
+  heading: { rowGap: 0 },
+  name: { flexShrink: 1 },
   free: { backgroundColor: colors.page, borderColor: colors.outline, borderStyle: 'dashed' },
 }));
