@@ -1,4 +1,5 @@
 import { CHANNEL_LABELS, CHANNELS, type MenuItem } from '@roq/domain';
+import { useRecyclingState } from '@shopify/flash-list';
 import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { setAvailability, useShownDish } from '@/api/availability';
@@ -16,20 +17,17 @@ interface DishRowProps {
   dish: MenuItem;
   first: boolean;
   last: boolean;
-  editingPrice: boolean;
   onOpen: (dishId: string) => void;
-  onEditPrice: (dishId: string | undefined) => void;
 }
 
 export const DishRow = memo(function DishRow({
   dish: saved,
   first,
   last,
-  editingPrice,
   onOpen,
-  onEditPrice,
 }: DishRowProps): ReactElement {
   const dish = useShownDish(saved);
+  const [editingPrice, setEditingPrice] = useRecyclingState(false, [saved.id]);
   const isOwner = useIsOwner();
   const offline = useOffline();
   const wash = useColors().pressed;
@@ -63,7 +61,7 @@ export const DishRow = memo(function DishRow({
             {isOwner && !offline ? (
               <Tappable
                 aria-label={`${price}, change the price of ${name}`}
-                onPress={() => onEditPrice(id)}
+                onPress={() => setEditingPrice(true)}
                 style={styles.price}
               >
                 {figure}
@@ -91,7 +89,7 @@ export const DishRow = memo(function DishRow({
           onChange={(next) => setAvailability(dish, { onSale: next })}
         />
       </Row>
-      {editingPrice && <PriceEditor key={id} dish={saved} onDone={() => onEditPrice(undefined)} />}
+      {editingPrice && <PriceEditor key={id} dish={saved} onDone={() => setEditingPrice(false)} />}
       {!onSale && <OrdersHoldingLine dishId={id} onPress={() => onOpen(id)} />}
       <PhotoRetry owner="menuItem" id={id} name={name} />
     </CardRow>

@@ -1,7 +1,7 @@
 import type { Category } from '@roq/domain';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsOwner } from '@/api/store';
 import { IconButton, listPadding, SectionHeading } from '@/components/ui';
@@ -9,7 +9,7 @@ import { space } from '@/theme';
 import { DishRow } from './DishRow';
 import type { MenuRow } from './menuRows';
 
-interface MenuListProps {
+export interface MenuListProps {
   rows: MenuRow[];
   /** What the rows were filtered by. A new search starts from the top. */
   search: string;
@@ -25,7 +25,6 @@ export function MenuList({
   onOpenDish,
   onOpenCategory,
 }: MenuListProps): ReactElement {
-  const [pricedId, setPricedId] = useState<string>();
   const list = useRef<FlashListRef<MenuRow>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [search]);
   return (
@@ -42,14 +41,7 @@ export function MenuList({
         row.kind === 'heading' ? (
           <CategoryHeading category={row.category} count={row.count} onOpen={onOpenCategory} />
         ) : (
-          <DishRow
-            dish={row.dish}
-            first={row.first}
-            last={row.last}
-            editingPrice={row.key === pricedId}
-            onOpen={onOpenDish}
-            onEditPrice={setPricedId}
-          />
+          <DishRow dish={row.dish} first={row.first} last={row.last} onOpen={onOpenDish} />
         )
       }
     />

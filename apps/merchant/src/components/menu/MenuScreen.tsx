@@ -4,12 +4,13 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Soup from 'lucide-react-native/icons/soup';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useState, type ReactElement } from 'react';
+import { useMenuItems } from '@/api/lists';
 import { useIsOwner } from '@/api/store';
 import { Button, EmptyState, IconButton, Loaded, Row, Screen, SearchField } from '@/components/ui';
 import { CategorySheet } from './CategorySheet';
 import { DishSheet } from './DishSheet';
-import { MenuList } from './MenuList';
+import { MenuList, type MenuListProps } from './MenuList';
 import { menuRows, type MenuSection } from './menuRows';
 import { useMenuSections } from './useMenuSections';
 
@@ -19,10 +20,8 @@ function addDish(): void {
 
 export function MenuScreen(): ReactElement {
   const isOwner = useIsOwner();
-  const menu = useMenuSections();
+  const hasDishes = useMenuItems((dishes) => dishes.length > 0).data;
   const [search, setSearch] = useState('');
-  const settledSearch = useDeferredValue(search);
-  const hasDishes = menu.data?.some(({ dishes }) => dishes.length > 0);
   return (
     <Screen
       title="Menu"
@@ -32,39 +31,62 @@ export function MenuScreen(): ReactElement {
         hasDishes && <SearchField label="Search dishes" value={search} onChangeText={setSearch} />
       }
     >
-      <Loaded query={menu}>
-        {(sections) =>
-          hasDishes ? <Dishes sections={sections} search={settledSearch} /> : <NoDishes />
-        }
-      </Loaded>
+      <MenuBody search={search} />
     </Screen>
   );
 }
 
-function Dishes({ sections, search }: { sections: MenuSection[]; search: string }): ReactElement {
-  const isOwner = useIsOwner();
+function MenuBody({ search }: { search: string }): ReactElement {
+  const menu = useMenuSections();
+  const settledSearch = useDeferredValue(search);
   const [dishId, setDishId] = useState<string>();
   const [categoryId, setCategoryId] = useState<string>();
-  const rows = menuRows(sections, search);
-  const dish = dishId && sections.flatMap(({ dishes }) => dishes).find(({ id }) => id === dishId);
-  const section = sections.find(({ category }) => category.id === categoryId);
-  if (rows.length === 0) {
-    return <EmptyState icon={SearchX} title="No dish matches" message="Try fewer letters." />;
-  }
+  const dish = useMenuItems((dishes) => dishes.find(({ id }) => id === dishId)).data;
+  const section = menu.data?.find(({ category }) => category.id === categoryId);
   return (
     <>
-      <MenuList
-        rows={rows}
-        search={search}
-        header={isOwner && search === '' ? <OwnerLinks /> : undefined}
-        onOpenDish={setDishId}
-        onOpenCategory={setCategoryId}
-      />
-      {dish ? <DishSheet dish={dish} onClose={() => setDishId(undefined)} /> : null}
+      <Loaded query={menu}>
+        {(sections) => (
+          <Dishes
+            sections={sections}
+            search={settledSearch}
+            onOpenDish={setDishId}
+            onOpenCategory={setCategoryId}
+          />
+        )}
+      </Loaded>
+      {dish && <DishSheet dish={dish} onClose={() => setDishId(undefined)} />}
       {section && <CategorySheet section={section} onClose={() => setCategoryId(undefined)} />}
     </>
   );
 }
+
+interface DishesProps extends Omit<MenuListProps, 'rows' | 'header'> {
+  sections: MenuSection[];
+}
+
+const Dishes = memo(function Dishes({
+  sections,
+  search,
+  onOpenDish,
+  onOpenCategory,
+}: DishesProps): ReactElement {
+  const isOwner = useIsOwner();
+  if (sections.every(({ dishes }) => dishes.length === 0)) return <NoDishes />;
+  const rows = menuRows(sections, search);
+  if (rows.length === 0) {
+    return <EmptyState icon={SearchX} title="No dish matches" message="Try fewer letters." />;
+  }
+  return (
+    <MenuList
+      rows={rows}
+      search={search}
+      header={isOwner && search === '' ? <OwnerLinks /> : undefined}
+      onOpenDish={onOpenDish}
+      onOpenCategory={onOpenCategory}
+    />
+  );
+});
 
 function NoDishes(): ReactElement {
   const isOwner = useIsOwner();

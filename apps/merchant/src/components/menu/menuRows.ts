@@ -6,9 +6,9 @@ export interface MenuSection {
   dishes: MenuItem[];
 }
 
-export type MenuRow =
-  | { kind: 'heading'; key: string; category: Category; count: number }
-  | { kind: 'dish'; key: string; dish: MenuItem; first: boolean; last: boolean };
+type DishRow = { kind: 'dish'; key: string; dish: MenuItem; first: boolean; last: boolean };
+
+export type MenuRow = { kind: 'heading'; key: string; category: Category; count: number } | DishRow;
 
 /** Every category with its dishes, both in the owner's order. */
 export function groupByCategory(categories: Category[], dishes: MenuItem[]): MenuSection[] {
@@ -17,6 +17,17 @@ export function groupByCategory(categories: Category[], dishes: MenuItem[]): Men
   );
   for (const dish of [...dishes].sort(bySort)) sections.get(dish.categoryId)?.dishes.push(dish);
   return [...sections.values()];
+}
+
+// The list skips a row that is the same object as before, so an event draws only its own dish.
+const dishRows = new WeakMap<MenuItem, DishRow>();
+
+function dishRow(dish: MenuItem, first: boolean, last: boolean): DishRow {
+  const known = dishRows.get(dish);
+  if (known?.first === first && known.last === last) return known;
+  const row: DishRow = { kind: 'dish', key: dish.id, dish, first, last };
+  dishRows.set(dish, row);
+  return row;
 }
 
 /** A search looks in a dish's name and its category's, and leaves out categories with no match. */
@@ -29,10 +40,7 @@ export function menuRows(sections: MenuSection[], search: string): MenuRow[] {
     if (searching && shown.length === 0) return [];
     return [
       { kind: 'heading', key: category.id, category, count: shown.length },
-      ...shown.map((dish, index): MenuRow => {
-        const [first, last] = [index === 0, index === shown.length - 1];
-        return { kind: 'dish', key: dish.id, dish, first, last };
-      }),
+      ...shown.map((dish, index) => dishRow(dish, index === 0, index === shown.length - 1)),
     ];
   });
 }
