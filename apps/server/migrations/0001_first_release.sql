@@ -225,8 +225,9 @@ CREATE INDEX orders_at_table ON orders ("tableId", round)
 CREATE INDEX orders_of_ticket ON orders ("ticketId") WHERE "ticketId" IS NOT NULL;
 CREATE INDEX orders_archived ON orders ("storeId", "archivedAt", id) WHERE "archivedAt" IS NOT NULL;
 
+-- Orders go only with their store. A foreign key to them would add a query for each one deleted.
 CREATE TABLE order_reminders (
-  "orderId" uuid PRIMARY KEY REFERENCES orders ON DELETE CASCADE,
+  "orderId" uuid PRIMARY KEY,
   "storeId" uuid NOT NULL REFERENCES stores ON DELETE CASCADE,
   count int NOT NULL,
   "lastAt" timestamptz NOT NULL
