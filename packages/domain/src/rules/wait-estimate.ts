@@ -2,7 +2,7 @@ import type { QueueTicket } from '../schemas/queue';
 import { MINUTE } from './time';
 
 export const PACE_WINDOW = 90 * MINUTE;
-export const PACE_CALLS = 20;
+export const PACE_CALLS = 60;
 const FEWEST_GAPS = 3;
 
 type Call = Pick<QueueTicket, 'takenAt' | 'firstCalledAt'>;
