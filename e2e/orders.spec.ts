@@ -1,0 +1,146 @@
+import { card, segment, tapSocket } from './support/board';
+import { button, field, words } from './support/forms';
+import { expect, line, TABLET, test } from './support/test';
+
+const read = (shop, { id }) => shop.api.orders.get({ params: { id } });
+
+test('acceptance 5: "Ready" on a takeout order tells the customer', async ({
+  shop,
+  openConsole,
+}) => {
+  const mina = await shop.customer('Mina');
+  const order = await shop.advance(await shop.order({}, mina), 'preparing');
+  const page = await openConsole('/orders?channel=takeout');
+  await button(card(page, order), 'Ready').click();
+
+  await expect(button(card(page, order), 'Check out')).toBeEnabled();
+  await expect.poll(() => mina.pushTitles()).toContain('Ready for pickup');
+  expect((await read(shop, order)).state).toBe('ready');
+});
+
+test('acceptance 6: "Delivered" moves an order to History', async ({ shop, openConsole }) => {
+  const order = await shop.advance(await shop.order({ channel: 'delivery' }), 'out_for_delivery');
+  const page = await openConsole('/orders');
+  await segment(page, 'Delivery').click();
+  await expect(card(page, order)).toContainText('12 Harbour Road');
+  await button(card(page, order), 'Delivered').click();
+
+  await expect(words(page, 'No delivery orders')).toBeVisible();
+  expect(await read(shop, order)).toMatchObject({
+    state: 'archived',
+    archivedAt: expect.any(String),
+  });
+  await page.getByTestId('tab-more').click();
+  await words(page, 'History').click();
+  await words(page, `#${order.number}`).click();
+  await expect(page.getByRole('list', { name: 'History' })).toContainText(
+    /New.*Accepted.*Preparing.*Out for delivery.*Completed.*Archived/,
+  );
+});
+
+test('a double tap takes one step, and a step taken elsewhere says "Already updated"', async ({
+  page,
+  shop,
+  openConsole,
+}) => {
+  const [first, second, third] = [await shop.order(), await shop.order(), await shop.order()];
+  const socket = await tapSocket(page);
+  await openConsole('/orders?channel=takeout');
+  await button(card(page, first), 'Accept').dblclick();
+  const top = async (order) => (await card(page, order).boundingBox()).y;
+  const isAbove = async (a, b) => (await top(a)) < (await top(b));
+  await expect.poll(() => isAbove(third, first)).toBe(true);
+  await button(card(page, second), 'Accept').click({ trial: true });
+
+  // The worst case: the server answers between the taps, and the second lands on the same spot.
+  await button(card(page, second), 'Accept').evaluate(async (accept: HTMLElement) => {
+    const { x, y, width, height } = accept.getBoundingClientRect();
+    const ticket = accept.closest('[data-testid^="order-"]')!;
+    accept.click();
+    while (!ticket.textContent.includes('Accepted')) await new Promise(requestAnimationFrame);
+    (document.elementFromPoint(x + width / 2, y + height / 2) as HTMLElement).click();
+  });
+  await expect.poll(() => isAbove(third, second)).toBe(true);
+  const orders = await Promise.all([first, second, third].map((order) => read(shop, order)));
+  expect(orders.map(({ state }) => state)).toEqual(['accepted', 'accepted', 'new']);
+
+  socket.dead = true;
+  await page.route('**/transition', async (route) => {
+    if (route.request().method() === 'POST') await shop.advance(third, 'preparing');
+    await route.continue();
+  });
+  await button(card(page, third), 'Accept').click();
+  await expect(words(page, 'Already updated')).toBeVisible();
+  await expect(button(card(page, third), 'Ready')).toBeVisible();
+});
+
+test('a sold-out dish is pointed out and removed, and orders are cancelled and written off', async ({
+  shop,
+  openConsole,
+}) => {
+  const { noodles, tea } = shop.dishes;
+  const note = '牛肉麵🍜 شاورما <b>=1+1';
+  const guest = await shop.customer('Zoë');
+  const order = await shop.order({ lines: [line(noodles, 2, { note }), line(tea)] }, guest);
+  const forgotten = await shop.advance(await shop.order(), 'ready');
+  const page = await openConsole('/orders?channel=takeout');
+  await expect(card(page, order)).toContainText(note);
+  await shop.api.menuItems.update({ params: { id: tea.id }, body: { onSale: false } });
+  await expect(card(page, order)).toContainText('This dish is now off sale');
+
+  await card(page, order).getByRole('link').click();
+  const detail = page.getByTestId('order-detail');
+  await button(page, 'Remove Jasmine tea').click();
+  await page.getByRole('radio', { name: 'Sold out' }).click();
+  await button(page, 'Remove the line').click();
+  await expect(detail).toContainText(/Removed: Sold out.*\$25\.00/);
+
+  await button(page, 'Cancel').click();
+  await button(page, 'Cancel the order').click();
+  await expect(words(page, 'Give a reason.')).toBeVisible();
+  await field(page, 'Reason').fill('Left before it was cooked');
+  await button(page, 'Cancel the order').click();
+  await expect(detail).toContainText('Cancelled');
+  await expect.poll(() => guest.pushTitles()).toContain('Order cancelled');
+
+  await button(page, 'Back').click();
+  await card(page, forgotten).getByRole('link').click();
+  await button(page, 'Write off').click();
+  await page.getByRole('radio', { name: 'Never collected' }).click();
+  await button(page, 'Write it off').click();
+  await expect(detail).toContainText('Written off');
+  expect((await shop.api.reports.history()).totalCents).toBe(0);
+  await expect(page.getByTestId('cancellations')).toBeHidden();
+});
+
+test('a tablet has columns, search, To cook and the pause', async ({ page, shop, openConsole }) => {
+  const { noodles, tea } = shop.dishes;
+  const fresh = await shop.order({ channel: 'dine_in', table: '7', lines: [line(noodles, 2)] });
+  const cooking = await shop.order({}, await shop.customer('Zoë'));
+  const ready = await shop.advance(await shop.order({ lines: [line(tea)] }), 'ready');
+  await shop.advance(cooking, 'preparing');
+  await page.setViewportSize(TABLET);
+  await openConsole('/orders');
+  const column = (name) => page.getByRole('group', { name });
+  await expect(column('New')).toContainText(`#${fresh.number}`);
+  await expect(column('In the kitchen')).toContainText(`#${cooking.number}`);
+  await expect(column('Ready')).toContainText(`#${ready.number}`);
+
+  await page.getByRole('tab', { name: 'To cook' }).click();
+  await expect(page.getByTestId('to-cook')).toHaveText([/^3×Beef noodle soup/]);
+
+  await button(page, 'Search orders').click();
+  await field(page, 'Number, table or name').fill(' ZOE');
+  await expect(page.getByTestId(/^order-\d/)).toHaveText([/Takeout · Zoë/]);
+  await button(page, 'Done').click();
+  await button(card(page, fresh), 'Accept').click();
+  await expect(column('In the kitchen')).toContainText(`#${fresh.number}`);
+
+  await button(page, 'Pause orders').click();
+  await button(page, '15 minutes').click();
+  await expect(words(page, /^Orders paused until/)).toBeVisible();
+  await expect(shop.order()).rejects.toMatchObject({ code: 'store_closed' });
+  await button(page, 'Resume').click();
+  await expect(words(page, /^Orders paused until/)).toBeHidden();
+  await expect(card(page, await shop.order())).toBeVisible();
+});
