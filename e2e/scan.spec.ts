@@ -20,7 +20,10 @@ test('acceptance 7: a scanned pickup code shows the order, which is checked out 
   const code = await QRCode.toBuffer(formatCode({ kind: 'order', id, secret }), { width: 400 });
   const frame = sharp(code).resize(640, 480, { fit: 'contain', background: 'white' });
   await writeFile(film, await frame.jpeg().toBuffer());
-  const camera = ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${film}`];
+  const camera = [
+    '--use-fake-device-for-media-stream',
+    `--use-file-for-fake-video-capture=${film}`,
+  ];
   const args = [...launchOptions.args, ...camera];
   const browser = await playwright.chromium.launch({ ...launchOptions, args });
   try {

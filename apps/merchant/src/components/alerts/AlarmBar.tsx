@@ -40,11 +40,7 @@ export function AlarmBar(): ReactElement | null {
   const count = countOf(waiting.length, 'new order');
   return (
     <Row role="region" aria-label="Alarm" testID="alarm" gap="xs" style={styles.bar}>
-      <Tappable
-        aria-label={`${count}. View the oldest`}
-        onPress={() => showOrder(oldest, wide)}
-        style={styles.lead}
-      >
+      <Tappable onPress={() => showOrder(oldest, wide)} style={styles.lead}>
         <Icon glyph={ringing ? BellRing : BellOff} tone="onAccent" />
         <View style={styles.words}>
           <Text role="alert" variant="strong" tone="onAccent" maxFontSizeMultiplier={1.5}>
@@ -56,14 +52,9 @@ export function AlarmBar(): ReactElement | null {
           View
         </Text>
       </Tappable>
-      <Tappable
-        aria-label="Quiet for a minute"
-        disabled={!ringing}
-        onPress={quiet}
-        style={styles.quiet}
-      >
+      <Tappable disabled={!ringing} onPress={quiet} style={styles.quiet}>
         <Text variant="label" tone="onAccent" maxFontSizeMultiplier={1.5} style={styles.pill}>
-          {wide ? 'Quiet for a minute' : 'Quiet 1 min'}
+          {wide ? 'Quiet for a minute' : 'Quiet for\na minute'}
         </Text>
       </Tappable>
     </Row>
@@ -84,7 +75,9 @@ const useStyles = makeStyles((colors) => ({
   quiet: { justifyContent: 'center', marginLeft: space.sm },
   pill: {
     paddingHorizontal: space.sm,
-    paddingVertical: space.xs,
+    paddingVertical: space.xxs,
+    lineHeight: 16,
+    textAlign: 'center',
     borderWidth: 1,
     borderRadius: radius.sm,
     borderColor: colors.onAccent,

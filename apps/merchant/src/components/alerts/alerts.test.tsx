@@ -60,7 +60,7 @@ test('orders from before the app opened ring on any tab, in silent mode, until t
   expect(ringing()).toBe(true);
   expect(buzz).toHaveBeenCalledTimes(2);
 
-  await press(/View the oldest/);
+  await press(/new order.*View/);
   await screen.findByTestId('order-2');
 
   await kitchen.change(b, { state: 'accepted' });

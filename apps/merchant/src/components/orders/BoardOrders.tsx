@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { changeLogOf } from '@/api/records';
 import { Column, EmptyState, listPadding, Row, SectionHeading } from '@/components/ui';
-import { useBoard } from '@/stores/board';
 import { space, useWidthClass } from '@/theme';
 import { inSegment, placeOrders, searchOrders, stageOf, STAGES, type Segment } from './board';
 import { OrderList } from './OrderList';
@@ -14,12 +13,14 @@ import { holdOnTouch, useSteady } from './steadiness';
 interface BoardOrdersProps {
   orders: Order[];
   segment: Segment;
+  /** A search covers every segment. */
+  query: string;
+  /** A new value starts the lists from their top. */
+  visit: number;
 }
 
 /** The cards: one list on a phone, and a column for each stage on a tablet. */
-export function BoardOrders({ orders, segment }: BoardOrdersProps): ReactElement {
-  const query = useBoard((board) => board.query?.trim() ?? '');
-  const visit = useBoard((board) => board.visit);
+export function BoardOrders({ orders, segment, query, visit }: BoardOrdersProps): ReactElement {
   const columns = useWidthClass() === 'expanded';
 
   // A card keeps its place under a finger, and shows the order as it is now, even once closed.

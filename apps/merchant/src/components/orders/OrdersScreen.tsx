@@ -2,7 +2,7 @@ import { channelSchema } from '@roq/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import { useEffect, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, type ReactElement } from 'react';
 import { useOpenOrders } from '@/api/lists';
 import { NotificationsBanner } from '@/components/alerts/NotificationsBanner';
 import { PausedBanner } from '@/components/store/PauseControl';
@@ -48,18 +48,21 @@ function Toolbar(): ReactElement {
   );
 }
 
+/** Follows the toolbar a moment later, so that a tap or a keystroke shows before a list is built. */
 function Board(): ReactElement {
-  const query = useOpenOrders();
-  const view = useBoard((board) => board.view);
-  const segment = useSegment();
+  const orders = useOpenOrders();
+  const view = useDeferredValue(useBoard((board) => board.view));
+  const query = useDeferredValue(useBoard((board) => board.query?.trim() ?? ''));
+  const visit = useDeferredValue(useBoard((board) => board.visit));
+  const segment = useDeferredValue(useSegment());
   if (view === 'tables') return <TablesView />;
   return (
-    <Loaded query={query}>
-      {(orders) =>
+    <Loaded query={orders}>
+      {(open) =>
         view === 'cook' ? (
-          <ToCookView orders={orders} />
+          <ToCookView orders={open} />
         ) : (
-          <BoardOrders orders={orders} segment={segment} />
+          <BoardOrders orders={open} segment={segment} query={query} visit={visit} />
         )
       }
     </Loaded>

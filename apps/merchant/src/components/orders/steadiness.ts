@@ -26,8 +26,9 @@ export const holdOnTouch = {
 
 /** `value`, or what it was when the present hold began. */
 export function useSteady<T>(value: T): T {
-  const held = useHeld();
   const [kept, keep] = useState(value);
+  // A touch by itself renders nothing.
+  const held = useHeld((holding) => holding && kept !== value);
   if (!held && kept !== value) keep(value);
   return held ? kept : value;
 }
