@@ -1,0 +1,49 @@
+import { expect, test } from 'vitest';
+import { email, signInCode } from '../schemas/account';
+import { name } from '../schemas/common';
+import { matchesSearch, parseCount } from './text';
+
+test('an address and a code are the same however they are typed', () => {
+  expect(email.parse('  Ana@Example.COM ')).toBe('ana@example.com');
+  expect(email.parse('ａｎａ＠example.com\u200b')).toBe('ana@example.com');
+  expect(
+    ['123 456', '123-456', '１２３４５６', '١٢٣٤٥٦'].map((typed) => signInCode.parse(typed)),
+  ).toEqual(Array(4).fill('123456'));
+});
+
+test.each([
+  'ana',
+  'ana@example',
+  'a@example.com, b@example.com',
+  'a@example.com\nBcc: b@example.com',
+  'Ana <a@example.com>',
+])('%j is not an address', (typed) => {
+  expect(email.safeParse(typed).success).toBe(false);
+});
+
+test('a name is counted in characters, and must be storable', () => {
+  expect(
+    ['🍜'.repeat(120), '🍜'.repeat(121), 'a\0', '\ud83c', '  '].map(
+      (typed) => name.safeParse(typed).success,
+    ),
+  ).toEqual([true, false, false, false, false]);
+});
+
+test('a search ignores case, accents, width and the order of words', () => {
+  expect(
+    ['creme', ' BRÛLÉE  crème', 'ＣＲＥＭＥ', '肉', 'tea'].map((query) =>
+      matchesSearch(query, 'Crème brûlée', '牛肉麵'),
+    ),
+  ).toEqual([true, true, true, true, false]);
+});
+
+test('a count is whole digits in any script', () => {
+  expect([' 12', '１２', '١٢', '1.5', '-1', ''].map(parseCount)).toEqual([
+    12,
+    12,
+    12,
+    null,
+    null,
+    null,
+  ]);
+});
