@@ -12,9 +12,8 @@ import {
 } from '@roq/domain';
 import { listen, type Listener } from './listen';
 
-type BodyOf<Name extends 'placeOrder' | 'reserve' | 'startSession'> = InputOf<
-  Routes['customer'][Name]
->['body'];
+type BodyOf<Name extends keyof Routes['customer']> =
+  InputOf<Routes['customer'][Name]> extends { body: infer Body } ? Body : never;
 
 /** A customer's phone. It knows only the customer API; `api.customer` has the rest of it. */
 export class Customer {
@@ -65,7 +64,7 @@ export class Customer {
   }
 
   listen(
-    storeId: string,
+    storeId?: string,
     onEvent?: (event: CustomerEvent) => void,
   ): Promise<Listener<CustomerEvent>> {
     return listen(this.serverUrl, { token: this.session.token, storeId }, onEvent);

@@ -1,0 +1,56 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { createApi, type Api } from '@roq/client';
+import { readSettings, startServer, startSession } from '@roq/server';
+import type { Venue } from '@roq/stand-in';
+import { DemoClock, playPast } from './past';
+import { openRestaurant } from './restaurant';
+
+export interface Demo {
+  /** The owner's. */
+  api: Api;
+  venue: Venue;
+  appUrl: string;
+  token: string;
+  close(): Promise<void>;
+}
+
+/** A real server on a folder of its own. It takes no other setting, so it can reach no real data. */
+export async function startDemo({
+  port,
+  host,
+  timeZone,
+}: {
+  port: string;
+  host?: string;
+  timeZone: string;
+}): Promise<Demo> {
+  const dataDir = await mkdtemp(join(tmpdir(), 'roq-demo-'));
+  const removeData = (): Promise<void> => rm(dataDir, { recursive: true, force: true });
+  const clock = new DemoClock();
+  try {
+    const settings = readSettings({
+      PORT: port,
+      HOST: host,
+      DATA_DIR: dataDir,
+      RATE_LIMIT: 'off',
+      LOG_LEVEL: 'warn',
+    });
+    const server = await startServer(settings, { clock });
+    const { token } = await startSession(server.services, 'owner@example.com');
+    const api = createApi({ baseUrl: () => server.url, token: () => token });
+    const venue = await openRestaurant(api, server.url, timeZone);
+    await playPast(api, venue, clock);
+    return {
+      api,
+      venue,
+      token,
+      appUrl: `${server.services.publicUrl()}/app`,
+      close: () => server.close().finally(removeData),
+    };
+  } catch (error) {
+    await removeData();
+    throw error;
+  }
+}
