@@ -22,11 +22,9 @@ export function EntryPage({ title, lead, footer, children }: EntryPageProps): Re
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scroller}>
         <Column gap="lg" style={styles.column}>
           <Row gap="md">
-            <Image
-              source={require('../../../assets/images/splash.png')}
-              alt=""
-              style={styles.mark}
-            />
+            <View aria-hidden>
+              <Image source={require('../../../assets/images/splash.png')} style={styles.mark} />
+            </View>
             <Text variant="eyebrow" tone="accent" grow>
               Restaurant Ordering Queue
             </Text>

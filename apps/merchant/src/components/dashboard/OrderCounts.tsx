@@ -18,19 +18,16 @@ function ChannelRow({ channel, orders }: { channel: Channel; orders: Order[] }):
     count: orders.filter((order) => order.channel === channel && stage.states.includes(order.state))
       .length,
   }));
-  const spoken = stages.map(({ count, label }) => `${count} ${label.toLowerCase()}`).join(', ');
   return (
-    <Tappable
-      aria-label={`${CHANNEL_LABELS[channel]}: ${spoken}`}
-      onPress={() => goToTab(`/orders?channel=${channel}`)}
-      style={styles.row}
-    >
+    <Tappable onPress={() => goToTab(`/orders?channel=${channel}`)} style={styles.row}>
       <Text variant="strong" grow>
         {CHANNEL_LABELS[channel]}
       </Text>
       {stages.map(({ label, tone, count }) => (
         <Text
           key={label}
+          role="img"
+          aria-label={`${count} ${label.toLowerCase()}`}
           variant="numberLarge"
           align="center"
           tone={count > 0 ? tone : 'quiet'}

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import CircleUser from 'lucide-react-native/icons/circle-user';
@@ -8,64 +8,82 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useIsOwner } from '@/api/store';
-import { ListRow, RowGroup, Screen, SectionHeading } from '@/components/ui';
+import { ListRow, RowGroup, Screen, SectionHeading, type Glyph } from '@/components/ui';
+
+interface Place {
+  href: Href;
+  icon: Glyph;
+  title: string;
+  detail: string;
+  ownerOnly?: true;
+}
+
+const STORE: Place[] = [
+  { href: '/history', icon: History, title: 'History', detail: 'Past orders, tickets and totals' },
+  {
+    href: '/reports/queue-spend',
+    icon: ChartColumn,
+    title: 'Queue spend',
+    detail: 'What walk-in parties spent',
+  },
+  {
+    href: '/tables',
+    icon: LayoutGrid,
+    title: 'Tables',
+    detail: 'Table names and their codes',
+    ownerOnly: true,
+  },
+  {
+    href: '/announcements',
+    icon: Megaphone,
+    title: 'Announcements',
+    detail: 'News for your customers',
+  },
+  {
+    href: '/settings',
+    icon: Settings,
+    title: 'Settings',
+    detail: 'Services, hours, holidays and staff',
+    ownerOnly: true,
+  },
+];
+
+const DEVICE: Place[] = [
+  {
+    href: '/alerts',
+    icon: BellRing,
+    title: 'Alerts',
+    detail: 'Sound, notifications and connection',
+  },
+  { href: '/account', icon: CircleUser, title: 'Account', detail: 'Passkeys and signing out' },
+];
+
+function Places({ places }: { places: Place[] }): ReactElement {
+  const isOwner = useIsOwner();
+  return (
+    <RowGroup>
+      {places
+        .filter(({ ownerOnly }) => isOwner || !ownerOnly)
+        .map(({ href, icon, title, detail }) => (
+          <ListRow
+            key={title}
+            icon={icon}
+            title={title}
+            detail={detail}
+            onPress={() => router.push(href)}
+          />
+        ))}
+    </RowGroup>
+  );
+}
 
 export function MoreScreen(): ReactElement {
-  const isOwner = useIsOwner();
   return (
     <Screen title="More">
       <SectionHeading title="The store" />
-      <RowGroup>
-        <ListRow
-          icon={History}
-          title="History"
-          detail="Past orders, tickets and totals"
-          onPress={() => router.push('/history')}
-        />
-        <ListRow
-          icon={ChartColumn}
-          title="Queue spend"
-          detail="What walk-in parties spent"
-          onPress={() => router.push('/reports/queue-spend')}
-        />
-        {isOwner && (
-          <ListRow
-            icon={LayoutGrid}
-            title="Tables"
-            detail="Table names and their codes"
-            onPress={() => router.push('/tables')}
-          />
-        )}
-        <ListRow
-          icon={Megaphone}
-          title="Announcements"
-          detail="News for your customers"
-          onPress={() => router.push('/announcements')}
-        />
-        {isOwner && (
-          <ListRow
-            icon={Settings}
-            title="Settings"
-            detail="Services, hours, holidays and staff"
-            onPress={() => router.push('/settings')}
-          />
-        )}
-      </RowGroup>
+      <Places places={STORE} />
       <SectionHeading title="This device" />
-      <RowGroup>
-        <ListRow
-          icon={BellRing}
-          title="Alerts"
-          detail="Sound, notifications and connection"
-          onPress={() => router.push('/alerts')}
-        />
-        <ListRow
-          icon={CircleUser}
-          title="Account"
-          detail="Passkeys and signing out"
-          onPress={() => router.push('/account')}
-        />
-      </RowGroup>
+      <Places places={DEVICE} />
     </Screen>
   );
 }

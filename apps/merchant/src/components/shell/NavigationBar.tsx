@@ -26,12 +26,6 @@ function Stops({ destinations }: { destinations: readonly Destination[] }): Reac
         onPress={() => goToTab(href)}
         style={[styles.stop, selected && styles.selected]}
       >
-        <View>
-          <Icon glyph={icon} tone={tone} size={22} />
-          <View style={styles.badge}>
-            <CountBadge count={count} />
-          </View>
-        </View>
         <Text
           variant={selected ? 'label' : 'caption'}
           tone={tone}
@@ -41,6 +35,12 @@ function Stops({ destinations }: { destinations: readonly Destination[] }): Reac
         >
           {label}
         </Text>
+        <View>
+          <Icon glyph={icon} tone={tone} size={22} />
+          <View style={styles.badge}>
+            <CountBadge count={count} />
+          </View>
+        </View>
       </Tappable>
     );
   });
@@ -81,6 +81,8 @@ const useStyles = makeStyles((colors) => ({
   },
   railStops: { padding: space.sm, paddingTop: space.md, gap: space.md },
   stop: {
+    // The name is read before its badge, and drawn below it.
+    flexDirection: 'column-reverse',
     flexGrow: 1,
     minWidth: 62,
     minHeight: 56,
