@@ -59,6 +59,7 @@ test('every route lets in exactly those whom its rule names', async () => {
   const turn = ({ label }) => Number(/sign-out|POST \/stores as/.test(label));
   calls.sort((a, b) => turn(a) - turn(b));
 
+  await world.runJobs();
   const before = await rowsOf(world, shop.id);
   for (const { label, call, expected } of calls.filter((each) => Number(each.expected))) {
     expect.soft((await call()).status, label).toBe(expected);

@@ -101,6 +101,8 @@ test('no request gets a 500, and a refused one changes nothing', { timeout: 180_
     for (const request of requests.filter((each) => !malformed.includes(each))) {
       const { refused, label } = await attempt(request);
       if (route.method === 'GET') continue;
+      // An invite's mail leaves in the background, which changes the outbox.
+      if (!refused && name.includes('/invites')) await world.runJobs();
       const after = await snapshot();
       if (refused) expect.soft(after === before, label).toBe(true);
       before = after;

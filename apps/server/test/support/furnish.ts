@@ -18,7 +18,7 @@ export async function furnish(world: World) {
   );
   await guest.api.customer.subscribe({ params });
 
-  return {
+  const furnished = {
     ...shop,
     guest,
     table,
@@ -57,6 +57,9 @@ export async function furnish(world: World) {
       at: '2027-01-06T19:00:00Z',
     }),
   };
+  // So that no mail is still on its way when a test reads the database.
+  await world.runJobs();
+  return furnished;
 }
 
 export type Furnished = Awaited<ReturnType<typeof furnish>>;
