@@ -1,10 +1,10 @@
 import { CHANNEL_LABELS, type Channel, type MenuItem } from '@roq/domain';
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Soup from 'lucide-react-native/icons/soup';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { menuRows, type MenuSection } from '@/components/menu/menuRows';
+import { menuRows, type MenuRow, type MenuSection } from '@/components/menu/menuRows';
 import {
   CardRow,
   Choice,
@@ -25,6 +25,15 @@ interface DishPickerProps {
   onRemove: (dish: MenuItem) => void;
 }
 
+function offeredOn(channel: Channel, sections: MenuSection[]): MenuSection[] {
+  return sections
+    .map(({ category, dishes }) => ({
+      category,
+      dishes: dishes.filter((dish) => dish.channels.includes(channel)),
+    }))
+    .filter(({ dishes }) => dishes.length > 0);
+}
+
 /** The dishes of one channel. The categories sit below them, where a thumb reaches. */
 export function DishPicker({
   sections,
@@ -35,16 +44,18 @@ export function DishPicker({
 }: DishPickerProps): ReactElement {
   const [typed, setTyped] = useState('');
   const [categoryId, setCategoryId] = useState<string | null>(null);
+  // The field and the chips answer at once, and the list follows.
   const search = useDeferredValue(typed.trim());
+  const listedId = useDeferredValue(categoryId);
+  const list = useRef<FlashListRef<MenuRow>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [search, listedId]);
 
-  const offered = sections
-    .map(({ category, dishes }) => ({
-      category,
-      dishes: dishes.filter((dish) => dish.channels.includes(channel)),
-    }))
-    .filter(({ dishes }) => dishes.length > 0);
-  const chosen = search ? undefined : offered.find(({ category }) => category.id === categoryId);
-  const rows = menuRows(chosen ? [chosen] : offered, search);
+  // Left to the compiler, these would be worked out again at each tap.
+  const offered = useMemo(() => offeredOn(channel, sections), [channel, sections]);
+  const rows = useMemo(() => {
+    const chosen = search ? undefined : offered.find(({ category }) => category.id === listedId);
+    return menuRows(chosen ? [chosen] : offered, search);
+  }, [offered, listedId, search]);
 
   if (offered.length === 0) {
     return (
@@ -61,8 +72,7 @@ export function DishPicker({
         <SearchField label="Search dishes" value={typed} onChangeText={setTyped} />
       </View>
       <FlashList
-        // Another category or search starts from the top.
-        key={chosen?.category.id ?? Boolean(search).toString()}
+        ref={list}
         data={rows}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.kind}
@@ -99,13 +109,13 @@ export function DishPicker({
           style={styles.strip}
           contentContainerStyle={styles.categories}
         >
-          <Choice role="radio" label="All" selected={!chosen} onPress={() => setCategoryId(null)} />
+          <Choice role="radio" label="All" selected={!offered.some(({ category }) => category.id === categoryId)} onPress={() => setCategoryId(null)} />
           {offered.map(({ category }) => (
             <Choice
               key={category.id}
               role="radio"
               label={category.name}
-              selected={category === chosen?.category}
+              selected={category.id === categoryId}
               onPress={() => setCategoryId(category.id)}
             />
           ))}

@@ -35,20 +35,20 @@ export function OrderComposer({
   tableIds,
 }: OrderComposerProps): ReactElement {
   const split = useWidthClass() !== 'compact';
-  const { reset, ...send } = useSendDraft(slot);
+  const { run, reset, pending, error: refusal } = useSendDraft(slot);
   const leave = useLeave(() => goBack('/orders'));
   const [reviewing, setReviewing] = useState(false);
   const [opened, setOpened] = useState<{ line: DraftLine; index?: number } | null>(null);
 
   const review = reviewDraft(draft, menu, tableIds);
-  const inDoubt = draft.attempt !== null && !send.pending;
+  const inDoubt = draft.attempt !== null && !pending;
   const ticketShown = reviewing || inDoubt;
   // Send lies under a sheet's Add, and under "Check the order": a double tap must not reach it.
   const justUncovered = useJustChanged(slot, `${ticketShown} ${opened === null}`, 450);
 
   // A refusal is about the draft as it was sent, so the next change dismisses it.
   function amend(change: (draft: Draft) => Draft): void {
-    if (!savedDraft(slot)?.attempt) reset();
+    if (refusal && !savedDraft(slot)?.attempt) reset();
     edit(change);
   }
 
@@ -75,17 +75,17 @@ export function OrderComposer({
   }
 
   async function sendOrder(): Promise<void> {
-    if (await send.run(review)) leave();
+    if (await run(review)) leave();
     else if (savedDraft(slot)) setReviewing(true);
   }
 
-  const notice = <EntryNotice draft={draft} sending={send.pending} refusal={send.error} />;
+  const notice = <EntryNotice draft={draft} sending={pending} refusal={refusal} />;
   const sendBar = (
     <View style={styles.sendBar}>
       <SendBar
         draft={draft}
         review={review}
-        sending={send.pending}
+        sending={pending}
         resting={justUncovered}
         onSend={sendOrder}
         panes={split ? undefined : { ticketShown, showTicket: setReviewing }}
