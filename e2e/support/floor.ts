@@ -9,7 +9,7 @@ export const button = (page: Page, name: string | RegExp) =>
 export const shown = (page: Page, text: string | RegExp) =>
   page.getByText(text, { exact: true }).filter({ visible: true });
 
-export const dishButton = (page: Page, name: string) => button(page, new RegExp(`^Add ${name},`));
+export const dishButton = (page: Page, name: string) => button(page, new RegExp(`^${name} `));
 
 export const tile = (page: Page, name: string) => page.getByTestId(`table-${name}`);
 

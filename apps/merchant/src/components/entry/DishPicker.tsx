@@ -109,7 +109,12 @@ export function DishPicker({
           style={styles.strip}
           contentContainerStyle={styles.categories}
         >
-          <Choice role="radio" label="All" selected={!offered.some(({ category }) => category.id === categoryId)} onPress={() => setCategoryId(null)} />
+          <Choice
+            role="radio"
+            label="All"
+            selected={!offered.some(({ category }) => category.id === categoryId)}
+            onPress={() => setCategoryId(null)}
+          />
           {offered.map(({ category }) => (
             <Choice
               key={category.id}

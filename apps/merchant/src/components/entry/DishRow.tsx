@@ -46,11 +46,7 @@ export const DishRow = memo(function DishRow({
   if (!dish.onSale) return <View style={styles.row}>{words}</View>;
   return (
     <View style={styles.slot}>
-      <Tappable
-        aria-label={`Add ${dish.name}, ${money(dish.priceCents)}${count > 0 ? `, ${count} added` : ''}`}
-        onPress={() => onAdd(dish)}
-        style={styles.row}
-      >
+      <Tappable accessibilityHint="Adds a portion" onPress={() => onAdd(dish)} style={styles.row}>
         {words}
         <View style={[styles.disc, count > 0 && styles.filled]}>
           {count > 0 ? (

@@ -22,6 +22,7 @@ export function DraftLineRow({
 }: DraftLineRowProps): ReactElement {
   const { amount, money } = useMoney();
   const { name, qty, note, optionNames, priceCents, quotedCents, problem } = line;
+  const editLabel = problem ? 'Change' : optionNames.length > 0 ? 'Options, note' : 'Note';
   return (
     <Column gap="xs" testID="draft-line" style={styles.line}>
       <Row align="flex-start">
@@ -56,8 +57,8 @@ export function DraftLineRow({
         <Button
           variant="text"
           icon={Pencil}
-          label={problem ? 'Change' : optionNames.length > 0 ? 'Options, note' : 'Note'}
-          accessibilityLabel={`Change ${name}`}
+          label={editLabel}
+          accessibilityLabel={`${editLabel}: ${name}`}
           disabled={frozen}
           onPress={onEdit}
           style={styles.flush}

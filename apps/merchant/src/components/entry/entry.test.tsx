@@ -31,7 +31,7 @@ async function takeAnOrder() {
   server.on(routes.categories.list, () => page([category]));
   server.on(routes.menuItems.list, () => page([tea]));
   await renderApp('/orders/new?channel=takeout');
-  await press(/^Add Jasmine tea/);
+  await press(/^Jasmine tea/);
 }
 
 it('repeats the very same request after a failure that proves nothing', async () => {
