@@ -1,4 +1,5 @@
 // Runs Kysely's queries on a pooled client: scoped to its stores, prepared, and pipelined.
+import { Socket } from 'node:net';
 import {
   DummyDriver,
   Kysely,
@@ -25,10 +26,19 @@ const MOST_PREPARED = 400;
 const statementNames = new Map<string, string>();
 const scopeOfClient = new WeakMap<pg.ClientBase, string>();
 
+/** Statements sent in one turn share one system call, and wake the database once. */
+function holdUntilNextTick(client: pg.ClientBase): void {
+  const { stream } = (client as pg.Client).connection;
+  if (!(stream instanceof Socket) || stream.writableCorked) return;
+  stream.cork();
+  process.nextTick(() => stream.uncork());
+}
+
 export function send(
   client: pg.ClientBase,
   { sql, parameters }: Statement,
 ): Promise<pg.QueryResult> {
+  holdUntilNextTick(client);
   if (parameters.length === 0) return client.query(sql);
   if (!statementNames.has(sql) && statementNames.size < MOST_PREPARED) {
     statementNames.set(sql, `s${statementNames.size}`);

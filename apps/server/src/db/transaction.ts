@@ -27,7 +27,7 @@ export class Transaction {
     scope: Scope,
   ) {
     this.track(enterScope(client, scope));
-    this.track(client.query('BEGIN'));
+    this.sendAhead({ sql: 'BEGIN', parameters: [] });
   }
 
   /** Rows for one table travel in one statement. They must all have the same fields. */
@@ -49,7 +49,7 @@ export class Transaction {
 
   async commit(): Promise<void> {
     this.flushInserts();
-    this.track(this.client.query(this.ending));
+    this.sendAhead({ sql: this.ending, parameters: [] });
     await Promise.all(this.unawaited);
     if (this.failure) throw this.failure;
   }

@@ -5,8 +5,10 @@ import type { Database } from '../db/database';
 import { placeOrders, type Placement } from './place';
 
 const LARGEST_BATCH = 64;
-// More than one, so that a store whose lock is held for long does not hold up all the others.
-const BATCHES_AT_ONCE = 2;
+// One at a time makes the fullest batches. Another starts beside one that has taken this long, so
+// that a store whose lock is held does not hold up all the others.
+const STALLED_AFTER = 50;
+const BATCHES_AT_ONCE = 4;
 
 interface Waiting {
   placement: Placement;
@@ -18,6 +20,7 @@ export class OrderIntake {
   private waiting: Waiting[] = [];
   private readonly busyStores = new Set<string>();
   private running = 0;
+  private stalled = 0;
   private scheduled = false;
 
   constructor(private readonly database: Database) {}
@@ -31,7 +34,8 @@ export class OrderIntake {
   }
 
   private schedule(): void {
-    if (this.scheduled || this.running >= BATCHES_AT_ONCE || this.waiting.length === 0) return;
+    const hasRoom = this.running === this.stalled && this.running < BATCHES_AT_ONCE;
+    if (this.scheduled || !hasRoom || this.waiting.length === 0) return;
     this.scheduled = true;
     setImmediate(() => {
       this.scheduled = false;
@@ -48,7 +52,12 @@ export class OrderIntake {
     const placements = batch.map(({ placement }) => placement);
     this.running++;
     for (const { storeId } of placements) this.busyStores.add(storeId);
-    this.schedule();
+    let hasStalled = false;
+    const watch = setTimeout(() => {
+      hasStalled = true;
+      this.stalled++;
+      this.schedule();
+    }, STALLED_AFTER);
     try {
       const outcomes = await placeOrders(this.database, placements);
       outcomes.forEach((outcome, index) =>
@@ -57,6 +66,8 @@ export class OrderIntake {
     } catch (error) {
       for (const { reject } of batch) reject(error);
     }
+    clearTimeout(watch);
+    if (hasStalled) this.stalled--;
     this.running--;
     for (const { storeId } of placements) this.busyStores.delete(storeId);
     this.schedule();
