@@ -43,7 +43,7 @@ export function AlarmBar(): ReactElement | null {
       <Tappable onPress={() => showOrder(oldest, wide)} style={styles.lead}>
         <Icon glyph={ringing ? BellRing : BellOff} tone="onAccent" />
         <View style={styles.words}>
-          <Text role="alert" variant="strong" tone="onAccent" maxFontSizeMultiplier={1.5}>
+          <Text aria-live="assertive" variant="strong" tone="onAccent" maxFontSizeMultiplier={1.5}>
             {count}
           </Text>
           <OldestAge since={oldest.createdAt} />
