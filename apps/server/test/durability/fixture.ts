@@ -1,7 +1,10 @@
-import { test as base } from 'vitest';
+import { test as base, vi } from 'vitest';
 import { roq, type Roq } from '../support/process';
 import { testEnv, type TestEnv } from '../support/storage';
 import { openShop, signIn } from './shop';
+
+// These start many processes and databases.
+vi.setConfig({ testTimeout: 180_000 });
 
 export const onPostgres = Boolean(process.env.TEST_DATABASE_URL);
 
