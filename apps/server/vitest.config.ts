@@ -5,6 +5,9 @@ const cluster = process.env.TEST_DATABASE_URL;
 // The same tests run once for each database. `--project embedded` or `--project postgres` picks one.
 const databases = { embedded: '', ...(cluster && { postgres: cluster }) };
 
+// These test nothing that differs between the databases.
+const EMBEDDED_ONLY = ['test/front-door.test.ts', 'test/limits.test.ts'];
+
 export default defineConfig({
   test: {
     include: ['test/**/*.test.ts', 'src/**/*.test.ts'],
@@ -12,7 +15,7 @@ export default defineConfig({
     hookTimeout: 120_000,
     projects: Object.entries(databases).map(([name, url]) => ({
       extends: true,
-      test: { name, env: { TEST_DATABASE_URL: url } },
+      test: { name, env: { TEST_DATABASE_URL: url }, exclude: url ? EMBEDDED_ONLY : [] },
     })),
   },
 });

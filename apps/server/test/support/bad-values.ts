@@ -1,8 +1,9 @@
 // Turns a well-formed request into bad ones, field by field, by the route's OpenAPI schema.
 import fc from 'fast-check';
 
-const SEED = Number(process.env.FUZZ_SEED ?? 1);
-const PICKS_PER_FIELD = Number(process.env.FUZZ_PICKS ?? 3);
+const SEED = Number(process.env.FUZZ_SEED ?? (process.env.TEST_DATABASE_URL ? 2 : 1));
+const EVERYTHING = process.env.FUZZ === 'full';
+const PICKS_PER_FIELD = EVERYTHING ? 20 : 3;
 
 /** Stands for JSON that no JavaScript value turns into. */
 const RAW = { '<deep>': '['.repeat(50_000) + ']'.repeat(50_000), '<huge>': '1e999' };
@@ -52,10 +53,15 @@ const INSTANTS = [
 ];
 
 let draws = 0;
-function pick<Value>(values: Value[]): Value[] {
-  const count = Math.min(PICKS_PER_FIELD, values.length);
+function pick<Value>(values: Value[], most = PICKS_PER_FIELD): Value[] {
+  const count = Math.min(most, values.length);
   const subset = fc.subarray(values, { minLength: count, maxLength: count });
   return fc.sample(subset, { seed: SEED * 1e6 + draws++, numRuns: 1 })[0];
+}
+
+/** A quarter of the requests, unless FUZZ=full. */
+export function someOf<Value>(values: Value[]): Value[] {
+  return EVERYTHING ? values : pick(values, Math.ceil(values.length / 4));
 }
 
 function solid(schema: any) {
