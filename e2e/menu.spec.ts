@@ -187,3 +187,35 @@ test('an option group is made inside a dish, priced, and sold out', async ({
   await expect(toggle(page, 'Huge')).not.toBeChecked();
   await expect(large()).rejects.toMatchObject({ code: 'item_unavailable' });
 });
+
+test('an option group follows another editor, until both change its choices', async ({
+  shop,
+  openConsole,
+}) => {
+  const choices = (...names) => names.map((name) => ({ name, priceCents: 0 }));
+  const { id } = await shop.api.optionGroups.create({
+    body: { name: 'Extras', minChoices: 0, maxChoices: 1, choices: choices('Egg') },
+  });
+  const offer = (...names) =>
+    shop.api.optionGroups.update({ params: { id }, body: { choices: choices(...names) } });
+  const page = await openConsole('/option-groups');
+  await button(page, /^Extras/).click();
+  await field(page, 'Group name').fill('Toppings');
+  await offer('Egg', 'Chili');
+  await expect(field(page, 'Choice 2')).toHaveValue('Chili');
+
+  await field(page, 'Choice 2').fill('Mild chili');
+  await offer('Egg');
+  await button(page, 'Use theirs').click();
+  await expect(field(page, 'Choice 2')).toBeHidden();
+
+  await button(page, 'Add choice').click();
+  await field(page, 'Choice 2').fill('Hot chili');
+  await offer('Tofu');
+  await expect(words(page, 'Theirs: Tofu')).toBeVisible();
+  await button(page, 'Keep mine').click();
+  await button(page, 'Save group').click();
+  await expect
+    .poll(async () => (await shop.api.optionGroups.list()).items)
+    .toMatchObject([{ name: 'Toppings', choices: choices('Egg', 'Hot chili') }]);
+});

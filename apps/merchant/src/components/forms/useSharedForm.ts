@@ -52,10 +52,11 @@ export function useSharedForm<Values extends FieldValues, Output extends FieldVa
 
   function acknowledge(acknowledged: Path<Values>[], keep: 'mine' | 'theirs'): void {
     const news = Object.fromEntries(acknowledged.map((field) => [field, theirs[field]]));
-    const kept = { ...form.getValues(), ...(keep === 'theirs' && news) };
-    const state = { keepErrors: true, keepIsSubmitted: true, keepFieldsRef: true };
-    form.reset({ ...seen, ...news }, state);
-    form.reset(kept, { ...state, keepDefaultValues: true });
+    const kept = { keepValues: true, keepErrors: true, keepIsSubmitted: true, keepFieldsRef: true };
+    form.reset({ ...seen, ...news }, kept);
+    if (keep === 'mine') return;
+    for (const field of acknowledged) form.setValue(field, theirs[field]);
+    form.clearErrors(acknowledged);
   }
 
   const behind = following.length > 0 && !saving;
