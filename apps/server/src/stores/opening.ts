@@ -4,8 +4,8 @@ import {
   closedReason,
   DAY,
   isoOf,
+  nextClosing,
   nextOpening,
-  openingAt,
   Refusal,
   type Calendar,
   type Holiday,
@@ -63,15 +63,16 @@ export function openStatus(
   { now, at, today }: StoreReader,
   calendar: Calendar,
 ): Omit<StoreStatus, 'offsets'> {
-  const opening = openingAt(calendar, now);
-  const next = opening ? null : nextOpening(calendar, now);
+  const reason = closedReason(calendar, now);
+  const change = (reason ? nextOpening : nextClosing)(calendar, now);
+  const changesAt = change === null ? null : isoOf(change);
   return {
     now: at,
     today,
-    open: opening !== undefined,
-    closedReason: closedReason(calendar, now),
-    closesAt: opening ? isoOf(opening.end) : null,
-    nextOpenAt: next === null ? null : isoOf(next),
+    open: reason === null,
+    closedReason: reason,
+    closesAt: reason ? null : changesAt,
+    nextOpenAt: reason ? changesAt : null,
   };
 }
 

@@ -1,6 +1,13 @@
 import { describe, expect, test } from 'vitest';
 import { hoursSchema } from '../schemas/store';
-import { closedReason, isBookable, nextOpening, nextOpeningDay, type Calendar } from './hours';
+import {
+  closedReason,
+  isBookable,
+  nextClosing,
+  nextOpening,
+  nextOpeningDay,
+  type Calendar,
+} from './hours';
 import { dayBounds, instantOf, isoOf, zoneFromOffsets } from './time';
 
 // 2027-01-07 is a Thursday.
@@ -69,6 +76,13 @@ describe('a store is open', () => {
       ['08T12:00', '10T01:00', '10T12:00'].map((time) => closedReason(store, at(time))),
     ).toEqual(['holiday', 'holiday', 'outside_hours']);
   });
+});
+
+test('spans that touch have no closing between them', () => {
+  const always = everyNight.map(({ weekday }) => span(weekday, '00:00', '00:00'));
+  expect(nextClosing(calendar(everyNight), at('08T19:00'))).toBe(at('09T02:00'));
+  expect(nextClosing(calendar(always), at('08T19:00'))).toBeNull();
+  expect(nextClosing(calendar(always, ['10', '10']), at('08T19:00'))).toBe(at('10T00:00'));
 });
 
 test('after midnight, the next opening day is that same evening', () => {

@@ -1,4 +1,4 @@
-import { addDays, instantOf, localDate, minutesOf, weekdayOf, type Zone } from './time';
+import { addDays, DAY, instantOf, localDate, minutesOf, weekdayOf, type Zone } from './time';
 
 export const WEEKDAYS = [
   'Sunday',
@@ -84,13 +84,22 @@ function openingsOn({ hours, holidays, zone }: Calendar, date: string): Opening[
     .sort((a, b) => a.start - b.start);
 }
 
-export function openingAt(calendar: Calendar, instant: number): Opening | undefined {
+function openingAt(calendar: Calendar, instant: number): Opening | undefined {
   const today = localDate(instant, calendar.zone);
   const covers = ({ start, end }: Opening): boolean => start <= instant && instant < end;
   return (
     openingsOn(calendar, today).find(covers) ??
     openingsOn(calendar, addDays(today, -1)).find(covers)
   );
+}
+
+/** When an open store next closes, across spans that touch. Null if not within a week. */
+export function nextClosing(calendar: Calendar, now: number): number | null {
+  let instant = now;
+  for (let opening; (opening = openingAt(calendar, instant)); instant = opening.end) {
+    if (opening.end > now + 7 * DAY) return null;
+  }
+  return instant === now ? null : instant;
 }
 
 function firstOpening(calendar: Calendar, fromDate: string, after: number): number | null {

@@ -75,7 +75,7 @@ export const storeStatusSchema = z
     today: date,
     open: z.boolean().describe('By hours and holidays alone; see also services and pausedUntil.'),
     closedReason: z.enum(['holiday', 'outside_hours']).nullable(),
-    closesAt: instant.nullable(),
+    closesAt: instant.nullable().describe('Null while closed, or with no closing within a week.'),
     nextOpenAt: instant.nullable().describe('Null while open, or with no opening in sight.'),
     offsets: z
       .array(z.object({ from: instant, minutes: z.int() }))
