@@ -8,16 +8,11 @@ import {
 } from '@playwright/test';
 import { openShop, type Shop, type ShopOptions } from '../../apps/server/test/support/shop';
 import { startWorld, type World } from '../../apps/server/test/support/world';
+import { zoneAtHour } from './zone';
 
 export { expect };
 export { everyDay, line, openShop, type Shop } from '../../apps/server/test/support/shop';
 export { PHONE, SMALL_PHONE, TABLET } from './browser';
-
-/** Where it is about noon now, so that no test runs into midnight. */
-function zoneAtNoon() {
-  const behind = new Date().getUTCHours() - 12;
-  return `Etc/GMT${behind < 0 ? '' : '+'}${behind}`;
-}
 
 interface Fixtures {
   shopOptions: ShopOptions;
@@ -38,7 +33,13 @@ export const test = base.extend<Fixtures, { world: World }>({
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, use) => {
       const env = { PORT: process.env.E2E_PORT ?? '0' };
-      const world = await startWorld({ env, timeZone: zoneAtNoon(), clock: Date, schedule: true });
+      // At noon there, so that no test runs into midnight.
+      const world = await startWorld({
+        env,
+        timeZone: zoneAtHour(12),
+        clock: Date,
+        schedule: true,
+      });
       await use(world);
       await world.close();
     },

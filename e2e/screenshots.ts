@@ -1,0 +1,81 @@
+// Retakes the manual's pictures from the demo restaurant.
+import { mkdirSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import { chromium, type Page } from '@playwright/test';
+import { startDemo } from '@roq/demo';
+import sharp from 'sharp';
+import { findBrowser } from '../scripts/browser';
+import { launchOptions, PHONE, TABLET } from './support/browser';
+import { zoneAtHour } from './support/zone';
+
+const folder = fileURLToPath(new URL('../docs/images/', import.meta.url));
+const demo = await startDemo({ port: '0', timeZone: zoneAtHour(19) });
+const browser = await chromium.launch({ ...launchOptions, executablePath: findBrowser() });
+
+async function openDevice(viewport: typeof PHONE, colorScheme: 'light' | 'dark') {
+  const page = await browser.newPage({
+    viewport,
+    colorScheme,
+    deviceScaleFactor: 1.5,
+    reducedMotion: 'reduce',
+    permissions: ['notifications'],
+  });
+  await page.goto(`${demo.appUrl}/#token=${demo.token}`);
+  await shown(page, 'Live').waitFor();
+  return page;
+}
+
+function shown(page: Page, text: string) {
+  return page.getByText(text, { exact: true }).filter({ visible: true }).first();
+}
+
+async function shoot(page: Page, path: string, act?: () => Promise<unknown>) {
+  await page.goto(demo.appUrl + path, { waitUntil: 'networkidle' });
+  // A browser plays no sound before a first tap, and the app says so in a banner.
+  await shown(page, 'Live').click();
+  await act?.();
+  await page.mouse.move(0, 0);
+  await page.waitForTimeout(700);
+  return page.screenshot();
+}
+
+async function save(name: string, ...shots: Buffer[]) {
+  const join = { across: shots.length, shim: 24, background: '#8a8478' };
+  const picture = shots.length > 1 ? sharp(shots, { join }) : sharp(shots[0]);
+  await picture.png({ palette: true }).toFile(`${folder}${name}.png`);
+}
+
+try {
+  mkdirSync(folder, { recursive: true });
+  const [order] = (await demo.api.orders.list()).items;
+  const [phone, tablet] = [await openDevice(PHONE, 'light'), await openDevice(TABLET, 'dark')];
+  await save('board', await shoot(tablet, '/orders'));
+  const board = await shoot(phone, '/orders');
+  const menu = await shoot(phone, '/menu');
+  await save('orders', await shoot(phone, '/'), board, await shoot(phone, `/orders/${order!.id}`));
+
+  for (const params of (await demo.api.orders.list()).items.filter(
+    ({ state }) => state === 'new',
+  )) {
+    await demo.api.orders.transition({ params, body: { expectedState: 'new', next: 'accepted' } });
+  }
+  const queue = await shoot(phone, '/queue');
+  const keypad = await shoot(phone, '/queue', async () => {
+    await shown(phone, 'Record spend').click();
+    for (const key of '86.50')
+      await phone.getByRole('dialog').getByText(key, { exact: true }).click();
+  });
+  await save('overview', board, menu, queue, keypad);
+  await save('queue', queue, keypad, await shoot(phone, '/reports/queue-spend'));
+  await save(
+    'tables',
+    await shoot(phone, '/orders', () => shown(phone, 'Tables').click()),
+    await shoot(phone, `/orders/new?tableId=${order!.tableId}`, () =>
+      shown(phone, 'Pork dumplings').click(),
+    ),
+    await shoot(phone, `/tables/${order!.tableId}`),
+  );
+} finally {
+  await browser.close();
+  await demo.close();
+}
