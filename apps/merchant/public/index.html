@@ -27,6 +27,9 @@
       [role='dialog'] > div {
         overflow: clip !important;
       }
+      ::selection {
+        background: rgba(255, 168, 38, 0.3);
+      }
     </style>
   </head>
   <body>

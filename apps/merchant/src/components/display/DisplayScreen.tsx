@@ -22,7 +22,9 @@ export function DisplayScreen(): ReactElement {
   useEffect(() => {
     if (!linked || signedIn) return;
     becomeDisplay(linked);
-    router.setParams({ '#': undefined });
+    // The router refuses to be used until the first render's effects have all run.
+    const timer = setTimeout(() => router.setParams({ '#': undefined }));
+    return () => clearTimeout(timer);
   }, [linked, signedIn]);
 
   const showing = token !== null && !signedIn;

@@ -2,12 +2,21 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useJustChanged } from '@/components/orders/steadiness';
 
-export const DOUBLE_TAP = 500;
+export const DOUBLE_TAP = 450;
+/** Outlasts a button's own guard, so that a tap which gets through is never dropped. */
+const SHIELDED = DOUBLE_TAP + 50;
 
-/** Lets no tap through for a moment after `watch` changes: it was aimed at what stood here before. */
-export function TapShield({ watch, style, ...rest }: ViewProps & { watch: unknown }): ReactElement {
-  const shielded = useJustChanged('', watch, DOUBLE_TAP);
-  return <View {...rest} style={[style, shielded && styles.shielded]} />;
+/** Takes every tap for a moment after `watch` changes: it was aimed at what stood here before. */
+export function TapShield({
+  watch,
+  children,
+  ...rest
+}: ViewProps & { watch: unknown }): ReactElement {
+  const shielded = useJustChanged('', watch, SHIELDED);
+  return (
+    <View {...rest}>
+      {children}
+      {shielded && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+    </View>
+  );
 }
-
-const styles = StyleSheet.create({ shielded: { pointerEvents: 'none' } });

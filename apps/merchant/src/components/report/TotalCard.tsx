@@ -45,7 +45,9 @@ export function TotalCard({ report }: { report: SpendReport }): ReactElement {
           <Button
             variant="text"
             label={first ? `Record ${atHand.length} missing` : `Find ${missing} in History`}
-            onPress={() => (first ? setSpendId(first.id) : router.push('/history'))}
+            onPress={() =>
+              first ? setSpendId(first.id) : router.push(`/history?channel=queue&date=${to}`)
+            }
             style={styles.missing}
           />
         )}

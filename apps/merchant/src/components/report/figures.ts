@@ -33,10 +33,10 @@ export function shareFigure(share: number | null): string {
   return `${share < 1 ? Math.min(99, Math.round(share * 100)) : 100}%`;
 }
 
-/** Staff are sent no period before. */
+/** Staff are sent no period before, and an empty one has no averages. */
 function compare(report: SpendReport, label: string, read: Reading): Comparison {
-  const { previous } = report;
-  return { label, value: read(report), detail: previous ? `was ${read(previous)}` : undefined };
+  const before = report.previous ? read(report.previous) : NO_FIGURE;
+  return { label, value: read(report), detail: before === NO_FIGURE ? undefined : `was ${before}` };
 }
 
 export function mainFigures(report: SpendReport, currency: string): Comparison[] {

@@ -1,0 +1,45 @@
+import { listenTo } from './support/board';
+import { button, field, words } from './support/forms';
+import { expect, test } from './support/test';
+
+test('a display link shows numbers and no names, survives a reload, and can be revoked', async ({
+  shop,
+  page,
+  appUrl,
+}) => {
+  await shop.takeNumber(2, await shop.customer('Mina'));
+  await shop.takeNumber();
+  const { id, token } = await shop.api.displays.create({ body: { name: 'Door' } });
+  const heard = await listenTo(page);
+  await page.goto(appUrl(`/display#display=${token}`));
+  const calling = page.getByRole('status', { name: 'Now calling' });
+  await page.getByRole('img', { name: 'Queue code' }).click();
+  await expect(page).not.toHaveURL(/display=/);
+
+  await shop.order();
+  await shop.api.tickets.callNext();
+  await expect(calling).toHaveText('Now calling1');
+  await expect.poll(heard.singleSounds).toBe(1);
+  expect(await heard.alarms()).toBe(0);
+  await expect(page.getByText('Mina')).toHaveCount(0);
+
+  await page.goto(appUrl('/orders'));
+  await expect(calling).toHaveText('Now calling1');
+  await shop.api.displays.remove({ params: { id } });
+  await expect(words(page, 'This display was revoked')).toBeVisible();
+  await expect(calling).toBeHidden();
+});
+
+test('a signed-in device is signed out before it becomes the display', async ({
+  shop,
+  openConsole,
+}) => {
+  const page = await openConsole('/displays');
+  await button(page, 'Add a display').click();
+  await button(page, 'Make its link').click();
+  await expect(field(page, 'Display link')).toHaveValue(/\/app\/display#display=\S+$/);
+  await button(page, 'Use this device as the display').click();
+  await button(page, 'Sign out and show').click();
+  await expect(words(page, 'Scan to take a number')).toBeVisible();
+  await expect(shop.api.auth.me()).rejects.toMatchObject({ status: 401 });
+});

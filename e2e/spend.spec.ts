@@ -1,0 +1,78 @@
+import { readFile } from 'node:fs/promises';
+import type { Page } from '@playwright/test';
+import { addTables } from './support/floor';
+import { button, field, words } from './support/forms';
+import { expect, line, test } from './support/test';
+
+async function tapKeys(page: Page, keys: string) {
+  for (const key of keys) await button(page, key === '.' ? 'Decimal point' : key).click();
+}
+
+test('a party goes from the scan to the report and the CSV', async ({ shop, openConsole }) => {
+  const [table] = await addTables(shop);
+  const customer = await shop.customer('=牛肉麵');
+  await shop.takeNumber(4, customer);
+  const page = await openConsole('/queue');
+  await button(page, 'Call next · 1').click();
+  await button(page, 'Served, No. 1').click();
+  await page.getByRole('radio', { name: '1' }).click();
+  await expect(words(page, '1 served party has no spend')).toBeVisible();
+  const lines = [line(shop.dishes.noodles, 2)];
+  const order = await shop.order({ channel: 'dine_in', tableCode: table.code, lines }, customer);
+  await shop.advance(order, 'accepted');
+  await shop.servedParty(1);
+
+  await button(page, /^2 served parties have no spend/).click();
+  await button(page, /^Use Table 1's bill/).click();
+  await expect(words(page, '$6.25 a guest')).toBeVisible();
+  await tapKeys(page, '40');
+  await button(page, 'Save and next · 1 left').click();
+  await expect(words(page, 'Not recorded')).toBeVisible();
+  await page.keyboard.type('30,00');
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await button(page, 'Queue spend').click();
+  await expect(page.getByRole('group', { name: 'Total' })).toContainText('$70.00');
+  await expect(words(page, '$14.00')).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Parties of 4: $40.00, 1 party' })).toBeVisible();
+  const download = page.waitForEvent('download');
+  await button(page, 'Export CSV').click();
+  const csv = await readFile(await (await download).path(), 'utf8');
+  expect(csv).toMatch(/^\ufeffDate,/);
+  expect(csv).toMatch(/,1,'=牛肉麵,4,served,.*,40\.00,10\.00,USD/);
+});
+
+test('a slip, a failed save and a conflict lose nothing', async ({ shop, openConsole }) => {
+  const record = ({ id }, spendCents) =>
+    shop.api.tickets.setSpend({ params: { id }, body: { spendCents, expectedSpendCents: null } });
+  for (const cents of [3000, 4000, 5000]) await record(await shop.servedParty(), cents);
+  const ticket = await shop.servedParty();
+  const page = await openConsole(`/tickets/${ticket.id}`);
+  const amount = field(page, 'Amount in USD');
+
+  await button(page, 'Record spend').click();
+  await amount.fill('1,234');
+  await expect(words(page, /can be read two ways/)).toBeVisible();
+  await expect(button(page, 'Save')).toBeDisabled();
+  await amount.fill('$ 455');
+  await page.route('**/spend', (route) => route.abort(), { times: 1 });
+  await button(page, 'Save').click();
+  await button(page, 'Save it').click();
+  await expect(words(page, /^Not saved/)).toBeVisible();
+  await expect(amount).toHaveValue('$ 455');
+
+  await record(ticket, 4200);
+  await button(page, 'Try again').click();
+  await expect(words(page, 'Already updated: $42.00')).toBeVisible();
+  await button(page, 'Save mine').click();
+  await expect(words(page, 'Corrected $42.00 to $455.00')).toBeVisible();
+
+  await button(page, 'Clear spend').click();
+  await button(page, 'Clear').click();
+  await expect(words(page, 'Cleared $455.00')).toBeVisible();
+  await button(page, 'Record spend').click();
+  await tapKeys(page, '0');
+  await button(page, 'Save').click();
+  await expect(words(page, 'Recorded $0.00')).toBeVisible();
+});
