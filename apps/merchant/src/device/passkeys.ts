@@ -1,8 +1,9 @@
+import type { InputOf, Routes } from '@roq/domain';
 import { Platform } from 'react-native';
 import * as Passkeys from 'react-native-passkeys';
 
 type Options = Record<string, unknown>;
-type Credential = { id: string } & Record<string, unknown>;
+type Credential = InputOf<Routes['passkeys']['signIn']>['body']['credential'];
 
 const DEVICE_NAMES: Partial<Record<typeof Platform.OS, string>> = {
   ios: 'iPhone or iPad',
@@ -10,9 +11,7 @@ const DEVICE_NAMES: Partial<Record<typeof Platform.OS, string>> = {
 };
 
 /** Null when the user backs out, which each platform reports as an error of its own. */
-async function unlessCancelled(
-  ceremony: Promise<{ id: string } | null>,
-): Promise<Credential | null> {
+async function unlessCancelled(ceremony: Promise<Credential | null>): Promise<Credential | null> {
   try {
     return await ceremony;
   } catch (cause) {
