@@ -234,6 +234,12 @@ describe('a spend', () => {
       ],
     });
     expect(await shop.api.reports.usualSpend()).toEqual({ perGuestCents: 1300 });
+    const lastMissing = async (to: string) =>
+      (await shop.api.reports.queueSpend({ query: { from: '2027-01-01', to } })).lastMissingDate;
+    expect([await lastMissing('2027-01-05'), await lastMissing('2027-01-09')]).toEqual([
+      null,
+      '2027-01-06',
+    ]);
 
     const { reports } = (await shop.addStaff()).api;
     const query = { from: '2027-01-05' };

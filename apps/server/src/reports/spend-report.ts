@@ -76,6 +76,7 @@ export async function spendReport(
     .where('storeId', '=', store.id)
     .where('date', '>=', before.from)
     .where('date', '<=', range.to)
+    .orderBy('date')
     .execute();
 
   const [current, previous]: [Tally, Tally] = [{}, {}];
@@ -87,6 +88,10 @@ export async function spendReport(
   return {
     ...figuresOf(range, current),
     previous: figuresOf(before, previous),
+    lastMissingDate:
+      days.findLast(
+        ({ date, tally: { served = 0, parties = 0 } }) => date >= range.from && served > parties,
+      )?.date ?? null,
     byDay: Array.from({ length }, (_, index) => {
       const date = addDays(range.from, index);
       const { cents = 0, parties = 0 } = tallyOn.get(date) ?? {};

@@ -40,6 +40,7 @@ export const spendReportSchema = spendFiguresSchema
     previous: spendFiguresSchema
       .nullable()
       .describe('The same number of days, just before. Null for staff.'),
+    lastMissingDate: date.nullable().describe('The latest day with a served party and no spend.'),
     byDay: z.array(bar.extend({ date })).describe('Every day of the range.'),
     byHour: z.array(bar.extend({ hour: z.int() })).describe('First to last hour with a spend.'),
     byPartySize: z.array(bar.extend({ partySize: z.int() })),

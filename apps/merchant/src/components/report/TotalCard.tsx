@@ -14,7 +14,7 @@ const ROOM = 280;
 export function TotalCard({ report }: { report: SpendReport }): ReactElement {
   const { money } = useMoney();
   const [spendId, setSpendId] = useState<string | null>(null);
-  const { from, to, totalCents, parties, served, missing, previous } = report;
+  const { from, to, totalCents, parties, served, missing, lastMissingDate, previous } = report;
   // Only recent tickets are at hand. Older ones are reached through History.
   const atHand = (useTickets(ticketsMissingSpend).data ?? []).filter(
     ({ date }) => from <= date && date <= to,
@@ -46,7 +46,9 @@ export function TotalCard({ report }: { report: SpendReport }): ReactElement {
             variant="text"
             label={first ? `Record ${atHand.length} missing` : `Find ${missing} in History`}
             onPress={() =>
-              first ? setSpendId(first.id) : router.push(`/history?channel=queue&date=${to}`)
+              first
+                ? setSpendId(first.id)
+                : router.push(`/history?channel=queue&date=${lastMissingDate}`)
             }
             style={styles.missing}
           />
