@@ -53,7 +53,9 @@ async function readTables(db: Db, wanted: Wanted[]): Promise<TableInUse[]> {
     .selectAll()
     .select(
       sql<number | null>`(
-        SELECT round FROM orders WHERE "tableId" = dining_tables.id AND "archivedAt" IS NULL
+        SELECT round FROM orders
+        WHERE "storeId" = dining_tables."storeId" AND "tableId" = dining_tables.id
+          AND "archivedAt" IS NULL
         ORDER BY round DESC LIMIT 1)`.as('lastRound'),
     )
     .where((eb) =>
