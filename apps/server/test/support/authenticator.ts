@@ -35,7 +35,7 @@ export function authenticator(id = encoded(randomBytes(16))) {
     create: (ceremony: Ceremony, origin: string) =>
       answer('webauthn.create', ceremony, origin, () => {
         const rawId = Buffer.from(id, 'base64url');
-        const point = Buffer.from(publicKey.export({ format: 'jwk' }).x, 'base64url');
+        const point = Buffer.from(publicKey.export({ format: 'jwk' }).x!, 'base64url');
         const authData = Buffer.concat([
           header(PRESENT_AND_VERIFIED | HAS_KEY),
           Buffer.alloc(16),
