@@ -11,7 +11,7 @@ import { openShop, visit } from '../test/durability/shop';
 import { embeddedEnv, silentLog } from '../test/support/storage';
 import { startWorld } from '../test/support/world';
 
-const VISITS_A_DAY = 150;
+const VISITS_A_DAY = Number(process.env.VISITS_A_DAY ?? 150);
 /** By then the pruned tables have reached their steady size. */
 const SETTLED_DAY = 10;
 /** An order, a ticket and a customer, with their indexes. */

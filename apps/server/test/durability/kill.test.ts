@@ -39,10 +39,12 @@ test(
       }),
     );
 
-    const delays = fc.noBias(fc.integer({ min: 0, max: 1200 }));
+    const delays = fc.noBias(fc.integer({ min: 0, max: 800 }));
     for (const [round, delay] of fc.sample(delays, { seed, numRuns: rounds }).entries()) {
       // Every fifth kill lands while the server is still recovering from the one before.
-      if (round % 5 !== 4) await server.url();
+      // The others wait for a whole visit more, so that each has fresh acknowledgements to lose.
+      const served = visits.length;
+      while (round % 5 !== 4 && visits.length === served) await Promise.race([sleep(20), load]);
       await Promise.race([sleep(delay), load]);
       await server.stop('SIGKILL');
       server = run(['--no-restart'], env);
