@@ -6,4 +6,4 @@ packages:
 onlyBuiltDependencies:
   - esbuild
 ignoredBuiltDependencies:
-  - "@sentry/cli"
+  - '@sentry/cli'
