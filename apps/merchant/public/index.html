@@ -27,6 +27,12 @@
       [role='dialog'] > div {
         overflow: clip !important;
       }
+      /* A covered screen keeps its layout. Rows with no height would all fit, so its lists would
+         render every dish and order. */
+      [aria-hidden='true'][style*='display: none']:has([role='main']) {
+        display: flex !important;
+        visibility: hidden;
+      }
       ::selection {
         background: rgba(255, 168, 38, 0.3);
       }
