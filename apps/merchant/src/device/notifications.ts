@@ -1,11 +1,13 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import type { Notice, NotificationPermission, Notifier } from './notificationTypes';
+import { deviceStorage } from './storage';
 
 // Android fixes a channel's sound when the channel is made, so a new sound needs a new id.
 const ALARM = { channelId: 'new-orders-v1', name: 'New orders', sound: 'alarm.wav' };
 const CHIME = { channelId: 'updates-v1', name: 'Other updates', sound: 'chime.wav' };
 const ALARMING: unknown[] = ['new_order', 'order_reminder', 'order_cancelled', 'test'];
+const ASKED = 'askedForNotifications';
 
 // In front, the app sounds its own alarm. Only a test is meant to be seen as a notification too.
 Notifications.setNotificationHandler({
@@ -36,8 +38,9 @@ async function createChannels(): Promise<void> {
 }
 
 function permissionOf(answer: Notifications.NotificationPermissionsStatus): NotificationPermission {
-  if (answer.granted) return 'granted';
-  return answer.status === 'denied' ? 'denied' : 'undetermined';
+  if (answer.status !== 'denied') return answer.granted ? 'granted' : 'undetermined';
+  // Android 13 and later give the same answer before their first question as after one refusal.
+  return answer.canAskAgain && !deviceStorage.getBoolean(ASKED) ? 'undetermined' : 'denied';
 }
 
 function noticeOf({ request: { identifier, content } }: Notifications.Notification): Notice {
@@ -53,6 +56,7 @@ export const notifier: Notifier = {
   },
   async ask() {
     await createChannels();
+    deviceStorage.set(ASKED, true);
     return permissionOf(await Notifications.requestPermissionsAsync());
   },
   systemToken: () =>

@@ -10,6 +10,7 @@ import * as Notifications from 'expo-notifications';
 import { AppState, Linking, Platform } from 'react-native';
 import { haptics } from '@/device/haptics';
 import { speaker } from '@/device/sound';
+import { deviceStorage } from '@/device/storage';
 import { endSession } from '@/stores/session';
 
 const [a, b] = [
@@ -171,6 +172,17 @@ test("the device asks once its channels exist, and registers the system's token"
       ? ['new-orders-v1', expect.objectContaining({ sound: 'alarm.wav' })]
       : undefined,
   );
+});
+
+test('a new Android phone, which reports a refusal before any question, is asked once', async () => {
+  deviceStorage.clearAll();
+  const refused = { granted: false, status: 'denied', canAskAgain: true };
+  Notifications.getPermissionsAsync.mockResolvedValue(refused);
+  Notifications.requestPermissionsAsync.mockResolvedValueOnce(refused);
+  await openKitchen('/orders');
+  await moveTo('active');
+  expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
+  expect(screen.getByText('The store may miss orders.')).toBeOnTheScreen();
 });
 
 test('denied notifications warn until they are allowed in settings, and orders still ring', async () => {
