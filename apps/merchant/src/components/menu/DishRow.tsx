@@ -54,9 +54,11 @@ export const DishRow = memo(function DishRow({
           <DishThumbnail dish={dish} />
         </View>
         <View style={styles.words}>
-          <Text variant="strong" tone={tone} style={styles.name}>
-            {name}
-          </Text>
+          <View style={[styles.passive, styles.name]}>
+            <Text variant="strong" tone={tone}>
+              {name}
+            </Text>
+          </View>
           <Row wrap style={styles.facts}>
             {isOwner && !offline ? (
               <Tappable
@@ -76,9 +78,11 @@ export const DishRow = memo(function DishRow({
               <AvailabilityLabel dish={dish} />
             </View>
             {channels.length < CHANNELS.length && (
-              <Text variant="caption" tone="quiet" style={styles.passive}>
-                {channels.map((channel) => CHANNEL_LABELS[channel]).join(', ')} only
-              </Text>
+              <View style={styles.passive}>
+                <Text variant="caption" tone="quiet">
+                  {channels.map((channel) => CHANNEL_LABELS[channel]).join(', ')} only
+                </Text>
+              </View>
             )}
           </Row>
         </View>
@@ -101,8 +105,9 @@ const PRICE_HEIGHT = 22;
 const styles = StyleSheet.create({
   row: { paddingHorizontal: space.lg, paddingVertical: space.md },
   words: { flex: 1, alignItems: 'flex-start', gap: space.xxs, pointerEvents: 'box-none' },
-  name: { maxWidth: '100%', pointerEvents: 'none' },
+  name: { maxWidth: '100%' },
   facts: { alignSelf: 'stretch', rowGap: space.xxs, pointerEvents: 'box-none' },
+  // For views only: on Android, text takes a tap whatever its style says.
   passive: { pointerEvents: 'none' },
   // The target reaches past the figure into the row's padding, and takes no room for it.
   price: {

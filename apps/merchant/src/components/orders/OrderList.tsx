@@ -2,6 +2,7 @@ import type { Order } from '@roq/domain';
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { TapCatcher } from '@/components/ui';
 import { space } from '@/theme';
 import { OrderCard } from './OrderCard';
 import { useJustChanged } from './steadiness';
@@ -41,7 +42,7 @@ export function OrderList({ orders, ...parts }: OrderListProps): ReactElement {
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={showArrivals}
       />
-      {justMoved && <View style={StyleSheet.absoluteFill} />}
+      {justMoved && <TapCatcher />}
     </View>
   );
 }

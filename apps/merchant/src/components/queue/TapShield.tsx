@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { useJustChanged } from '@/components/orders/steadiness';
+import { TapCatcher } from '@/components/ui';
 
 export const DOUBLE_TAP = 450;
 /** Outlasts a button's own guard, so that a tap which gets through is never dropped. */
@@ -16,7 +17,7 @@ export function TapShield({
   return (
     <View {...rest}>
       {children}
-      {shielded && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+      {shielded && <TapCatcher />}
     </View>
   );
 }

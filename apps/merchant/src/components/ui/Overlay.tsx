@@ -11,8 +11,9 @@ const useOverlays = create<string[]>(() => []);
 export function Coverable({ id, children }: { id?: string; children: ReactNode }): ReactElement {
   const covered = useOverlays((open) => open.length > 0 && open.at(-1) !== id);
   const inert = { inert: covered };
+  // A phone would otherwise make this view only while it is covered, and move every screen into it.
   return (
-    <View {...inert} aria-hidden={covered} style={StyleSheet.absoluteFill}>
+    <View {...inert} collapsable={false} aria-hidden={covered} style={StyleSheet.absoluteFill}>
       {children}
     </View>
   );

@@ -20,6 +20,7 @@ export { Sheet } from './Sheet';
 export { CountBadge, StateLabel } from './StateLabel';
 export { EmptyState, ErrorState, Loaded, LoadingState, Spinner } from './States';
 export { Stepper } from './Stepper';
+export { TapCatcher } from './TapCatcher';
 export { Tappable } from './Tappable';
 export { Text, type TextProps } from './Text';
 export { FormField, SearchField, TextField, type TextFieldProps } from './TextField';
