@@ -1,12 +1,5 @@
-import {
-  addSizedDish,
-  addTables,
-  button,
-  dishButton,
-  shown,
-  showTables,
-  tile,
-} from './support/floor';
+import { addSizedDish, addTables, dishButton, showTables, tile } from './support/floor';
+import { button, words } from './support/forms';
 import { expect, line, TABLET, test } from './support/test';
 
 test('a dinner service on two consoles comes out right to the cent', async ({
@@ -43,7 +36,7 @@ test('a dinner service on two consoles comes out right to the cent', async ({
     await button(waiter, 'Add a round').click();
     await dishButton(waiter, 'Dan dan noodles').click();
     await button(waiter, 'Add').click();
-    await expect(shown(waiter, 'Dan dan noodles, Size: choose 1.')).toBeVisible();
+    await expect(words(waiter, 'Dan dan noodles, Size: choose 1.')).toBeVisible();
     await waiter.getByRole('radio', { name: 'Large' }).click();
     await waiter.getByLabel('Note for this dish').fill('No peanuts 花生');
     await button(waiter, 'Add · $14.74').dblclick();
@@ -57,8 +50,8 @@ test('a dinner service on two consoles comes out right to the cent', async ({
     await shop.api.menuItems.update({ params: tea, body: { priceCents: 395 } });
     await expect(dishButton(waiter, 'Pork dumplings')).toBeHidden();
     await button(waiter, 'Check the order · $18.69').click();
-    await expect(shown(waiter, 'Pork dumplings is not available.')).toBeVisible();
-    await expect(shown(waiter, 'Price changed from $3.50 to $3.95 each.')).toBeVisible();
+    await expect(words(waiter, 'Pork dumplings is not available.')).toBeVisible();
+    await expect(words(waiter, 'Price changed from $3.50 to $3.95 each.')).toBeVisible();
     await expect(button(waiter, 'Send · $18.69')).toBeDisabled();
     await button(waiter, 'Remove Pork dumplings').click();
     await button(waiter, 'Send · $18.69').click();
@@ -71,7 +64,7 @@ test('a dinner service on two consoles comes out right to the cent', async ({
 
   await test.step('the waiter drops off the network, and a round comes meanwhile', async () => {
     await waiter.context().setOffline(true);
-    await expect(shown(waiter, 'Offline – changes paused')).toBeVisible();
+    await expect(words(waiter, 'Offline – changes paused')).toBeVisible();
     await expect(button(waiter, 'Check out · $47.19')).toBeDisabled();
     await shop.order({ channel: 'dine_in', tableCode: one.code, lines: [line(tea, 3)] }, guest);
     await step(4, 'Accept');
@@ -89,17 +82,17 @@ test('a dinner service on two consoles comes out right to the cent', async ({
     await shop.advance(first, 'ready');
     await shop.advance(second, 'ready');
     await button(waiter, 'Check out · $59.04').click();
-    await expect(shown(waiter, /^Still cooking: #4 \(round 3\)\./)).toBeVisible();
+    await expect(words(waiter, /^Still cooking: #4 \(round 3\)\./)).toBeVisible();
     await step(4, 'Start preparing');
     await step(4, 'Ready');
-    await expect(shown(waiter, /^Still cooking/)).toBeHidden();
+    await expect(words(waiter, /^Still cooking/)).toBeHidden();
   });
 
   await test.step("the table checks out, and its bill becomes the party's spend", async () => {
     await button(waiter, 'Check out · $59.04').click();
     await waiter.getByRole('dialog').getByRole('button', { name: /^Save/ }).click();
     await expect(tile(waiter, '3')).toContainText('Free');
-    await expect(shown(waiter, '$18.00 open')).toBeVisible();
+    await expect(words(waiter, '$18.00 open')).toBeVisible();
     await expect(pass.getByTestId(/^order-\d+$/)).toHaveCount(1);
 
     expect((await shop.api.tickets.get({ params: ticket })).spendCents).toBe(5904);

@@ -1,9 +1,8 @@
 import sharp from 'sharp';
-import { button, field, givePhoto, isShowing, jpeg, words } from './support/forms';
+import { button, field, givePhoto, isShowing, jpeg, row, words } from './support/forms';
 import { expect, test } from './support/test';
 
 const SOUP = 'Beef noodle soup';
-const row = (page, name) => page.getByRole('group', { name, exact: true });
 const saved = (shop) => shop.api.menuItems.get({ params: { id: shop.dishes.noodles.id } });
 const changeElsewhere = (shop, body) =>
   shop.api.menuItems.update({ params: { id: shop.dishes.noodles.id }, body });

@@ -1,8 +1,7 @@
-import { button, field, words } from './support/forms';
+import { button, field, row, words } from './support/forms';
 import { expect, line, test } from './support/test';
 
 const SOUP = 'Beef noodle soup';
-const row = (page, name) => page.getByRole('group', { name, exact: true });
 const toggle = (page, name) => page.getByRole('switch', { name: `${name} on sale`, exact: true });
 const saved = (shop, { id }) => shop.api.menuItems.get({ params: { id } });
 

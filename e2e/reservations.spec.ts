@@ -1,5 +1,5 @@
 import { DAY, HOUR, isoOf } from '@roq/domain';
-import { button, shown } from './support/floor';
+import { button, words } from './support/forms';
 import { expect, test, type Shop } from './support/test';
 
 async function request(shop: Shop, name: string, partySize: number, ahead = 2 * HOUR) {
@@ -56,7 +56,7 @@ test('a host seats, marks a no-show, and is led to requests on other days', asyn
   const rival = await request(shop, 'Haddad', 15, 3 * DAY);
   await request(shop, 'Silva', 6, 3 * DAY);
   await request(shop, 'Novak', 2, 3 * DAY);
-  await expect(shown(page, '3 requests on another day')).toBeVisible();
+  await expect(words(page, '3 requests on another day')).toBeVisible();
   await button(page, /^\w{3} \d+ \w{3}$/).click();
   await card('Novak').getByRole('button', { name: 'Decline' }).click();
   await agree('Decline');

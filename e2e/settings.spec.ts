@@ -1,5 +1,5 @@
 import { DAY, isoOf } from '@roq/domain';
-import { button, shown } from './support/floor';
+import { button, words } from './support/forms';
 import { expect, test } from './support/test';
 
 test('acceptance 10: a holiday that covers today closes the store to orders', async ({
@@ -10,14 +10,14 @@ test('acceptance 10: a holiday that covers today closes the store to orders', as
   await button(page, 'Add a holiday').click();
   await page.getByLabel('Note (optional)').fill('Stocktaking');
   await button(page, 'Add').click();
-  await expect(shown(page, 'Today')).toBeVisible();
+  await expect(words(page, 'Today')).toBeVisible();
 
   await expect(shop.order()).rejects.toMatchObject({ status: 422, code: 'store_closed' });
   expect((await shop.api.orders.list()).items).toEqual([]);
 
   await button(page, /^Delete the holiday/).click();
   await button(page, 'Delete').click();
-  await expect(shown(page, 'No holidays')).toBeVisible();
+  await expect(words(page, 'No holidays')).toBeVisible();
   expect((await shop.order()).state).toBe('new');
 });
 
@@ -49,15 +49,15 @@ test('the owner changes the store, its hours and its staff, and then deletes it'
     await page.getByLabel('Store name').fill('  Juniper 麵 ');
     await page.getByLabel('Seats').fill('0');
     await button(page, 'Save').click();
-    await expect(shown(page, /^Enter a whole number from 1/)).toBeVisible();
+    await expect(words(page, /^Enter a whole number from 1/)).toBeVisible();
     await page.getByLabel('Seats').fill('４８');
     await button(page, /^Time zone/).click();
     await page.getByLabel('Search by city or country').fill('kathmandu');
     await button(page, /^Asia\/Kathmandu/).click();
     await button(page, 'Save').click();
-    await expect(shown(page, /^1 future booking would show at another hour/)).toBeVisible();
+    await expect(words(page, /^1 future booking would show at another hour/)).toBeVisible();
     await button(page, 'Change').click();
-    await expect(shown(page, '48 seats · USD · Asia/Kathmandu')).toBeVisible();
+    await expect(words(page, '48 seats · USD · Asia/Kathmandu')).toBeVisible();
   });
 
   await test.step('hours, switches and the queue', async () => {
@@ -93,7 +93,7 @@ test('the owner changes the store, its hours and its staff, and then deletes it'
 
     await button(page, `Remove ${staff.email}`).click();
     await button(page, 'Remove').click();
-    await expect(shown(page, staff.email)).toBeHidden();
+    await expect(words(page, staff.email)).toBeHidden();
     await expect(staff.api.orders.list()).rejects.toMatchObject({ status: 401 });
     await button(page, 'Back').click();
   });
@@ -104,7 +104,7 @@ test('the owner changes the store, its hours and its staff, and then deletes it'
     await expect(button(page, 'Delete everything')).toBeDisabled();
     await page.getByLabel("Type the store's name").fill('juniper 麵 ');
     await button(page, 'Delete everything').click();
-    await expect(shown(page, 'Create your store')).toBeVisible();
+    await expect(words(page, 'Create your store')).toBeVisible();
     await expect(guest.menu(shop.id)).rejects.toMatchObject({ status: 404 });
   });
 });

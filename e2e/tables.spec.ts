@@ -1,4 +1,5 @@
-import { addTables, button, dishButton, shown, showTables, tile } from './support/floor';
+import { addTables, dishButton, showTables, tile } from './support/floor';
+import { button, words } from './support/forms';
 import { expect, line, SMALL_PHONE, test } from './support/test';
 
 test.use({ viewport: SMALL_PHONE });
@@ -82,7 +83,7 @@ test('a draft survives a reload, and a lost answer never doubles it', async ({
     },
   );
   await button(page, 'Send · $7.00').click();
-  await expect(shown(page, 'This order may have reached the kitchen')).toBeVisible();
+  await expect(words(page, 'This order may have reached the kitchen')).toBeVisible();
   await page.unrouteAll();
 
   // Neither a reload, an edit nor a change of menu can turn it into another order.
@@ -95,7 +96,7 @@ test('a draft survives a reload, and a lost answer never doubles it', async ({
   await expect(page.getByLabel('Delivery address')).not.toBeEditable();
   await expect(page.getByTestId('draft-total')).toHaveText('$7.00');
   await button(page, 'Send again').click();
-  await expect(shown(page, 'Order #1 sent')).toBeVisible();
+  await expect(words(page, 'Order #1 sent')).toBeVisible();
   expect((await shop.api.orders.list()).items).toMatchObject([
     { channel: 'delivery', deliveryAddress: 'شارع الميناء 12', totalCents: 700 },
   ]);
@@ -123,7 +124,7 @@ test('a checkout refuses a round that arrived unseen, and a party can be let go'
     await route.continue();
   });
   await button(page, 'Check out · $3.50').click();
-  await expect(shown(page, '#2 has just arrived. Check the bill again.')).toBeVisible();
+  await expect(words(page, '#2 has just arrived. Check the bill again.')).toBeVisible();
   expect((await shop.api.orders.list()).items).toHaveLength(2);
   await button(page, 'Check out · $7.00').click();
 
@@ -131,5 +132,5 @@ test('a checkout refuses a round that arrived unseen, and a party can be let go'
   await expect(tile(page, '1')).toContainText('Free');
   await tile(page, '2').click();
   await button(page, 'Free table').click();
-  await expect(shown(page, '0 of 3 occupied')).toBeVisible();
+  await expect(words(page, '0 of 3 occupied')).toBeVisible();
 });

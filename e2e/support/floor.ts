@@ -1,13 +1,7 @@
 // What a waiter does at the tables, for the tests that share it.
 import type { Page } from '@playwright/test';
+import { button } from './forms';
 import type { Shop } from './test';
-
-/** Screens under the one in front stay in the page, so only what shows counts. */
-export const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).filter({ visible: true });
-
-export const shown = (page: Page, text: string | RegExp) =>
-  page.getByText(text, { exact: true }).filter({ visible: true });
 
 export const dishButton = (page: Page, name: string) => button(page, new RegExp(`^${name} `));
 

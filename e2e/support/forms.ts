@@ -10,6 +10,7 @@ export const field = (scope: Scope, name: string) =>
   scope.getByRole('textbox', { name, exact: true }).filter({ visible: true });
 export const words = (scope: Scope, text: string | RegExp) =>
   scope.getByText(text, { exact: true }).filter({ visible: true });
+export const row = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
 
 /** Orientation 6 is a phone held upright: the pixels are stored on their side. */
 export function jpeg(width: number, height: number, orientation = 1) {
