@@ -2,8 +2,6 @@ import { localDate, localTime, type Zone } from '@roq/domain';
 import { useSyncExternalStore } from 'react';
 import { serverNow, useClock, zoneOf } from '@/stores/clock';
 
-export { serverNow };
-
 const listeners = new Set<() => void>();
 let ticker: ReturnType<typeof setInterval> | undefined;
 let tickedAt = 0;

@@ -1,18 +1,14 @@
 import {
   announcementStatus,
+  latestFirst,
   narrow,
   publicAnnouncementSchema,
   routes,
-  type Announcement,
 } from '@roq/domain';
 import { wholeList } from '../db/paging';
 import type { Endpoints } from '../http/endpoints';
 import type { Services } from '../services';
 import { addAnnouncement, changeAnnouncement } from './publishing';
-
-function latestFirst(a: Announcement, b: Announcement): number {
-  return b.startsOn.localeCompare(a.startsOn) || b.id.localeCompare(a.id);
-}
 
 export function announcementRoutes(api: Endpoints, { database }: Services): void {
   const { announcements, customer } = routes;

@@ -1,4 +1,5 @@
 import {
+  byStartDate,
   ENDS_TOO_EARLY,
   isoOf,
   LIMITS,
@@ -39,7 +40,7 @@ export function storeRoutes(api: Endpoints, services: Services): void {
   api.write(stores.rotateQueueCode, (writer) => writer.updateStore({ queueCode: newCode() }));
   api.write(stores.remove, (writer, { body }) => deleteStore(writer, body.name));
 
-  api.list(holidays.list, 'holiday', (a, b) => a.startDate.localeCompare(b.startDate));
+  api.list(holidays.list, 'holiday', byStartDate);
   api.write(holidays.create, async (writer, { body }) => {
     await writer.requireRoom('holiday', LIMITS.holidays, 'holidays');
     return writer.insert('holiday', { note: '', ...body });

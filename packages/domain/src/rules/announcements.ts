@@ -8,3 +8,7 @@ export function announcementStatus(
   if (today < startsOn) return 'scheduled';
   return endsOn !== null && endsOn < today ? 'ended' : 'visible';
 }
+
+export function latestFirst(a: Announcement, b: Announcement): number {
+  return b.startsOn.localeCompare(a.startsOn) || b.id.localeCompare(a.id);
+}

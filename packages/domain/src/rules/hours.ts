@@ -133,3 +133,7 @@ export function closedReason(calendar: Calendar, now: number): 'holiday' | 'outs
   const usuallyOpen = openingAt({ ...calendar, holidays: [] }, now);
   return holiday || usuallyOpen ? 'holiday' : 'outside_hours';
 }
+
+export function byStartDate(a: { startDate: string }, b: { startDate: string }): number {
+  return a.startDate.localeCompare(b.startDate);
+}

@@ -5,9 +5,10 @@ import { Controller, useForm } from 'react-hook-form';
 import { useCreateStore } from '@/api/storeActions';
 import { typedCount } from '@/components/forms/typedNumbers';
 import { HoursEditor } from '@/components/store/HoursEditor';
+import { NameAndSeats } from '@/components/store/NameAndSeats';
 import { CurrencyField, TimeZoneField } from '@/components/store/RegionFields';
 import { MONDAY_FIRST, USUAL_SPAN, withSpans } from '@/components/store/weeklyHours';
-import { Button, FormField } from '@/components/ui';
+import { Button } from '@/components/ui';
 import { guessCurrency, guessTimeZone } from '@/device/region';
 import { toast } from '@/lib/toast';
 import { EntryPage } from './EntryPage';
@@ -57,15 +58,7 @@ export function CreateStoreForm(): ReactElement {
         />
       }
     >
-      <FormField control={control} name="name" label="Store name" autoCapitalize="words" />
-      <FormField
-        mono
-        control={control}
-        name="capacity"
-        label="Seats"
-        hint="How many guests you can book for a day."
-        inputMode="numeric"
-      />
+      <NameAndSeats control={control} seatsHint="How many guests you can book for a day." />
       <Controller
         control={control}
         name="hours"

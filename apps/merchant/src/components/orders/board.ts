@@ -28,7 +28,7 @@ export function inSegment(orders: Order[], segment: Segment): Order[] {
 }
 
 /** New orders lead, since they are what is ringing. Otherwise the oldest comes first. */
-export function boardOrder(a: Order, b: Order): number {
+function boardOrder(a: Order, b: Order): number {
   return Number(isNew(b)) - Number(isNew(a)) || oldestFirst(a, b);
 }
 

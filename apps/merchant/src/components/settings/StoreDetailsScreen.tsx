@@ -7,8 +7,9 @@ import { useStore } from '@/api/store';
 import { useUpdateStore } from '@/api/storeActions';
 import { changesTo } from '@/components/forms/changes';
 import { typedCount } from '@/components/forms/typedNumbers';
+import { NameAndSeats } from '@/components/store/NameAndSeats';
 import { CurrencyField, TimeZoneField } from '@/components/store/RegionFields';
-import { Button, confirm, FormField, Screen, useUnsavedGuard } from '@/components/ui';
+import { Button, confirm, Screen, useUnsavedGuard } from '@/components/ui';
 import { goBack } from '@/lib/navigation';
 import { toast } from '@/lib/toast';
 import { useLeave } from '@/lib/useLeave';
@@ -77,14 +78,9 @@ export function StoreDetailsScreen(): ReactElement {
         />
       }
     >
-      <FormField control={control} name="name" label="Store name" autoCapitalize="words" />
-      <FormField
-        mono
+      <NameAndSeats
         control={control}
-        name="capacity"
-        label="Seats"
-        hint="Accepting more guests than this for a day brings a warning."
-        inputMode="numeric"
+        seatsHint="Accepting more guests than this for a day brings a warning."
       />
       <Controller
         control={control}

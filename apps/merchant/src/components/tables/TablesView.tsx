@@ -8,7 +8,7 @@ import { useFloor, type FloorTable } from '@/api/tables';
 import { dropOldDrafts } from '@/components/entry/drafts';
 import { EmptyState, Loaded, SectionHeading, Text } from '@/components/ui';
 import { space, useWidthClass } from '@/theme';
-import { TableTile } from './TableTile';
+import { FloorSquare } from './FloorSquare';
 
 const COLUMNS = { compact: 2, medium: 3, expanded: 5 };
 
@@ -33,7 +33,7 @@ function Tiles({ floor }: { floor: FloorTable[] }): ReactElement {
       data={floor}
       numColumns={columns}
       keyExtractor={({ table }) => table.id}
-      renderItem={({ item }) => <TableTile bill={item} />}
+      renderItem={({ item }) => <FloorSquare bill={item} />}
       contentContainerStyle={styles.tiles}
       ListHeaderComponent={
         <View style={styles.heading}>

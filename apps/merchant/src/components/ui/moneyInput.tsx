@@ -1,7 +1,6 @@
 import { currencyDigits, currencySign } from '@roq/domain';
-import type { ReactElement } from 'react';
 import { Text } from './Text';
-import { TextField, type TextFieldProps } from './TextField';
+import type { TextFieldProps } from './TextField';
 
 /** What makes a `TextField` or a `FormField` take money. Read its text with `parseMoney`. */
 export function moneyInput(currency: string): Partial<TextFieldProps> {
@@ -15,11 +14,4 @@ export function moneyInput(currency: string): Partial<TextFieldProps> {
       </Text>
     ),
   };
-}
-
-export function MoneyField({
-  currency,
-  ...field
-}: TextFieldProps & { currency: string }): ReactElement {
-  return <TextField {...moneyInput(currency)} {...field} />;
 }

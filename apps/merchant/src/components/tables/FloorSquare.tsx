@@ -18,7 +18,7 @@ const EDGES = {
 } as const;
 
 /** A free table leads straight to the menu, and an occupied one to its bill. */
-export function TableTile({ bill }: { bill: FloorTable }): ReactElement {
+export function FloorSquare({ bill }: { bill: FloorTable }): ReactElement {
   const styles = useStyles();
   const { money } = useMoney();
   const { table, party, rounds, occupiedSince } = bill;
