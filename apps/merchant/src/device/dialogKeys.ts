@@ -10,3 +10,8 @@ export function onDismissKey(handler: () => boolean): () => void {
 export function focusDialog(dialog: View | null): void {
   if (!dialog) Keyboard.dismiss();
 }
+
+/** The keyboard of a field beneath would cover a dialog that opens above it. */
+export function makeRoomForDialog(): void {
+  Keyboard.dismiss();
+}

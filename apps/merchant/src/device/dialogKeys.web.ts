@@ -22,3 +22,6 @@ export function focusDialog(dialog: HTMLElement | null): void {
     if (document.activeElement === document.body) opener?.focus({ preventScroll: true });
   });
 }
+
+/** Moving the focus to the dialog already puts a browser's keyboard away. */
+export function makeRoomForDialog(): void {}

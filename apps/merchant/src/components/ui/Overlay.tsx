@@ -1,8 +1,15 @@
-import { useEffect, useEffectEvent, useId, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useId,
+  useLayoutEffect,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { create } from 'zustand';
-import { focusDialog, onDismissKey } from '@/device/dialogKeys';
+import { focusDialog, makeRoomForDialog, onDismissKey } from '@/device/dialogKeys';
 
 /** The open sheets and dialogs, lowest first. */
 const useOverlays = create<string[]>(() => []);
@@ -33,6 +40,9 @@ export function Overlay({ label, onDismiss, children }: OverlayProps): ReactElem
     onDismiss();
     return true;
   });
+
+  // Before the portal draws the children, one of which may take the focus.
+  useLayoutEffect(() => makeRoomForDialog(), []);
 
   useEffect(() => {
     useOverlays.setState((open) => [...open, id], true);
