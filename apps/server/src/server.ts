@@ -12,6 +12,7 @@ import { Scheduler } from './jobs/scheduler';
 import { createMailer, mailCarrier, type Mailer } from './mail/mailer';
 import { Courier } from './outbox/courier';
 import { asPush } from './outbox/enqueue';
+import { consoleDir } from './paths';
 import { LocalPushGateway } from './push/local-gateway';
 import { pushRelay } from './push/relay';
 import { LineWatch } from './queue/line-watch';
@@ -28,6 +29,8 @@ export interface ServerOptions {
   clock?: Clock;
   log?: Logger;
   mailer?: Mailer;
+  /** The web build to serve, if not the app's own. */
+  consoleDir?: string;
   /** Whoever opened it closes it. */
   storage?: Storage;
   /** False leaves timed work to `runJobs`, for a test that moves the clock itself. */
@@ -98,7 +101,7 @@ export async function startServer(
     }
   }
 
-  const app = await createApp(services);
+  const app = await createApp(services, options.consoleDir ?? consoleDir);
   const callers = new Callers(services);
   await serveSocket(app, hub, callers);
   const limits = await createRateLimits(app, settings.rateLimit);

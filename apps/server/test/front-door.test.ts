@@ -7,23 +7,14 @@ import { MINUTE } from '@roq/domain';
 import { listen } from '@roq/stand-in';
 import { pino } from 'pino';
 import { afterAll, afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
-import { consoleDir } from '../src/paths';
 import { furnish } from './support/furnish';
 import { send } from './support/raw';
 import { useSharedDatabase } from './support/shared-database';
 import { openShop } from './support/shop';
-import { removeDir } from './support/storage';
+import { removeDir, tempDir } from './support/storage';
 import { outcomeOf } from './support/suite';
 
-vi.mock('../src/paths', async (original) => {
-  const [fs, os, path] = [
-    await import('node:fs'),
-    await import('node:os'),
-    await import('node:path'),
-  ];
-  const dir = fs.mkdtempSync(path.join(os.tmpdir(), 'roq-console-'));
-  return { ...(await original<object>()), consoleDir: path.join(dir, 'web') };
-});
+const consoleDir = join(tempDir(), 'web');
 afterAll(() => removeDir(dirname(consoleDir)));
 
 const serve = useSharedDatabase();
@@ -130,7 +121,7 @@ describe('the console', () => {
   }
 
   test('is served for any of its screens, under a strict content policy', async () => {
-    const { url } = await serve();
+    const { url } = await serve({ consoleDir });
     expect((await open(url, '/')).headers.location).toBe('/app/');
     for (const path of ['/app/', '/app/orders/12?channel=takeout']) {
       const { body, headers } = await open(url, path);
@@ -151,7 +142,7 @@ describe('the console', () => {
   });
 
   test('has its files cached for good, those in dot-folders too', async () => {
-    const { url } = await serve();
+    const { url } = await serve({ consoleDir });
     for (const name of Object.keys(FILES).slice(1, 3)) {
       const { body, headers } = await open(url, `/app/${name}`);
       expect([body, headers['cache-control']]).toEqual([
@@ -163,7 +154,7 @@ describe('the console', () => {
   });
 
   test('gives away no file outside its folder', async () => {
-    const { url } = await serve();
+    const { url } = await serve({ consoleDir });
     const paths = [
       '../secret.txt',
       '..%2fsecret.txt',

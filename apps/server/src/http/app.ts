@@ -10,7 +10,10 @@ import { sendError } from './errors';
 import { serveOpenApi } from './openapi';
 
 /** Fastify with everything but the API's own routes. */
-export async function createApp({ settings, log }: Services): Promise<FastifyInstance> {
+export async function createApp(
+  { settings, log }: Services,
+  consoleDir: string,
+): Promise<FastifyInstance> {
   const app = Fastify({
     // The multipart plugin traces a request's headers.
     loggerInstance: log.child({}, { redact: ['*.headers'] }) as FastifyBaseLogger,
@@ -58,6 +61,6 @@ export async function createApp({ settings, log }: Services): Promise<FastifyIns
     globalDecompression: false,
   });
   await serveOpenApi(app);
-  await app.register(serveConsole);
+  await app.register(serveConsole, { root: consoleDir });
   return app;
 }

@@ -2,12 +2,14 @@ import { extname } from 'node:path';
 import helmet from '@fastify/helmet';
 import serveStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
-import { consoleDir } from '../paths';
 
 const SELF = "'self'";
 
 /** Serves the app's web build under /app/. It may talk to this server and to nothing else. */
-export async function serveConsole(app: FastifyInstance): Promise<void> {
+export async function serveConsole(
+  app: FastifyInstance,
+  { root }: { root: string },
+): Promise<void> {
   await app.register(helmet, {
     // HTTPS is the reverse proxy's job, and plain HTTP on the shop's network must keep working.
     strictTransportSecurity: false,
@@ -33,7 +35,7 @@ export async function serveConsole(app: FastifyInstance): Promise<void> {
     },
   });
   await app.register(serveStatic, {
-    root: consoleDir,
+    root,
     serve: false,
     dotfiles: 'allow',
     preCompressed: true,
