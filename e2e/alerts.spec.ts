@@ -1,3 +1,4 @@
+import { hide, watchNotifications } from './support/background';
 import { card, listenTo, segment, tapSocket } from './support/board';
 import { button, words } from './support/forms';
 import { expect, line, test } from './support/test';
@@ -69,6 +70,24 @@ test('orders from before the app opened ring on any tab, until the last is accep
     );
   await expect.poll(ear.singleSounds).toBe(1);
   expect(await ear.alarms()).toBe(0);
+});
+
+test('a hidden page rings, and shows a notification that leaves with the order', async ({
+  page,
+  shop,
+  openConsole,
+}) => {
+  const ear = await listenTo(page);
+  const notifications = await watchNotifications(page);
+  await openConsole('/menu');
+  await hide(page);
+
+  const order = await shop.order();
+  await expect.poll(ear.alarms).toBe(1);
+  await expect.poll(notifications).toEqual(['1 new order']);
+  await shop.advance(order, 'accepted');
+  await expect.poll(ear.alarms).toBe(0);
+  await expect.poll(notifications).toEqual([]);
 });
 
 test('a dead line is noticed; once it is back, an arrival rings and a cancellation is told', async ({
