@@ -30,7 +30,7 @@ test('a host adds, fits, skips, restores and corrects parties', async ({ shop, o
   await field(page, 'Name (optional)').fill('<b>牛肉麵');
   await page.getByRole('radio', { name: '3' }).click();
   await button(page, 'Add a party of 3').click();
-  await button(page, 'Fit a table').click();
+  await button(page, 'Call by size').click();
   await button(page, 'Call No. 2').click();
   await expect(current).toContainText('<b>牛肉麵');
   await button(page, 'Call again, No. 2').click();

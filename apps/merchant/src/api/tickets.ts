@@ -29,6 +29,8 @@ interface Move {
 interface NextCall {
   /** Who the button named. Once the line has moved, a tap is a new call and not a retry. */
   shownId: string;
+  /** Likewise once that party has been called, skipped and put back. */
+  shownCalls: number;
   maxPartySize?: number;
 }
 

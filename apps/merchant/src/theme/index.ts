@@ -2,3 +2,4 @@ export { dishGrounds, palettes, radius, size, space, type Colors, type Tone } fr
 export { fonts, MONO_ADVANCE, monoSizeToFit, typeScale, type TextVariant } from './typography';
 export { makeStyles, useColors, useScheme } from './useTheme';
 export { useWidthClass, type WidthClass } from './widthClass';
+export { useLargeText } from './largeText';

@@ -11,9 +11,12 @@ import { makeStyles, radius, size, space, useWidthClass } from '@/theme';
 import { showOrder } from './showOrder';
 import { useAlarm } from './useAlarm';
 
+/** The bar stands above every screen, and must leave room for it. */
+const BAR_SCALE = 1.25;
+
 function OldestAge({ since }: { since: string }): ReactElement {
   return (
-    <Text variant="numberSmall" tone="onAccent">
+    <Text variant="numberSmall" tone="onAccent" maxFontSizeMultiplier={BAR_SCALE}>
       {`oldest ${formatElapsed(useNow() - Date.parse(since))}`}
     </Text>
   );
@@ -43,17 +46,22 @@ export function AlarmBar(): ReactElement | null {
       <Tappable onPress={() => showOrder(oldest, wide)} style={styles.lead}>
         <Icon glyph={ringing ? BellRing : BellOff} tone="onAccent" />
         <View style={styles.words}>
-          <Text aria-live="assertive" variant="strong" tone="onAccent" maxFontSizeMultiplier={1.5}>
+          <Text
+            aria-live="assertive"
+            variant="strong"
+            tone="onAccent"
+            maxFontSizeMultiplier={BAR_SCALE}
+          >
             {count}
           </Text>
           <OldestAge since={oldest.createdAt} />
         </View>
-        <Text variant="strong" tone="onAccent" maxFontSizeMultiplier={1.5}>
+        <Text variant="strong" tone="onAccent" maxFontSizeMultiplier={BAR_SCALE}>
           View
         </Text>
       </Tappable>
       <Tappable disabled={!ringing} onPress={quiet} style={styles.quiet}>
-        <Text variant="label" tone="onAccent" maxFontSizeMultiplier={1.5} style={styles.pill}>
+        <Text variant="label" tone="onAccent" maxFontSizeMultiplier={BAR_SCALE} style={styles.pill}>
           {wide ? 'Quiet for a minute' : 'Quiet for\na minute'}
         </Text>
       </Tappable>

@@ -5,7 +5,7 @@ import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useMoney } from '@/api/store';
 import { Card, Column, Icon, Row, Tappable, TearLine, Text } from '@/components/ui';
-import { makeStyles, radius, space } from '@/theme';
+import { makeStyles, radius, space, useLargeText } from '@/theme';
 import { waitingSince } from './board';
 import { Age, useEdge } from './OrderAge';
 import { OrderLines } from './OrderLines';
@@ -78,8 +78,10 @@ const SHORT_HEADING = 17;
 function Heading({ order }: { order: Order }): ReactElement {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
+  const largeText = useLargeText();
   const heading = orderHeading(order);
-  const inline = order.channel !== 'delivery' && heading.length * fontScale <= SHORT_HEADING;
+  const inline =
+    order.channel !== 'delivery' && !largeText && heading.length * fontScale <= SHORT_HEADING;
   const words = (
     <Text grow={inline} variant="strong" style={styles.words}>
       {heading}

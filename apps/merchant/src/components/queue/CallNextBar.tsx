@@ -1,5 +1,4 @@
 import type { QueueTicket } from '@roq/domain';
-import Armchair from 'lucide-react-native/icons/armchair';
 import { useState, type ReactElement } from 'react';
 import { useCallNext } from '@/api/tickets';
 import { useJustChanged } from '@/components/orders/steadiness';
@@ -25,7 +24,7 @@ export function CallNextBar({ line }: { line: QueueTicket[] }): ReactElement {
   async function call(shown: QueueTicket | undefined, maxPartySize?: number): Promise<void> {
     if (!shown || justTapped) return;
     setTaps(taps + 1);
-    if (!(await callNext.run({ shownId: shown.id, maxPartySize }))) return;
+    if (!(await callNext.run({ shownId: shown.id, shownCalls: shown.calls, maxPartySize }))) return;
     haptics.success();
     setFitting(false);
   }
@@ -37,9 +36,7 @@ export function CallNextBar({ line }: { line: QueueTicket[] }): ReactElement {
           <Button
             large
             variant="outline"
-            icon={Armchair}
-            label="Fit"
-            accessibilityLabel="Fit a table"
+            label="Call by size"
             disabled={!first || callNext.disabled}
             onPress={() => setFitting(true)}
           />
@@ -54,7 +51,7 @@ export function CallNextBar({ line }: { line: QueueTicket[] }): ReactElement {
       </TapShield>
       <Sheet
         open={fitting}
-        title="Fit a table"
+        title="Call by table size"
         onClose={() => setFitting(false)}
         footer={
           <Button

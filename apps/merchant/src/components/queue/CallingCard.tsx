@@ -1,6 +1,6 @@
 import { calledTickets, currentTicket, formatElapsed, type QueueTicket } from '@roq/domain';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useNow } from '@/api/time';
 import { Card, Column, Row, SectionHeading, Text } from '@/components/ui';
 import { monoSizeToFit, space, useWidthClass } from '@/theme';
@@ -24,7 +24,7 @@ function CurrentNumber({ ticket }: { ticket: QueueTicket | undefined }): ReactEl
   const digits = String(ticket?.number ?? '–');
   return (
     <Column grow gap="none" role="group" aria-label="Current number">
-      <Text variant="eyebrow" tone={calling ? 'accent' : 'quiet'}>
+      <Text variant="eyebrow" tone={calling ? 'accent' : 'quiet'} maxFontSizeMultiplier={1.3}>
         {ticket && !calling ? 'Last called' : 'Now calling'}
       </Text>
       <Text
@@ -53,13 +53,16 @@ function CurrentNumber({ ticket }: { ticket: QueueTicket | undefined }): ReactEl
 export function CallingCard({ tickets }: { tickets: QueueTicket[] }): ReactElement {
   const current = currentTicket(tickets);
   const earlier = calledTickets(tickets).slice(1);
-  const roomy = useWidthClass() !== 'compact';
+  const { width } = useWindowDimensions();
+  const codeSize = { compact: 140, medium: 220, expanded: Math.min(400, width / 2 - 260) }[
+    useWidthClass()
+  ];
   return (
     <Column>
       <Card style={styles.card}>
         <Row>
           <CurrentNumber ticket={current} />
-          <QueueCode size={roomy ? 220 : 140} />
+          <QueueCode size={codeSize} />
         </Row>
         {current?.state === 'called' && <CalledActions key={current.id} ticket={current} />}
       </Card>

@@ -22,7 +22,7 @@ import { ReplaceCodeRow } from './ReplaceCodeRow';
 
 const LARGEST = 400;
 
-function useQueueCode(): string {
+export function useQueueCode(): string {
   const { id, queueCode } = useStore();
   return formatCode({ kind: 'queue', id, secret: queueCode });
 }

@@ -13,6 +13,7 @@ import { Button, confirm, Screen, useUnsavedGuard } from '@/components/ui';
 import { goBack } from '@/lib/navigation';
 import { toast } from '@/lib/toast';
 import { useLeave } from '@/lib/useLeave';
+import { CustomerAppCodes } from './CustomerAppCodes';
 
 const schema = storeSchema
   .pick({ name: true, timeZone: true, currency: true })
@@ -103,6 +104,7 @@ export function StoreDetailsScreen(): ReactElement {
           />
         )}
       />
+      <CustomerAppCodes />
     </Screen>
   );
 }

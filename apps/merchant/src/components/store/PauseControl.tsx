@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useIsOwner, useStore } from '@/api/store';
 import { useSetPause } from '@/api/storeActions';
 import { useFromNow, useStoreTime } from '@/api/time';
-import { Banner, Button, IconButton, Sheet, Text } from '@/components/ui';
+import { Banner, Button, Icon, Row, Sheet, Tappable, Text } from '@/components/ui';
 
 /** When the pause ends, or null while there is none. */
 function usePausedUntil(): string | null {
@@ -41,18 +41,21 @@ export function PauseControl({ compact }: { compact?: boolean }): ReactElement |
   const isOwner = useIsOwner();
   const setPause = useSetPause();
   if (!isOwner) return null;
-  const opener = {
-    icon: Pause,
-    label: until ? 'Change the pause' : 'Pause orders',
-    disabled: setPause.disabled,
-    onPress: () => setOpen(true),
-  };
+  const label = until ? 'Change the pause' : 'Pause orders';
+  const opener = { disabled: setPause.disabled, onPress: () => setOpen(true) };
   return (
     <>
       {compact ? (
-        <IconButton plain tone="quiet" {...opener} />
+        <Tappable aria-label={label} {...opener}>
+          <Row grow gap="xxs">
+            <Icon glyph={Pause} tone="quiet" size={16} />
+            <Text tone="quiet" maxFontSizeMultiplier={1.3}>
+              Pause
+            </Text>
+          </Row>
+        </Tappable>
       ) : (
-        <Button variant="outline" {...opener} />
+        <Button variant="outline" icon={Pause} label={label} {...opener} />
       )}
       <Sheet open={open} title="Pause orders" onClose={() => setOpen(false)}>
         <Text tone="quiet">

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { makeStyles, radius, size, space } from '@/theme';
+import { makeStyles, radius, size, space, useLargeText } from '@/theme';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type Glyph } from './Icon';
 import { Column, Row } from './Layout';
@@ -17,14 +17,17 @@ interface BannerProps {
 /** A standing fact about the screen that it sits in. */
 export function Banner({ icon, title, detail, tone = 'quiet', action }: BannerProps): ReactElement {
   const styles = useStyles();
+  const stacked = useLargeText();
+  const button = action && <Button variant="text" {...action} style={stacked && styles.below} />;
   return (
     <Row role="status" gap="md" style={[styles.banner, styles[tone], action && styles.withAction]}>
       <Icon glyph={icon} tone={tone} />
       <Column grow gap="none" style={styles.words}>
         <Text variant="strong">{title}</Text>
         {detail ? <Text variant="caption">{detail}</Text> : null}
+        {stacked && button}
       </Column>
-      {action && <Button variant="text" {...action} />}
+      {!stacked && button}
     </Row>
   );
 }
@@ -37,6 +40,7 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: radius.md,
   },
   withAction: { paddingRight: space.xs },
+  below: { alignSelf: 'flex-start', marginLeft: -space.md },
   words: { paddingVertical: space.md },
   accent: { backgroundColor: colors.tint, borderColor: colors.accentFill },
   late: { backgroundColor: colors.lateTint, borderColor: colors.late },

@@ -44,6 +44,7 @@ export function Button({
   const colors = useColors();
   const { mode, tone } = variants[variant];
   const inactive = disabled || loading;
+  const borders = mode === 'contained' ? 0 : 2;
   return (
     <PaperButton
       {...rest}
@@ -54,14 +55,15 @@ export function Button({
       icon={Drawing && (({ color }) => <Drawing color={color} size={18} />)}
       buttonColor={variant === 'primary' ? colors.accentFill : undefined}
       textColor={colors[tone]}
-      maxFontSizeMultiplier={2}
+      // Its label cannot wrap.
+      maxFontSizeMultiplier={1.6}
       style={[
         styles.button,
         variant === 'danger' && !inactive && { borderColor: colors.late },
         grow && styles.grow,
         style,
       ]}
-      contentStyle={large ? styles.largeContent : styles.content}
+      contentStyle={{ minHeight: (large ? size.mainAction : size.control) - borders }}
       labelStyle={[
         styles.label,
         large && styles.largeLabel,
@@ -111,8 +113,6 @@ export function IconButton({
 const styles = StyleSheet.create({
   button: { borderRadius: radius.md, maxWidth: '100%' },
   grow: { flexGrow: 1 },
-  content: { minHeight: size.control - 2 },
-  largeContent: { minHeight: size.mainAction },
   label: { ...typeScale.strong, marginHorizontal: space.md, flexShrink: 1 },
   largeLabel: { fontSize: 16 },
   labelAfterIcon: { marginLeft: space.xl },

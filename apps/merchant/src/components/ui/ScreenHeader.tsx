@@ -5,7 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { goBack, goToTab } from '@/lib/navigation';
 import { useMembership } from '@/stores/account';
-import { space } from '@/theme';
+import { space, useLargeText } from '@/theme';
 import { IconButton } from './Button';
 import { ConnectionLabel } from './ConnectionLabel';
 import { Icon } from './Icon';
@@ -23,19 +23,23 @@ export interface ScreenHeaderProps {
 
 export function ScreenHeader({ title, back, actions }: ScreenHeaderProps): ReactElement {
   const storeName = useMembership(({ store }) => store.name);
+  const largeText = useLargeText();
   return (
     <Row style={styles.header}>
       {back && <IconButton icon={ArrowLeft} label="Back" onPress={() => goBack(back)} />}
       <Column grow gap="none">
-        <Text
-          role="heading"
-          aria-level={1}
-          variant="title"
-          maxFontSizeMultiplier={1.3}
-          style={[styles.title, back && styles.titleAfterArrow]}
-        >
-          {title}
-        </Text>
+        <Row wrap={largeText} justify="space-between" style={styles.titleRow}>
+          <Text
+            role="heading"
+            aria-level={1}
+            variant="title"
+            maxFontSizeMultiplier={back ? 1.3 : 1.1}
+            style={[styles.title, back && styles.titleAfterArrow]}
+          >
+            {title}
+          </Text>
+          <ConnectionLabel />
+        </Row>
         <Tappable
           role="link"
           aria-label={`${storeName}, Dashboard`}
@@ -56,7 +60,6 @@ export function ScreenHeader({ title, back, actions }: ScreenHeaderProps): React
           </Row>
         </Tappable>
       </Column>
-      <ConnectionLabel />
       {actions}
     </Row>
   );
@@ -66,6 +69,7 @@ const styles = StyleSheet.create({
   header: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.sm },
   // The link is laid over the title, which makes the small line of text a full-sized target.
   home: { position: 'absolute', top: 0, left: 0, right: 0 },
-  title: { marginTop: space.lg + space.xxs },
+  titleRow: { marginTop: space.lg + space.xxs, rowGap: 0 },
+  title: { flexShrink: 1 },
   titleAfterArrow: { fontSize: 22, lineHeight: 28 },
 });

@@ -53,11 +53,12 @@ export function Segments<T extends string | number>({
             <Text
               variant={plain && !selected ? 'body' : 'strong'}
               tone={plain ? plainTone : 'text'}
+              maxFontSizeMultiplier={1.5}
             >
               {option.label}
             </Text>
             {option.count !== undefined && (
-              <Text variant="numberSmall" tone="accent">
+              <Text variant="numberSmall" tone="accent" maxFontSizeMultiplier={1.5}>
                 {option.count}
               </Text>
             )}

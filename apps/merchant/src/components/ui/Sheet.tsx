@@ -46,7 +46,14 @@ export function Sheet({
 
   const header = (
     <Row style={styles.header}>
-      <Text role="heading" aria-level={2} variant="flourish" numberOfLines={2} grow>
+      <Text
+        role="heading"
+        aria-level={2}
+        variant="flourish"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.2}
+        grow
+      >
         {title}
       </Text>
       {accessory}

@@ -29,7 +29,10 @@ export function CountBadge({ count }: { count: number }): ReactElement | null {
   const colors = useColors();
   if (count === 0) return null;
   return (
-    <Badge style={[styles.badge, { backgroundColor: colors.accentFill, color: colors.onAccent }]}>
+    <Badge
+      maxFontSizeMultiplier={1.2}
+      style={[styles.badge, { backgroundColor: colors.accentFill, color: colors.onAccent }]}
+    >
       {count > 99 ? '99+' : count}
     </Badge>
   );
