@@ -20,7 +20,7 @@ function ChannelRow({ channel, orders }: { channel: Channel; orders: Order[] }):
   }));
   return (
     <Tappable onPress={() => goToTab(`/orders?channel=${channel}`)} style={styles.row}>
-      <Text variant="strong" grow>
+      <Text variant="strong" maxFontSizeMultiplier={1.4} grow>
         {CHANNEL_LABELS[channel]}
       </Text>
       {stages.map(({ label, tone, count }) => (
@@ -29,6 +29,7 @@ function ChannelRow({ channel, orders }: { channel: Channel; orders: Order[] }):
           role="img"
           aria-label={`${count} ${label.toLowerCase()}`}
           variant="numberLarge"
+          maxFontSizeMultiplier={1.4}
           align="center"
           tone={count > 0 ? tone : 'quiet'}
           style={[styles.cell, count === 0 && styles.zero]}

@@ -69,7 +69,9 @@ function Line({ line, offSale = [], removedFor }: LineProps): ReactElement {
           {!removed && (
             <Row style={styles.price}>
               <Leader />
-              <Text variant="number">{amount(line.priceCents * line.qty)}</Text>
+              <Text variant="number" maxFontSizeMultiplier={1.3}>
+                {amount(line.priceCents * line.qty)}
+              </Text>
             </Row>
           )}
         </Row>

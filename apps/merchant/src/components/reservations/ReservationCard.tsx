@@ -76,7 +76,9 @@ export function ReservationCard({ reservation, day }: ReservationCardProps): Rea
   return (
     <Card testID={`reservation-${name}`} edge={state === 'pending' ? 'accentFill' : undefined}>
       <Row gap="md" align="flex-start">
-        <Text variant="numberLarge">{time(at)}</Text>
+        <Text variant="numberLarge" maxFontSizeMultiplier={1.1}>
+          {time(at)}
+        </Text>
         <Column grow gap="none">
           <Text variant="strong" style={styles.words}>
             {name}

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { haptics } from '@/device/haptics';
 import { SwitchFace } from '@/device/SwitchFace';
-import { space, type Tone } from '@/theme';
+import { space, useLargeText, type Tone } from '@/theme';
 import { Icon, type Glyph } from './Icon';
 import { Column } from './Layout';
 import { Tappable, type TappableProps } from './Tappable';
@@ -17,11 +17,12 @@ interface RowWordsProps {
 }
 
 function RowWords({ title, detail, icon, tone }: RowWordsProps): ReactElement {
+  const largeText = useLargeText();
   return (
     <>
-      {icon && <Icon glyph={icon} tone={tone ?? 'quiet'} />}
+      {icon && !largeText && <Icon glyph={icon} tone={tone ?? 'quiet'} />}
       <Column grow gap="none">
-        <Text variant="strong" tone={tone}>
+        <Text variant="strong" tone={tone} maxFontSizeMultiplier={1.7}>
           {title}
         </Text>
         {detail ? (
