@@ -32,7 +32,9 @@ function shown(page: Page, text: string) {
 async function shoot(page: Page, path: string, act?: () => Promise<unknown>) {
   await page.goto(demo.appUrl + path, { waitUntil: 'networkidle' });
   // A browser plays no sound before a first tap, and the app says so in a banner.
-  await shown(page, 'Live').click();
+  await shown(page, 'Live').waitFor();
+  await page.mouse.click(1, page.viewportSize()!.height / 2);
+  await page.getByText('Sound is off').waitFor({ state: 'hidden' });
   await act?.();
   await page.mouse.move(0, 0);
   await page.waitForTimeout(700);
