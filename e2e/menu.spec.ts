@@ -138,7 +138,7 @@ test('categories are added, renamed and reordered, and deleted only when empty',
   await button(page, 'Add category').click();
   await field(page, 'Category name').fill(' mains');
   await button(page, 'Save').click();
-  await expect(words(page, 'There is already a category with this name.')).toBeVisible();
+  await expect(words(page, /^There is already one named /)).toBeVisible();
   await field(page, 'Category name').fill('Drinks');
   await button(page, 'Save').click();
   await button(page, 'Move Drinks up').click();

@@ -55,8 +55,9 @@ test('every route lets in exactly those whom its rule names', async () => {
       return { label, call, expected: EXPECTED[rule][column], namesRecord: !!request?.params };
     }),
   );
-  // Signing out, or opening a store, changes who the caller is.
-  const turn = ({ label }) => Number(/sign-out|POST \/stores as/.test(label));
+  // Leaving or opening a store, and then signing out, change who the caller is.
+  const turn = ({ label }) =>
+    [/members\/leave/, /sign-out|POST \/stores as/].findIndex((last) => last.test(label));
   calls.sort((a, b) => turn(a) - turn(b));
 
   await world.runJobs();

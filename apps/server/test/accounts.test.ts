@@ -189,6 +189,18 @@ describe('an invite', () => {
   });
 });
 
+test('staff can leave a store, stay signed in, and join another', async () => {
+  const [former, next] = [await openShop(world), await openShop(world)];
+  const { api, email } = await former.addStaff();
+  const invite = await next.api.invites.create({ body: { email } });
+  expect(await outcomeOf(former.api.members.leave())).toBe('422 last_owner');
+
+  await api.members.leave();
+  expect(await outcomeOf(api.orders.list())).toBe('403 no_store');
+  expect((await former.api.members.list()).items).toHaveLength(1);
+  expect((await api.invites.accept({ body: { inviteId: invite.id } })).storeId).toBe(next.id);
+});
+
 test('a store keeps an owner', async () => {
   const { api } = await openShop(world);
   const params = { id: (await api.auth.me()).member.id };

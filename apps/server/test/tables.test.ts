@@ -106,6 +106,22 @@ describe('a party served at a table', () => {
     ).toBe('422 table_occupied');
   });
 
+  test("is offered its own bill at checkout, which need not be the table's", async () => {
+    const room = await diningRoom();
+    const ready = async (qty: number) => room.advance(await room.orderAt(room.one, qty), 'ready');
+    const ticket = await room.servedParty(4, room.one.id);
+    const [paidEarly, open] = [await ready(4), await ready(2)];
+    await room.advance(paidEarly, 'archived');
+    await room.api.tables.free({ params: room.one });
+    const strangers = await ready(1);
+    expect(
+      await room.api.tables.checkout({
+        params: room.one,
+        body: { orderIds: [open.id, strangers.id] },
+      }),
+    ).toMatchObject({ totalCents: 3750, ticket: { id: ticket.id }, ticketBillCents: 7500 });
+  });
+
   type Room = Awaited<ReturnType<typeof diningRoom>>;
   test.each<[string, (room: Room) => unknown]>([
     [

@@ -65,11 +65,7 @@ async function send(http: AxiosInstance, route: Route, request: AnyRequest): Pro
       url: route.path.replace(/:(\w+)/g, (_, name) => encodeURIComponent(params[name] ?? '')),
       params: query,
       data: body ?? (route.method === 'GET' ? undefined : {}),
-      headers: {
-        'Idempotency-Key': idempotencyKey,
-        // Without it, axios on a phone labels a form as URL-encoded.
-        ...(route.upload && { 'Content-Type': 'multipart/form-data' }),
-      },
+      headers: { 'Idempotency-Key': idempotencyKey },
       timeout: timeout ?? (route.upload || route.produces ? TRANSFER_TIMEOUT : TIMEOUT),
       signal,
     });

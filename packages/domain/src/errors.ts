@@ -25,6 +25,7 @@ export const ERROR_STATUS = {
   over_capacity: 422,
   category_not_empty: 422,
   currency_fixed: 422,
+  prices_do_not_fit: 422,
   name_mismatch: 422,
   name_taken: 422,
   table_not_ready: 422,

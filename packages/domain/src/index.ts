@@ -12,6 +12,7 @@ export * from './rules/menu';
 export * from './rules/money';
 export * from './rules/orders';
 export * from './rules/queue';
+export * from './rules/reports';
 export * from './rules/reservations';
 export * from './rules/tables';
 export * from './rules/text';

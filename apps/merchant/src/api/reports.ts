@@ -1,14 +1,9 @@
-import { daysBetween, type SpendReport } from '@roq/domain';
+import { daysBetween, type DateRange, type SpendReport } from '@roq/domain';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { shareFile } from '@/device/shareFile';
 import { api } from './client';
 import { keys } from './queryKeys';
 import { useAction, type Action } from './useAction';
-
-export interface DateRange {
-  from: string;
-  to: string;
-}
 
 /** A longer report is too much work to repeat at each call of a number. It refreshes on focus. */
 const LIVE_DAYS = 31;

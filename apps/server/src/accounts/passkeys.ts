@@ -147,7 +147,7 @@ export async function beginSignIn(services: Services): Promise<Ceremony> {
 }
 
 /** Answers with the address of the account that the passkey proves. */
-export async function usePasskey(
+export async function verifyPasskey(
   services: Services,
   { challengeId, credential }: Answer,
 ): Promise<string> {

@@ -4,9 +4,9 @@ import type { Endpoints } from '../http/endpoints';
 import { asPush, pushTo } from '../outbox/enqueue';
 import type { Services } from '../services';
 import { describeAccount } from './me';
-import { addPasskey, beginRegistration, beginSignIn, usePasskey } from './passkeys';
+import { addPasskey, beginRegistration, beginSignIn, verifyPasskey } from './passkeys';
 import { endSessions, registerDevice, startSession, writeAccount } from './sessions';
-import { mailSignInCode, useSignInCode } from './sign-in-codes';
+import { mailSignInCode, redeemSignInCode } from './sign-in-codes';
 
 const PASSKEY_FIELDS = ['id', 'name', 'createdAt', 'lastUsedAt'] as const;
 
@@ -19,7 +19,7 @@ export function accountRoutes(api: Endpoints, services: Services): void {
     return { delivery: services.mailer.delivery };
   });
   api.on(auth.verifyCode, async ({ body }) => {
-    await useSignInCode(services, body.email, body.code);
+    await redeemSignInCode(services, body.email, body.code);
     return startSession(services, body.email);
   });
   api.on(auth.signOut, async ({ caller }) => {
@@ -38,7 +38,7 @@ export function accountRoutes(api: Endpoints, services: Services): void {
   );
   api.on(passkeys.signInOptions, () => beginSignIn(services));
   api.on(passkeys.signIn, async ({ body }) =>
-    startSession(services, await usePasskey(services, body)),
+    startSession(services, await verifyPasskey(services, body)),
   );
   api.on(passkeys.list, async ({ caller }) =>
     wholeList(

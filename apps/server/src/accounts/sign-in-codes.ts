@@ -78,7 +78,7 @@ export async function mailSignInCode(services: Services, email: string): Promise
 }
 
 /** Only the newest code counts. */
-export async function useSignInCode(
+export async function redeemSignInCode(
   { database, clock }: Services,
   email: string,
   typed: string,

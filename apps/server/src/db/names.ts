@@ -1,11 +1,11 @@
-import { nameKey, Refusal } from '@roq/domain';
+import { Refusal, whyNameIsTaken } from '@roq/domain';
 
-/** Two tables or categories whose names differ only in case or spacing would be mistaken. */
 export function requireFreeName(
-  others: { id: string; name: string }[],
+  all: { id: string; name: string }[],
   name: string,
   ownId?: string,
 ): void {
-  const taken = others.find((other) => other.id !== ownId && nameKey(other.name) === nameKey(name));
-  if (taken) throw new Refusal('name_taken', `There is already one named ${taken.name}.`);
+  const others = all.filter(({ id }) => id !== ownId);
+  const why = whyNameIsTaken(name, others);
+  if (why) throw new Refusal('name_taken', why);
 }

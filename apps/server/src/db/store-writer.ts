@@ -1,12 +1,6 @@
-import {
-  narrow,
-  Refusal,
-  storeSchema,
-  type MerchantEvent,
-  type Records,
-  type Store,
-} from '@roq/domain';
+import { narrow, storeSchema, type MerchantEvent, type Records, type Store } from '@roq/domain';
 import { newId } from './ids';
+import { requireWithin } from './limits';
 import { RECORD_TABLES, type RowType, type StoreRow } from './schema';
 import { asColumns, withoutUndefined } from './sql';
 import { StoreReader } from './store-reader';
@@ -62,10 +56,8 @@ export class StoreWriter extends StoreReader {
     this.transaction.notices.push({ kind: 'event', storeId: this.store.id, event });
   }
 
-  async requireRoom(type: RowType, limit: number, plural: string, adding = 1): Promise<void> {
-    if ((await this.count(type)) + adding > limit) {
-      throw new Refusal('limit_reached', `A store can have at most ${limit} ${plural}.`);
-    }
+  async requireRoom(type: RowType, limit: number, plural: string): Promise<void> {
+    requireWithin((await this.count(type)) + 1, limit, plural);
   }
 
   private save<Row extends { id: string; version: number }>(

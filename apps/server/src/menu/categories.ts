@@ -1,12 +1,13 @@
 import {
+  afterCategorySwitch,
   bySort,
-  changeAvailability,
   LIMITS,
   notFound,
   Refusal,
   type Category,
   type MenuItem,
 } from '@roq/domain';
+import { requireWithin } from '../db/limits';
 import { requireFreeName } from '../db/names';
 import type { StoreReader } from '../db/store-reader';
 import type { StoreWriter } from '../db/store-writer';
@@ -23,8 +24,8 @@ export async function addCategory(
   writer: StoreWriter,
   { name, sort }: { name: string; sort?: number },
 ): Promise<Category> {
-  await writer.requireRoom('category', LIMITS.categories, 'categories');
   const others = await writer.all('category');
+  requireWithin(others.length + 1, LIMITS.categories, 'categories');
   requireFreeName(others, name);
   return writer.insert('category', {
     name,
@@ -84,13 +85,13 @@ export async function reorderDishes(
   );
 }
 
-/** Counts are kept, so a dish with no portions left stays sold out. */
 export async function setCategoryOnSale(
   writer: StoreWriter,
   id: string,
   onSale: boolean,
 ): Promise<MenuItem[]> {
-  return (await dishesIn(writer, id)).map((dish) =>
-    saveDish(writer, dish, changeAvailability(dish, { onSale, stock: dish.stock })),
-  );
+  return (await dishesIn(writer, id)).map((dish) => {
+    const availability = afterCategorySwitch(dish, onSale);
+    return availability ? saveDish(writer, dish, availability) : dish;
+  });
 }

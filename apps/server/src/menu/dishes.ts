@@ -1,6 +1,5 @@
-import { isDeepStrictEqual } from 'node:util';
 import {
-  alreadyUpdated,
+  afterPortions,
   AVAILABILITY_FIELDS,
   changeAvailability,
   isoOf,
@@ -8,6 +7,7 @@ import {
   nextOpeningDay,
   notFound,
   Refusal,
+  type Availability,
   type MenuItem,
   type MenuItemChange,
   type newMenuItemSchema,
@@ -15,6 +15,7 @@ import {
 } from '@roq/domain';
 import { sql } from 'kysely';
 import type { z } from 'zod';
+import { requireAsSeen } from '../db/expected';
 import { anyOf } from '../db/sql';
 import type { StoreReader } from '../db/store-reader';
 import type { Fields, StoreWriter } from '../db/store-writer';
@@ -58,27 +59,37 @@ async function endOfCategory(reader: StoreReader, categoryId: string): Promise<n
   return sort;
 }
 
-export async function addDish(writer: StoreWriter, dish: NewDish): Promise<MenuItem> {
+const ON_SALE: Availability = {
+  onSale: true,
+  offSaleReason: null,
+  stock: null,
+  backOnSaleAt: null,
+};
+
+export async function addDish(
+  writer: StoreWriter,
+  dish: NewDish,
+  availability = changeAvailability(ON_SALE, dish),
+): Promise<MenuItem> {
   await writer.requireRoom('menuItem', LIMITS.dishes, 'dishes');
   await checkReferences(writer, dish);
-  const onSaleAtOnce = { onSale: true, offSaleReason: null, stock: null, backOnSaleAt: null };
   return writer.insert('menuItem', {
     description: '',
     photoUrl: null,
     optionGroupIds: [],
     ...dish,
-    ...changeAvailability(onSaleAtOnce, dish),
+    ...availability,
     sort: dish.sort ?? (await endOfCategory(writer, dish.categoryId)),
     updatedAt: writer.at,
   });
 }
 
-/** Off sale, so that customers never see the same dish twice. It is listed after its original. */
+/** A draft, so that customers never see the same dish twice. It is listed after its original. */
 export async function duplicateDish(writer: StoreWriter, id: string): Promise<MenuItem> {
   const dish = await writer.find('menuItem', id);
   const suffix = ' (copy)';
   const name = [...dish.name].slice(0, LIMITS.name - suffix.length).join('') + suffix;
-  return addDish(writer, { ...dish, name, onSale: false, stock: null });
+  return addDish(writer, { ...dish, name }, { ...ON_SALE, onSale: false, offSaleReason: 'draft' });
 }
 
 export async function changeDish(
@@ -95,12 +106,8 @@ export async function changeDish(
       'Staff can only take a dish off sale, put it back, or count it.',
     );
   }
-  const { expected = {}, untilNextOpeningDay, onSale, stock, ...fields } = change;
-  // Field by field, since a rush changes a counted dish's version with every order.
-  const unseen = Object.entries(expected).some(
-    ([field, seen]) => !isDeepStrictEqual(dish[field as keyof MenuItem], seen),
-  );
-  if (unseen) throw alreadyUpdated(dish);
+  const { expected, untilNextOpeningDay, onSale, stock, ...fields } = change;
+  requireAsSeen(dish, expected);
   await checkReferences(writer, fields);
 
   if (fields.categoryId && fields.categoryId !== dish.categoryId) {
@@ -128,9 +135,8 @@ export async function deleteDish(writer: StoreWriter, id: string): Promise<MenuI
 
 /** Takes portions from a dish's count or, when negative, returns them. */
 export function usePortions(writer: StoreWriter, dish: MenuItem, portions: number): MenuItem {
-  if (dish.stock === null) return dish;
-  const stock = Math.min(dish.stock - portions, LIMITS.stock);
-  return saveDish(writer, dish, changeAvailability(dish, { stock }));
+  const availability = afterPortions(dish, portions);
+  return availability ? saveDish(writer, dish, availability) : dish;
 }
 
 export async function putDishesBackOnSale({ database, clock }: Services): Promise<void> {

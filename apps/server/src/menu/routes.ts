@@ -1,4 +1,11 @@
-import { bySort, narrow, publicMenuItemSchema, routes, type PublicMenu } from '@roq/domain';
+import {
+  bySort,
+  isPublic,
+  narrow,
+  publicMenuItemSchema,
+  routes,
+  type PublicMenu,
+} from '@roq/domain';
 import { wholeList } from '../db/paging';
 import type { StoreReader } from '../db/store-reader';
 import type { Endpoints } from '../http/endpoints';
@@ -26,7 +33,10 @@ async function publicMenu(reader: StoreReader): Promise<PublicMenu> {
     reader.all('menuItem'),
     reader.all('optionGroup'),
   ]);
-  const items = dishes.sort(bySort).map((dish) => narrow(publicMenuItemSchema, dish));
+  const items = dishes
+    .filter(isPublic)
+    .sort(bySort)
+    .map((dish) => narrow(publicMenuItemSchema, dish));
   return {
     currency: reader.store.currency,
     categories: categories.sort(bySort),

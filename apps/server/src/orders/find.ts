@@ -1,5 +1,6 @@
 import {
   addDays,
+  notAPickupCode,
   notFound,
   parseCode,
   parseCount,
@@ -31,10 +32,7 @@ export async function findByNumber(reader: StoreReader, typed: string): Promise<
 
 export async function findByCode(reader: StoreReader, scanned: string): Promise<Order> {
   const code = parseCode(scanned);
-  if (code?.kind !== 'order') {
-    const what = code ? `a ${code.kind} code, not a pickup code` : 'not a pickup code';
-    throw new Refusal('invalid_code', `That is ${what}.`);
-  }
+  if (code?.kind !== 'order') throw new Refusal('invalid_code', notAPickupCode(code));
   const order = await reader.find('order', code.id);
   if (order.pickupCode !== code.secret) throw notFound('order');
   return order;

@@ -3,6 +3,7 @@ import {
   countOf,
   formatMoney,
   orderHeading,
+  portionsOf,
   type Order,
   type OrderLine,
   type OrderState,
@@ -74,10 +75,7 @@ export function alertStaff(
   order: Order,
   exceptSessionId?: string,
 ): void {
-  const items = countOf(
-    order.lines.reduce((sum, line) => sum + line.qty, 0),
-    'item',
-  );
+  const items = countOf(portionsOf(order.lines), 'item');
   const detail =
     order.cancelReason ?? `${items} · ${formatMoney(order.totalCents, writer.store.currency)}`;
   pushToStaff(writer, {

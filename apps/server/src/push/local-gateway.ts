@@ -3,7 +3,10 @@ import type { Notice, Topic } from '../realtime/notices';
 
 const REMEMBERED = 500;
 
-/** Pushes with no outside service: over the sockets of the devices that a topic names. */
+/**
+ * Pushes with no outside service. Its `token` is no device's push token but a topic, such as
+ * `customer:ID`, which names the sockets to send on. Only the relay sends to push tokens.
+ */
 export class LocalPushGateway implements Pick<PushGateway, 'send'> {
   /** The latest sends, oldest first. */
   readonly sent: { token: string; title: string; body: string }[] = [];

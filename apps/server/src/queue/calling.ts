@@ -17,7 +17,7 @@ import { pushToCustomer } from '../outbox/enqueue';
 import type { Services } from '../services';
 import { seatParty } from '../tables/seating';
 import { zoneNamed } from '../zones';
-import { ticketsInLine } from './line';
+import { heldBy, ticketsInLine } from './line';
 import { saveTicket } from './tickets';
 
 export function skip(
@@ -107,11 +107,18 @@ async function serve(
   });
 }
 
-function restore(writer: StoreWriter, ticket: QueueTicket): Promise<QueueTicket> {
+async function restore(writer: StoreWriter, ticket: QueueTicket): Promise<QueueTicket> {
   if (isOutdated(ticket, writer.today, writer.now)) {
     throw new Refusal(
       'invalid_transition',
       `Number ${ticket.number} is from an earlier day. Add the party as a walk-in.`,
+    );
+  }
+  const newer = ticket.customerId && heldBy(ticket.customerId, await ticketsInLine(writer));
+  if (newer) {
+    throw new Refusal(
+      'invalid_transition',
+      `This party is in line again, as number ${newer.number}. Skip that number first.`,
     );
   }
   return saveTicket(writer, ticket, { state: 'waiting', skipReason: null, closedAt: null });

@@ -1,7 +1,7 @@
 import type { QueueTicket } from '@roq/domain';
 import type { Hub } from '../realtime/hub';
 import type { Services } from '../services';
-import { boardOf, customerViewOf, readLine } from './line';
+import { customerTicketOf, readBoard, readLine } from './line';
 
 /** Keeps door displays and waiting customers up to date. A burst of changes costs one read. */
 export class LineWatch {
@@ -42,12 +42,14 @@ export class LineWatch {
   private async broadcast(storeId: string, changed: Map<string, QueueTicket>): Promise<void> {
     const reader = await this.services.database.readStore(storeId);
     const line = await readLine(reader);
-    this.hub.send(`displays:${storeId}`, { type: 'board', data: boardOf(reader, line) });
+    const displays = `displays:${storeId}` as const;
+    if (this.hub.has(displays))
+      this.hub.send(displays, { type: 'board', data: await readBoard(reader, line) });
     for (const ticket of line.waiting) changed.set(ticket.id, ticket);
     for (const ticket of changed.values()) {
       const topic = `customer:${ticket.customerId}` as const;
       if (this.hub.has(topic))
-        this.hub.send(topic, { type: 'ticket', data: customerViewOf(ticket, line) });
+        this.hub.send(topic, { type: 'ticket', data: customerTicketOf(ticket, line) });
     }
   }
 }

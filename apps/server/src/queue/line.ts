@@ -19,6 +19,7 @@ import {
 } from '@roq/domain';
 import { readPage } from '../db/paging';
 import type { StoreReader } from '../db/store-reader';
+import { calendarOf, closureOf } from '../stores/opening';
 
 const NEXT_ON_DISPLAY = 8;
 
@@ -31,6 +32,11 @@ export interface Line {
 
 export function ticketsInLine(reader: StoreReader): Promise<QueueTicket[]> {
   return reader.select('ticket').where('closedAt', 'is', null).execute();
+}
+
+/** A customer has at most one ticket in line. */
+export function heldBy(customerId: string, inLine: QueueTicket[]): QueueTicket | undefined {
+  return inLine.find((ticket) => ticket.customerId === customerId);
 }
 
 export async function readLine(reader: StoreReader): Promise<Line> {
@@ -67,7 +73,7 @@ export function listTickets(
   return readPage(listed, { cursor, by: 'takenAt' });
 }
 
-export function customerViewOf(
+export function customerTicketOf(
   ticket: QueueTicket,
   { waiting, pace }: Omit<Line, 'tickets'>,
 ): CustomerTicket {
@@ -76,12 +82,15 @@ export function customerViewOf(
   return narrow(customerTicketSchema, { ...ticket, position, estimatedWaitMinutes });
 }
 
-export function boardOf({ store }: StoreReader, { tickets, waiting }: Line): DisplayBoard {
+export async function readBoard(
+  reader: StoreReader,
+  { tickets, waiting }: Line,
+): Promise<DisplayBoard> {
+  const { store } = reader;
+  const closed = closureOf(reader, await calendarOf(reader), 'queue', 'customer');
   return {
     storeName: store.name,
-    code: store.services.queue
-      ? formatCode({ kind: 'queue', id: store.id, secret: store.queueCode })
-      : null,
+    code: closed ? null : formatCode({ kind: 'queue', id: store.id, secret: store.queueCode }),
     called: calledTickets(tickets).flatMap(({ number, calledAt }) =>
       calledAt ? { number, calledAt } : [],
     ),

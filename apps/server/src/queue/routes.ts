@@ -5,7 +5,7 @@ import type { Endpoints } from '../http/endpoints';
 import type { Services } from '../services';
 import { callAgain, callNext, moveTicket, skip } from './calling';
 import { addDisplay, revokeDisplay } from './displays';
-import { boardOf, customerViewOf, listTickets, readLine } from './line';
+import { customerTicketOf, listTickets, readBoard, readLine } from './line';
 import { billOfTicket, correctParty, recordSpend, requireQueueCode, takeTicket } from './tickets';
 
 const OUT_OF_LINE = { waiting: [], pace: null };
@@ -16,7 +16,7 @@ export function queueRoutes(api: Endpoints, { database }: Services): void {
   api.read(tickets.list, (reader, { query }) => listTickets(reader, query.cursor));
   api.read(tickets.get, (reader, { params }) => reader.find('ticket', params.id));
   api.read(tickets.bill, (reader, { params }) => billOfTicket(reader, params.id));
-  api.write(tickets.create, (writer, { body }) => takeTicket(writer, body));
+  api.write(tickets.create, async (writer, { body }) => (await takeTicket(writer, body)).ticket);
   api.write(tickets.update, (writer, { params, body }) => correctParty(writer, params.id, body));
   api.write(tickets.callNext, (writer, { body }) => callNext(writer, body.maxPartySize));
   api.write(tickets.callAgain, (writer, { params, body }) =>
@@ -36,23 +36,24 @@ export function queueRoutes(api: Endpoints, { database }: Services): void {
   api.write(displays.remove, (writer, { params }) => revokeDisplay(writer, params.id));
   api.on(displays.board, async ({ caller }) => {
     const reader = await database.readStore(caller.storeId);
-    return boardOf(reader, await readLine(reader));
+    return readBoard(reader, await readLine(reader));
   });
 
   api.on(customer.takeTicket, ({ caller, params, body, attempt }) =>
     api.writeOnce(params.id, attempt, async (writer) => {
       requireQueueCode(writer, body.code);
-      return customerViewOf(await takeTicket(writer, body, caller), await readLine(writer));
+      const { ticket, line } = await takeTicket(writer, body, caller);
+      return customerTicketOf(ticket, line);
     }),
   );
   api.on(customer.ticket, async (call) => {
     const ticket = await ownRecord(database, 'ticket', call);
-    return customerViewOf(ticket, await readLine(await database.readStore(ticket.storeId)));
+    return customerTicketOf(ticket, await readLine(await database.readStore(ticket.storeId)));
   });
   api.on(customer.leaveLine, (call) =>
     changeOwnRecord(database, 'ticket', call, async (writer, ticket) => {
-      if (!isInLine(ticket)) throw alreadyUpdated(customerViewOf(ticket, OUT_OF_LINE));
-      return customerViewOf(await skip(writer, ticket, 'left'), OUT_OF_LINE);
+      if (!isInLine(ticket)) throw alreadyUpdated(customerTicketOf(ticket, OUT_OF_LINE));
+      return customerTicketOf(await skip(writer, ticket, 'left'), OUT_OF_LINE);
     }),
   );
 }

@@ -5,6 +5,7 @@ import {
   localTime,
   parseCode,
   Refusal,
+  waitingLine,
   type QueueTicket,
 } from '@roq/domain';
 import { sql } from 'kysely';
@@ -16,7 +17,7 @@ import { countsInTotals } from '../history/totals';
 import { retally } from '../reports/tally';
 import { calendarOf, requireOpen } from '../stores/opening';
 import { resizeParty } from '../tables/seating';
-import { readLine } from './line';
+import { heldBy, readLine, type Line } from './line';
 
 interface Party {
   partySize: number;
@@ -45,7 +46,7 @@ export async function takeTicket(
   writer: StoreWriter,
   party: Party,
   customer?: Customer,
-): Promise<QueueTicket> {
+): Promise<{ ticket: QueueTicket; line: Line }> {
   const [line, calendar, last] = await Promise.all([
     readLine(writer),
     calendarOf(writer),
@@ -57,8 +58,8 @@ export async function takeTicket(
       .limit(1)
       .executeTakeFirst(),
   ]);
-  const held = customer && line.tickets.find(({ customerId }) => customerId === customer.id);
-  if (held) return held;
+  const held = customer && heldBy(customer.id, line.tickets);
+  if (held) return { ticket: held, line };
   requireOpen(writer, calendar, 'queue', customer ? 'customer' : 'staff');
 
   const ticket = writer.insert('ticket', {
@@ -84,7 +85,8 @@ export async function takeTicket(
     closedAt: null,
   });
   await retally(writer, null, ticket);
-  return ticket;
+  const tickets = [...line.tickets, ticket];
+  return { ticket, line: { ...line, tickets, waiting: waitingLine(tickets) } };
 }
 
 export async function correctParty(

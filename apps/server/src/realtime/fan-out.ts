@@ -1,5 +1,11 @@
 // Decides who hears of a change, and how much of it they may see.
-import { narrow, publicMenuItemSchema, publicStoreSchema, type MerchantEvent } from '@roq/domain';
+import {
+  isPublic,
+  narrow,
+  publicMenuItemSchema,
+  publicStoreSchema,
+  type MerchantEvent,
+} from '@roq/domain';
 import { customerViewOf } from '../orders/customer-view';
 import type { LineWatch } from '../queue/line-watch';
 import type { Hub } from './hub';
@@ -36,6 +42,7 @@ function tellCustomers(hub: Hub, storeId: string, event: MerchantEvent): void {
     case 'reservation':
       return hub.send(`customer:${event.data.customerId}`, event);
     case 'menuItem':
+      if (!isPublic(event.data)) return;
       return hub.send(following, {
         type: 'menuItem',
         data: narrow(publicMenuItemSchema, event.data),

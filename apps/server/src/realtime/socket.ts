@@ -27,9 +27,7 @@ export async function serveSocket(app: FastifyInstance, hub: Hub, callers: Calle
   }, PING_EVERY).unref();
   app.addHook('onClose', async () => clearInterval(pings));
 
-  const description =
-    'A WebSocket. Send {token} (a customer adds storeId), get {type: "ready"}, then {type, data}.';
-  app.get('/events', { websocket: true, schema: { hide: true, description } }, (socket) => {
+  app.get('/events', { websocket: true, schema: { hide: true } }, (socket) => {
     const impatience = setTimeout(() => socket.close(SOCKET_CLOSE.badHello), HELLO_WITHIN);
     socket.on('close', () => clearTimeout(impatience));
     socket.on('pong', () => unanswered.delete(socket));

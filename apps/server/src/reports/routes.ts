@@ -1,16 +1,14 @@
 import { Readable } from 'node:stream';
-import { daysBetween, LIMITS, Refusal, routes, type Role } from '@roq/domain';
+import { Refusal, reportRangeProblem, routes, type DateRange, type Role } from '@roq/domain';
 import type { StoreReader } from '../db/store-reader';
 import type { Endpoints } from '../http/endpoints';
 import { spendCsv } from './spend-csv';
-import { spendReport, usualSpendPerGuest, type DateRange } from './spend-report';
+import { spendReport, usualSpendPerGuest } from './spend-report';
 
 function allowedRange({ today }: StoreReader, role: Role, query: Partial<DateRange>): DateRange {
   const { to = today, from = to } = query;
-  if (to < from) throw new Refusal('invalid_request', 'The range ends before it starts.');
-  if (daysBetween(from, to) >= LIMITS.reportDays) {
-    throw new Refusal('invalid_request', `A report covers at most ${LIMITS.reportDays} days.`);
-  }
+  const problem = reportRangeProblem({ from, to });
+  if (problem) throw new Refusal('invalid_request', problem);
   if (role !== 'owner' && (from !== today || to !== today)) {
     throw new Refusal('forbidden', "Staff can see today's report only.");
   }

@@ -1,8 +1,14 @@
-import { amountText, centsEach, localTime, waitedMinutes, type QueueTicket } from '@roq/domain';
+import {
+  amountText,
+  centsEach,
+  localTime,
+  waitedMinutes,
+  type DateRange,
+  type QueueTicket,
+} from '@roq/domain';
 import { stringify } from 'csv-stringify/sync';
 import { sql, type SqlBool } from 'kysely';
 import type { StoreReader } from '../db/store-reader';
-import type { DateRange } from './spend-report';
 
 const TICKETS_PER_READ = 1_000;
 

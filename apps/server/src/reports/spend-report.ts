@@ -1,15 +1,17 @@
-import { addDays, centsEach, daysBetween, type SpendFigures, type SpendReport } from '@roq/domain';
+import {
+  addDays,
+  centsEach,
+  daysBetween,
+  type DateRange,
+  type SpendFigures,
+  type SpendReport,
+} from '@roq/domain';
 import { sql } from 'kysely';
 import type { StoreReader } from '../db/store-reader';
 import { addTally, seriesOf, type Tally } from './tally';
 
 const USUAL_SAMPLE = 100;
 const FEWEST_FOR_USUAL = 3;
-
-export interface DateRange {
-  from: string;
-  to: string;
-}
 
 /** Of `[value, count]` pairs in rising order. */
 function median(counts: [number, number][]): number | null {

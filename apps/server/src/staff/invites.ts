@@ -32,7 +32,7 @@ export async function sendInvite(
     writer,
     email,
     `Join ${name}`,
-    `You are invited to the staff of ${name}.\n\nSign in with this e-mail address, in the app or at ${publicUrl()}/app/\nThe invite lasts ${INVITE_DAYS} days.`,
+    `You are invited to the staff of ${name}.\n\nSign in with this e-mail address, in the app or at ${publicUrl()}/app/\nIf you already belong to a store, the invite is under More, Account.\nThe invite lasts ${INVITE_DAYS} days.`,
   );
   const fields = {
     email,

@@ -1,4 +1,4 @@
-import { notFound, Refusal, type Member, type Role } from '@roq/domain';
+import { notFound, Refusal, SOCKET_CLOSE, type Member, type Role } from '@roq/domain';
 import type { SelectQueryBuilder } from 'kysely';
 import { endSessions } from '../accounts/sessions';
 import { newId } from '../db/ids';
@@ -6,6 +6,11 @@ import type { Db, Tables } from '../db/schema';
 import type { StoreReader } from '../db/store-reader';
 import type { StoreWriter } from '../db/store-writer';
 import { TRY_AGAIN } from '../realtime/hub';
+
+interface MemberChange {
+  role?: Role;
+  active?: false;
+}
 
 /** The active members. A removed one's row stays, since histories point to it. */
 export function selectMembers(db: Db): SelectQueryBuilder<Tables, 'members' | 'users', Member> {
@@ -50,12 +55,11 @@ export async function addMember(writer: StoreWriter, userId: string, role: Role)
   return member;
 }
 
-/** Removal ends the member's sessions, and with them the sockets and pushes. */
-export async function changeMember(
+async function saveMember(
   writer: StoreWriter,
   id: string,
-  change: { role?: Role; active?: false },
-): Promise<Member> {
+  change: MemberChange,
+): Promise<{ member: Member; changed: Member }> {
   const members = await membersOf(writer);
   const member = members.find((each) => each.id === id);
   if (!member) throw notFound('member');
@@ -64,21 +68,42 @@ export async function changeMember(
     active: change.active ?? true,
     version: member.version + 1,
   };
-  const changed = { ...member, ...changes };
+  const changed = { ...member, ...changes, pushToken: changes.active ? member.pushToken : null };
   const after = members.map((each) => (each === member ? changed : each));
   if (!after.some(({ role, active }) => active && role === 'owner')) {
     throw new Refusal('last_owner', 'A store needs an owner.');
   }
 
   writer.transaction.write(writer.db.updateTable('members').set(changes).where('id', '=', id));
-  if (changed.active) {
-    writer.emit({ type: 'member', data: changed });
-    if (changed.role !== member.role) {
-      writer.transaction.notices.push({ kind: 'close', topic: `member:${id}`, code: TRY_AGAIN });
-    }
-    return changed;
+  writer.emit(
+    changed.active
+      ? { type: 'member', data: changed }
+      : { type: 'removed', data: { type: 'member', id } },
+  );
+  return { member, changed };
+}
+
+/** Removal ends the member's sessions, and with them the sockets and pushes. */
+export async function changeMember(
+  writer: StoreWriter,
+  id: string,
+  change: MemberChange,
+): Promise<Member> {
+  const { member, changed } = await saveMember(writer, id, change);
+  if (!changed.active) await endSessions(writer.transaction, 'userId', member.userId);
+  else if (changed.role !== member.role) {
+    writer.transaction.notices.push({ kind: 'close', topic: `member:${id}`, code: TRY_AGAIN });
   }
-  await endSessions(writer.transaction, 'userId', member.userId);
-  writer.emit({ type: 'removed', data: { type: 'member', id } });
-  return { ...changed, pushToken: null };
+  return changed;
+}
+
+/** The sessions stay, with no store, so that an invite from another can be accepted at once. */
+export async function leaveStore(writer: StoreWriter, id: string): Promise<Member> {
+  const { changed } = await saveMember(writer, id, { active: false });
+  writer.transaction.notices.push({
+    kind: 'close',
+    topic: `member:${id}`,
+    code: SOCKET_CLOSE.noStore,
+  });
+  return changed;
 }

@@ -4,7 +4,7 @@ import { wholeList } from '../db/paging';
 import type { Endpoints } from '../http/endpoints';
 import type { Services } from '../services';
 import { acceptInvite, sendInvite } from './invites';
-import { changeMember, membersOf } from './members';
+import { changeMember, leaveStore, membersOf } from './members';
 
 export function staffRoutes(api: Endpoints, services: Services): void {
   const { invites, members } = routes;
@@ -31,6 +31,7 @@ export function staffRoutes(api: Endpoints, services: Services): void {
 
   api.read(members.list, async (reader) => wholeList(await membersOf(reader)));
   api.write(members.update, (writer, { params, body }) => changeMember(writer, params.id, body));
+  api.write(members.leave, (writer, { caller }) => leaveStore(writer, caller.member.id));
   api.write(members.remove, (writer, { params }) =>
     changeMember(writer, params.id, { active: false }),
   );

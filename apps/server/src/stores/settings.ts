@@ -11,6 +11,7 @@ import {
 } from '@roq/domain';
 import type { z } from 'zod';
 import type { AccountCaller } from '../accounts/callers';
+import { requireAsSeen } from '../db/expected';
 import { newId } from '../db/ids';
 import { anyOf, withoutUndefined } from '../db/sql';
 import type { StoreReader } from '../db/store-reader';
@@ -20,6 +21,7 @@ import { newCode } from '../secrets';
 import type { Services } from '../services';
 import { addMember } from '../staff/members';
 import { checkedZoneName, zoneNamed } from '../zones';
+import { reprice } from './currency';
 
 export async function createStore(
   { database }: Services,
@@ -45,25 +47,14 @@ export async function createStore(
   return store;
 }
 
-async function hasTakings(reader: StoreReader): Promise<boolean> {
-  const found = await Promise.all([
-    reader.from('order').select('id').limit(1).execute(),
-    reader.from('ticket').select('id').where('spendCents', 'is not', null).limit(1).execute(),
-  ]);
-  return found.flat().length > 0;
-}
-
 export async function changeStore(
   writer: StoreWriter,
-  { services, timeZone, ...changes }: z.infer<typeof storeChangeSchema>,
+  { services, timeZone, expected, ...changes }: z.infer<typeof storeChangeSchema>,
 ): Promise<Store> {
   const { store } = writer;
-  if (changes.currency && changes.currency !== store.currency && (await hasTakings(writer))) {
-    throw new Refusal(
-      'currency_fixed',
-      'The currency cannot change once there is an order or a spend.',
-    );
-  }
+  requireAsSeen(narrow(storeSchema, store), expected);
+  if (changes.currency && changes.currency !== store.currency)
+    await reprice(writer, changes.currency);
   return writer.updateStore({
     ...changes,
     timeZone: timeZone && checkedZoneName(timeZone),

@@ -1,8 +1,9 @@
-import { billOf, ORDER_STATE_LABELS, Refusal, type ResponseOf, type Routes } from '@roq/domain';
+import { ORDER_STATE_LABELS, Refusal, type ResponseOf, type Routes } from '@roq/domain';
 import type { MemberCaller } from '../accounts/callers';
 import type { StoreWriter } from '../db/store-writer';
 import { archive } from '../orders/progress';
-import { freeTable, roundsAt } from './seating';
+import { billOfTicket } from '../queue/tickets';
+import { billAt, freeTable } from './seating';
 
 /** All of the rounds or none, and only if they are the bill that the waiter was looking at. */
 export async function checkOutTable(
@@ -12,11 +13,7 @@ export async function checkOutTable(
   staff: MemberCaller,
 ): Promise<ResponseOf<Routes['tables']['checkout']>> {
   const table = await writer.find('table', tableId);
-  const { rounds, cooking, totalCents, party } = billOf(
-    table,
-    await roundsAt(writer, tableId),
-    writer.now,
-  );
+  const { rounds, cooking, totalCents, party } = await billAt(writer, table);
 
   const unseen = rounds.filter(({ id }) => !seen.orderIds.includes(id));
   const gone = seen.orderIds.some((id) => !rounds.some((round) => round.id === id));
@@ -47,5 +44,6 @@ export async function checkOutTable(
     table: freeTable(writer, table),
     totalCents,
     ticket: ticketId ? await writer.find('ticket', ticketId) : null,
+    ticketBillCents: ticketId ? (await billOfTicket(writer, ticketId)).totalCents : 0,
   };
 }

@@ -1,9 +1,10 @@
 // The owner's list of tables.
-import { LIMITS, nameKey, partyAt, Refusal, tableLabel, type Table } from '@roq/domain';
+import { LIMITS, nameKey, Refusal, tableLabel, type Table } from '@roq/domain';
 import { requireFreeName } from '../db/names';
+import { requireWithin } from '../db/limits';
 import type { StoreWriter } from '../db/store-writer';
 import { newCode } from '../secrets';
-import { roundsAt } from './seating';
+import { billAt, roundsAt } from './seating';
 
 /** Passes over the names that exist, so that a range can be extended. */
 export async function addTables(writer: StoreWriter, names: string[]): Promise<Table[]> {
@@ -11,7 +12,7 @@ export async function addTables(writer: StoreWriter, names: string[]): Promise<T
   const taken = new Set(existing.map(({ name }) => nameKey(name)));
   const fresh = names.filter((name) => !taken.has(nameKey(name)));
   if (fresh.length === 0) requireFreeName(existing, names[0] ?? '');
-  await writer.requireRoom('table', LIMITS.tables, 'tables', fresh.length);
+  requireWithin(existing.length + fresh.length, LIMITS.tables, 'tables');
   return fresh.map((name) => writer.insert('table', { name, code: newCode(), party: null }));
 }
 
@@ -24,7 +25,7 @@ export async function renameTable(writer: StoreWriter, id: string, name: string)
 
 export async function deleteTable(writer: StoreWriter, id: string): Promise<Table> {
   const table = await writer.find('table', id);
-  if (partyAt(table, writer.now) || (await roundsAt(writer, id)).length > 0) {
+  if ((await billAt(writer, table)).occupiedSince) {
     throw new Refusal(
       'table_occupied',
       `${tableLabel(table.name)} is occupied. Check it out or move the party first.`,

@@ -1,11 +1,12 @@
 // The link between a queue party and its table, and moving a party.
 import {
-  partyAt,
+  billOf,
   Refusal,
   tableLabel,
   type Order,
   type QueueTicket,
   type Table,
+  type TableBill,
 } from '@roq/domain';
 import type { StoreReader } from '../db/store-reader';
 import type { StoreWriter } from '../db/store-writer';
@@ -17,6 +18,10 @@ export function roundsAt(reader: StoreReader, tableId: string): Promise<Order[]>
     .where('archivedAt', 'is', null)
     .orderBy('id')
     .execute();
+}
+
+export async function billAt(reader: StoreReader, table: Table): Promise<TableBill> {
+  return billOf(table, await roundsAt(reader, table.id), reader.now);
 }
 
 /** A party may have ordered before it was marked served, so it takes on the unclaimed rounds. */
@@ -60,15 +65,14 @@ export async function moveParty(
   toId: string,
 ): Promise<{ from: Table; to: Table; orders: Order[] }> {
   const [from, to] = [await writer.find('table', fromId), await writer.find('table', toId)];
-  const [rounds, roundsThere] = await Promise.all([
-    roundsAt(writer, fromId),
-    roundsAt(writer, toId),
+  const [{ rounds, party, occupiedSince }, there] = await Promise.all([
+    billAt(writer, from),
+    billAt(writer, to),
   ]);
-  if (roundsThere.length > 0 || partyAt(to, writer.now)) {
+  if (there.occupiedSince) {
     throw new Refusal('table_occupied', `${tableLabel(to.name)} is occupied. Choose a free table.`);
   }
-  const party = partyAt(from, writer.now);
-  if (rounds.length === 0 && !party) {
+  if (!occupiedSince) {
     throw new Refusal('already_updated', `Nobody is at ${tableLabel(from.name)} any more.`, {
       current: from,
     });

@@ -66,6 +66,7 @@ export function routeRules(shop: Furnished): Record<string, [Rule, RawRequest?]>
     'POST /invites/accept': ['own account', body({ inviteId: invite.id })],
     'GET /members': ['owner'],
     'POST /members': ['own account', body({ inviteId: invite.id })],
+    'POST /members/leave': ['staff'],
     'PATCH /members/{id}': ['owner', at(shop.colleague.member, { role: 'owner' })],
     'DELETE /members/{id}': ['owner', at(shop.colleague.member)],
 

@@ -145,4 +145,11 @@ export const members = {
   }),
   // Nobody is added without consent, so creating a member is accepting an invite.
   create: { ...invites.accept, path: '/members' },
+  leave: {
+    method: 'POST',
+    path: '/members/leave',
+    access: 'staff',
+    summary: 'Leave the store, and stay signed in. Its last owner cannot',
+    response: memberSchema,
+  },
 } as const satisfies Record<string, Route>;

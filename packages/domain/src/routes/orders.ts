@@ -142,6 +142,9 @@ export const tables = {
       orders: z.array(orderSchema),
       totalCents,
       ticket: queueTicketSchema.nullable().describe('The queue party, whose spend can follow.'),
+      ticketBillCents: totalCents.describe(
+        "All of that party's orders, which its spend stands in for. 0 with no party.",
+      ),
     }),
   },
   free: {

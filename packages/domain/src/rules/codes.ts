@@ -29,3 +29,8 @@ export function parseCode(scanned: string): ScannedCode | null {
   );
   return kind && id && secret ? { kind, id: id.toLowerCase(), secret } : null;
 }
+
+/** What to say of a scanned text that is another kind of code, or none. */
+export function notAPickupCode(code: ScannedCode | null): string {
+  return code ? `That is a ${code.kind} code, not a pickup code.` : 'That is not a pickup code.';
+}

@@ -90,6 +90,15 @@ test('after midnight, the next opening day is that same evening', () => {
   expect(nextOpeningDay(calendar([]), at('09T01:00'))).toBeNull();
 });
 
+test('clearing up after a late closing still belongs to the night before', () => {
+  const untilMidnight = everyNight.map(({ weekday }) => span(weekday, '11:00', '00:00'));
+  expect(nextOpeningDay(calendar(everyNight), at('09T02:10'))).toBe(at('09T18:00'));
+  expect(nextOpeningDay(calendar(untilMidnight), at('09T00:10'))).toBe(at('09T11:00'));
+  expect(nextOpeningDay(calendar(untilMidnight), at('09T09:00'))).toBe(at('10T11:00'));
+  const untilEleven = everyNight.map(({ weekday }) => span(weekday, '11:00', '23:00'));
+  expect(nextOpeningDay(calendar(untilEleven), at('09T00:30'))).toBe(at('09T11:00'));
+});
+
 test("a booking needs a day that opens, or the tail of the night before's", () => {
   const store = calendar([span(FRIDAY, '18:00', '02:00')]);
   expect(['08T12:00', '09T01:00', '09T19:00'].map((time) => isBookable(store, at(time)))).toEqual([

@@ -1,4 +1,4 @@
-import { addDays, DAY, instantOf, localDate, minutesOf, weekdayOf, type Zone } from './time';
+import { addDays, DAY, HOUR, instantOf, localDate, minutesOf, weekdayOf, type Zone } from './time';
 
 export const WEEKDAYS = [
   'Sunday',
@@ -13,6 +13,8 @@ export const WEEKDAYS = [
 const DAY_MINUTES = 24 * 60;
 const WEEK_MINUTES = 7 * DAY_MINUTES;
 const LOOK_AHEAD_DAYS = 400;
+/** How long after a closing staff are taken to be still clearing up from it. */
+const CLEARING_UP = 3 * HOUR;
 
 interface WeekdayHours {
   weekday: number;
@@ -20,7 +22,7 @@ interface WeekdayHours {
   close: string | null;
 }
 
-interface DateRange {
+interface DaysOff {
   startDate: string;
   endDate: string;
 }
@@ -28,7 +30,7 @@ interface DateRange {
 /** All that decides when a store is open. */
 export interface Calendar {
   hours: WeekdayHours[];
-  holidays: DateRange[];
+  holidays: DaysOff[];
   zone: Zone;
 }
 
@@ -63,7 +65,7 @@ export function overlappingWeekday(hours: WeekdayHours[]): number | null {
   return clash?.weekday ?? null;
 }
 
-export function holidayOn<Range extends DateRange>(
+export function holidayOn<Range extends DaysOff>(
   holidays: Range[],
   date: string,
 ): Range | undefined {
@@ -118,7 +120,11 @@ export function nextOpening(calendar: Calendar, now: number): number | null {
 
 /** The first opening of a later service day: this evening's second sitting does not count. */
 export function nextOpeningDay(calendar: Calendar, now: number): number | null {
-  const serviceDay = openingAt(calendar, now)?.date ?? localDate(now, calendar.zone);
+  const today = localDate(now, calendar.zone);
+  const latest = [addDays(today, -1), today]
+    .flatMap((date) => openingsOn(calendar, date))
+    .findLast(({ start }) => start <= now);
+  const serviceDay = latest && now < latest.end + CLEARING_UP ? latest.date : today;
   return firstOpening(calendar, addDays(serviceDay, 1), now);
 }
 

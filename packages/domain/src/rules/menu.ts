@@ -1,3 +1,4 @@
+import { LIMITS } from '../limits';
 import type { MenuItem, MenuItemChange } from '../schemas/menu';
 
 export type Availability = Pick<MenuItem, 'onSale' | 'offSaleReason' | 'stock' | 'backOnSaleAt'>;
@@ -10,23 +11,61 @@ export const AVAILABILITY_FIELDS: (keyof MenuItemChange)[] = [
   'expected',
 ];
 
+/** Off sale by a decision, which no count undoes. */
+function isHeldBack({ offSaleReason: reason }: Availability): boolean {
+  return reason === 'taken_off' || reason === 'category_off' || reason === 'draft';
+}
+
+function byCount(stock: number | null, atZero: 'sold_out' | 'ran_out'): Availability {
+  const offSaleReason = stock === 0 ? atZero : null;
+  return { onSale: stock !== 0, offSaleReason, stock, backOnSaleAt: null };
+}
+
+function keptOff(
+  { offSaleReason, backOnSaleAt }: Availability,
+  stock: number | null,
+): Availability {
+  return { onSale: false, offSaleReason, stock, backOnSaleAt };
+}
+
 /**
- * A person's decision outranks the count: a returned portion never undoes "off sale". Putting a
- * sold-out dish back on sale drops its count of zero, so that one tap is always enough.
+ * What a person does to one dish. Putting a sold-out dish back on sale drops its count of zero, so
+ * that one tap is always enough.
  */
 export function changeAvailability(
   item: Availability,
   change: { onSale?: boolean; stock?: number | null; backOnSaleAt?: string | null },
 ): Availability {
-  const keptStock = change.onSale && item.stock === 0 ? null : item.stock;
+  const { onSale, backOnSaleAt = null } = change;
+  const keptStock = onSale && item.stock === 0 ? null : item.stock;
   const stock = change.stock === undefined ? keptStock : change.stock;
-  const decided = change.onSale !== undefined;
-  if (decided ? !change.onSale : item.offSaleReason === 'taken_off') {
-    const backOnSaleAt = decided ? (change.backOnSaleAt ?? null) : item.backOnSaleAt;
-    return { onSale: false, offSaleReason: 'taken_off', stock, backOnSaleAt };
-  }
-  const offSaleReason = stock === 0 ? 'sold_out' : null;
-  return { onSale: stock !== 0, offSaleReason, stock, backOnSaleAt: null };
+  if (onSale === false) return { onSale, offSaleReason: 'taken_off', stock, backOnSaleAt };
+  if (onSale || item.onSale) return byCount(stock, 'ran_out');
+  // A dish that runs out while its category is off must not come back with it.
+  const ranOut = change.stock === 0 && item.offSaleReason === 'category_off';
+  const staysOff = change.stock === undefined || (isHeldBack(item) && !ranOut);
+  return staysOff ? keptOff(item, stock) : byCount(stock, 'ran_out');
+}
+
+/** What an order does by taking portions or, when negative, returning them. Null for nothing. */
+export function afterPortions(item: Availability, portions: number): Availability | null {
+  // Whoever counted none has seen the kitchen, so a cancelled order brings no portion back.
+  if (item.stock === null || item.offSaleReason === 'ran_out') return null;
+  const stock = Math.min(item.stock - portions, LIMITS.stock);
+  return isHeldBack(item) ? keptOff(item, stock) : byCount(stock, 'sold_out');
+}
+
+/** What its category's switch does to a dish: nothing, which is null, if a person took it off. */
+export function afterCategorySwitch(item: Availability, onSale: boolean): Availability | null {
+  const { offSaleReason, stock } = item;
+  if (onSale) return offSaleReason === 'category_off' ? byCount(stock, 'sold_out') : null;
+  if (offSaleReason !== null && offSaleReason !== 'sold_out') return null;
+  return { onSale, offSaleReason: 'category_off', stock, backOnSaleAt: null };
+}
+
+/** Customers see a dish that is off sale, but not a copy that is still being edited. */
+export function isPublic({ offSaleReason }: Availability): boolean {
+  return offSaleReason !== 'draft';
 }
 
 export function bySort(a: { sort: number; id: string }, b: { sort: number; id: string }): number {

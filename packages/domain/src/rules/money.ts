@@ -96,3 +96,8 @@ function refuse(message: string): ParsedMoney {
 export function centsEach(totalCents: number, count: number): number | null {
   return count > 0 ? Math.round(totalCents / count) : null;
 }
+
+/** The same written amount in another currency's minor units: a fraction if it has too few. */
+export function sameAmountIn(cents: number, from: string, to: string): number {
+  return (cents * 10 ** currencyDigits(to)) / 10 ** currencyDigits(from);
+}

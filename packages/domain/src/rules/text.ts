@@ -53,3 +53,9 @@ export function countOf(count: number, one: string, many = `${one}s`): string {
 export function tableLabel(name: string): string {
   return /^[a-z]?\d+[a-z]?$/i.test(name) ? `Table ${name}` : name;
 }
+
+/** Two tables or categories whose names differ only in case or spacing would be mistaken. */
+export function whyNameIsTaken(name: string, others: { name: string }[]): string | undefined {
+  const taken = others.find((other) => nameKey(other.name) === nameKey(name));
+  return taken && `There is already one named ${taken.name}.`;
+}

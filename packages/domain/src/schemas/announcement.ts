@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { date, instant, photoUrl, storeRecord, text } from './common';
+import { date, expectedOf, instant, photoUrl, storeRecord, text } from './common';
 import { ENDS_TOO_EARLY } from './store';
 
 const announcementFields = z.object({
@@ -17,8 +17,11 @@ export const announcementSchema = storeRecord
   .meta({ id: 'Announcement' });
 export type Announcement = z.infer<typeof announcementSchema>;
 
-export const announcementChangeSchema = announcementFields.partial();
-export const newAnnouncementSchema = announcementChangeSchema
+export const announcementChangeSchema = announcementFields
+  .partial()
+  .extend({ expected: expectedOf(announcementFields) });
+export const newAnnouncementSchema = announcementFields
+  .partial()
   .required({ title: true })
   .refine(({ startsOn, endsOn }) => !startsOn || !endsOn || startsOn <= endsOn, {
     path: ['endsOn'],

@@ -3,6 +3,7 @@ import { LIMITS } from '../limits';
 import {
   arrayUpTo,
   distinct,
+  expectedOf,
   id,
   instant,
   name,
@@ -41,9 +42,11 @@ export const menuItemSchema = storeRecord
   .extend({
     ...dishFields.shape,
     offSaleReason: z
-      .enum(['taken_off', 'sold_out'])
+      .enum(['taken_off', 'category_off', 'sold_out', 'ran_out', 'draft'])
       .nullable()
-      .describe('`taken_off` by a person, or `sold_out` by the count.'),
+      .describe(
+        '`taken_off` by a person, `category_off` with its category, `sold_out` by orders, `ran_out` by a typed count of 0, or `draft` for a new copy.',
+      ),
     backOnSaleAt: instant.nullable(),
     updatedAt: instant,
   })
@@ -59,10 +62,7 @@ export const menuItemChangeSchema = dishFields.partial().extend({
     .literal(true)
     .optional()
     .describe('Takes the dish off sale until the store opens on its next day.'),
-  expected: dishFields
-    .partial()
-    .optional()
-    .describe('What the editor saw in the fields it changes. 409 if any has changed since.'),
+  expected: expectedOf(dishFields),
 });
 export type MenuItemChange = z.infer<typeof menuItemChangeSchema>;
 

@@ -57,7 +57,10 @@ export type Display = z.infer<typeof displaySchema>;
 export const displayBoardSchema = z
   .object({
     storeName: name,
-    code: z.string().nullable().describe('The text to show as a QR; null while the queue is off.'),
+    code: z
+      .string()
+      .nullable()
+      .describe('The text to show as a QR; null while the queue is off or the store is closed.'),
     called: z
       .array(z.object({ number: z.int(), calledAt: instant }))
       .describe('The latest call first.'),

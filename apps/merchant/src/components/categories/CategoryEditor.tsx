@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { countOf, fields, nameKey, type Category } from '@roq/domain';
+import { countOf, fields, whyNameIsTaken, type Category } from '@roq/domain';
 import type { ReactElement } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { z } from 'zod';
@@ -16,10 +16,10 @@ interface CategoryEditorProps {
 export function CategoryEditor({ category, others, onClose }: CategoryEditorProps): ReactElement {
   const save = useSaveCategory(category?.id);
   const remove = useDeleteCategory();
-  const unused = fields.name.refine(
-    (name) => others.every((other) => nameKey(other.name) !== nameKey(name)),
-    'There is already a category with this name.',
-  );
+  const unused = fields.name.superRefine((name, context) => {
+    const why = whyNameIsTaken(name, others);
+    if (why) context.addIssue(why);
+  });
   const { control, handleSubmit } = useForm({
     defaultValues: { name: category?.name ?? '' },
     resolver: zodResolver(z.object({ name: unused })),

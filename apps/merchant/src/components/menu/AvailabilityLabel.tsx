@@ -6,7 +6,8 @@ import { StateLabel } from '@/components/ui';
 /** Draws nothing for a dish that is on sale with no count. */
 export function AvailabilityLabel({ dish }: { dish: Availability }): ReactElement | null {
   if (dish.backOnSaleAt) return <BackLabel at={dish.backOnSaleAt} />;
-  if (dish.offSaleReason === 'sold_out') return <StateLabel label="Sold out" tone="late" />;
+  const noneLeft = dish.offSaleReason === 'sold_out' || dish.offSaleReason === 'ran_out';
+  if (noneLeft) return <StateLabel label="Sold out" tone="late" />;
   if (!dish.onSale) return <StateLabel label="Off sale" tone="late" />;
   return dish.stock === null ? null : <StateLabel label={`${dish.stock} left`} tone="accent" />;
 }

@@ -21,7 +21,7 @@ export function CategorySheet({
 }: CategorySheetProps): ReactElement {
   const setOnSale = useSetCategoryOnSale(category.id);
   const onSale = dishes.filter((dish) => dish.onSale).length;
-  const takenOff = dishes.filter((dish) => dish.offSaleReason === 'taken_off').length;
+  const heldWithIt = dishes.filter((dish) => dish.offSaleReason === 'category_off').length;
 
   function open(href: Href): void {
     onClose();
@@ -59,11 +59,11 @@ export function CategorySheet({
             onPress={() => switchAll(false)}
           />
         )}
-        {takenOff > 0 && (
+        {heldWithIt > 0 && (
           <ListRow
             icon={CircleCheck}
             title="Put all back on sale"
-            detail="Sold-out dishes stay off."
+            detail="Dishes that were off before stay off."
             disabled={setOnSale.disabled}
             trailing={false}
             onPress={() => switchAll(true)}

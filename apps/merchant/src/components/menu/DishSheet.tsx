@@ -117,7 +117,7 @@ function OwnerActions({ dish, onLeave }: { dish: MenuItem; onLeave: () => void }
   async function editCopy(): Promise<void> {
     const copy = await duplicate.run(dish.id);
     if (!copy) return;
-    toast.success('Copied', { detail: 'The copy stays off sale until you switch it on.' });
+    toast.success('Copied', { detail: 'Customers see the copy once you switch it on.' });
     edit(copy.id);
   }
 

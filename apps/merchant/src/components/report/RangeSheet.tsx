@@ -1,6 +1,5 @@
-import { addDays, daysBetween, ENDS_TOO_EARLY, LIMITS, reportRangeSchema } from '@roq/domain';
+import { addDays, reportRangeProblem, reportRangeSchema, type DateRange } from '@roq/domain';
 import { useState, type ReactElement } from 'react';
-import type { DateRange } from '@/api/reports';
 import { Button, Choice, DateField, Row, Sheet } from '@/components/ui';
 
 function shortcuts(today: string): (DateRange & { label: string })[] {
@@ -15,15 +14,6 @@ function shortcuts(today: string): (DateRange & { label: string })[] {
   ];
 }
 
-function problemWith({ from, to }: DateRange): string | undefined {
-  const malformed = reportRangeSchema.safeParse({ from, to }).error;
-  if (malformed) return malformed.issues[0]?.message;
-  if (to < from) return ENDS_TOO_EARLY;
-  if (daysBetween(from, to) >= LIMITS.reportDays) {
-    return `A report covers at most ${LIMITS.reportDays} days.`;
-  }
-}
-
 interface RangeSheetProps {
   initial: DateRange;
   today: string;
@@ -33,7 +23,8 @@ interface RangeSheetProps {
 
 export function RangeSheet({ initial, today, onChoose, onClose }: RangeSheetProps): ReactElement {
   const [range, setRange] = useState(initial);
-  const problem = problemWith(range);
+  const problem =
+    reportRangeSchema.safeParse(range).error?.issues[0]?.message ?? reportRangeProblem(range);
   return (
     <Sheet
       title="Choose the days"

@@ -1,6 +1,6 @@
-import { addDays } from '@roq/domain';
+import { addDays, type DateRange } from '@roq/domain';
 import { useState, type ReactElement } from 'react';
-import { useExportSpendCsv, useSpendReport, type DateRange } from '@/api/reports';
+import { useExportSpendCsv, useSpendReport } from '@/api/reports';
 import { useIsOwner } from '@/api/store';
 import { useToday } from '@/api/time';
 import { Button, Loaded, Screen, Segments } from '@/components/ui';

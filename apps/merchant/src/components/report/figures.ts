@@ -3,10 +3,10 @@ import {
   daysBetween,
   formatDate,
   formatMoney,
+  type DateRange,
   type SpendFigures,
   type SpendReport,
 } from '@roq/domain';
-import type { DateRange } from '@/api/reports';
 
 const NO_FIGURE = '–';
 

@@ -1,10 +1,9 @@
-import { parseCode } from '@roq/domain';
+import { notAPickupCode, parseCode } from '@roq/domain';
 
 /** Why a scanned text cannot be a pickup code, or null when only the server can tell. */
 export function whyNotPickupCode(scanned: string): string | null {
-  const kind = parseCode(scanned)?.kind;
-  if (kind === 'order') return null;
-  return kind ? `That is a ${kind} code, not a pickup code.` : 'That is not a pickup code.';
+  const code = parseCode(scanned);
+  return code?.kind === 'order' ? null : notAPickupCode(code);
 }
 
 /** A camera loses a code for a few frames when the hand that holds it shakes. */
