@@ -66,7 +66,7 @@ test('the owner changes the store, its hours and its staff, and then deletes it'
     await page.getByLabel('Every day closes').fill('02:00');
     await button(page, 'Save').click();
     await page.getByRole('switch', { name: 'Delivery' }).filter({ visible: true }).click();
-    await button(page, /^Notify ahead/).click();
+    await button(page, /^Notify customer when 3 ahead/).click();
     await button(page, 'Increase parties').click();
     await button(page, 'Save').click();
     await button(page, 'Replace the code').click();

@@ -1,4 +1,4 @@
-import type { Me, Order, QueueTicket, Role, Store, StoreStatus } from '@roq/domain';
+import type { Me, Order, QueueTicket, Role, Store, StoreStatus, Table } from '@roq/domain';
 
 const createdAt = '2027-01-08T12:00:00.000Z';
 
@@ -103,6 +103,18 @@ export function aTicket(changes: Partial<QueueTicket> = {}): QueueTicket {
     firstCalledAt: null,
     calledAt: null,
     closedAt: null,
+    ...changes,
+  };
+}
+
+export function aTable(changes: Partial<Table> = {}): Table {
+  return {
+    id: 'table-7',
+    storeId: 'store',
+    version: 1,
+    name: '7',
+    code: 'CODE',
+    party: null,
     ...changes,
   };
 }

@@ -1,4 +1,4 @@
-import { act, cleanup } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { queryClient } from '@/api/queryClient';
 import { useConnection } from '@/stores/connection';
@@ -7,6 +7,11 @@ import { beginSession, chooseServer, endSession } from '@/stores/session';
 /** Lets timers and the answers that they wait for run. `renderApp` turns fake timers on. */
 export function pass(milliseconds = 0) {
   return act(() => jest.advanceTimersByTimeAsync(milliseconds));
+}
+
+export async function tap(name: string | RegExp, role = 'button') {
+  await fireEvent.press(screen.getByRole(role, { name }));
+  await pass(50);
 }
 
 /** The whole routed app, talking to the fake server. */

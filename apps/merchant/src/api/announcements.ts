@@ -3,6 +3,7 @@ import { api } from './client';
 import { useAction, type Action } from './useAction';
 
 type NewAnnouncement = InputOf<Routes['announcements']['create']>['body'];
+type AnnouncementChange = InputOf<Routes['announcements']['update']>['body'];
 
 export function useAddAnnouncement(): Action<NewAnnouncement, Announcement> {
   return useAction({
@@ -11,7 +12,7 @@ export function useAddAnnouncement(): Action<NewAnnouncement, Announcement> {
   });
 }
 
-export function useChangeAnnouncement(id: string): Action<Partial<NewAnnouncement>, Announcement> {
+export function useChangeAnnouncement(id: string): Action<AnnouncementChange, Announcement> {
   return useAction({
     send: (body) => api.announcements.update({ params: { id }, body }),
     saves: 'announcement',

@@ -21,6 +21,10 @@ export function useAcceptInvite(): Action<string, Member> {
   });
 }
 
+export function useLeaveStore(): Action<void, Member> {
+  return useAction({ send: () => api.members.leave(), onSuccess: refreshMe });
+}
+
 export function useUpdateStore(): Action<StoreChange, Store> {
   const id = useMembership(({ store }) => store.id);
   return useAction({ send: (body) => api.stores.update({ params: { id }, body }), saves: 'store' });

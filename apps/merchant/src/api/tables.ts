@@ -9,6 +9,7 @@ import {
   type TableBill,
   type TableRange,
 } from '@roq/domain';
+import { toast } from '@/lib/toast';
 import { api } from './client';
 import { useOpenOrders, useTables } from './lists';
 import { queryClient } from './queryClient';
@@ -54,8 +55,12 @@ export function useCheckOutTable(): Action<FloorTable, Checkout> {
       putRecords('table', [table]);
       if (ticket) putRecords('ticket', [ticket]);
     },
-    onError: ({ code }) => {
+    onError: ({ code, details }) => {
       void queryClient.invalidateQueries({ queryKey: keys.list('order') });
+      // With no rounds left there is no bill to show the refusal on, and it would pass for a success.
+      if (Array.isArray(details?.orders) && details.orders.length === 0) {
+        toast.error('Already updated', { detail: 'Another device has closed or moved this bill.' });
+      }
       return code !== 'unreachable';
     },
   });

@@ -7,6 +7,7 @@ import { useMember } from '@/api/store';
 import { Button, confirm, ListRow, RowGroup, Screen, SectionHeading } from '@/components/ui';
 import { useSession } from '@/stores/session';
 import { InsecureNotice } from './InsecureNotice';
+import { Membership } from './Membership';
 import { PasskeyList } from './PasskeyList';
 
 async function askAndSignOut(): Promise<void> {
@@ -32,6 +33,7 @@ export function AccountScreen(): ReactElement {
         <ListRow icon={CircleUser} title={email} detail={role === 'owner' ? 'Owner' : 'Staff'} />
         <ListRow icon={Server} title={serverUrl} detail="Server" />
       </RowGroup>
+      <Membership />
       <SectionHeading title="Passkeys" />
       <InsecureNotice />
       <PasskeyList />

@@ -63,10 +63,11 @@ export function AnnouncementEditor({
       photo: entry.photoUrl,
       current: existing?.photoUrl ?? null,
       onUploaded: setPhoto,
-      save: (photoUrl) =>
-        existing
-          ? change.run(changesTo(existing, { ...entry, photoUrl }).changes)
-          : add.run({ ...entry, photoUrl }),
+      save: (photoUrl) => {
+        if (!existing) return add.run({ ...entry, photoUrl });
+        const { changes, expected } = changesTo(existing, { ...entry, photoUrl });
+        return change.run({ ...changes, expected });
+      },
     });
     if (saved) leave();
   });

@@ -6,6 +6,7 @@ import { ClashNotice, type ClashNoticeProps } from './ClashNotice';
 interface SaveOrSettleProps<Values> extends ClashNoticeProps<Values> {
   label?: string;
   busy: boolean;
+  disabled?: boolean;
   onSave: () => void;
 }
 
@@ -13,10 +14,13 @@ interface SaveOrSettleProps<Values> extends ClashNoticeProps<Values> {
 export function SaveOrSettle<Values>({
   label = 'Save',
   busy,
+  disabled,
   onSave,
   ...notice
 }: SaveOrSettleProps<Values>): ReactElement {
   const offline = useOffline();
   if (!busy && notice.clashes.fields.length > 0) return <ClashNotice {...notice} />;
-  return <Button large label={label} loading={busy} disabled={offline} onPress={onSave} />;
+  return (
+    <Button large label={label} loading={busy} disabled={offline || disabled} onPress={onSave} />
+  );
 }

@@ -12,7 +12,7 @@ export const OrderCard = memo(function OrderCard({ order }: { order: Order }): R
       order={order}
       testID={`order-${order.number}`}
       onOpen={() => router.navigate(`/orders/${order.id}`)}
-      action={<StepButton order={order} style={styles.step} />}
+      action={<StepButton staysOnBill order={order} style={styles.step} />}
     />
   );
 });

@@ -4,6 +4,7 @@ import MessageSquareWarning from 'lucide-react-native/icons/message-square-warni
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useMoney } from '@/api/store';
+import { useStoreTime } from '@/api/time';
 import { Card, Column, Icon, Row, Tappable, TearLine, Text } from '@/components/ui';
 import { makeStyles, radius, space, useLargeText } from '@/theme';
 import { waitingSince } from './board';
@@ -64,10 +65,22 @@ export function OrderTicket({
       <TearLine />
       <Row wrap justify="space-between" style={styles.foot}>
         {!action && <Text variant="strong">Total</Text>}
-        <Text variant="numberLarge">{money(order.totalCents)}</Text>
+        <Column gap="none">
+          <Text variant="numberLarge">{money(order.totalCents)}</Text>
+          {onOpen && <OrderTime at={order.createdAt} />}
+        </Column>
         {action}
       </Row>
     </Card>
+  );
+}
+
+function OrderTime({ at }: { at: string }): ReactElement {
+  const { time } = useStoreTime();
+  return (
+    <Text variant="caption" tone="quiet">
+      {`Ordered ${time(at)}`}
+    </Text>
   );
 }
 

@@ -2,6 +2,7 @@ import { nextStep, ORDER_STATE_LABELS, type Order } from '@roq/domain';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useAdvanceOrder } from '@/api/orderActions';
+import { openBill } from '@/components/tables/links';
 import { Button, type ButtonProps } from '@/components/ui';
 import { haptics } from '@/device/haptics';
 import { useOffline } from '@/stores/connection';
@@ -12,13 +13,20 @@ interface StepButtonProps extends Pick<ButtonProps, 'large' | 'grow' | 'style'> 
   order: Order;
   /** In place of the step's own word, when that step archives the order. */
   checkoutLabel?: string;
+  /** A table's ready round leads to the bill, since checking it out would take it off that bill. */
+  staysOnBill?: boolean;
 }
 
 /**
  * Moves an order one step on. After any change of state it rests, so that a tap meant for the last
  * step never lands on the next one.
  */
-export function StepButton({ order, checkoutLabel, ...look }: StepButtonProps): ReactElement {
+export function StepButton({
+  order,
+  checkoutLabel,
+  staysOnBill,
+  ...look
+}: StepButtonProps): ReactElement {
   const offline = useOffline();
   const advance = useAdvanceOrder();
   const resting = useJustChanged(order.id, order.state);
@@ -30,6 +38,12 @@ export function StepButton({ order, checkoutLabel, ...look }: StepButtonProps): 
     const label = order.state === 'archived' ? 'Checked out' : ORDER_STATE_LABELS[order.state];
     const icon = order.state === 'cancelled' ? undefined : Check;
     return <Button {...look} disabled variant="outline" icon={icon} label={label} onPress={noop} />;
+  }
+  const { tableId } = order;
+  if (staysOnBill && tableId && step.checksOut) {
+    return (
+      <Button {...look} variant="outline" label="Table's bill" onPress={() => openBill(tableId)} />
+    );
   }
   return (
     <Button

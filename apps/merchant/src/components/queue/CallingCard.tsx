@@ -49,8 +49,13 @@ function CurrentNumber({ ticket }: { ticket: QueueTicket | undefined }): ReactEl
   );
 }
 
+interface CallingCardProps {
+  tickets: QueueTicket[];
+  onSeat: (ticket: QueueTicket) => void;
+}
+
 /** The current number beside the code, and under it any earlier calls that are still open. */
-export function CallingCard({ tickets }: { tickets: QueueTicket[] }): ReactElement {
+export function CallingCard({ tickets, onSeat }: CallingCardProps): ReactElement {
   const current = currentTicket(tickets);
   const earlier = calledTickets(tickets).slice(1);
   const { width } = useWindowDimensions();
@@ -64,7 +69,9 @@ export function CallingCard({ tickets }: { tickets: QueueTicket[] }): ReactEleme
           <CurrentNumber ticket={current} />
           <QueueCode size={codeSize} />
         </Row>
-        {current?.state === 'called' && <CalledActions key={current.id} ticket={current} />}
+        {current?.state === 'called' && (
+          <CalledActions key={current.id} ticket={current} onSeat={onSeat} />
+        )}
       </Card>
       {earlier.length > 0 && <SectionHeading title="Also called" count={earlier.length} />}
       {earlier.map((ticket) => (
@@ -76,7 +83,7 @@ export function CallingCard({ tickets }: { tickets: QueueTicket[] }): ReactEleme
             </Text>
             <SinceCall ticket={ticket} />
           </Row>
-          <CalledActions ticket={ticket} />
+          <CalledActions ticket={ticket} onSeat={onSeat} />
         </Card>
       ))}
     </Column>

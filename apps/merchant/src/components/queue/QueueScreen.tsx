@@ -15,6 +15,7 @@ import { CallNextBar } from './CallNextBar';
 import { WalkInSheet } from './PartySheets';
 import { MissingSpend, QueueClosedBanner } from './QueueNotices';
 import { TapShield } from './TapShield';
+import { SeatSheet } from './SeatSheet';
 import { TicketList } from './TicketList';
 import { WaitingSheet } from './WaitingSheet';
 
@@ -24,16 +25,22 @@ function buttonLayout(tickets: QueueTicket[]): string {
   return [...calledTickets(tickets).map(({ id }) => id), skipped.length].join();
 }
 
+/** The ticket of a sheet, which closes when it leaves `among` and does not reopen if it returns. */
+function useChosen(among: QueueTicket[]): [QueueTicket | undefined, (id: string | null) => void] {
+  const [chosenId, setChosenId] = useState<string | null>(null);
+  const chosen = among.find(({ id }) => id === chosenId);
+  if (chosenId && !chosen) setChosenId(null);
+  return [chosen, setChosenId];
+}
+
 function QueueBoard({ tickets, split }: { tickets: QueueTicket[]; split: boolean }): ReactElement {
   const [spendId, setSpendId] = useState<string | null>(null);
-  const [chosenId, setChosenId] = useState<string | null>(null);
   const line = waitingLine(tickets);
-  const chosen = line.find(({ id }) => id === chosenId);
-  // Its sheet closes when the ticket leaves the line, and must not reopen if it is restored.
-  if (chosenId && !chosen) setChosenId(null);
+  const [chosen, choose] = useChosen(line);
+  const [seating, seat] = useChosen(calledTickets(tickets));
 
   function open({ id, state, spendCents }: QueueTicket): void {
-    if (state === 'waiting') setChosenId(id);
+    if (state === 'waiting') choose(id);
     else if (state === 'served' && spendCents === null) setSpendId(id);
     else router.push(`/tickets/${id}`);
   }
@@ -41,7 +48,7 @@ function QueueBoard({ tickets, split }: { tickets: QueueTicket[]; split: boolean
   const calling = (
     <Column>
       <QueueClosedBanner />
-      <CallingCard tickets={tickets} />
+      <CallingCard tickets={tickets} onSeat={({ id }) => seat(id)} />
     </Column>
   );
   const callNext = (
@@ -69,7 +76,8 @@ function QueueBoard({ tickets, split }: { tickets: QueueTicket[]; split: boolean
         </View>
       </TapShield>
       {!split && callNext}
-      {chosen && <WaitingSheet ticket={chosen} onClose={() => setChosenId(null)} />}
+      {chosen && <WaitingSheet ticket={chosen} onClose={() => choose(null)} />}
+      {seating && <SeatSheet ticket={seating} onClose={() => seat(null)} />}
       {spendId && <SpendSheet walk ticketId={spendId} onClose={() => setSpendId(null)} />}
     </>
   );

@@ -26,6 +26,7 @@ import { useOffline } from '@/stores/connection';
 import { CalledActions } from './CalledActions';
 import { CorrectPartySheet } from './PartySheets';
 import { RestoreButton } from './RestoreButton';
+import { SeatSheet } from './SeatSheet';
 import { TapShield } from './TapShield';
 import { partyWords, stateOf } from './ticketWords';
 import { WaitingActions } from './WaitingActions';
@@ -133,6 +134,16 @@ function ServedActions({ ticket }: { ticket: QueueTicket }): ReactElement {
   );
 }
 
+function SeatingActions({ ticket }: { ticket: QueueTicket }): ReactElement {
+  const [seating, setSeating] = useState(false);
+  return (
+    <>
+      <CalledActions ticket={ticket} onSeat={() => setSeating(true)} />
+      {seating && <SeatSheet ticket={ticket} onClose={() => setSeating(false)} />}
+    </>
+  );
+}
+
 /** A ticket of any day. */
 export function TicketScreen({ id }: { id: string }): ReactElement {
   const query = useTicket(id);
@@ -155,7 +166,7 @@ export function TicketScreen({ id }: { id: string }): ReactElement {
         ticket && (
           <TapShield watch={ticket.state}>
             {ticket.state === 'waiting' && <WaitingActions ticket={ticket} />}
-            {ticket.state === 'called' && <CalledActions ticket={ticket} />}
+            {ticket.state === 'called' && <SeatingActions ticket={ticket} />}
             {ticket.state === 'served' && <ServedActions ticket={ticket} />}
             {ticket.state === 'skipped' && <RestoreButton large ticket={ticket} />}
           </TapShield>

@@ -1,16 +1,11 @@
 import { Refusal, routes } from '@roq/domain';
 import { page, server } from '@test/fakeServer';
 import { aTicket } from '@test/records';
-import { pass, renderApp } from '@test/renderApp';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { pass, renderApp, tap } from '@test/renderApp';
+import { screen } from '@testing-library/react-native';
 import { speaker } from '@/device/sound';
 import { becomeDisplay, stopBeingDisplay } from '@/stores/display';
 import { chooseServer } from '@/stores/session';
-
-async function tap(name: string | RegExp) {
-  await fireEvent.press(screen.getByRole('button', { name }));
-  await pass(50);
-}
 
 function called(number) {
   const calledAt = new Date().toISOString();
@@ -42,6 +37,24 @@ test('a call with no answer is retried under its key, until the line has moved',
     .map(({ headers }) => headers['Idempotency-Key']);
   expect(retry).toBe(first);
   expect(next).not.toBe(first);
+});
+
+test('a party that was called, skipped and restored is called under a new key', async () => {
+  server.on(routes.tickets.list, () => page([aTicket({ number: 1 })]));
+  await renderApp('/queue');
+  await tap('Call next · 1');
+  server.sockets[0].receive({
+    type: 'ticket',
+    data: { ...called(1), state: 'waiting', version: 4 },
+  });
+  await pass(100);
+  await pass(1000);
+  await tap('Call next · 1');
+
+  const keys = server
+    .sentTo(routes.tickets.callNext)
+    .map(({ headers }) => headers['Idempotency-Key']);
+  expect(new Set(keys).size).toBe(2);
 });
 
 test('the keypad needs no screen keyboard, and a save with no answer can be tried again', async () => {

@@ -1,28 +1,32 @@
-import { hoursSchema, type WeekdayHours } from '@roq/domain';
-import { useState, type ReactElement } from 'react';
+import { hoursSchema } from '@roq/domain';
+import type { ReactElement } from 'react';
+import { z } from 'zod';
 import { useStore } from '@/api/store';
 import { useUpdateStore } from '@/api/storeActions';
+import { SaveOrSettle } from '@/components/forms/SaveOrSettle';
+import { useLeaveEditor } from '@/components/forms/useLeaveEditor';
+import { useSharedForm } from '@/components/forms/useSharedForm';
 import { HoursEditor } from '@/components/store/HoursEditor';
-import { Button, Screen, Text, useUnsavedGuard } from '@/components/ui';
-import { goBack } from '@/lib/navigation';
+import { weekWords } from '@/components/store/weeklyHours';
+import { Screen, Text } from '@/components/ui';
 import { toast } from '@/lib/toast';
-import { useLeave } from '@/lib/useLeave';
+
+const schema = z.object({ hours: hoursSchema });
 
 export function HoursScreen(): ReactElement {
   const store = useStore();
   const update = useUpdateStore();
-  const leave = useLeave(() => goBack('/settings'));
-  const [edited, setEdited] = useState<WeekdayHours[] | null>(null);
-  const release = useUnsavedGuard(edited !== null);
-  const hours = edited ?? store.hours;
-  const error = hoursSchema.safeParse(hours).error?.issues[0]?.message;
+  // The database reorders an entry's keys, which the form would take for a change.
+  const saved = store.hours.map(({ weekday, open, close }) => ({ weekday, open, close }));
+  const { form, values, dirty, saving, clashes } = useSharedForm({ hours: saved }, schema);
+  const { left, leave } = useLeaveEditor(dirty, '/settings');
+  const error = schema.safeParse(values).error?.issues[0]?.message;
 
-  async function save(): Promise<void> {
-    if (!(await update.run({ hours }))) return;
+  const save = form.handleSubmit(async ({ hours }) => {
+    if (!(await update.run({ hours, expected: { hours: saved } }))) return;
     toast.success('Opening hours saved');
-    release();
     leave();
-  }
+  });
 
   return (
     <Screen
@@ -35,17 +39,17 @@ export function HoursScreen(): ReactElement {
               {error}
             </Text>
           )}
-          <Button
-            large
-            label="Save"
-            loading={update.pending}
-            disabled={update.disabled || error !== undefined}
-            onPress={save}
+          <SaveOrSettle
+            clashes={clashes}
+            describe={(_, { hours }) => ['The week', weekWords(hours)]}
+            busy={saving || left}
+            disabled={error !== undefined}
+            onSave={save}
           />
         </>
       }
     >
-      <HoursEditor value={hours} onChange={setEdited} />
+      <HoursEditor value={values.hours} onChange={(hours) => form.setValue('hours', hours)} />
     </Screen>
   );
 }

@@ -4,6 +4,10 @@ import { useStore } from '@/api/store';
 import { useUpdateStore } from '@/api/storeActions';
 import { Button, Row, Sheet, Stepper, Text } from '@/components/ui';
 
+export function notifyTitle(ahead: number): string {
+  return `Notify customer when ${ahead} ahead`;
+}
+
 export function notifyWords(ahead: number): string {
   if (ahead === 0) return 'Nobody is told before their call';
   const who = ahead === 1 ? 'party in line is' : `${ahead} parties in line are`;
@@ -16,7 +20,7 @@ export function NotifyAheadSheet({ onClose }: { onClose: () => void }): ReactEle
   const [ahead, setAhead] = useState(saved);
   return (
     <Sheet
-      title="Notify ahead"
+      title={notifyTitle(ahead)}
       onClose={onClose}
       footer={
         <Button

@@ -12,7 +12,7 @@ import { ReplaceCodeRow } from '@/components/queue/ReplaceCodeRow';
 import { ServiceSwitches } from '@/components/store/ServiceSwitches';
 import { ListRow, RowGroup, Screen, SectionHeading } from '@/components/ui';
 import { DeleteStoreSheet } from './DeleteStoreSheet';
-import { NotifyAheadSheet, notifyWords } from './NotifyAheadSheet';
+import { NotifyAheadSheet, notifyTitle, notifyWords } from './NotifyAheadSheet';
 
 export function SettingsScreen(): ReactElement {
   const { capacity, currency, timeZone, queueNotifyAhead } = useStore();
@@ -53,7 +53,7 @@ export function SettingsScreen(): ReactElement {
       <RowGroup>
         <ListRow
           icon={BellRing}
-          title="Notify ahead"
+          title={notifyTitle(queueNotifyAhead)}
           detail={notifyWords(queueNotifyAhead)}
           onPress={() => setSheet('notify')}
         />

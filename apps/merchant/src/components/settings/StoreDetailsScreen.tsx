@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { countOf, storeSchema } from '@roq/domain';
+import { countOf, storeSchema, type ErrorCode } from '@roq/domain';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTimeZoneImpact } from '@/api/settings';
@@ -19,6 +19,8 @@ const schema = storeSchema
   .pick({ name: true, timeZone: true, currency: true })
   .extend({ capacity: typedCount(storeSchema.shape.capacity) });
 
+const CURRENCY_REFUSALS: unknown[] = ['currency_fixed', 'prices_do_not_fit'] satisfies ErrorCode[];
+
 function confirmZone(bookings: number): Promise<boolean> {
   const shifted =
     bookings === 0
@@ -34,7 +36,7 @@ function confirmZone(bookings: number): Promise<boolean> {
 function confirmCurrency(currency: string): Promise<boolean> {
   return confirm({
     title: `Change the currency to ${currency}?`,
-    message: 'Prices are not converted, so check every dish afterwards.',
+    message: 'Every price keeps its number, with no exchange rate. Check the menu afterwards.',
     confirmLabel: 'Change',
   });
 }
@@ -97,8 +99,8 @@ export function StoreDetailsScreen(): ReactElement {
             onChange={onChange}
             hint="It cannot be changed after the first order or spend."
             error={
-              update.error?.code === 'currency_fixed' && value !== currency
-                ? update.error.message
+              CURRENCY_REFUSALS.includes(update.error?.code) && value !== currency
+                ? update.error?.message
                 : undefined
             }
           />

@@ -9,6 +9,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useIsOwner } from '@/api/store';
 import { ListRow, RowGroup, Screen, SectionHeading, type Glyph } from '@/components/ui';
+import { useAccount } from '@/stores/account';
 
 interface Place {
   href: Href;
@@ -48,15 +49,12 @@ const STORE: Place[] = [
   },
 ];
 
-const DEVICE: Place[] = [
-  {
-    href: '/alerts',
-    icon: BellRing,
-    title: 'Alerts',
-    detail: 'Sound, notifications and connection',
-  },
-  { href: '/account', icon: CircleUser, title: 'Account', detail: 'Passkeys and signing out' },
-];
+const ALERTS: Place = {
+  href: '/alerts',
+  icon: BellRing,
+  title: 'Alerts',
+  detail: 'Sound, notifications and connection',
+};
 
 function Places({ places }: { places: Place[] }): ReactElement {
   const isOwner = useIsOwner();
@@ -78,12 +76,14 @@ function Places({ places }: { places: Place[] }): ReactElement {
 }
 
 export function MoreScreen(): ReactElement {
+  const invitedBy = useAccount(({ me }) => me?.invites[0]?.storeName);
+  const detail = invitedBy ? `An invite from ${invitedBy}` : 'Passkeys and signing out';
   return (
     <Screen title="More">
       <SectionHeading title="The store" />
       <Places places={STORE} />
       <SectionHeading title="This device" />
-      <Places places={DEVICE} />
+      <Places places={[ALERTS, { href: '/account', icon: CircleUser, title: 'Account', detail }]} />
     </Screen>
   );
 }

@@ -62,7 +62,12 @@ export function SpendForm({
   function meaning(): string {
     if (cents === 0) return 'They spent nothing';
     if (!cents) return 'Not recorded';
-    return `${money(centsEach(cents, ticket.partySize) ?? 0)} a guest`;
+    const each = `${money(centsEach(cents, ticket.partySize) ?? 0)} a guest`;
+    const { recorded } = spend;
+    return joinFacts(
+      each,
+      recorded !== null && recorded !== cents && `replaces ${money(recorded)}`,
+    );
   }
 
   return (

@@ -35,7 +35,7 @@ export function useSpendEntry(
   const usual = useUsualSpend();
   // Not the ticket's live amount: only one that this user has been shown may be replaced.
   const [recorded, setRecorded] = useState(ticket.spendCents);
-  const [entry, setEntry] = useState(() => entryOf(recorded ?? offeredCents ?? null, currency));
+  const [entry, setEntry] = useState(() => entryOf(offeredCents ?? recorded, currency));
   const [vouchedFor, vouchFor] = useState<number | null>(null);
   const [setback, setSetback] = useState<Setback | null>(null);
 

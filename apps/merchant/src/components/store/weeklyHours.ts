@@ -1,4 +1,4 @@
-import type { WeekdayHours } from '@roq/domain';
+import { WEEKDAYS, type WeekdayHours } from '@roq/domain';
 
 export interface Span {
   open: string;
@@ -50,4 +50,14 @@ export function withSecondSpan({ open, close }: Span): Span[] {
 export function spanNote({ open, close }: Span): string | undefined {
   if (open === close) return 'Open for 24 hours';
   return close < open && close !== '00:00' ? 'Closes after midnight' : undefined;
+}
+
+/** "Every day 11:00–22:00", or "Mon closed; Tue 11:00–14:00, 17:00–22:00; ...". */
+export function weekWords(hours: WeekdayHours[]): string {
+  const dayWords = (day: number): string =>
+    spansOn(hours, day)
+      .map(({ open, close }) => `${open}–${close}`)
+      .join(', ') || 'closed';
+  if (isSameEveryDay(hours)) return `Every day ${dayWords(0)}`;
+  return MONDAY_FIRST.map((day) => `${WEEKDAYS[day]?.slice(0, 3)} ${dayWords(day)}`).join('; ');
 }

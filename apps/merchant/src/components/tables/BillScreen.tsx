@@ -24,6 +24,11 @@ function Round({ order }: { order: Order }): ReactElement {
   return <OrderTicket order={order} onOpen={() => router.navigate(`/orders/${order.id}`)} />;
 }
 
+/** A spend from before the last rounds would stand in for them too, and hide them from the day. */
+function asksForSpend({ ticket, ticketBillCents }: Checkout): boolean {
+  return ticket !== null && (ticket.spendCents === null || ticket.spendCents < ticketBillCents);
+}
+
 /** One table: its rounds and what they come to. */
 export function BillScreen({ tableId }: { tableId: string }): ReactElement {
   const { money } = useMoney();
@@ -39,7 +44,7 @@ export function BillScreen({ tableId }: { tableId: string }): ReactElement {
     toast.success(`${tableLabel(checkout.table.name)} checked out`, {
       detail: money(checkout.totalCents),
     });
-    if (checkout.ticket?.spendCents === null) setPaid(checkout);
+    if (asksForSpend(checkout)) setPaid(checkout);
     else leave();
   }
 
@@ -84,7 +89,7 @@ export function BillScreen({ tableId }: { tableId: string }): ReactElement {
       {paid?.ticket && (
         <SpendSheet
           ticketId={paid.ticket.id}
-          initialCents={paid.totalCents}
+          initialCents={paid.ticketBillCents || undefined}
           onClose={() => {
             setPaid(null);
             leave();

@@ -3,7 +3,7 @@ import { useMoney } from '@/api/store';
 import { useFreeTable, type FloorTable } from '@/api/tables';
 import { useStoreTime } from '@/api/time';
 import { Button, Card, Column, confirm, Row, StateLabel, TearLine, Text } from '@/components/ui';
-import { partyWords, progressOf } from './tableWords';
+import { seatedWords, progressOf } from './tableWords';
 import { TimeAtTable } from './TimeAtTable';
 
 interface BillSummaryProps {
@@ -51,7 +51,7 @@ export function BillSummary({ bill, since, onFreed }: BillSummaryProps): ReactEl
         <>
           <TearLine />
           <Row wrap justify="space-between">
-            <Text variant="strong">{partyWords(bill.party)}</Text>
+            <Text variant="strong">{seatedWords(bill.party)}</Text>
             <Button
               variant="outline"
               label="Free table"

@@ -7,7 +7,7 @@ import { useSavedDraft } from '@/components/entry/drafts';
 import { Card, Column, Icon, Row, StateLabel, Text } from '@/components/ui';
 import { makeStyles, space } from '@/theme';
 import { openBill, openNewRound } from './links';
-import { partyWords, progressOf } from './tableWords';
+import { seatedWords, progressOf } from './tableWords';
 import { TimeAtTable } from './TimeAtTable';
 
 const EDGES = {
@@ -46,7 +46,7 @@ export function FloorSquare({ bill }: { bill: FloorTable }): ReactElement {
         </Row>
         {party && (
           <Text variant="caption" tone="quiet">
-            {partyWords(party)}
+            {seatedWords(party)}
           </Text>
         )}
       </Column>

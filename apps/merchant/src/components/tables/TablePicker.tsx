@@ -1,11 +1,11 @@
 import type { Table } from '@roq/domain';
 import type { ReactElement } from 'react';
-import { useFloor } from '@/api/tables';
+import { useFloor, type FloorTable } from '@/api/tables';
 import { Choice, Loaded, Row, Text } from '@/components/ui';
 
 interface TablePickerProps {
   selectedId?: string | null;
-  onPick: (table: Table) => void;
+  onPick: (table: Table, bill: FloorTable) => void;
   /** Occupied tables stay in their places, and cannot be picked. */
   freeOnly?: boolean;
   disabled?: boolean;
@@ -25,15 +25,15 @@ export function TablePicker({
             <Text tone="quiet">No table is free right now.</Text>
           )}
           <Row wrap role="radiogroup" aria-label="Table">
-            {floor.map(({ table, occupiedSince }) => (
+            {floor.map((bill) => (
               <Choice
-                key={table.id}
+                key={bill.table.id}
                 role="radio"
-                label={table.name}
-                detail={occupiedSince ? 'in use' : undefined}
-                selected={table.id === selectedId}
-                disabled={disabled || (freeOnly && occupiedSince !== null)}
-                onPress={() => onPick(table)}
+                label={bill.table.name}
+                detail={bill.occupiedSince ? 'in use' : undefined}
+                selected={bill.table.id === selectedId}
+                disabled={disabled || (freeOnly && bill.occupiedSince !== null)}
+                onPress={() => onPick(bill.table, bill)}
               />
             ))}
           </Row>

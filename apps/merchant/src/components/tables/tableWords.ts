@@ -7,7 +7,7 @@ export function stayLength(since: string, now: number): string {
   return `${Math.floor(minutes / 60)} h ${String(minutes % 60).padStart(2, '0')}`;
 }
 
-export function partyWords({ number, partySize }: NonNullable<Table['party']>): string {
+export function seatedWords({ number, partySize }: NonNullable<Table['party']>): string {
   return `No. ${number} · Party of ${partySize}`;
 }
 

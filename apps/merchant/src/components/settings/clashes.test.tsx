@@ -1,0 +1,46 @@
+import { alreadyUpdated, routes } from '@roq/domain';
+import { page, server } from '@test/fakeServer';
+import { aMe, aStore } from '@test/records';
+import { pass, renderApp, tap } from '@test/renderApp';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+test('hours that another device saved first are shown before they can be replaced', async () => {
+  const everyDay = (close) =>
+    [0, 1, 2, 3, 4, 5, 6].map((weekday) => ({ open: '10:00', close, weekday }));
+  let store = aStore({ hours: everyDay('20:00') });
+  server.on(routes.auth.me, () => ({ ...aMe(), store }));
+  server.on(routes.stores.update, () => {
+    store = aStore({ hours: everyDay('22:00'), version: 2 });
+    throw alreadyUpdated(store);
+  });
+  await renderApp('/settings/hours');
+  await tap('Every day: add a second span');
+  await tap('Save');
+  expect(screen.getByText('Theirs: Every day 10:00–22:00')).toBeOnTheScreen();
+  await tap('Keep mine');
+  await tap('Save');
+  expect(server.sentTo(routes.stores.update).map(({ body }) => body.expected)).toEqual([
+    { hours: everyDay('20:00') },
+    { hours: everyDay('22:00') },
+  ]);
+});
+
+test("an announcement's save names the text that it replaces", async () => {
+  const fields = {
+    title: 'News',
+    body: 'Soup',
+    startsOn: '2027-01-08',
+    endsOn: null,
+    photoUrl: null,
+  };
+  const news = { ...fields, id: 'news', version: 1, published: false, sentAt: null };
+  server.on(routes.announcements.list, () => page([news]));
+  await renderApp('/announcements/news');
+  await fireEvent.changeText(screen.getByLabelText('Text'), 'Stew');
+  await pass(50);
+  await tap('Save');
+  expect(server.sentTo(routes.announcements.update)[0].body).toEqual({
+    body: 'Stew',
+    expected: { body: 'Soup' },
+  });
+});
