@@ -1,7 +1,8 @@
 import type { QueueTicket } from '../schemas/queue';
-import { MINUTE } from './time';
+import { HOUR, MINUTE } from './time';
 
-export const PACE_WINDOW = 90 * MINUTE;
+/** Most of a sitting: a small room makes too few calls in less to give a steady pace. */
+export const PACE_WINDOW = 3 * HOUR;
 export const PACE_CALLS = 60;
 const FEWEST_GAPS = 3;
 
