@@ -12,6 +12,8 @@ export default defineConfig({
     launchOptions,
     viewport: PHONE,
     permissions: ['notifications'],
+    // `page.route` does not see what a worker answers. offline.spec.ts allows it.
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
   },
 });

@@ -6,6 +6,7 @@ import { useStoreLink } from '@/realtime/useStoreLink';
 import { useAccount } from '@/stores/account';
 import { useWidthClass } from '@/theme';
 import { SideRail } from './NavigationBar';
+import { NewBuildBar } from './NewBuildBar';
 import { OfflineBanner } from './OfflineBanner';
 
 interface ConsoleFrameProps {
@@ -27,6 +28,7 @@ function StoreFrame({ alarm, children }: ConsoleFrameProps): ReactElement {
   return (
     <>
       <OfflineBanner />
+      <NewBuildBar />
       {alarm}
       <Row grow gap="none" align="stretch">
         {expanded && <SideRail />}

@@ -4,6 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { keepDataCurrent, prepareData } from '@/api/startUp';
 import { followSignInLink } from '@/components/account/signInLink';
+import { keepBuildOffline } from '@/device/builds';
 import { startCrashReports } from '@/device/crashReports';
 import { fontFiles } from '@/theme/typography';
 import { Providers } from './Providers';
@@ -20,6 +21,7 @@ export function Root(): ReactElement | null {
   const ready = fontsLoaded || fontError !== null || Platform.OS === 'web';
 
   useEffect(() => keepDataCurrent(), []);
+  useEffect(() => keepBuildOffline(), []);
   useEffect(() => {
     if (ready) SplashScreen.hide();
   }, [ready]);

@@ -1,0 +1,86 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { card } from './support/board';
+import { button, words } from './support/forms';
+import { expect, test } from './support/test';
+
+test.use({ serviceWorkers: 'allow' });
+
+/** A reverse proxy for reads, whose server can be stopped, or replaced by one of a later build. */
+async function startProxy(upstream: string) {
+  const state = { down: false, build: '' };
+  const proxy = createServer(async ({ url, method, headers }, response) => {
+    if (state.down || method !== 'GET') return response.writeHead(502).end();
+    const answer = await fetch(new URL(url.replace(/\?build=.*/, ''), upstream), {
+      headers: { authorization: headers.authorization ?? '' },
+    });
+    let body: Buffer | string = Buffer.from(await answer.arrayBuffer());
+    if (state.build && /sw\.js|\.html/.test(url)) {
+      body = String(body)
+        .replaceAll(/page-\w+\.html/g, `$&?build=${state.build}`)
+        .replace('<html', `<html data-build="${state.build}"`);
+    }
+    for (const name of ['content-type', 'content-security-policy']) {
+      response.setHeader(name, answer.headers.get(name) ?? '');
+    }
+    response.writeHead(answer.status).end(body);
+  }).listen(0, '127.0.0.1');
+  await once(proxy, 'listening');
+  const { port } = proxy.address() as AddressInfo;
+  return { state, app: `http://127.0.0.1:${port}/app`, close: () => proxy.close() };
+}
+
+test('the console reloads while its server is down, and changes builds whole', async ({
+  page,
+  shop,
+  appUrl,
+}) => {
+  const order = await shop.order({ channel: 'dine_in', table: '7' });
+  const { state, app, close } = await startProxy(appUrl());
+  const offline = words(page, 'Offline – changes paused');
+  const html = page.locator('html');
+  await page.goto(`${app}/orders#token=${shop.owner.token}`);
+  await expect(card(page, order)).toBeVisible();
+  await page.waitForFunction(
+    () =>
+      navigator.serviceWorker.controller &&
+      Object.keys(localStorage).some((key) => key.includes('%22order%22')),
+  );
+
+  state.down = true;
+  const missing = [];
+  page.on('response', (answer) => {
+    if (!answer.ok() && /\/app\/(_expo|assets)/.test(answer.url())) missing.push(answer.url());
+  });
+  await page.reload();
+  await expect(offline).toBeVisible();
+  await expect(card(page, order)).toContainText('Beef noodle soup');
+  await page.evaluate(() => document.fonts.ready.then(() => true));
+  expect(missing).toEqual([]);
+  const cached = await page.evaluate(async () => {
+    const stores = await Promise.all((await caches.keys()).map((name) => caches.open(name)));
+    return (await Promise.all(stores.map((store) => store.keys()))).flat().map(({ url }) => url);
+  });
+  expect(cached.filter((url) => !url.startsWith(app))).toEqual([]);
+
+  // A page that is in use waits to be told.
+  await offline.click();
+  Object.assign(state, { down: false, build: 'second' });
+  await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
+  const reload = button(page, 'A new version is ready. Tap to reload.');
+  await expect(reload).toBeVisible();
+  await expect(html).not.toHaveAttribute('data-build');
+  await reload.click();
+  await expect(html).toHaveAttribute('data-build', 'second');
+
+  // One that nobody has touched switches by itself. Playwright's own calls count as touches.
+  await page.addInitScript(() =>
+    Object.defineProperty(navigator, 'userActivation', { value: { hasBeenActive: false } }),
+  );
+  state.build = 'third';
+  await page.reload();
+  await expect(html).toHaveAttribute('data-build', 'third');
+  await expect(card(page, order)).toBeVisible();
+  close();
+});
