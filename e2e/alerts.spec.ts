@@ -169,6 +169,23 @@ test('a slow list undoes no event, and every page of it is read', async ({
   await expect(segment(page, 'Takeout')).toHaveAccessibleName(new RegExp(`^Takeout ${takeouts},`));
 });
 
+test('a browser that has not been asked warns on the board, and asks at a tap', async ({
+  page,
+  openConsole,
+}) => {
+  await page.addInitScript(() => {
+    const Notification = {
+      permission: 'default',
+      requestPermission: async () => (Notification.permission = 'granted'),
+    };
+    Object.assign(window, { Notification });
+  });
+  await openConsole('/orders');
+  await expect(words(page, 'The store may miss orders.')).toBeVisible();
+  await button(page, 'Turn on').click();
+  await expect(words(page, 'The store may miss orders.')).toBeHidden();
+});
+
 test('the page says when it is muted or denied, and a test alert comes back from the server', async ({
   page,
   shop,

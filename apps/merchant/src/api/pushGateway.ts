@@ -5,8 +5,9 @@ import { notifier } from '@/device/notifications';
 import type { NotificationPermission } from '@/device/notificationTypes';
 import { deviceStorage } from '@/device/storage';
 import { randomKey } from '@/lib/randomKey';
-import { onServerEvent } from '@/realtime/events';
+import { onPush } from '@/realtime/events';
 import { useConnection } from '@/stores/connection';
+import { useSession } from '@/stores/session';
 import { api } from './client';
 import { useAction, type Action } from './useAction';
 
@@ -20,17 +21,40 @@ function localToken(): string {
   return token;
 }
 
+const HAS_SYSTEM_TOKEN = 'hasSystemToken';
+let dropping: Promise<unknown> | undefined;
+
+async function systemToken(): Promise<string | null> {
+  await dropping;
+  const token = await notifier.systemToken();
+  if (token) deviceStorage.set(HAS_SYSTEM_TOKEN, true);
+  return token;
+}
+
+/**
+ * A server that missed the sign-out goes on pushing, so the phone gives up its address itself.
+ * That can need the internet: after a failure, the next call tries again.
+ */
+export function stopPushesIfSignedOut(): void {
+  if (dropping || useSession.getState().token || !deviceStorage.contains(HAS_SYSTEM_TOKEN)) return;
+  dropping = notifier
+    .dropSystemToken()
+    .then(() => deviceStorage.remove(HAS_SYSTEM_TOKEN))
+    .catch(() => undefined)
+    .finally(() => (dropping = undefined));
+}
+
 export const pushGateway: Pick<PushGateway, 'register' | 'onReceive'> = {
   async register() {
     let permission = await notifier.permission();
     if (permission === 'undetermined' && notifier.asksUnprompted) permission = await notifier.ask();
     useNotificationPermission.setState(permission, true);
     if (permission === 'denied') return null;
-    return (await notifier.systemToken()) ?? localToken();
+    return (await systemToken()) ?? localToken();
   },
 
   onReceive(handler) {
-    const stopSocket = onServerEvent('push', handler);
+    const stopSocket = onPush(handler);
     const stopRelay = notifier.onRemote(({ id, title, body, data }) => {
       // The socket has brought the same push already.
       if (useConnection.getState().socketLive) return;

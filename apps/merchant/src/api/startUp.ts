@@ -5,6 +5,7 @@ import { accountStorage } from '@/device/storage';
 import { setMe } from '@/stores/account';
 import { onSessionEnd, useSession } from '@/stores/session';
 import { keepOfflineCopy, restoreOfflineCopy } from './offlineCopy';
+import { stopPushesIfSignedOut } from './pushGateway';
 import { queryClient } from './queryClient';
 import { checkServer, stopCheckingServer } from './reachability';
 import { watchResponses } from './watchResponses';
@@ -13,19 +14,25 @@ import { watchResponses } from './watchResponses';
 export function prepareData(): void {
   watchResponses();
   onSessionEnd(() => queryClient.clear());
+  onSessionEnd(stopPushesIfSignedOut);
   if (useSession.getState().token) return restoreOfflineCopy();
   setMe(null);
   accountStorage.clearAll();
 }
 
+function catchUp(): void {
+  void checkServer();
+  stopPushesIfSignedOut();
+}
+
 /** The root's effect: keeps data and the offline state true while the app runs. */
 export function keepDataCurrent(): () => void {
-  void checkServer();
+  catchUp();
   const stopCopying = keepOfflineCopy();
-  const stopListening = onNetworkChange(checkServer);
+  const stopListening = onNetworkChange(catchUp);
   const appState = AppState.addEventListener('change', (state) => {
     focusManager.setFocused(state === 'active');
-    if (state === 'active') void checkServer();
+    if (state === 'active') catchUp();
   });
   return () => {
     stopCopying();

@@ -19,8 +19,11 @@ export interface Notifier {
   ask: () => Promise<NotificationPermission>;
   /** The address that a push relay can wake, or null when the system gives none. */
   systemToken: () => Promise<string | null>;
+  /** Has the system stop delivering to that address. */
+  dropSystemToken: () => Promise<void>;
   show: (notice: Notice) => Promise<void>;
   withdraw: (id: string) => Promise<void>;
+  withdrawAll: () => Promise<void>;
   setBadge: (count: number) => Promise<void>;
   /** A push that came through a relay while the app was in front. */
   onRemote: (handler: (notice: Notice) => void) => () => void;

@@ -65,6 +65,7 @@ export const notifier: Notifier = {
       // A build without the platform's push credentials has no such token.
       () => null,
     ),
+  dropSystemToken: () => Notifications.unregisterForNotificationsAsync(),
   async show({ id, title, body, data }) {
     const { channelId, sound } = ALARMING.includes(data.kind) ? ALARM : CHIME;
     await Notifications.scheduleNotificationAsync({
@@ -74,8 +75,10 @@ export const notifier: Notifier = {
     });
   },
   withdraw: (id) => Notifications.dismissNotificationAsync(id),
+  withdrawAll: () => Notifications.dismissAllNotificationsAsync(),
   async setBadge(count) {
-    await Notifications.setBadgeCountAsync(count);
+    // Android's dot follows the notifications, and a count of 0 there would dismiss them all.
+    if (Platform.OS === 'ios') await Notifications.setBadgeCountAsync(count);
   },
   onRemote(handler) {
     const subscription = Notifications.addNotificationReceivedListener((notification) => {

@@ -21,6 +21,7 @@ export const notifier: Notifier = {
     return permission();
   },
   systemToken: async () => null,
+  dropSystemToken: async () => undefined,
   async show({ id, title, body, data }) {
     if (permission() !== 'granted') return;
     await withdraw(id);
@@ -37,6 +38,7 @@ export const notifier: Notifier = {
     }
   },
   withdraw,
+  withdrawAll: async () => void (await Promise.all([...shown.keys()].map(withdraw))),
   async setBadge(count) {
     const title = document.title.replace(/^\(\d+\) /, '');
     document.title = count > 0 ? `(${count}) ${title}` : title;

@@ -1,34 +1,35 @@
 import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
 import { soundFiles, type SoundName, type Speaker } from './soundFiles';
 
-const players = new Map<SoundName | 'loop', AudioPlayer>();
+const players = new Map<SoundName, AudioPlayer>();
+let mode: Promise<void> | undefined;
+let ringing = false;
 
-function playerFor(use: SoundName | 'loop'): AudioPlayer {
-  if (players.size === 0) {
+async function playOnce(name: SoundName, volume: number, wanted = () => true): Promise<void> {
+  try {
     // Heard with the iPhone's switch on silent, and over any music that the device is playing.
-    void setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' });
+    await (mode ??= setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' }));
+    const player = players.get(name) ?? createAudioPlayer(soundFiles[name]);
+    players.set(name, player);
+    player.volume = volume;
+    await player.seekTo(0);
+    if (wanted()) player.play();
+  } catch {
+    // iOS can refuse the audio session, as during a call. The next sound asks again.
+    mode = undefined;
   }
-  const player = players.get(use) ?? createAudioPlayer(soundFiles[use === 'loop' ? 'alarm' : use]);
-  players.set(use, player);
-  return player;
 }
 
 export const speaker: Speaker = {
-  play(name, volume = 1) {
-    const player = playerFor(name);
-    player.volume = volume;
-    void player.seekTo(0).then(() => player.play());
-  },
+  play: (name, volume = 1) => void playOnce(name, volume),
+  // Never a loop: after a call, Android resumes a player even if the app has paused it meanwhile.
   ring(volume) {
-    const player = playerFor('loop');
-    player.loop = true;
-    player.volume = volume;
-    player.play();
+    ringing = true;
+    void playOnce('alarm', volume, () => ringing);
   },
   stopRinging() {
-    const player = players.get('loop');
-    player?.pause();
-    void player?.seekTo(0);
+    ringing = false;
+    players.get('alarm')?.pause();
   },
 };
 

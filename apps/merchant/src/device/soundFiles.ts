@@ -13,7 +13,7 @@ export const ALARM_PERIOD = 3000;
 /** Volumes run from 0 to 1. */
 export interface Speaker {
   play: (name: SoundName, volume?: number) => void;
-  /** Loops the alarm. Calling it again takes up a loop that the system has interrupted. */
+  /** Sounds the alarm. Call it again after each `ALARM_PERIOD`, and `stopRinging` at the end. */
   ring: (volume: number) => void;
   stopRinging: () => void;
 }

@@ -80,8 +80,9 @@ export function AlertsScreen(): ReactElement {
       </Text>
       <SectionHeading title="During service" />
       <Text tone="quiet">
-        Keep the app open on one device that is plugged in. Its screen stays awake while the store
-        is open. A locked phone is woken only if your server has a push relay.
+        Keep the app open on one device that is plugged in. Its screen stays awake while any service
+        is on, outside opening hours too. A locked phone is woken only if your server has a push
+        relay.
       </Text>
     </Screen>
   );

@@ -1,18 +1,21 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactElement } from 'react';
-import { useNotificationPermission } from '@/api/pushGateway';
+import { allowNotifications, useNotificationPermission } from '@/api/pushGateway';
 import { Banner } from '@/components/ui';
 import { openPermissionSettings } from '@/device/systemSettings';
 
+/** Also before a browser has been asked, which it allows only in answer to a tap. */
 export function NotificationsBanner(): ReactElement | null {
-  if (useNotificationPermission() !== 'denied') return null;
+  const permission = useNotificationPermission();
+  const denied = permission === 'denied';
+  if (!denied && permission !== 'undetermined') return null;
   return (
     <Banner
-      tone="late"
+      tone={denied ? 'late' : 'accent'}
       icon={BellOff}
       title="Notifications are off"
       detail="The store may miss orders."
-      action={{ label: 'Turn on', onPress: openPermissionSettings }}
+      action={{ label: 'Turn on', onPress: denied ? openPermissionSettings : allowNotifications }}
     />
   );
 }

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { useStoreStatus } from '@/api/store';
+import { useStore, useStoreStatus } from '@/api/store';
 import { useScreenAwake } from '@/device/keepAwake';
 import { AlarmBar } from './AlarmBar';
 import { CancellationBar } from './CancellationBar';
@@ -11,7 +11,10 @@ import { useDeviceRegistration } from './useDeviceRegistration';
 export function StoreAlerts(): ReactElement {
   useDeviceRegistration();
   useEffect(() => startNotifications(), []);
-  useScreenAwake(useStoreStatus().data?.open ?? true);
+  const open = useStoreStatus().data?.open ?? true;
+  const serving = Object.values(useStore().services).includes(true);
+  // Between hours too: a device that locked at closing time would sleep through the next opening.
+  useScreenAwake(open || serving);
   return (
     <>
       <SoundOffBar />

@@ -1,17 +1,17 @@
 import { HOUR, MINUTE, routes } from '@roq/domain';
 import { server } from '@test/fakeServer';
 import { openKitchen } from '@test/kitchen';
-import { anOrder, aStatus } from '@test/records';
+import { anOrder, aStatus, aStore } from '@test/records';
 import { pass } from '@test/renderApp';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Audio from 'expo-audio';
 import * as KeepAwake from 'expo-keep-awake';
 import * as Notifications from 'expo-notifications';
 import { AppState, Linking, Platform } from 'react-native';
+import { signOut } from '@/api/account';
 import { haptics } from '@/device/haptics';
 import { speaker } from '@/device/sound';
 import { deviceStorage } from '@/device/storage';
-import { endSession } from '@/stores/session';
 
 const [a, b] = [
   anOrder({ number: '1' }),
@@ -26,6 +26,12 @@ const shown = () => Notifications.scheduleNotificationAsync.mock.calls.map(([req
 const lastCall = (spy) => spy.mock.invocationCallOrder.at(-1) ?? 0;
 const ringing = () => lastCall(ring) > lastCall(stopRinging);
 const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
+
+// On Android, a badge of 0 dismisses every notification.
+const expectBadge = (count) =>
+  expect(Notifications.setBadgeCountAsync.mock.lastCall).toEqual(
+    Platform.OS === 'ios' ? [count] : undefined,
+  );
 
 const appStateListeners = new Set<(state: string) => void>();
 
@@ -51,9 +57,9 @@ test('orders from before the app opened ring on any tab, in silent mode, until t
   expect(Audio.setAudioModeAsync).toHaveBeenCalledWith(
     expect.objectContaining({ playsInSilentMode: true }),
   );
-  expect(player).toMatchObject({ loop: true, volume: 1 });
+  expect(player.volume).toBe(1);
   expect(screen.getByText('2 new orders')).toBeOnTheScreen();
-  expect(Notifications.setBadgeCountAsync).toHaveBeenLastCalledWith(2);
+  expectBadge(2);
 
   await kitchen.change(a, { state: 'accepted' });
   buzz.mockClear();
@@ -68,7 +74,7 @@ test('orders from before the app opened ring on any tab, in silent mode, until t
   expect(ringing()).toBe(false);
   expect(player.pause).toHaveBeenCalled();
   expect(screen.queryByTestId('alarm')).toBeNull();
-  expect(Notifications.setBadgeCountAsync).toHaveBeenLastCalledWith(0);
+  expectBadge(0);
 });
 
 test('quiet lasts a minute, and ends early when another order comes', async () => {
@@ -87,11 +93,38 @@ test('quiet lasts a minute, and ends early when another order comes', async () =
   expect(ringing()).toBe(true);
 });
 
-test('signing out stops the alarm and clears the badge', async () => {
+test('signing out offline stops the alarm, clears the notices and gives up the push token', async () => {
   await openKitchen('/more', [a]);
-  await act(endSession);
+  const unregister = Notifications.unregisterForNotificationsAsync;
+  unregister.mockRejectedValueOnce(new Error('No internet'));
+  server.down = true;
+  await act(signOut);
   expect(ringing()).toBe(false);
-  expect(Notifications.setBadgeCountAsync).toHaveBeenLastCalledWith(0);
+  expectBadge(0);
+  expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
+  await moveTo('active');
+  await moveTo('active');
+  expect(unregister).toHaveBeenCalledTimes(2);
+});
+
+test('a refused audio session costs one ring, and the player is never left looping', async () => {
+  player.play.mockImplementationOnce(() => {
+    throw new Error('Session activation failed');
+  });
+  await openKitchen('/more', [a]);
+  await pass(3000);
+  expect(screen.getByText('1 new order')).toBeOnTheScreen();
+  expect(player.play).toHaveBeenCalledTimes(2);
+  expect(player.loop).toBeUndefined();
+});
+
+test('a tap that starts the app opens the order that the push names', async () => {
+  const content = { data: { kind: 'new_order', orderId: b.id } };
+  Notifications.getLastNotificationResponse.mockReturnValueOnce({
+    notification: { request: { content } },
+  });
+  await openKitchen('/', [a, b]);
+  await screen.findByRole('heading', { name: 'Order 2' });
 });
 
 test('in the background, an order raises one notification, which leads to it and leaves with it', async () => {
@@ -201,11 +234,12 @@ test('denied notifications warn until they are allowed in settings, and orders s
   expect(server.sentTo(routes.devices.register)[0].body.pushToken).toMatch(/^local:/);
 });
 
-test('the screen stays awake while the store is open', async () => {
-  await openKitchen('/more');
-  expect(KeepAwake.activateKeepAwakeAsync).toHaveBeenCalled();
-  expect(KeepAwake.deactivateKeepAwake).not.toHaveBeenCalled();
+test('the screen stays awake past closing time, until every service is off', async () => {
+  const kitchen = await openKitchen('/more');
   server.on(routes.stores.status, () => aStatus({ open: false, closedReason: 'outside_hours' }));
   await pass(MINUTE + 1000);
+  expect(KeepAwake.activateKeepAwakeAsync).toHaveBeenCalled();
+  expect(KeepAwake.deactivateKeepAwake).not.toHaveBeenCalled();
+  await kitchen.emit('store', aStore({ services: { dineIn: false }, version: 2 }));
   expect(KeepAwake.deactivateKeepAwake).toHaveBeenCalled();
 });

@@ -1,5 +1,6 @@
 // What this device does about pushes, and how it alerts from the background.
 import { countOf, orderHeading, type Order, type Push } from '@roq/domain';
+import { router } from 'expo-router';
 import { AppState } from 'react-native';
 import { watchOpenOrders } from '@/api/orderWatch';
 import { pushGateway } from '@/api/pushGateway';
@@ -76,9 +77,12 @@ export function startNotifications(): () => void {
     else if (kind !== 'new_order') tell(push);
   }
 
-  function onOpened({ kind }: Notice['data']): void {
+  function onOpened({ kind, orderId }: Notice['data']): void {
+    const named = waiting.find(({ id }) => id === orderId);
     if (kind === 'reservation_request') goToTab('/reservations');
-    else if (kind !== 'test') showOrder(waiting[0]);
+    // It is no longer new, or a relay has woken the app before the list has it.
+    else if (orderId && !named) router.push(`/orders/${encodeURIComponent(orderId)}`);
+    else if (kind !== 'test') showOrder(named ?? waiting[0]);
   }
 
   const leaving = AppState.addEventListener('change', () => announce(waiting));
@@ -90,6 +94,7 @@ export function startNotifications(): () => void {
   return () => {
     leaving.remove();
     stops.forEach((stop) => stop());
-    onOrders([]);
+    void notifier.setBadge(0);
+    void notifier.withdrawAll();
   };
 }
