@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBanner } from '@/components/shell/OfflineBanner';
 import { Column, Row, Text } from '@/components/ui';
+import { revealFocusedField } from '@/device/focusedField';
 import { size, space } from '@/theme';
 
 interface EntryPageProps {
@@ -19,7 +20,11 @@ export function EntryPage({ title, lead, footer, children }: EntryPageProps): Re
   return (
     <View role="main" style={[styles.page, { paddingBottom: bottom }]}>
       <OfflineBanner />
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scroller}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        onLayout={revealFocusedField}
+        contentContainerStyle={styles.scroller}
+      >
         <Column gap="lg" style={styles.column}>
           <Row gap="md">
             <View aria-hidden>

@@ -1,4 +1,5 @@
 import { Refusal, routes } from '@roq/domain';
+import { pressBack, testOnAndroid } from '@test/backButton';
 import { server } from '@test/fakeServer';
 import { pass, renderApp } from '@test/renderApp';
 import { act, fireEvent, screen } from '@testing-library/react-native';
@@ -45,6 +46,17 @@ test('a new phone finds its server, signs in by code, and keeps the token in the
   );
   expect(plain.join()).toContain('Juniper');
   expect(plain.join()).not.toContain('secret-token');
+});
+
+testOnAndroid('Back leads from the code to the address', async () => {
+  chooseServer('http://10.0.0.2:4000');
+  server.on(routes.auth.requestCode, () => ({ delivery: 'mail' }));
+  await renderApp('/', { signedIn: false });
+  await type('E-mail', 'ana@example.com');
+  await press('Send code');
+  await screen.findByLabelText('Code');
+  await pressBack();
+  expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('ana@example.com');
 });
 
 test('a 401 returns to Sign in, and wipes the token and the offline copy', async () => {

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useMoney } from '@/api/store';
 import { Card, Column, listPadding, Row, TearLine, Text } from '@/components/ui';
+import { revealFocusedField } from '@/device/focusedField';
 import { space } from '@/theme';
 import { replaceLine, type Draft } from './draft';
 import { DraftField } from './DraftField';
@@ -30,6 +31,7 @@ export function DraftTicket({
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
+      onLayout={revealFocusedField}
       contentContainerStyle={[listPadding, styles.content]}
     >
       {children}

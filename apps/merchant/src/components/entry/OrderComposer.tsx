@@ -6,6 +6,7 @@ import { Row } from '@/components/ui';
 import { haptics } from '@/device/haptics';
 import { goBack } from '@/lib/navigation';
 import { toast } from '@/lib/toast';
+import { useBackStep } from '@/lib/useBackStep';
 import { useLeave } from '@/lib/useLeave';
 import { size, space, useWidthClass } from '@/theme';
 import { DishPicker } from './DishPicker';
@@ -43,6 +44,7 @@ export function OrderComposer({
   const review = reviewDraft(draft, menu, tableIds);
   const inDoubt = draft.attempt !== null && !pending;
   const ticketShown = reviewing || inDoubt;
+  useBackStep(!split && reviewing && !inDoubt, () => setReviewing(false));
   // Send lies under a sheet's Add, and under "Check the order": a double tap must not reach it.
   const justUncovered = useJustChanged(slot, `${ticketShown} ${opened === null}`, 450);
 

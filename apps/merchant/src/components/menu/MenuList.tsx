@@ -5,6 +5,7 @@ import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsOwner } from '@/api/store';
 import { IconButton, listPadding, SectionHeading } from '@/components/ui';
+import { revealFocusedField } from '@/device/focusedField';
 import { space } from '@/theme';
 import { DishRow } from './DishRow';
 import type { MenuRow } from './menuRows';
@@ -37,6 +38,7 @@ export function MenuList({
       ListHeaderComponent={header}
       contentContainerStyle={listPadding}
       keyboardShouldPersistTaps="handled"
+      onLayout={revealFocusedField}
       renderItem={({ item: row }) =>
         row.kind === 'heading' ? (
           <CategoryHeading category={row.category} count={row.count} onOpen={onOpenCategory} />

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useMeQuery } from '@/api/account';
+import { useIsPhone } from '@/device/formFactor';
 import { useAccount } from '@/stores/account';
 import { useDisplayToken } from '@/stores/display';
 import { useSession } from '@/stores/session';
@@ -11,8 +12,10 @@ export function RootStack(): ReactElement {
   const signedIn = useSession(({ token }) => token !== null);
   const needsStore = useAccount(({ me }) => me?.store === null);
   const isDisplay = useDisplayToken() !== null;
+  // On a turned phone, the keyboard leaves no room for a form.
+  const orientation = useIsPhone() ? 'portrait_up' : 'default';
   return (
-    <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+    <Stack screenOptions={{ headerShown: false, animation: 'fade', orientation }}>
       <Stack.Protected guard={signedIn && !needsStore}>
         <Stack.Screen name="(console)" />
       </Stack.Protected>
@@ -22,7 +25,7 @@ export function RootStack(): ReactElement {
       <Stack.Protected guard={!signedIn && !isDisplay}>
         <Stack.Screen name="sign-in" />
       </Stack.Protected>
-      <Stack.Screen name="display" />
+      <Stack.Screen name="display" options={{ orientation: 'default' }} />
     </Stack>
   );
 }

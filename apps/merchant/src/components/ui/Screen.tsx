@@ -3,6 +3,7 @@ import { useFocusEffect, useIsFocused } from 'expo-router';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { revealFocusedField } from '@/device/focusedField';
 import { size, space } from '@/theme';
 import { Column } from './Layout';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -52,6 +53,7 @@ export function Screen({
       {scroll ? (
         <ScrollView
           keyboardShouldPersistTaps="handled"
+          onLayout={revealFocusedField}
           contentContainerStyle={[listPadding, styles.content, width]}
         >
           {children}

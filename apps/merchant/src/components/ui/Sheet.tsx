@@ -1,6 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { revealFocusedField } from '@/device/focusedField';
 import { makeStyles, radius, size, space, useWidthClass } from '@/theme';
 import { IconButton } from './Button';
 import { confirmDiscard } from './confirm';
@@ -78,7 +79,9 @@ export function Sheet({
         <KeyboardAvoidingView behavior="padding" style={styles.centre}>
           <View style={styles.panel}>
             {header}
-            <ScrollView keyboardShouldPersistTaps="handled">{body}</ScrollView>
+            <ScrollView keyboardShouldPersistTaps="handled" onLayout={revealFocusedField}>
+              {body}
+            </ScrollView>
             {actions}
           </View>
         </KeyboardAvoidingView>
