@@ -2,13 +2,17 @@ import {
   bySort,
   byStartDate,
   byTableName,
+  isListed,
   latestFirst,
   lineOrder,
+  localDate,
   oldestFirst,
   type Page,
+  type QueueTicket,
   type Records,
   type RecordType,
 } from '@roq/domain';
+import { serverNow, useClock, zoneOf } from '@/stores/clock';
 import type { ListRules } from './changeLog';
 import { api } from './client';
 
@@ -24,6 +28,11 @@ function byName(a: { name: string }, b: { name: string }): number {
   return collator.compare(a.name, b.name);
 }
 
+function isListedNow(ticket: QueueTicket): boolean {
+  const now = serverNow();
+  return isListed(ticket, localDate(now, zoneOf(useClock.getState())), now);
+}
+
 /** For each kind of record, the one list that the app keeps whole and current. */
 export const listSources: { [Type in RecordType]: ListSource<Records[Type]> } = {
   order: {
@@ -32,7 +41,7 @@ export const listSources: { [Type in RecordType]: ListSource<Records[Type]> } = 
     order: oldestFirst,
     polled: true,
   },
-  ticket: { readPage: api.tickets.list, order: lineOrder, polled: true },
+  ticket: { readPage: api.tickets.list, holds: isListedNow, order: lineOrder, polled: true },
   table: { readPage: api.tables.list, order: byTableName },
   menuItem: { readPage: api.menuItems.list, order: bySort },
   category: { readPage: api.categories.list, order: bySort },

@@ -1,14 +1,14 @@
 import { alreadyUpdated, routes } from '@roq/domain';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { page, server } from '@test/fakeServer';
-import { anOrder } from '@test/records';
+import { anOrder, aTicket } from '@test/records';
 import { pass } from '@test/renderApp';
 import { act, renderHook } from '@testing-library/react-native';
 import { toast } from '@/lib/toast';
 import { applyEvent } from '@/realtime/events';
 import { beginSession } from '@/stores/session';
 import { api } from './client';
-import { useOpenOrders } from './lists';
+import { useOpenOrders, useTickets } from './lists';
 import { keepOfflineCopy, restoreOfflineCopy } from './offlineCopy';
 import { queryClient, refetchEverything } from './queryClient';
 import { keys } from './queryKeys';
@@ -95,6 +95,18 @@ test('a poll drops an order whose last event was lost, and never revives a remov
   await act(async () => applyEvent({ type: 'removed', data: { type: 'order', id: first.id } }));
   await pass(10_001);
   expect(list.current).toEqual([]);
+});
+
+test("a change to last week's ticket leaves today's queue alone", async () => {
+  const list = await watch(() => useTickets().data);
+  const servedAgo = (number, hours) => {
+    const closedAt = new Date(Date.now() - hours * 3_600_000).toISOString();
+    return aTicket({ number, state: 'served', date: '2020-01-01', closedAt });
+  };
+  const [lastWeek, lastNight] = [servedAgo(1, 7 * 24), servedAgo(2, 3)];
+  await act(async () => [lastWeek, lastNight].map((data) => applyEvent({ type: 'ticket', data })));
+  await pass(1);
+  expect(list.current).toEqual([lastNight]);
 });
 
 test('the last list is there after a restart', async () => {

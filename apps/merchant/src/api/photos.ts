@@ -1,16 +1,22 @@
 // A photo that fails to upload never holds up its record: it waits here, by the record's id.
 import { fields, type Announcement, type MenuItem } from '@roq/domain';
 import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
 import { photoForm } from '@/device/photoForm';
-import { onSessionEnd } from '@/stores/session';
+import { accountStorage, persistIn } from '@/device/storage';
+import { onLeavingStore } from '@/stores/account';
 import { api } from './client';
 import { useAction, type Action } from './useAction';
 
 const owners = { menuItem: api.menuItems, announcement: api.announcements };
 export type PhotoOwner = keyof typeof owners;
 
-const useUnsent = create<Record<string, string | undefined>>(() => ({}));
-onSessionEnd(() => useUnsent.setState({}, true));
+type Unsent = Record<string, string | undefined>;
+
+const useUnsent = create<Unsent>()(
+  persist(() => ({}), { name: 'unsentPhotos', storage: persistIn<Unsent>(accountStorage) }),
+);
+onLeavingStore(() => useUnsent.setState({}, true));
 
 export function useUnsentPhoto(recordId: string): string | undefined {
   return useUnsent((byRecord) => byRecord[recordId]);
@@ -26,7 +32,9 @@ export function isUploaded(photo: string): boolean {
 }
 
 export async function uploadPhoto(uri: string): Promise<string> {
-  return (await api.media.upload({ body: await photoForm(uri) })).url;
+  const body = await photoForm(uri);
+  if (!body) throw new Error('That photo is no longer on this device. Add it again.');
+  return (await api.media.upload({ body })).url;
 }
 
 export function useRetryPhoto(

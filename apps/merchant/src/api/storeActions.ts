@@ -27,7 +27,11 @@ export function useLeaveStore(): Action<void, Member> {
 
 export function useUpdateStore(): Action<StoreChange, Store> {
   const id = useMembership(({ store }) => store.id);
-  return useAction({ send: (body) => api.stores.update({ params: { id }, body }), saves: 'store' });
+  return useAction({
+    send: (body) => api.stores.update({ params: { id }, body }),
+    saves: 'store',
+    setting: id,
+  });
 }
 
 /** Takes the minutes to pause customers' orders for, or null to resume. */

@@ -6,6 +6,7 @@ import { haptics } from '@/device/haptics';
 import { randomKey } from '@/lib/randomKey';
 import { toast } from '@/lib/toast';
 import { useOffline } from '@/stores/connection';
+import { inTurn } from './inTurn';
 import { queryClient } from './queryClient';
 import { dropRecord, putRecords } from './records';
 import { putStore } from './store';
@@ -19,6 +20,8 @@ export interface ActionOptions<Input, Result> {
   saves?: Kind;
   /** The kind of record that the route deletes. */
   removes?: RecordType;
+  /** Names a setting that can be changed again while a change is under way. The last one stands. */
+  setting?: string;
   onSuccess?: (result: Result, input: Input) => unknown;
   /** Return true when the screen shows this error itself, and no toast is wanted. */
   onError?: (error: ApiError, input: Input) => boolean | void;
@@ -59,14 +62,17 @@ function report(error: ApiError): void {
 export function useAction<Input = void, Result = unknown>(
   options: ActionOptions<Input, Result>,
 ): Action<Input, Result> {
-  const { send, saves, removes, onSuccess, onError } = options;
+  const { send, saves, removes, setting, onSuccess, onError } = options;
   const offline = useOffline();
   // By input. An attempt that got no answer keeps its key, so that repeating it doubles nothing.
   const attempts = useRef(new Map<string, { idempotencyKey: string; underWay: boolean }>());
+  const latest = useRef('');
 
   const mutation = useMutation({
     mutationFn: ({ input, idempotencyKey }: { input: Input; idempotencyKey: string }) =>
-      send(input, { idempotencyKey }),
+      setting
+        ? inTurn(setting, () => send(input, { idempotencyKey }))
+        : send(input, { idempotencyKey }),
     onSuccess: async (result, { input }) => {
       if (saves) save(saves, result);
       if (removes) dropRecord(removes, (result as { id: string }).id);
@@ -82,7 +88,9 @@ export function useAction<Input = void, Result = unknown>(
     const signature = JSON.stringify([input]);
     const { idempotencyKey = randomKey(), underWay } = attempts.current.get(signature) ?? {};
     if (offline) toast.error('You are offline', { detail: 'Nothing was changed.' });
-    if (offline || underWay) return Promise.resolve(undefined);
+    const doubleTap = underWay && (!setting || signature === latest.current);
+    if (offline || doubleTap) return Promise.resolve(undefined);
+    latest.current = signature;
     attempts.current.set(signature, { idempotencyKey, underWay: true });
     return mutation.mutateAsync({ input, idempotencyKey }).then(
       (result) => {

@@ -1,5 +1,8 @@
-export async function photoForm(uri: string): Promise<FormData> {
+/** Null after a reload, since a photo's address dies with its page. */
+export async function photoForm(uri: string): Promise<FormData | null> {
+  const photo = await fetch(uri).catch(() => null);
+  if (!photo) return null;
   const form = new FormData();
-  form.append('file', await (await fetch(uri)).blob(), 'photo.jpg');
+  form.append('file', await photo.blob(), 'photo.jpg');
   return form;
 }

@@ -36,6 +36,13 @@ export function setMe(me: Me | null): void {
 
 onSessionEnd(() => setMe(null));
 
+/** For a store's state in memory. Runs at sign-out, and when the account leaves its store. */
+export function onLeavingStore(forget: () => void): void {
+  useAccount.subscribe(({ me }, before) => {
+    if (before.me?.store && before.me.store.id !== me?.store?.id) forget();
+  });
+}
+
 export function useMembership<T>(select: (membership: Membership) => T): T {
   return useAccount(({ lastMembership }) => {
     if (!lastMembership) throw new Error('Only the screens of a store can read its membership.');

@@ -1,6 +1,6 @@
 import type { Channel } from '@roq/domain';
 import { create } from 'zustand';
-import { onSessionEnd } from './session';
+import { onLeavingStore } from './account';
 
 export type BoardView = 'orders' | 'tables' | 'cook';
 
@@ -22,7 +22,7 @@ export const useBoard = create<Board>(() => ({
   visit: 0,
 }));
 
-onSessionEnd(() => useBoard.setState(useBoard.getInitialState()));
+onLeavingStore(() => useBoard.setState(useBoard.getInitialState()));
 
 /** Shows the top of a segment, where its oldest new order is. */
 export function turnBoardTo(segment: Board['segment']): void {

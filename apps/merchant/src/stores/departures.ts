@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 import { accountStorage, persistIn } from '@/device/storage';
-import { onSessionEnd } from './session';
+import { onLeavingStore } from './account';
 
 interface Departures {
   /** Orders that left the board while they were cooking, and may need a notice. */
@@ -15,7 +15,7 @@ export const useDepartures = create<Departures>()(
   }),
 );
 
-onSessionEnd(() => useDepartures.setState({ ids: [] }));
+onLeavingStore(() => useDepartures.setState({ ids: [] }));
 
 const cancelledHere = new Set<string>();
 

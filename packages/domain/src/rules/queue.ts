@@ -31,6 +31,13 @@ export function isOutdated(ticket: QueueTicket, today: string, now: number): boo
   return ticket.date < today && now - Date.parse(ticket.takenAt) > TICKET_LASTS;
 }
 
+/** Whether the queue's list holds it: today's, those in line, and last night's for a while. */
+export function isListed(ticket: QueueTicket, today: string, now: number): boolean {
+  if (ticket.date >= today || ticket.closedAt === null) return true;
+  const justClosed = now - Date.parse(ticket.closedAt) < SERVED_STAYS_LISTED;
+  return justClosed && (ticket.state === 'served' || !isOutdated(ticket, today, now));
+}
+
 /** Last night's 57 stands before today's 1, and a restored ticket is back in its old place. */
 export function lineOrder(a: QueueTicket, b: QueueTicket): number {
   if (a.takenAt !== b.takenAt) return a.takenAt < b.takenAt ? -1 : 1;

@@ -1,6 +1,6 @@
 import { Refusal, routes } from '@roq/domain';
 import { page, server } from '@test/fakeServer';
-import { anOrder, aStatus } from '@test/records';
+import { anOrder, aStatus, aStore } from '@test/records';
 import { pass, renderApp } from '@test/renderApp';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
@@ -46,4 +46,22 @@ test('a switch moves at once, shows a spinner while the server is slow, and retu
   await pass(10);
   expect(queue()).toBeChecked();
   expect(screen.queryByLabelText('Waiting for the server')).toBeNull();
+});
+
+test('three quick taps on a switch reach a slow server one by one', async () => {
+  let version = 1;
+  server.on(routes.stores.update, async ({ body }) => {
+    await new Promise((resolve) => setTimeout(resolve, 1000));
+    return aStore({ services: { ...aStore().services, ...body.services }, version: ++version });
+  });
+  await renderApp();
+  const sent = () => server.sentTo(routes.stores.update).map(({ body }) => body.services.queue);
+  for (let taps = 0; taps < 3; taps++) {
+    await fireEvent.press(screen.getByRole('switch', { name: 'Queue' }));
+    await pass(100);
+  }
+  expect(sent()).toEqual([false]);
+  await pass(3000);
+  expect(sent()).toEqual([false, true, false]);
+  expect(screen.getByRole('switch', { name: 'Queue' })).not.toBeChecked();
 });

@@ -3,8 +3,8 @@ import { HOUR } from '@roq/domain';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 import { accountStorage, persistIn } from '@/device/storage';
+import { onLeavingStore } from '@/stores/account';
 import { serverNow } from '@/stores/clock';
-import { onSessionEnd } from '@/stores/session';
 import { isBlank, type Draft } from './draft';
 
 /** Longer than a shift, and shorter than the server remembers an idempotency key. */
@@ -19,7 +19,7 @@ const useDrafts = create<Drafts>()(
   persist(() => ({}), { name: 'orderDrafts', storage: persistIn<Drafts>(accountStorage) }),
 );
 
-onSessionEnd(() => useDrafts.setState({}, true));
+onLeavingStore(() => useDrafts.setState({}, true));
 
 export function useSavedDraft(slot: string): Draft | undefined {
   return useDrafts((drafts) => drafts[slot]?.draft);

@@ -1,8 +1,13 @@
 import { Refusal, routes } from '@roq/domain';
+import { pressBack, testOnAndroid } from '@test/backButton';
 import { page, server } from '@test/fakeServer';
-import { anOrder } from '@test/records';
+import { aMe, anOrder, aStore } from '@test/records';
 import { pass, renderApp } from '@test/renderApp';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import { refreshMe } from '@/api/account';
+import { queryClient } from '@/api/queryClient';
+import { keys } from '@/api/queryKeys';
 import { accountStorage } from '@/device/storage';
 import { endSession } from '@/stores/session';
 import { addLine, emptyDraft, lineOf } from './draft';
@@ -49,6 +54,8 @@ it('repeats the very same request after a failure that proves nothing', async ()
   expect(second.body).toEqual(first.body);
   expect(second.headers['Idempotency-Key']).toBe(first.headers['Idempotency-Key']);
   expect(savedDraft(COUNTER)).toBeUndefined();
+  // The answer was a replay: the server's list says that the order has been closed since.
+  expect(queryClient.getQueryData(keys.list('order'))).toEqual([]);
 });
 
 it('shows a price that the server had first, and sends the new total under a new key', async () => {
@@ -72,6 +79,23 @@ it('wipes drafts at sign-out', async () => {
   await act(async () => endSession());
   expect(savedDraft(COUNTER)).toBeUndefined();
   expect(accountStorage.getString('orderDrafts')).toBeUndefined();
+});
+
+it('takes no draft along to another store', async () => {
+  await takeAnOrder();
+  server.on(routes.auth.me, () => ({ ...aMe(), store: aStore({ id: 'another' }) }));
+  await act(refreshMe);
+  expect(savedDraft(COUNTER)).toBeUndefined();
+});
+
+testOnAndroid('Back leads from the review to the menu', async () => {
+  Dimensions.set({ window: { ...Dimensions.get('window'), width: 390 } });
+  await takeAnOrder();
+  await press(/^Review/);
+  expect(screen.getByLabelText('Note for the kitchen')).toBeOnTheScreen();
+  await pressBack();
+  expect(screen.queryByLabelText('Note for the kitchen')).toBeNull();
+  expect(screen.getByRole('button', { name: /^Review/ })).toBeOnTheScreen();
 });
 
 it('moves a draft with its party, and forgets it by the next day', () => {

@@ -1,6 +1,8 @@
 import { orderHeading, type Order } from '@roq/domain';
+import { useRef } from 'react';
 import { api } from '@/api/client';
 import { queryClient } from '@/api/queryClient';
+import { keys } from '@/api/queryKeys';
 import { useAction, type Action } from '@/api/useAction';
 import { haptics } from '@/device/haptics';
 import { randomKey } from '@/lib/randomKey';
@@ -14,10 +16,12 @@ const VERDICTS = [400, 404, 413, 422];
 
 /** Takes the draft as it is on screen. One with an attempt repeats that attempt instead. */
 export function useSendDraft(slot: string): Action<Review, Order> {
+  const repeated = useRef(false);
   return useAction({
     send: (review: Review) => {
       const draft = savedDraft(slot);
       if (!draft) return Promise.reject(new Error('This order has already been sent.'));
+      repeated.current = draft.attempt !== null;
       const attempt = draft.attempt ?? {
         key: randomKey(),
         body: requestOf(draft, review.totalCents),
@@ -33,6 +37,8 @@ export function useSendDraft(slot: string): Action<Review, Order> {
     saves: 'order',
     onSuccess: (order) => {
       dropDraft(slot);
+      // A repeat is answered with the order as it first was, and it may have been closed since.
+      if (repeated.current) void queryClient.invalidateQueries({ queryKey: keys.list('order') });
       haptics.success();
       toast.success(`Order #${order.number} sent`, { detail: orderHeading(order) });
     },
