@@ -5,13 +5,13 @@ import { toApiError } from './errors';
 const TIMEOUT = 10_000;
 const TRANSFER_TIMEOUT = 60_000;
 
-export interface ClientOptions {
+interface ClientOptions {
   /** Both are read for each request, since a device can change server or sign in again. */
   baseUrl: () => string;
   token: () => string | null;
 }
 
-export interface CallOptions {
+interface CallOptions {
   idempotencyKey?: string;
   signal?: AbortSignal;
   timeout?: number;

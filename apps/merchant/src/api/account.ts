@@ -6,7 +6,7 @@ import { endSession, useSession } from '@/stores/session';
 import { api } from './client';
 import { queryClient } from './queryClient';
 import { keys } from './queryKeys';
-import { readStatus } from './store';
+import { readStatus } from './storeStatus';
 
 const SIGN_OUT_TIMEOUT = 3_000;
 

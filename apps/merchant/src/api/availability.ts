@@ -15,7 +15,7 @@ import { api } from './client';
 import { inTurn } from './inTurn';
 import { dropRecord, putRecords } from './records';
 
-export type AvailabilityChange = Pick<MenuItemChange, 'onSale' | 'stock' | 'untilNextOpeningDay'>;
+type AvailabilityChange = Pick<MenuItemChange, 'onSale' | 'stock' | 'untilNextOpeningDay'>;
 
 const useUnconfirmed = create<Record<string, Availability | undefined>>(() => ({}));
 

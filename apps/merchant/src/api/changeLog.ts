@@ -2,7 +2,7 @@
 // of recent changes is what lets the newest version win, whichever came last.
 import { replaceEqualDeep } from '@tanstack/react-query';
 
-export interface Versioned {
+interface Versioned {
   id: string;
   version: number;
 }

@@ -16,7 +16,7 @@ import { serverNow, useClock, zoneOf } from '@/stores/clock';
 import type { ListRules } from './changeLog';
 import { api } from './client';
 
-export interface ListSource<T> extends ListRules<T> {
+interface ListSource<T> extends ListRules<T> {
   readPage: (request: { query: { cursor?: string }; signal: AbortSignal }) => Promise<Page<T>>;
   /** Polled behind the socket, in case an event is lost. */
   polled?: true;

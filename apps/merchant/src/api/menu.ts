@@ -4,7 +4,7 @@ import { api } from './client';
 import { inTurn } from './inTurn';
 import { useAction, type Action } from './useAction';
 
-export type NewDish = RequestOf<Routes['menuItems']['create']>['body'];
+type NewDish = RequestOf<Routes['menuItems']['create']>['body'];
 type NewGroup = RequestOf<Routes['optionGroups']['create']>['body'];
 
 /** An editor shows what the other device changed, which says more than a toast. */

@@ -17,7 +17,7 @@ export function useAdvanceOrder(): Action<Order, Order> {
   return useAction({ send: sendNextStep, saves: 'order' });
 }
 
-export interface Reasoned {
+interface Reasoned {
   order: Order;
   reason: string;
 }

@@ -21,7 +21,7 @@ export function useReservationDay(date: string): UseQueryResult<ReservationDay> 
   });
 }
 
-export interface ReservationMove {
+interface ReservationMove {
   next: ReservationState;
   overCapacity?: boolean;
 }

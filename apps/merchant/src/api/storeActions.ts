@@ -5,7 +5,7 @@ import { api } from './client';
 import { useAction, type Action } from './useAction';
 
 type NewStore = InputOf<Routes['stores']['create']>['body'];
-export type StoreChange = InputOf<Routes['stores']['update']>['body'];
+type StoreChange = InputOf<Routes['stores']['update']>['body'];
 
 export function useCreateStore(): Action<NewStore, Store> {
   return useAction({

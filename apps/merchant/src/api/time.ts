@@ -46,7 +46,7 @@ export function useToday(): string {
 
 type Instant = string | number;
 
-export interface StoreTime {
+interface StoreTime {
   zone: Zone;
   /** "18:42" */
   time: (at: Instant) => string;

@@ -11,16 +11,13 @@ export function MomentPicker({
   label,
   value,
   onChange,
-  min,
   max,
-  disabled,
 }: MomentPickerProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const picker = {
     mode,
     value: toPickerDate(mode, value),
-    minimumDate: min ? dayjs(min).toDate() : undefined,
     maximumDate: max ? dayjs(max).endOf('day').toDate() : undefined,
     onValueChange: (_event: unknown, date: Date): void => onChange(fromPickerDate(mode, date)),
   };
@@ -32,7 +29,6 @@ export function MomentPicker({
         display="compact"
         accessibilityLabel={label}
         accentColor={colors.accent}
-        disabled={disabled}
         style={styles.compact}
       />
     );
@@ -44,9 +40,8 @@ export function MomentPicker({
       role="button"
       aria-label={label}
       aria-valuetext={shown}
-      disabled={disabled}
       onPress={() => DateTimePickerAndroid.open({ ...picker, is24Hour: true })}
-      style={({ pressed }) => [styles.box, (pressed || disabled) && styles.dimmed]}
+      style={({ pressed }) => [styles.box, pressed && styles.dimmed]}
     >
       <Text style={styles.value}>{shown}</Text>
     </Pressable>

@@ -7,7 +7,7 @@ export function MomentPicker({
   label,
   value,
   onChange,
-  ...limits
+  max = '9999-12-31',
 }: MomentPickerProps): ReactElement {
   const colors = useColors();
   const colorScheme = useScheme();
@@ -15,12 +15,11 @@ export function MomentPicker({
   const [partial, setPartial] = useState<string | null>(null);
   return (
     <input
-      {...limits}
       required
       type={mode}
       aria-label={label}
-      max={mode === 'date' ? (limits.max ?? '9999-12-31') : undefined}
-      min={mode === 'date' ? (limits.min ?? '2000-01-01') : undefined}
+      max={mode === 'date' ? max : undefined}
+      min={mode === 'date' ? '2000-01-01' : undefined}
       value={partial ?? value}
       onChange={({ target }) => {
         setPartial(target.validity.valid ? null : target.value);

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { prepareCodeReader } from './codeReader';
 
-export type CameraAccess = 'asking' | 'granted' | 'denied' | 'unavailable';
+type CameraAccess = 'asking' | 'granted' | 'denied' | 'unavailable';
 
 async function accessFrom(question: () => Promise<{ granted: boolean }>): Promise<CameraAccess> {
   try {

@@ -6,10 +6,8 @@ export interface MomentPickerProps {
   /** `YYYY-MM-DD` or `HH:mm`. */
   value: string;
   onChange: (value: string) => void;
-  /** Bounds, for dates only. */
-  min?: string;
+  /** For dates only. */
   max?: string;
-  disabled?: boolean;
 }
 
 type Mode = MomentPickerProps['mode'];

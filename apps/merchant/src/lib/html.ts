@@ -1,7 +1,7 @@
 import QRCode from 'qrcode';
 
 /** Markup that is known to be safe. Only `html` and `qrMarkup` make it. */
-export interface Markup {
+interface Markup {
   readonly markup: string;
 }
 

@@ -8,7 +8,7 @@ import { backoff } from '@/lib/backoff';
 /** A ping that is unanswered by the next beat ends the socket: 10 s after its death at most. */
 const BEAT = 5_000;
 
-export interface LinkOptions<Event> {
+interface LinkOptions<Event> {
   serverUrl: string;
   token: string;
   /** Events may have been missed before this, so refetch. */
@@ -18,7 +18,7 @@ export interface LinkOptions<Event> {
   onDown: (refused: boolean) => void;
 }
 
-export interface Link {
+interface Link {
   /** Skips the wait before the next attempt, or tests the open socket at once. */
   nudge: () => void;
   close: () => void;

@@ -4,7 +4,7 @@ import { persist } from 'zustand/middleware';
 import { accountStorage, persistIn } from '@/device/storage';
 import { onSessionEnd } from './session';
 
-export interface Membership {
+interface Membership {
   member: Member;
   store: Store;
 }

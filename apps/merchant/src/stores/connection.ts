@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 interface Connection {
-  /** Whether the server answered the last request. */
+  /** Whether the server answered the last health check. */
   reachable: boolean;
   /** Whether the socket is signed in and has shown a sign of life lately. */
   socketLive: boolean;
@@ -15,7 +15,7 @@ export const useConnection = create<Connection>(() => ({
   slowRequests: 0,
 }));
 
-export type ConnectionStatus = 'live' | 'polling' | 'offline';
+type ConnectionStatus = 'live' | 'polling' | 'offline';
 
 export function useConnectionStatus(): ConnectionStatus {
   return useConnection(({ reachable, socketLive }) => {

@@ -4,6 +4,7 @@ import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactElement } from 'react';
 import { allowNotifications, useNotificationPermission } from '@/api/pushGateway';
 import { Button, ListRow, RowGroup, StateLabel } from '@/components/ui';
+import { CONNECTION_LOOKS } from '@/components/ui/ConnectionLabel';
 import { useSoundBlocked } from '@/device/sound';
 import { openPermissionSettings } from '@/device/systemSettings';
 import { useConnectionStatus } from '@/stores/connection';
@@ -29,9 +30,9 @@ const PERMISSION = {
 } as const;
 
 const CONNECTION = {
-  live: { label: 'Live', tone: 'good', detail: 'Orders arrive as they are placed.' },
-  polling: { label: 'Polling', tone: 'progress', detail: 'Orders arrive within 10 seconds.' },
-  offline: { label: 'Offline', tone: 'late', detail: 'No order can arrive. Check the network.' },
+  live: { ...CONNECTION_LOOKS.live, detail: 'Orders arrive as they are placed.' },
+  polling: { ...CONNECTION_LOOKS.polling, detail: 'Orders arrive within 10 seconds.' },
+  offline: { ...CONNECTION_LOOKS.offline, detail: 'No order can arrive. Check the network.' },
 } as const;
 
 /** The three things that an alert depends on, as they are on this device now. */

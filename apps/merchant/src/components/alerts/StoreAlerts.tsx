@@ -1,5 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
-import { useStore, useStoreStatus } from '@/api/store';
+import { useStore } from '@/api/store';
+import { useStoreStatus } from '@/api/storeStatus';
 import { useScreenAwake } from '@/device/keepAwake';
 import { AlarmBar } from './AlarmBar';
 import { CancellationBar } from './CancellationBar';

@@ -11,7 +11,7 @@ import { usePreferences } from '@/stores/preferences';
 const NONE: Order[] = [];
 const newOrdersOf = (orders: Order[]): Order[] => orders.filter(isNew);
 
-export interface Alarm {
+interface Alarm {
   /** The new orders, oldest first. */
   waiting: Order[];
   ringing: boolean;

@@ -2,7 +2,8 @@ import { formatDate } from '@roq/domain';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Moon from 'lucide-react-native/icons/moon';
 import type { ReactElement } from 'react';
-import { useStore, useStoreStatus } from '@/api/store';
+import { useStore } from '@/api/store';
+import { useStoreStatus } from '@/api/storeStatus';
 import { useStoreTime } from '@/api/time';
 import { Banner, Row, StateLabel, Text } from '@/components/ui';
 

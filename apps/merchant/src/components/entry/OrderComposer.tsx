@@ -12,7 +12,7 @@ import { size, space, useWidthClass } from '@/theme';
 import { DishPicker } from './DishPicker';
 import { addLine, lineOf, removePortion, replaceLine, type Draft, type DraftLine } from './draft';
 import { DraftDetails } from './DraftDetails';
-import { COUNTER, savedDraft } from './drafts';
+import { COUNTER, savedDraft } from './savedDrafts';
 import { DraftTicket } from './DraftTicket';
 import { EntryNotice } from './EntryNotice';
 import { LineSheet } from './LineSheet';

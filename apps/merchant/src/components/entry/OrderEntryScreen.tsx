@@ -5,7 +5,7 @@ import { useTables } from '@/api/lists';
 import { useStore } from '@/api/store';
 import { confirm, IconButton, Loaded, Screen, Segments } from '@/components/ui';
 import { isBlank } from './draft';
-import { dropDraft } from './drafts';
+import { dropDraft } from './savedDrafts';
 import { OrderComposer } from './OrderComposer';
 import { useDraft } from './useDraft';
 import { useLiveMenu } from './useLiveMenu';

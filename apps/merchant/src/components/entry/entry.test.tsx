@@ -11,7 +11,7 @@ import { keys } from '@/api/queryKeys';
 import { accountStorage } from '@/device/storage';
 import { endSession } from '@/stores/session';
 import { addLine, emptyDraft, lineOf } from './draft';
-import { COUNTER, dropOldDrafts, moveDraft, savedDraft, saveDraft } from './drafts';
+import { COUNTER, dropOldDrafts, moveDraft, savedDraft, saveDraft } from './savedDrafts';
 
 const category = { id: 'drinks', name: 'Drinks', sort: 0, version: 1 };
 const tea: any = {

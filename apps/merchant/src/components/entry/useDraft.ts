@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { emptyDraft, type Draft } from './draft';
-import { COUNTER, dropOldDrafts, savedDraft, saveDraft, useSavedDraft } from './drafts';
+import { COUNTER, dropOldDrafts, savedDraft, saveDraft, useSavedDraft } from './savedDrafts';
 
 export type EditDraft = (change: (draft: Draft) => Draft) => void;
 

@@ -8,7 +8,7 @@ import { haptics } from '@/device/haptics';
 import { randomKey } from '@/lib/randomKey';
 import { toast } from '@/lib/toast';
 import { requestOf } from './draft';
-import { dropDraft, savedDraft, saveDraft } from './drafts';
+import { dropDraft, savedDraft, saveDraft } from './savedDrafts';
 import type { Review } from './review';
 
 /** Only these prove that no order was made: a repeat of one that was gets its first answer. */

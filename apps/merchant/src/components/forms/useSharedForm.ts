@@ -20,7 +20,7 @@ export interface Clashes<Values> {
   settle: (field: Path<Values>, keep: 'mine' | 'theirs') => void;
 }
 
-export interface SharedForm<Values extends FieldValues, Output> {
+interface SharedForm<Values extends FieldValues, Output> {
   form: UseFormReturn<Values, unknown, Output>;
   values: Values;
   dirty: boolean;

@@ -4,7 +4,8 @@ import CircleOff from 'lucide-react-native/icons/circle-off';
 import Moon from 'lucide-react-native/icons/moon';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useIsOwner, useStore, useStoreStatus } from '@/api/store';
+import { useIsOwner, useStore } from '@/api/store';
+import { useStoreStatus } from '@/api/storeStatus';
 import { Banner, Tappable, Text } from '@/components/ui';
 import { space } from '@/theme';
 

@@ -7,12 +7,11 @@ import { useStore } from '@/api/store';
 import { useUpdateStore } from '@/api/storeActions';
 import { changesTo } from '@/components/forms/changes';
 import { typedCount } from '@/components/forms/typedNumbers';
+import { useLeaveEditor } from '@/components/forms/useLeaveEditor';
 import { NameAndSeats } from '@/components/store/NameAndSeats';
 import { CurrencyField, TimeZoneField } from '@/components/store/RegionFields';
-import { Button, confirm, Screen, useUnsavedGuard } from '@/components/ui';
-import { goBack } from '@/lib/navigation';
+import { Button, confirm, Screen } from '@/components/ui';
 import { toast } from '@/lib/toast';
-import { useLeave } from '@/lib/useLeave';
 import { CustomerAppCodes } from './CustomerAppCodes';
 
 const schema = storeSchema
@@ -44,7 +43,6 @@ function confirmCurrency(currency: string): Promise<boolean> {
 export function StoreDetailsScreen(): ReactElement {
   const store = useStore();
   const update = useUpdateStore();
-  const leave = useLeave(() => goBack('/settings'));
   const impact = useTimeZoneImpact();
   const { name, timeZone, currency } = store;
   const { control, handleSubmit, formState } = useForm({
@@ -52,7 +50,7 @@ export function StoreDetailsScreen(): ReactElement {
     values: { name, timeZone, currency, capacity: String(store.capacity) },
     resetOptions: { keepDirtyValues: true },
   });
-  const release = useUnsavedGuard(formState.isDirty);
+  const { leave } = useLeaveEditor(formState.isDirty, '/settings');
 
   const save = handleSubmit(async (edited) => {
     const { changes } = changesTo(store, edited);
@@ -63,7 +61,6 @@ export function StoreDetailsScreen(): ReactElement {
     if (changes.currency && !(await confirmCurrency(changes.currency))) return;
     if (!(await update.run(changes))) return;
     toast.success('Store details saved');
-    release();
     leave();
   });
 

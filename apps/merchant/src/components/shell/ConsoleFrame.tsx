@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useStoreStatus } from '@/api/store';
+import { useStoreStatus } from '@/api/storeStatus';
 import { AccountLoading } from '@/components/account/AccountLoading';
 import { Column, Row } from '@/components/ui';
 import { useStoreLink } from '@/realtime/useStoreLink';

@@ -1,10 +1,11 @@
 import { ticketsMissingSpend, type Order, type QueueTicket } from '@roq/domain';
 import { useOpenOrders, usePendingReservations, useTickets } from '@/api/lists';
+import { isNew } from '@/components/orders/board';
 import type { Destination } from './destinations';
 
 type WaitingCounts = Partial<Record<Destination['href'], { count: number; meaning: string }>>;
 
-const countNew = (orders: Order[]): number => orders.filter(({ state }) => state === 'new').length;
+const countNew = (orders: Order[]): number => orders.filter(isNew).length;
 const countMissingSpend = (tickets: QueueTicket[]): number => ticketsMissingSpend(tickets).length;
 const countAll = (records: unknown[]): number => records.length;
 

@@ -25,7 +25,6 @@ export interface PickOneProps {
   onChange: (value: string) => void;
   hint?: string;
   error?: string;
-  disabled?: boolean;
 }
 
 interface ListProps {
@@ -77,7 +76,7 @@ function Matches({
 
 /** One value from a long list, found by searching in a sheet. */
 export function PickOneField(props: ListProps & PickOneProps): ReactElement {
-  const { label, value, onChange, hint, error, disabled } = props;
+  const { label, value, onChange, hint, error } = props;
   const styles = useStyles();
   const [open, setOpen] = useState(false);
   const shown = value.replaceAll('_', ' ');
@@ -89,12 +88,7 @@ export function PickOneField(props: ListProps & PickOneProps): ReactElement {
 
   return (
     <Field label={label} hint={hint} error={error}>
-      <Tappable
-        aria-label={`${label}: ${shown}`}
-        disabled={disabled}
-        onPress={() => setOpen(true)}
-        style={styles.box}
-      >
+      <Tappable aria-label={`${label}: ${shown}`} onPress={() => setOpen(true)} style={styles.box}>
         <Text grow>{shown}</Text>
         <Icon glyph={ChevronDown} tone="quiet" size={18} />
       </Tappable>

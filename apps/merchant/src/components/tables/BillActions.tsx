@@ -3,7 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState, type ReactElement } from 'react';
 import { useMoney } from '@/api/store';
 import { useCheckOutTable, type Checkout, type FloorTable } from '@/api/tables';
-import { useSavedDraft } from '@/components/entry/drafts';
+import { useSavedDraft } from '@/components/entry/savedDrafts';
 import { Banner, Button, Row } from '@/components/ui';
 import { haptics } from '@/device/haptics';
 import { openNewRound } from './links';

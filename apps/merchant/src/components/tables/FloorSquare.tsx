@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useMoney } from '@/api/store';
 import type { FloorTable } from '@/api/tables';
-import { useSavedDraft } from '@/components/entry/drafts';
+import { useSavedDraft } from '@/components/entry/savedDrafts';
 import { Card, Column, Icon, Row, StateLabel, Text } from '@/components/ui';
 import { makeStyles, space } from '@/theme';
 import { openBill, openNewRound } from './links';

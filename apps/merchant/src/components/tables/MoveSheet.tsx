@@ -2,7 +2,7 @@ import { tableLabel, type Table } from '@roq/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useMoveParty } from '@/api/tables';
-import { moveDraft } from '@/components/entry/drafts';
+import { moveDraft } from '@/components/entry/savedDrafts';
 import { Sheet, Text } from '@/components/ui';
 import { toast } from '@/lib/toast';
 import { TablePicker } from './TablePicker';

@@ -5,7 +5,7 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useIsOwner, useMoney } from '@/api/store';
 import { useFloor, type FloorTable } from '@/api/tables';
-import { dropOldDrafts } from '@/components/entry/drafts';
+import { dropOldDrafts } from '@/components/entry/savedDrafts';
 import { EmptyState, Loaded, SectionHeading, Text } from '@/components/ui';
 import { space, useWidthClass } from '@/theme';
 import { FloorSquare } from './FloorSquare';

@@ -4,7 +4,7 @@ import { Row } from './Layout';
 import { StateLabel } from './StateLabel';
 import { Spinner } from './States';
 
-const looks = {
+export const CONNECTION_LOOKS = {
   live: { label: 'Live', tone: 'good' },
   polling: { label: 'Polling', tone: 'progress' },
   offline: { label: 'Offline', tone: 'late' },
@@ -17,7 +17,7 @@ export function ConnectionLabel(): ReactElement {
   return (
     <Row testID="connection">
       {slow && <Spinner label="Waiting for the server" />}
-      <StateLabel dot {...looks[status]} />
+      <StateLabel dot {...CONNECTION_LOOKS[status]} />
     </Row>
   );
 }

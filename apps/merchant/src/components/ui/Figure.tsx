@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { space, type Tone } from '@/theme';
+import { space } from '@/theme';
 import { Card } from './Card';
 import { Text } from './Text';
 
@@ -8,20 +8,17 @@ interface FigureProps {
   label: string;
   value: string | number;
   detail?: string;
-  tone?: Tone;
   onPress?: () => void;
 }
 
 /** One number on a tile. Tiles share a wrapping `Row` with `align="stretch"`. */
-export function Figure({ label, value, detail, tone, onPress }: FigureProps): ReactElement {
+export function Figure({ label, value, detail, onPress }: FigureProps): ReactElement {
   return (
     <Card onPress={onPress} style={styles.tile}>
       <Text variant="eyebrow" tone="quiet">
         {label}
       </Text>
-      <Text variant="numberLarge" tone={tone}>
-        {value}
-      </Text>
+      <Text variant="numberLarge">{value}</Text>
       {detail ? (
         <Text variant="caption" tone="quiet">
           {detail}
