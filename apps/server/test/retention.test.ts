@@ -137,7 +137,7 @@ test('what is only needed for a while is pruned when that while is over', async 
     [1, 'sign_in_codes', shop.owner.email],
     [1, 'passkey_challenges', challengeId],
     [2, 'idempotency_keys', shop.id],
-    [3, 'outbox', 'New order #1'],
+    [3, 'outbox', `customer:${shop.guest.session.customerId}`],
     [7, 'deleted_dishes', shop.id],
     [37, 'invites', shop.id],
     [60, 'sessions', user.id],

@@ -1,7 +1,9 @@
 // Finds who a token belongs to.
 import { DAY, isoOf, MINUTE, Refusal, type Role } from '@roq/domain';
+import DataLoader from 'dataloader';
 import { LRUCache } from 'lru-cache';
 import type { Customer, StoreRow } from '../db/schema';
+import { anyOf } from '../db/sql';
 import { digest } from '../secrets';
 import type { Services } from '../services';
 
@@ -24,6 +26,11 @@ export interface DisplayCaller {
   storeId: string;
 }
 
+interface Session {
+  caller: AccountCaller | MemberCaller;
+  lastUsedAt: string;
+}
+
 export function unauthorized(): Refusal {
   return new Refusal('unauthorized', 'Sign in to continue.');
 }
@@ -31,6 +38,11 @@ export function unauthorized(): Refusal {
 export class Callers {
   // Nothing revokes or changes a customer, so this cannot go stale. Members are never cached.
   private readonly customers = new LRUCache<string, Customer>({ max: 10_000, ttl: 10 * MINUTE });
+  // Requests that arrive together share one look-up.
+  private readonly sessions = new DataLoader(
+    (tokenHashes: readonly string[]) => this.findSessions(tokenHashes),
+    { cache: false, batchScheduleFn: setImmediate },
+  );
 
   constructor(private readonly services: Services) {}
 
@@ -68,29 +80,51 @@ export class Callers {
   }
 
   private async signedIn(token: string): Promise<AccountCaller | MemberCaller> {
-    const { sessionId, lastUsedAt, userId, email, memberId, role, ...store } =
-      await this.services.database.everyStore
-        .selectFrom('sessions')
-        .innerJoin('users', 'users.id', 'sessions.userId')
-        .leftJoin('members', (join) =>
-          join.onRef('members.userId', '=', 'users.id').on((eb) => eb.ref('active')),
-        )
-        .leftJoin('stores', 'stores.id', 'members.storeId')
-        .selectAll('stores')
-        .select([
-          'sessions.id as sessionId',
-          'lastUsedAt',
-          'users.id as userId',
-          'email',
-          'members.id as memberId',
-          'role',
-        ])
-        .where('tokenHash', '=', digest(token))
-        .executeTakeFirstOrThrow(unauthorized);
-    await this.keepAlive('sessions', sessionId, lastUsedAt, SESSION_LASTS);
-    const account = { sessionId, user: { id: userId, email } };
-    if (!memberId || !role) return account;
-    return { ...account, member: { id: memberId, role }, store: store as StoreRow };
+    const session = await this.sessions.load(digest(token));
+    if (!session) throw unauthorized();
+    await this.keepAlive('sessions', session.caller.sessionId, session.lastUsedAt, SESSION_LASTS);
+    return session.caller;
+  }
+
+  private async findSessions(tokenHashes: readonly string[]): Promise<(Session | undefined)[]> {
+    const rows = await this.services.database.everyStore
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'sessions.userId')
+      .leftJoin('members', (join) =>
+        join.onRef('members.userId', '=', 'users.id').on((eb) => eb.ref('active')),
+      )
+      .leftJoin('stores', 'stores.id', 'members.storeId')
+      .selectAll('stores')
+      .select([
+        'sessions.id as sessionId',
+        'tokenHash',
+        'lastUsedAt',
+        'users.id as userId',
+        'email',
+        'members.id as memberId',
+        'role',
+      ])
+      .where('tokenHash', '=', anyOf([...new Set(tokenHashes)]))
+      .execute();
+    const found = new Map<string, Session>();
+    for (const {
+      sessionId,
+      tokenHash,
+      lastUsedAt,
+      userId,
+      email,
+      memberId,
+      role,
+      ...store
+    } of rows) {
+      const membership =
+        memberId && role ? { member: { id: memberId, role }, store: store as StoreRow } : {};
+      found.set(tokenHash, {
+        lastUsedAt,
+        caller: { sessionId, user: { id: userId, email }, ...membership },
+      });
+    }
+    return tokenHashes.map((tokenHash) => found.get(tokenHash));
   }
 
   private async keepAlive(

@@ -10,6 +10,7 @@ import {
   type QueryResult,
 } from 'kysely';
 import type pg from 'pg';
+import { corkUntilNextTick } from '../cork';
 import type { Db, Tables } from './schema';
 
 /** The stores whose rows a query can see, whatever its own filter says. */
@@ -26,19 +27,12 @@ const MOST_PREPARED = 400;
 const statementNames = new Map<string, string>();
 const scopeOfClient = new WeakMap<pg.ClientBase, string>();
 
-/** Statements sent in one turn share one system call, and wake the database once. */
-function holdUntilNextTick(client: pg.ClientBase): void {
-  const { stream } = (client as pg.Client).connection;
-  if (!(stream instanceof Socket) || stream.writableCorked) return;
-  stream.cork();
-  process.nextTick(() => stream.uncork());
-}
-
 export function send(
   client: pg.ClientBase,
   { sql, parameters }: Statement,
 ): Promise<pg.QueryResult> {
-  holdUntilNextTick(client);
+  const { stream } = (client as pg.Client).connection;
+  if (stream instanceof Socket) corkUntilNextTick(stream);
   if (parameters.length === 0) return client.query(sql);
   if (!statementNames.has(sql) && statementNames.size < MOST_PREPARED) {
     statementNames.set(sql, `s${statementNames.size}`);

@@ -19,7 +19,7 @@ export class Database {
 
   constructor(
     private readonly pool: pg.Pool,
-    private readonly clock: Clock,
+    readonly clock: Clock,
     private readonly hooks: {
       /** Without a relay, a push is complete once it is in the inbox and on the sockets. */
       relaysPushes: boolean;

@@ -40,7 +40,7 @@ export function keep<Answer>(
   response: Answer,
 ): KeptAnswer {
   const storeId = typeof owner === 'function' ? owner(response) : owner;
-  const kept = { ...attempt, storeId, response, createdAt: at };
+  const kept = { storeId, response, createdAt: at, ...attempt };
   transaction.insert('idempotency_keys', kept);
   return kept;
 }

@@ -20,7 +20,9 @@ export class StoreWriter extends StoreReader {
   }
 
   insert<Type extends RowType>(type: Type, fields: Fields<Type>): Records[Type] {
-    const record = { ...fields, id: newId(), storeId: this.store.id, version: 1 } as Records[Type];
+    const identity = { id: newId(), storeId: this.store.id, version: 1 };
+    // V8 is several times slower at adding fields after a spread.
+    const record = Object.assign({}, fields, identity) as Records[Type];
     this.transaction.insert(RECORD_TABLES[type], record as never);
     this.emit({ type, data: record } as MerchantEvent);
     return record;

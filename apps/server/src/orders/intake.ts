@@ -5,10 +5,12 @@ import type { Database } from '../db/database';
 import { placeOrders, type Placement } from './place';
 
 const LARGEST_BATCH = 64;
-// One at a time makes the fullest batches. Another starts beside one that has taken this long, so
-// that a store whose lock is held does not hold up all the others.
+// Two keep both the server and the database busy, and more would only make the batches smaller.
+// Another starts beside one that has stalled, so that a store whose lock is held does not hold up
+// all the others.
+const BATCHES_UNDER_WAY = 2;
 const STALLED_AFTER = 50;
-const BATCHES_AT_ONCE = 4;
+const MOST_BATCHES = 6;
 
 interface Waiting {
   placement: Placement;
@@ -34,7 +36,7 @@ export class OrderIntake {
   }
 
   private schedule(): void {
-    const hasRoom = this.running === this.stalled && this.running < BATCHES_AT_ONCE;
+    const hasRoom = this.running - this.stalled < BATCHES_UNDER_WAY && this.running < MOST_BATCHES;
     if (this.scheduled || !hasRoom || this.waiting.length === 0) return;
     this.scheduled = true;
     setImmediate(() => {

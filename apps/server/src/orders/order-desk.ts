@@ -1,6 +1,7 @@
 // Everything that a batch of orders must know about its stores, read in one round trip.
 import {
-  addDays,
+  DAY,
+  isoOf,
   normalizeSecret,
   parseCode,
   type Calendar,
@@ -10,9 +11,11 @@ import {
   type Table,
 } from '@roq/domain';
 import { sql } from 'kysely';
+import type { Database } from '../db/database';
 import type { Db } from '../db/schema';
 import { anyOf } from '../db/sql';
 import type { StoreWriter } from '../db/store-writer';
+import type { Transaction } from '../db/transaction';
 import { calendarWith } from '../stores/opening';
 
 export type TableInUse = Table & { lastRound: number | null };
@@ -32,6 +35,12 @@ export interface OrderDesk {
 interface Wanted {
   storeId: string;
   request: OrderRequest;
+}
+
+interface LastNumber {
+  storeId: string;
+  date: string;
+  number: number;
 }
 
 export function tableSecretOf(tableCode: string): string {
@@ -68,42 +77,40 @@ async function readTables(db: Db, wanted: Wanted[]): Promise<TableInUse[]> {
     .execute();
 }
 
-async function readLastNumbers(
-  db: Db,
-  writers: StoreWriter[],
-): Promise<{ storeId: string; number: number | null }[]> {
-  const { rows } = await sql<{ storeId: string; number: number | null }>`
-    SELECT day.store AS "storeId", (
-      SELECT number::int FROM orders WHERE "storeId" = day.store AND date = day.date
-      ORDER BY number::int DESC LIMIT 1) AS number
-    FROM unnest(${writers.map(({ store }) => store.id)}::uuid[], ${writers.map(({ today }) => today)}::date[]) AS day (store, date)`.execute(
-    db,
-  );
+/** A store's zone is not known yet, so this covers each date that it could be there. */
+async function readLastNumbers(db: Db, storeIds: string[], dates: string[]): Promise<LastNumber[]> {
+  const { rows } = await sql<LastNumber>`
+    SELECT last.* FROM unnest(${storeIds}::uuid[]) store, unnest(${dates}::date[]) day, LATERAL (
+      SELECT "storeId", date, number::int FROM orders WHERE "storeId" = store AND date = day
+      ORDER BY number::int DESC LIMIT 1) last`.execute(db);
   return rows;
 }
 
+/** Locks the stores. The reads travel with the lock, and the database runs them once it is held. */
 export async function openDesks(
-  db: Db,
-  writers: StoreWriter[],
+  database: Database,
+  transaction: Transaction,
+  storeIds: string[],
   wanted: Wanted[],
 ): Promise<Map<string, OrderDesk>> {
-  const [first] = writers;
-  if (!first) return new Map();
+  const { db } = transaction;
+  const utcDate = (days: number): string => isoOf(database.clock.now() + days * DAY).slice(0, 10);
   const itemIds = [
     ...new Set(wanted.flatMap(({ request }) => request.lines.map(({ itemId }) => itemId))),
   ];
-  const [holidays, items, tables, lastNumbers] = await Promise.all([
+  const [writers, holidays, items, tables, lastNumbers] = await Promise.all([
+    database.lockStores(transaction, storeIds),
     db
       .selectFrom('holidays')
       .selectAll()
-      .where('storeId', '=', anyOf(writers.map(({ store }) => store.id)))
+      .where('storeId', '=', anyOf(storeIds))
       // Wide enough for yesterday and tomorrow in any time zone.
-      .where('endDate', '>=', addDays(first.today, -3))
-      .where('startDate', '<=', addDays(first.today, 3))
+      .where('endDate', '>=', utcDate(-3))
+      .where('startDate', '<=', utcDate(3))
       .execute(),
     db.selectFrom('menu_items').selectAll().where('id', '=', anyOf(itemIds)).execute(),
     readTables(db, wanted),
-    readLastNumbers(db, writers),
+    readLastNumbers(db, storeIds, [-1, 0, 1].map(utcDate)),
   ]);
 
   const groupIds = items.flatMap((item) => item.optionGroupIds);
@@ -127,7 +134,7 @@ export async function openDesks(
         optionGroups: new Map(own(groups).map((group) => [group.id, group])),
         deletedNames: new Map(own(deleted).map(({ id, name }) => [id, name])),
         tables: own(tables),
-        lastNumber: own(lastNumbers)[0]?.number ?? 0,
+        lastNumber: own(lastNumbers).find(({ date }) => date === writer.today)?.number ?? 0,
       };
       return [writer.store.id, desk];
     }),

@@ -38,9 +38,8 @@ export function placeOrders(
 ): Promise<(Order | Refusal)[]> {
   const storeIds = [...new Set(placements.map(({ storeId }) => storeId))];
   return database.transact(storeIds, async (transaction) => {
-    const writers = await database.lockStores(transaction, storeIds);
     const [desks, answers] = await Promise.all([
-      openDesks(transaction.db, writers, placements),
+      openDesks(database, transaction, storeIds, placements),
       keptAnswers(
         transaction.db,
         placements.flatMap(({ attempt }) => attempt ?? []),

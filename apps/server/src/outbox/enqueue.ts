@@ -39,19 +39,20 @@ function enqueue(
 ): OutboxRow {
   const expiresAt = isoOf(writer.now + lifetime);
   const row = {
-    ...message,
     id: newId(),
     storeId: writer.store.id,
     createdAt: writer.at,
     expiresAt,
+    ...message,
   };
-  writer.transaction.insert('outbox', row);
+  // A row is for a courier to deliver, or for a customer's inbox. Staff have no inbox.
+  if (row.dueAt || !row.address.startsWith('staff:')) writer.transaction.insert('outbox', row);
   writer.transaction.messages.push(row);
   return row;
 }
 
 export function pushTo(writer: StoreWriter, address: Topic, draft: PushDraft): OutboxRow {
-  const data = { ...draft.data, storeId: writer.store.id };
+  const data = { storeId: writer.store.id, ...draft.data };
   return enqueue(writer, LIFETIMES[data.kind], {
     medium: 'push',
     address,

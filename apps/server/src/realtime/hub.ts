@@ -1,5 +1,7 @@
+import type { Socket } from 'node:net';
 import type { CustomerEvent, DisplayEvent, LinkEvent, MerchantEvent } from '@roq/domain';
 import type { WebSocket } from 'ws';
+import { corkUntilNextTick } from '../cork';
 import type { Topic } from './notices';
 
 // A device this far behind is cut off. It reconnects and refetches, so it loses nothing.
@@ -12,11 +14,11 @@ export type SocketEvent = MerchantEvent | CustomerEvent | DisplayEvent | LinkEve
 
 /** This server's sockets, by topic. */
 export class Hub {
-  private readonly byTopic = new Map<Topic, Set<WebSocket>>();
+  private readonly byTopic = new Map<Topic, Map<WebSocket, Socket>>();
 
-  join(socket: WebSocket, topics: Topic[]): void {
+  join(socket: WebSocket, wire: Socket, topics: Topic[]): void {
     for (const topic of topics) {
-      this.byTopic.set(topic, (this.byTopic.get(topic) ?? new Set()).add(socket));
+      this.byTopic.set(topic, (this.byTopic.get(topic) ?? new Map()).set(socket, wire));
     }
     socket.once('close', () => {
       for (const topic of topics) {
@@ -36,14 +38,17 @@ export class Hub {
     if (!sockets) return;
     const skipped = except && this.byTopic.get(except);
     const message = Buffer.from(JSON.stringify(event));
-    for (const socket of sockets) {
+    for (const [socket, wire] of sockets) {
       if (socket.bufferedAmount > MOST_BUFFERED_BYTES) socket.terminate();
-      else if (!skipped?.has(socket)) socket.send(message, { binary: false });
+      else if (!skipped?.has(socket)) {
+        corkUntilNextTick(wire);
+        socket.send(message, { binary: false });
+      }
     }
   }
 
   close(topic: Topic, code?: number): void {
-    for (const socket of this.byTopic.get(topic) ?? []) socket.close(code);
+    for (const socket of this.byTopic.get(topic)?.keys() ?? []) socket.close(code);
   }
 
   /** Each device then signs in afresh and refetches, which also applies any missed revocation. */

@@ -1,3 +1,4 @@
+import type { Socket } from 'node:net';
 import websocket from '@fastify/websocket';
 import { Refusal, SOCKET_CLOSE, socketHelloSchema } from '@roq/domain';
 import type { FastifyInstance } from 'fastify';
@@ -27,21 +28,24 @@ export async function serveSocket(app: FastifyInstance, hub: Hub, callers: Calle
   }, PING_EVERY).unref();
   app.addHook('onClose', async () => clearInterval(pings));
 
-  app.get('/events', { websocket: true, schema: { hide: true } }, (socket) => {
+  app.get('/events', { websocket: true, schema: { hide: true } }, (socket, request) => {
+    const wire = request.socket;
     const impatience = setTimeout(() => socket.close(SOCKET_CLOSE.badHello), HELLO_WITHIN);
     socket.on('close', () => clearTimeout(impatience));
     socket.on('pong', () => unanswered.delete(socket));
     socket.once('message', (hello) => {
       clearTimeout(impatience);
-      admit(socket, String(hello)).catch((error: unknown) => socket.close(closeCodeOf(error)));
+      admit(socket, wire, String(hello)).catch((error: unknown) =>
+        socket.close(closeCodeOf(error)),
+      );
     });
   });
 
-  async function admit(socket: WebSocket, message: string): Promise<void> {
+  async function admit(socket: WebSocket, wire: Socket, message: string): Promise<void> {
     const hello = socketHelloSchema.parse(JSON.parse(message));
     const topics = await topicsOf(callers, hello);
     if (socket.readyState !== socket.OPEN) return;
-    hub.join(socket, topics);
+    hub.join(socket, wire, topics);
     socket.send('{"type":"ready"}');
     socket.on('message', () => {
       if (socket.bufferedAmount === 0) socket.send('{"type":"pong"}');
