@@ -160,6 +160,22 @@ describe('the push relay', () => {
     },
   );
 
+  test("gets a customer's newest push token, and none once it is cleared", async () => {
+    const { relay, world, shop, guest } = await setUp();
+    const order = await shop.order({}, guest);
+    await guest.api.customer.setPushToken({ body: { pushToken: 'renewed' } });
+    await shop.advance(order, 'accepted');
+    await world.runJobs();
+    const params = await shop.order({}, guest);
+    expect((await shop.api.orders.get({ params })).customerPushToken).toBe('renewed');
+
+    await guest.api.customer.setPushToken({ body: { pushToken: null } });
+    await shop.advance(order, 'preparing');
+    await world.runJobs();
+    expect(relay.titlesFor('renewed')).toEqual(['Order received']);
+    expect(relay.titlesFor('guest')).toEqual([]);
+  });
+
   test('never gets a push that has expired', async () => {
     const { relay, shop, guest, later } = await setUp();
     relay.answer = () => 503;

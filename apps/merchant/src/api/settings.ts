@@ -1,4 +1,12 @@
-import type { Holiday, InputOf, Invite, Member, Routes, Store } from '@roq/domain';
+import {
+  MINUTE,
+  type Holiday,
+  type InputOf,
+  type Invite,
+  type Member,
+  type Routes,
+  type Store,
+} from '@roq/domain';
 import { refreshMe } from './account';
 import { api } from './client';
 import { useStore } from './store';
@@ -44,11 +52,14 @@ export function useTimeZoneImpact(): Action<string, { bookings: number }> {
   });
 }
 
+/** Years of orders take longer to delete than any other request is given. */
+const DELETE_TIMEOUT = 5 * MINUTE;
+
 /** Takes the store's name, as the owner typed it. */
 export function useDeleteStore(): Action<string, Store> {
   const { id } = useStore();
   return useAction({
-    send: (name) => api.stores.remove({ params: { id }, body: { name } }),
+    send: (name) => api.stores.remove({ params: { id }, body: { name }, timeout: DELETE_TIMEOUT }),
     onSuccess: refreshMe,
   });
 }

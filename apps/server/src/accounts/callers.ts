@@ -36,7 +36,8 @@ export function unauthorized(): Refusal {
 }
 
 export class Callers {
-  // Nothing revokes or changes a customer, so this cannot go stale. Members are never cached.
+  // Nothing revokes a customer. Another server can hold a replaced push token for a while, but only
+  // copies it into new records: the relay reads the current one. Members are never cached.
   private readonly customers = new LRUCache<string, Customer>({ max: 10_000, ttl: 10 * MINUTE });
   // Requests that arrive together share one look-up.
   private readonly sessions = new DataLoader(
@@ -69,6 +70,10 @@ export class Callers {
     await this.keepAlive('customers', customer.id, lastUsedAt, CUSTOMER_LASTS);
     this.customers.set(tokenHash, customer);
     return customer;
+  }
+
+  forgetCustomer(token: string): void {
+    this.customers.delete(digest(token));
   }
 
   display(token: string): Promise<DisplayCaller> {

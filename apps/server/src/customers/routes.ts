@@ -9,6 +9,7 @@ import {
 import { newId } from '../db/ids';
 import { readPage } from '../db/paging';
 import type { StoreReader } from '../db/store-reader';
+import { bearerToken } from '../http/bearer';
 import type { Endpoints } from '../http/endpoints';
 import { asPush } from '../outbox/enqueue';
 import { newToken } from '../secrets';
@@ -46,6 +47,15 @@ export function customerRoutes(api: Endpoints, { database, clock }: Services): v
       })
       .execute();
     return { token, customerId: id };
+  });
+  api.on(customer.setPushToken, async ({ caller, body: { pushToken }, request }) => {
+    await database.everyStore
+      .updateTable('customers')
+      .set({ pushToken })
+      .where('id', '=', caller.id)
+      .execute();
+    api.callers.forgetCustomer(bearerToken(request));
+    return { pushToken };
   });
   api.on(customer.store, async ({ params }) => storeFront(await database.readStore(params.id)));
   api.on(customer.pushes, async ({ caller, query: { cursor } }) => {

@@ -55,7 +55,7 @@ export class Endpoints {
   constructor(
     private readonly app: FastifyInstance,
     private readonly services: Services,
-    private readonly callers: Callers,
+    readonly callers: Callers,
     private readonly limits: RateLimits,
   ) {}
 

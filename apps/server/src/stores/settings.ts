@@ -76,11 +76,14 @@ export async function countShiftedBookings(reader: StoreReader, timeZone: string
 }
 
 /** Every record and photo goes with the store's row. The accounts stay, with no store. */
-export function deleteStore({ transaction, db, store }: StoreWriter, typedName: string): Store {
+export async function deleteStore(
+  { transaction, db, store }: StoreWriter,
+  typedName: string,
+): Promise<Store> {
   if (nameKey(typedName) !== nameKey(store.name)) {
     throw new Refusal('name_mismatch', "That is not the store's name, so nothing was deleted.");
   }
-  transaction.write(db.deleteFrom('stores').where('id', '=', store.id));
+  await transaction.writeAtLength(db.deleteFrom('stores').where('id', '=', store.id));
   for (const audience of ['staff', 'displays'] as const) {
     const code = audience === 'staff' ? SOCKET_CLOSE.noStore : SOCKET_CLOSE.unauthorized;
     transaction.notices.push({ kind: 'close', topic: `${audience}:${store.id}`, code });

@@ -156,6 +156,7 @@ export function routeRules(shop: Furnished): Record<string, [Rule, RawRequest?]>
     ],
 
     'POST /customer/sessions': ['public', body({})],
+    'PUT /customer/push-token': ['customer', body({ pushToken: 'phone' })],
     'GET /customer/stores/{id}': ['public', at(store)],
     'GET /customer/stores/{id}/menu': ['public', at(store)],
     'GET /customer/stores/{id}/announcements': ['public', at(store)],

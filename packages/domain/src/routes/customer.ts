@@ -34,6 +34,14 @@ export const customer = {
     body: z.object({ name: text(LIMITS.name).nullish(), pushToken: pushToken.nullish() }),
     response: z.object({ token: z.string(), customerId: id }),
   },
+  setPushToken: {
+    method: 'PUT',
+    path: '/customer/push-token',
+    access: 'customer',
+    summary: "Set, replace or clear this customer's push token",
+    body: z.object({ pushToken: pushToken.nullable() }),
+    response: z.object({ pushToken: pushToken.nullable() }),
+  },
   store: {
     method: 'GET',
     path: '/customer/stores/:id',

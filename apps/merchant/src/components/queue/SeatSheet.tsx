@@ -19,12 +19,12 @@ function confirmInUse(
     unclaimed.length > 0
       ? {
           title: `${tableLabel(table.name)} has an open bill of ${money(billCents)}`,
-          message: `Is it this party's? It will count as No. ${number}'s, which cannot be undone.`,
+          message: `Does it belong to No. ${number}? Seating adds it to their bill, and cannot be undone.`,
           confirmLabel: 'It is theirs',
         }
       : {
           title: `${tableLabel(table.name)} has another party`,
-          message: `What is ordered there from now on will count as No. ${number}'s.`,
+          message: `Orders there from now on will belong to No. ${number}.`,
           confirmLabel: 'Seat here',
         };
   return confirm({ ...question, cancelLabel: 'Pick another' });

@@ -52,12 +52,18 @@ export function spanNote({ open, close }: Span): string | undefined {
   return close < open && close !== '00:00' ? 'Closes after midnight' : undefined;
 }
 
-/** "Every day 11:00–22:00", or "Mon closed; Tue 11:00–14:00, 17:00–22:00; ...". */
+/** "Every day 11:00–22:00", or "Mon closed; Tue, Wed, Thu 11:00–14:00, 17:00–22:00; ...". */
 export function weekWords(hours: WeekdayHours[]): string {
   const dayWords = (day: number): string =>
     spansOn(hours, day)
       .map(({ open, close }) => `${open}–${close}`)
       .join(', ') || 'closed';
   if (isSameEveryDay(hours)) return `Every day ${dayWords(0)}`;
-  return MONDAY_FIRST.map((day) => `${WEEKDAYS[day]?.slice(0, 3)} ${dayWords(day)}`).join('; ');
+  const daysWith = (words: string): string =>
+    MONDAY_FIRST.filter((day) => dayWords(day) === words)
+      .map((day) => WEEKDAYS[day]?.slice(0, 3))
+      .join(', ');
+  return [...new Set(MONDAY_FIRST.map(dayWords))]
+    .map((words) => `${daysWith(words)} ${words}`)
+    .join('; ');
 }
