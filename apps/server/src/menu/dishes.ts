@@ -134,7 +134,7 @@ export async function deleteDish(writer: StoreWriter, id: string): Promise<MenuI
 }
 
 /** Takes portions from a dish's count or, when negative, returns them. */
-export function usePortions(writer: StoreWriter, dish: MenuItem, portions: number): MenuItem {
+export function takePortions(writer: StoreWriter, dish: MenuItem, portions: number): MenuItem {
   const availability = afterPortions(dish, portions);
   return availability ? saveDish(writer, dish, availability) : dish;
 }

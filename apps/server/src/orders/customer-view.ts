@@ -1,6 +1,6 @@
 import { customerOrderSchema, narrow, type CustomerOrder, type Order } from '@roq/domain';
 
-export function customerViewOf(order: Order): CustomerOrder {
+export function customerOrderOf(order: Order): CustomerOrder {
   return {
     ...narrow(customerOrderSchema, order),
     history: order.history.map(({ state, at }) => ({ state, at })),

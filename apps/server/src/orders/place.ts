@@ -16,7 +16,7 @@ import type { MemberCaller } from '../accounts/callers';
 import type { Database } from '../db/database';
 import { keep, keptAnswers, replay, type Attempt } from '../db/idempotency';
 import type { Customer } from '../db/schema';
-import { usePortions } from '../menu/dishes';
+import { takePortions } from '../menu/dishes';
 import { newCode } from '../secrets';
 import { requireOpen } from '../stores/opening';
 import { openDesks, tableSecretOf, type OrderDesk, type TableInUse } from './order-desk';
@@ -104,7 +104,7 @@ function placeOrder(desk: OrderDesk, placement: Placement): Order {
   }
 
   for (const [itemId, portions] of portionsByItem(lines)) {
-    desk.items.set(itemId, usePortions(writer, desk.items.get(itemId) as MenuItem, portions));
+    desk.items.set(itemId, takePortions(writer, desk.items.get(itemId) as MenuItem, portions));
   }
   if (table) table.lastRound = (table.lastRound ?? 0) + 1;
   const state = staff ? 'accepted' : 'new';

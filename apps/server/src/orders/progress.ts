@@ -17,7 +17,7 @@ import type { MemberCaller } from '../accounts/callers';
 import { anyOf } from '../db/sql';
 import type { StoreReader } from '../db/store-reader';
 import type { Fields, StoreWriter } from '../db/store-writer';
-import { usePortions } from '../menu/dishes';
+import { takePortions } from '../menu/dishes';
 import { freeIfSettled } from '../tables/seating';
 import { alertStaff, pushRemovedLine, pushStage } from './pushes';
 import { noteAnswered } from './reminders';
@@ -71,7 +71,7 @@ async function returnPortions(writer: StoreWriter, lines: OrderLine[]): Promise<
     .select('menuItem')
     .where('id', '=', anyOf([...portions.keys()]))
     .execute();
-  for (const dish of dishes) usePortions(writer, dish, -(portions.get(dish.id) ?? 0));
+  for (const dish of dishes) takePortions(writer, dish, -(portions.get(dish.id) ?? 0));
 }
 
 /** Without `staff`, it is the customer who cancels. */

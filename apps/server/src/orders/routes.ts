@@ -4,7 +4,7 @@ import { readPage, wholeList } from '../db/paging';
 import type { Endpoints } from '../http/endpoints';
 import { RevisionCache } from '../http/revision-cache';
 import type { Services } from '../services';
-import { customerViewOf } from './customer-view';
+import { customerOrderOf } from './customer-view';
 import { findByCode, findByNumber } from './find';
 import { OrderIntake } from './intake';
 import { cancelOrder, checkOut, moveOrder, orderInState, removeLine } from './progress';
@@ -43,15 +43,15 @@ export function orderRoutes(api: Endpoints, { database }: Services): void {
   );
 
   api.on(customer.placeOrder, async ({ caller, params, body, attempt }) =>
-    customerViewOf(
+    customerOrderOf(
       await intake.place({ storeId: params.id, request: body, attempt, customer: caller }),
     ),
   );
-  api.on(customer.order, async (call) => customerViewOf(await ownRecord(database, 'order', call)));
+  api.on(customer.order, async (call) => customerOrderOf(await ownRecord(database, 'order', call)));
   api.on(customer.cancelOrder, (call) =>
     changeOwnRecord(database, 'order', call, async (writer, order) => {
-      if (order.state !== 'new') throw alreadyUpdated(customerViewOf(order));
-      return customerViewOf(await cancelOrder(writer, order, 'Cancelled by the customer'));
+      if (order.state !== 'new') throw alreadyUpdated(customerOrderOf(order));
+      return customerOrderOf(await cancelOrder(writer, order, 'Cancelled by the customer'));
     }),
   );
 }

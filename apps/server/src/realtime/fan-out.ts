@@ -6,7 +6,7 @@ import {
   publicStoreSchema,
   type MerchantEvent,
 } from '@roq/domain';
-import { customerViewOf } from '../orders/customer-view';
+import { customerOrderOf } from '../orders/customer-view';
 import type { LineWatch } from '../queue/line-watch';
 import type { Hub } from './hub';
 import type { Notice } from './notices';
@@ -36,7 +36,7 @@ function tellCustomers(hub: Hub, storeId: string, event: MerchantEvent): void {
   switch (event.type) {
     case 'order': {
       const owner = `customer:${event.data.customerId}` as const;
-      if (hub.has(owner)) hub.send(owner, { type: 'order', data: customerViewOf(event.data) });
+      if (hub.has(owner)) hub.send(owner, { type: 'order', data: customerOrderOf(event.data) });
       return;
     }
     case 'reservation':
