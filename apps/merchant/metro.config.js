@@ -6,6 +6,11 @@ const config = getSentryExpoConfig(__dirname, { includeWebReplay: false });
 // The console serves its own QR decoder instead of loading one from a CDN.
 config.resolver.assetExts.push('wasm');
 
+// In a browser a module runs when it is first used, so a start does not wait for other screens.
+config.transformer.getTransformOptions = async (_entries, { platform }) => ({
+  transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
+});
+
 // zod re-exports its messages in every language, 290 KB that the app never shows.
 const resolveRequest = config.resolver.resolveRequest;
 config.resolver.resolveRequest = (context, name, platform) =>

@@ -60,6 +60,16 @@ export const useOptionGroups: ListHook<'optionGroup'> = (select) =>
 export const usePendingReservations: ListHook<'reservation'> = (select) =>
   useLiveList('reservation', select);
 
+const nothing = (): null => null;
+
+/** Keeps at hand what taking an order needs, so that its screen never opens on a spinner. */
+export function useOrderEntryLists(): void {
+  useTables(nothing);
+  useCategories(nothing);
+  useMenuItems(nothing);
+  useOptionGroups(nothing);
+}
+
 /** One record, also after it has left its list. It starts from the list's copy, if there is one. */
 function useLiveRecord<Type extends RecordType>(
   type: Type,

@@ -28,10 +28,17 @@ export function restoreOfflineCopy(): void {
   }
 }
 
-function save({ queryHash, queryKey, state }: Query): void {
+const lastSaved = new WeakMap<Query, Saved>();
+
+function save(query: Query): void {
+  const { queryHash, queryKey, state } = query;
+  const last = lastSaved.get(query);
+  // Most refetches change nothing, and a large menu is slow to write.
+  if (last && last.data === state.data && state.dataUpdatedAt - last.updatedAt < DAY) return;
   const saved: Saved = { release, queryKey, data: state.data, updatedAt: state.dataUpdatedAt };
   try {
     accountStorage.set(PREFIX + encodeURIComponent(queryHash), JSON.stringify(saved));
+    lastSaved.set(query, saved);
   } catch {
     // A full disk costs only the offline copy, and an outdated one is worse than none.
     accountStorage.remove(PREFIX + encodeURIComponent(queryHash));

@@ -1,6 +1,6 @@
 import type { ApiError } from '@roq/client';
 import { DAY, type RecordType } from '@roq/domain';
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -11,6 +11,9 @@ declare module '@tanstack/react-query' {
     };
   }
 }
+
+// The default is a timer, which shows a tap's answer a frame late.
+notifyManager.setScheduler(queueMicrotask);
 
 export const queryClient = new QueryClient({
   defaultOptions: {

@@ -1,7 +1,7 @@
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactElement } from 'react';
-import { useSteady } from '@/components/orders/steadiness';
 import { NoticeBar } from '@/components/shell/NoticeBar';
+import { useSteady } from '@/components/ui';
 import { useSoundBlocked } from '@/device/sound';
 
 /** A browser plays nothing until its page has been tapped. Any tap will do, here or elsewhere. */

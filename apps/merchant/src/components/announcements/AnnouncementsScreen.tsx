@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Plus from 'lucide-react-native/icons/plus';
@@ -8,7 +7,16 @@ import { useLiveList } from '@/api/lists';
 import { useIsOwner } from '@/api/store';
 import { Photo } from '@/components/photos/Photo';
 import { PhotoRetry } from '@/components/photos/PhotoRetry';
-import { Button, CardRow, EmptyState, listPadding, ListRow, Loaded, Screen } from '@/components/ui';
+import {
+  Button,
+  CardRow,
+  EmptyState,
+  List,
+  listPadding,
+  ListRow,
+  Loaded,
+  Screen,
+} from '@/components/ui';
 import { radius, size } from '@/theme';
 import { AnnouncementStatus, runningDates } from './AnnouncementStatus';
 
@@ -36,10 +44,9 @@ export function AnnouncementsScreen(): ReactElement {
               }
             />
           ) : (
-            <FlashList
+            <List
               data={data}
               keyExtractor={({ id }) => id}
-              maintainVisibleContentPosition={{ disabled: true }}
               contentContainerStyle={listPadding}
               renderItem={({ item, index }) => (
                 <CardRow first={index === 0} last={index === data.length - 1}>

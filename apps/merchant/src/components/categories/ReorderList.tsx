@@ -1,11 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Action } from '@/api/useAction';
-import { CardRow, Column, IconButton, listPadding, Row } from '@/components/ui';
+import { CardRow, Column, IconButton, List, listPadding, Row } from '@/components/ui';
 import { haptics } from '@/device/haptics';
 import { useOffline } from '@/stores/connection';
 import { space } from '@/theme';
@@ -36,10 +35,9 @@ export function ReorderList<T extends { id: string; name: string }>({
   }
 
   return (
-    <FlashList
+    <List
       data={shown}
       keyExtractor={({ id }) => id}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={listPadding}
       renderItem={({ item, index }) => (
         <CardRow first={index === 0} last={index === lastIndex}>

@@ -1,5 +1,5 @@
 import { CHANNEL_LABELS, type Channel, type MenuItem } from '@roq/domain';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Soup from 'lucide-react-native/icons/soup';
 import { useDeferredValue, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
@@ -9,6 +9,7 @@ import {
   CardRow,
   Choice,
   EmptyState,
+  List,
   listPadding,
   SearchField,
   SectionHeading,
@@ -71,13 +72,11 @@ export function DishPicker({
       <View style={styles.search}>
         <SearchField label="Search dishes" value={typed} onChangeText={setTyped} />
       </View>
-      <FlashList
+      <List
         ref={list}
         data={rows}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.kind}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={listPadding}
         ListEmptyComponent={
           <EmptyState icon={SearchX} title="No dish matches" message="Try fewer letters." />

@@ -1,8 +1,7 @@
 import { portionsByItem, type MenuItem } from '@roq/domain';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useJustChanged } from '@/components/orders/steadiness';
-import { Row } from '@/components/ui';
+import { DOUBLE_TAP, Row, useJustChanged } from '@/components/ui';
 import { haptics } from '@/device/haptics';
 import { goBack } from '@/lib/navigation';
 import { toast } from '@/lib/toast';
@@ -46,7 +45,7 @@ export function OrderComposer({
   const ticketShown = reviewing || inDoubt;
   useBackStep(!split && reviewing && !inDoubt, () => setReviewing(false));
   // Send lies under a sheet's Add, and under "Check the order": a double tap must not reach it.
-  const justUncovered = useJustChanged(slot, `${ticketShown} ${opened === null}`, 450);
+  const justUncovered = useJustChanged(slot, `${ticketShown} ${opened === null}`, DOUBLE_TAP);
 
   // A refusal is about the draft as it was sent, so the next change dismisses it.
   function amend(change: (draft: Draft) => Draft): void {

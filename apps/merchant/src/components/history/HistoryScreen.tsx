@@ -1,5 +1,4 @@
 import { historyChannelSchema, historyQuerySchema, type HistoryChannel } from '@roq/domain';
-import { FlashList } from '@shopify/flash-list';
 import { useLocalSearchParams } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import { useState, type ReactElement } from 'react';
@@ -10,6 +9,7 @@ import {
   DayPicker,
   EmptyState,
   ErrorState,
+  List,
   listPadding,
   Loaded,
   LoadingState,
@@ -61,7 +61,7 @@ function Day({ date, channel }: { date: string; channel?: HistoryChannel }): Rea
       {({ pages }) => {
         const entries = pages.flatMap(({ items }) => items);
         return (
-          <FlashList
+          <List
             data={entries}
             keyExtractor={({ id }) => id}
             contentContainerStyle={listPadding}

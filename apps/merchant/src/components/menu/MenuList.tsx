@@ -1,11 +1,10 @@
 import type { Category } from '@roq/domain';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsOwner } from '@/api/store';
-import { IconButton, listPadding, SectionHeading } from '@/components/ui';
-import { revealFocusedField } from '@/device/focusedField';
+import { IconButton, List, listPadding, SectionHeading } from '@/components/ui';
 import { space } from '@/theme';
 import { DishRow } from './DishRow';
 import type { MenuRow } from './menuRows';
@@ -29,16 +28,13 @@ export function MenuList({
   const list = useRef<FlashListRef<MenuRow>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [search]);
   return (
-    <FlashList
+    <List
       ref={list}
-      maintainVisibleContentPosition={{ disabled: true }}
       data={rows}
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}
       ListHeaderComponent={header}
       contentContainerStyle={listPadding}
-      keyboardShouldPersistTaps="handled"
-      onLayout={revealFocusedField}
       renderItem={({ item: row }) =>
         row.kind === 'heading' ? (
           <CategoryHeading category={row.category} count={row.count} onOpen={onOpenCategory} />

@@ -1,5 +1,4 @@
 import { choiceRule, type OptionChoice, type OptionGroup } from '@roq/domain';
-import { FlashList } from '@shopify/flash-list';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
@@ -13,6 +12,7 @@ import {
   Column,
   EmptyState,
   Icon,
+  List,
   listPadding,
   ListRow,
   Loaded,
@@ -47,10 +47,9 @@ export function OptionGroupsScreen(): ReactElement {
               message="Make one for sizes or extras, then pick it when you edit a dish."
             />
           ) : (
-            <FlashList
+            <List
               data={data}
               keyExtractor={({ id }) => id}
-              maintainVisibleContentPosition={{ disabled: true }}
               contentContainerStyle={listPadding}
               renderItem={({ item }) => <GroupCard group={item} onEdit={() => setEditing(item)} />}
             />

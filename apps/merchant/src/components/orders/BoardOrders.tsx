@@ -4,11 +4,18 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { changeLogOf } from '@/api/records';
-import { Column, EmptyState, listPadding, Row, SectionHeading } from '@/components/ui';
+import {
+  Column,
+  EmptyState,
+  holdOnTouch,
+  listPadding,
+  Row,
+  SectionHeading,
+  useSteady,
+} from '@/components/ui';
 import { space, useWidthClass } from '@/theme';
 import { inSegment, placeOrders, searchOrders, stageOf, STAGES, type Segment } from './board';
 import { OrderList } from './OrderList';
-import { holdOnTouch, useSteady } from './steadiness';
 
 interface BoardOrdersProps {
   orders: Order[];

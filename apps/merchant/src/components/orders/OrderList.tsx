@@ -1,11 +1,10 @@
 import type { Order } from '@roq/domain';
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { FlashListProps } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TapCatcher } from '@/components/ui';
+import { List, TapCatcher, useJustChanged } from '@/components/ui';
 import { space } from '@/theme';
 import { OrderCard } from './OrderCard';
-import { useJustChanged } from './steadiness';
 
 /** About the time that a hand takes to notice that its target has moved. */
 const REACTION = 300;
@@ -20,8 +19,6 @@ function renderCard({ item }: { item: Order }): ReactElement {
 
 const idOf = ({ id }: Order): string => id;
 const movedCards = (before: string, after: string): boolean => !after.startsWith(before);
-// New orders arrive at the top, and must come into view there.
-const showArrivals = { disabled: true };
 
 type ListParts = 'ListHeaderComponent' | 'ListFooterComponent' | 'ListEmptyComponent';
 
@@ -34,14 +31,7 @@ export function OrderList({ orders, ...parts }: OrderListProps): ReactElement {
   const justMoved = useJustChanged('', orders.map(idOf).join(), REACTION, movedCards);
   return (
     <View style={styles.list}>
-      <FlashList
-        {...parts}
-        data={orders}
-        keyExtractor={idOf}
-        renderItem={renderCard}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={showArrivals}
-      />
+      <List {...parts} data={orders} keyExtractor={idOf} renderItem={renderCard} />
       {justMoved && <TapCatcher />}
     </View>
   );

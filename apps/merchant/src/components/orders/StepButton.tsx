@@ -3,11 +3,10 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useAdvanceOrder } from '@/api/orderActions';
 import { openBill } from '@/components/tables/links';
-import { Button, type ButtonProps } from '@/components/ui';
+import { Button, holdSteady, useJustChanged, type ButtonProps } from '@/components/ui';
 import { haptics } from '@/device/haptics';
 import { useOffline } from '@/stores/connection';
 import { isNew } from './board';
-import { holdSteady, useJustChanged } from './steadiness';
 
 interface StepButtonProps extends Pick<ButtonProps, 'large' | 'grow' | 'style'> {
   order: Order;

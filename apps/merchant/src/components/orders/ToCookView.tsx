@@ -1,9 +1,8 @@
 import type { Order } from '@roq/domain';
-import { FlashList } from '@shopify/flash-list';
 import CookingPot from 'lucide-react-native/icons/cooking-pot';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card, Column, EmptyState, listPadding, Row, Text } from '@/components/ui';
+import { Card, Column, EmptyState, List, listPadding, Row, Text } from '@/components/ui';
 import { space, useWidthClass } from '@/theme';
 import { Age } from './OrderAge';
 import { dishesToCook, type DishToCook, type Variant } from './toCook';
@@ -63,7 +62,7 @@ export function ToCookView({ orders }: { orders: Order[] }): ReactElement {
     );
   }
   return (
-    <FlashList
+    <List
       masonry
       key={columns}
       numColumns={columns}

@@ -1,11 +1,9 @@
 import type { QueueTicket } from '@roq/domain';
 import { useState, type ReactElement } from 'react';
 import { useCallNext } from '@/api/tickets';
-import { useJustChanged } from '@/components/orders/steadiness';
-import { Button, Row, Sheet, Text } from '@/components/ui';
+import { Button, DOUBLE_TAP, Row, Sheet, TapShield, Text, useJustChanged } from '@/components/ui';
 import { haptics } from '@/device/haptics';
 import { PartySizePicker } from './PartySizePicker';
-import { DOUBLE_TAP, TapShield } from './TapShield';
 import { partyWords } from './ticketWords';
 
 const USUAL_TABLE = 4;

@@ -1,11 +1,10 @@
 import { estimateWaitMinutes, waitingLine, type QueueTicket } from '@roq/domain';
-import { FlashList } from '@shopify/flash-list';
 import { router, useLocalSearchParams } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useQueuePace } from '@/api/tickets';
-import { Column, EmptyState, listPadding, Segments } from '@/components/ui';
+import { Column, EmptyState, List, listPadding, Segments } from '@/components/ui';
 import { space } from '@/theme';
 import { TicketRow } from './TicketRow';
 
@@ -60,11 +59,10 @@ export function TicketList({ tickets, above, notice, onPress }: TicketListProps)
   }));
 
   return (
-    <FlashList
+    <List
       data={shown}
       keyExtractor={({ id }) => id}
       contentContainerStyle={listPadding}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <Column style={styles.header}>
           {above}

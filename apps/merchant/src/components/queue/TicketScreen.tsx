@@ -19,6 +19,7 @@ import {
   Row,
   Screen,
   StateLabel,
+  TapShield,
   TearLine,
   Text,
 } from '@/components/ui';
@@ -27,7 +28,6 @@ import { CalledActions } from './CalledActions';
 import { CorrectPartySheet } from './PartySheets';
 import { RestoreButton } from './RestoreButton';
 import { SeatSheet } from './SeatSheet';
-import { TapShield } from './TapShield';
 import { partyWords, stateOf } from './ticketWords';
 import { WaitingActions } from './WaitingActions';
 

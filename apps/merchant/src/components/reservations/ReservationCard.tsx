@@ -12,8 +12,17 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMoveReservation, type ReservationDay } from '@/api/reservations';
 import { useFromNow, useStoreTime } from '@/api/time';
-import { useJustChanged } from '@/components/orders/steadiness';
-import { Button, Card, Column, confirm, Row, StateLabel, TearLine, Text } from '@/components/ui';
+import {
+  Button,
+  Card,
+  Column,
+  confirm,
+  Row,
+  StateLabel,
+  TearLine,
+  Text,
+  useJustChanged,
+} from '@/components/ui';
 import type { Tone } from '@/theme';
 
 const TONES: Record<ReservationState, Tone> = {

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactElement } from 'react';
@@ -6,7 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { useReservationDay } from '@/api/reservations';
 import { useStore } from '@/api/store';
 import { useToday } from '@/api/time';
-import { DayPicker, EmptyState, IconButton, listPadding, Loaded, Screen } from '@/components/ui';
+import {
+  DayPicker,
+  EmptyState,
+  IconButton,
+  List,
+  listPadding,
+  Loaded,
+  Screen,
+} from '@/components/ui';
 import { space } from '@/theme';
 import { BookedGuests } from './BookedGuests';
 import { OtherRequests } from './OtherRequests';
@@ -53,11 +60,10 @@ export function ReservationsScreen(): ReactElement {
               }
             />
           ) : (
-            <FlashList
+            <List
               key={day.date}
               data={day.items}
               keyExtractor={({ id }) => id}
-              maintainVisibleContentPosition={{ disabled: true }}
               contentContainerStyle={listPadding}
               renderItem={({ item }) => (
                 <View style={styles.slot}>

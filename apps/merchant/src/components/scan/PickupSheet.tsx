@@ -6,9 +6,8 @@ import { useState, type ReactElement } from 'react';
 import { useOrder } from '@/api/lists';
 import { useStoreTime } from '@/api/time';
 import { OrderTicket } from '@/components/orders/OrderTicket';
-import { useJustChanged } from '@/components/orders/steadiness';
 import { StepButton } from '@/components/orders/StepButton';
-import { Banner, Button, Choice, Row, Sheet } from '@/components/ui';
+import { Banner, Button, Choice, Row, Sheet, useJustChanged } from '@/components/ui';
 
 /** Whether this order can be handed over. `found` is the order as it was scanned. */
 function Standing({ order, found }: { order: Order; found: Order }): ReactElement {

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useOrderEntryLists } from '@/api/lists';
 import { useStoreStatus } from '@/api/storeStatus';
 import { AccountLoading } from '@/components/account/AccountLoading';
 import { Column, Row } from '@/components/ui';
@@ -25,6 +26,7 @@ function StoreFrame({ alarm, children }: ConsoleFrameProps): ReactElement {
   useStoreLink();
   // Keeps this device's clock in step with the server's, whichever screen is shown.
   useStoreStatus();
+  useOrderEntryLists();
   return (
     <>
       <OfflineBanner />

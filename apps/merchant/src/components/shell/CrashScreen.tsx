@@ -7,9 +7,18 @@ import { queryClient } from '@/api/queryClient';
 import { EmptyState } from '@/components/ui';
 import { reportCrash } from '@/device/crashReports';
 import { goToTab } from '@/lib/navigation';
-import { makeStyles } from '@/theme';
+import { makeStyles, SystemScheme } from '@/theme';
 
-export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
+/** It can stand in for the root, so it rests on none of the root's providers. */
+export function CrashScreen(props: ErrorBoundaryProps): ReactElement {
+  return (
+    <SystemScheme>
+      <Apology {...props} />
+    </SystemScheme>
+  );
+}
+
+function Apology({ error, retry }: ErrorBoundaryProps): ReactElement {
   const styles = useStyles();
   useEffect(() => {
     reportCrash(error);

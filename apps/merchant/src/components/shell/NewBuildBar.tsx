@@ -1,6 +1,6 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
-import { useSteady } from '@/components/orders/steadiness';
+import { useSteady } from '@/components/ui';
 import { switchToNewBuild, useNewBuildReady } from '@/device/builds';
 import { NoticeBar } from './NoticeBar';
 

@@ -6,6 +6,7 @@ import { keepDataCurrent, prepareData } from '@/api/startUp';
 import { followSignInLink } from '@/components/account/signInLink';
 import { keepBuildOffline } from '@/device/builds';
 import { startCrashReports } from '@/device/crashReports';
+import { SystemScheme } from '@/theme';
 import { fontFiles } from '@/theme/typography';
 import { Providers } from './Providers';
 import { RootStack } from './RootStack';
@@ -28,8 +29,10 @@ export function Root(): ReactElement | null {
 
   if (!ready) return null;
   return (
-    <Providers>
-      <RootStack />
-    </Providers>
+    <SystemScheme>
+      <Providers>
+        <RootStack />
+      </Providers>
+    </SystemScheme>
   );
 }

@@ -1,8 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { useMoney } from '@/api/store';
-import { TapShield } from '@/components/queue/TapShield';
-import { Banner, Button, Row, Text } from '@/components/ui';
+import { Banner, Button, Row, TapShield, Text } from '@/components/ui';
 import { useOffline } from '@/stores/connection';
 import type { SpendEntry } from './useSpendEntry';
 

@@ -1,5 +1,4 @@
 import { countOf, tableLabel } from '@roq/domain';
-import { FlashList } from '@shopify/flash-list';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Plus from 'lucide-react-native/icons/plus';
 import Printer from 'lucide-react-native/icons/printer';
@@ -12,6 +11,7 @@ import {
   CardRow,
   EmptyState,
   IconButton,
+  List,
   listPadding,
   ListRow,
   Loaded,
@@ -59,10 +59,9 @@ export function TableSetupScreen(): ReactElement {
               action={{ label: 'Add tables', onPress: () => setAdding(true) }}
             />
           ) : (
-            <FlashList
+            <List
               data={tables}
               keyExtractor={({ id }) => id}
-              maintainVisibleContentPosition={{ disabled: true }}
               contentContainerStyle={listPadding}
               renderItem={({ item, index }) => (
                 <CardRow first={index === 0} last={index === tables.length - 1}>

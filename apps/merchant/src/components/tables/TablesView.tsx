@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useEffect, type ReactElement } from 'react';
@@ -6,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useIsOwner, useMoney } from '@/api/store';
 import { useFloor, type FloorTable } from '@/api/tables';
 import { dropOldDrafts } from '@/components/entry/savedDrafts';
-import { EmptyState, Loaded, SectionHeading, Text } from '@/components/ui';
+import { EmptyState, List, Loaded, SectionHeading, Text } from '@/components/ui';
 import { space, useWidthClass } from '@/theme';
 import { FloorSquare } from './FloorSquare';
 
@@ -29,7 +28,7 @@ function Tiles({ floor }: { floor: FloorTable[] }): ReactElement {
   const occupied = floor.filter(({ occupiedSince }) => occupiedSince !== null);
   const unpaid = occupied.reduce((sum, { totalCents }) => sum + totalCents, 0);
   return (
-    <FlashList
+    <List
       data={floor}
       numColumns={columns}
       keyExtractor={({ table }) => table.id}

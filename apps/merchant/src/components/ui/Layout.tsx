@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { space } from '@/theme';
 
 interface ColumnProps extends ViewProps {
-  gap?: keyof typeof space | 'none';
-  align?: ViewStyle['alignItems'];
-  justify?: ViewStyle['justifyContent'];
+  gap?: keyof typeof gaps;
+  align?: keyof typeof alignments;
+  justify?: keyof typeof spreads;
   /** Takes the spare room of its parent. */
   grow?: boolean;
 }
@@ -18,21 +18,59 @@ export function Column({
   style,
   ...rest
 }: ColumnProps): ReactElement {
-  const flow = { gap: gap === 'none' ? 0 : space[gap], alignItems: align, justifyContent: justify };
-  return <View {...rest} style={[flow, grow && styles.grow, style]} />;
+  return <View {...rest} style={[flow(gap, align, justify, grow), style]} />;
 }
 
 export function Row({
   gap = 'sm',
   align = 'center',
+  justify,
+  grow,
   wrap,
   style,
   ...rest
 }: ColumnProps & { wrap?: boolean }): ReactElement {
   return (
-    <Column {...rest} gap={gap} align={align} style={[styles.row, wrap && styles.wrap, style]} />
+    <View
+      {...rest}
+      style={[flow(gap, align, justify, grow), styles.row, wrap && styles.wrap, style]}
+    />
   );
 }
+
+// A browser draws a sheet's styles as classes, much faster than styles made on the spot.
+function flow(
+  gap: keyof typeof gaps,
+  align: ColumnProps['align'],
+  justify: ColumnProps['justify'],
+  grow: boolean | undefined,
+): ViewProps['style'] {
+  return [gaps[gap], align && alignments[align], justify && spreads[justify], grow && styles.grow];
+}
+
+const gaps = StyleSheet.create({
+  none: { gap: 0 },
+  xxs: { gap: space.xxs },
+  xs: { gap: space.xs },
+  sm: { gap: space.sm },
+  md: { gap: space.md },
+  lg: { gap: space.lg },
+  xl: { gap: space.xl },
+});
+
+const alignments = StyleSheet.create({
+  'flex-start': { alignItems: 'flex-start' },
+  'flex-end': { alignItems: 'flex-end' },
+  center: { alignItems: 'center' },
+  baseline: { alignItems: 'baseline' },
+  stretch: { alignItems: 'stretch' },
+});
+
+const spreads = StyleSheet.create({
+  center: { justifyContent: 'center' },
+  'flex-end': { justifyContent: 'flex-end' },
+  'space-between': { justifyContent: 'space-between' },
+});
 
 const styles = StyleSheet.create({
   grow: { flex: 1 },

@@ -1,22 +1,20 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { haptics } from '@/device/haptics';
-import { SwitchFace } from '@/device/SwitchFace';
 import { space, useLargeText, type Tone } from '@/theme';
 import { Icon, type Glyph } from './Icon';
 import { Column } from './Layout';
-import { Tappable, type TappableProps } from './Tappable';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
-interface RowWordsProps {
+export interface RowWordsProps {
   title: string;
   detail?: string;
   icon?: Glyph;
   tone?: Tone;
 }
 
-function RowWords({ title, detail, icon, tone }: RowWordsProps): ReactElement {
+export function RowWords({ title, detail, icon, tone }: RowWordsProps): ReactElement {
   const largeText = useLargeText();
   return (
     <>
@@ -60,60 +58,17 @@ export function ListRow({
     </>
   );
   return onPress ? (
-    <Tappable onPress={() => onPress()} disabled={disabled} testID={testID} style={styles.row}>
+    <Tappable onPress={() => onPress()} disabled={disabled} testID={testID} style={rowStyles.row}>
       {content}
     </Tappable>
   ) : (
-    <View testID={testID} style={styles.row}>
+    <View testID={testID} style={rowStyles.row}>
       {content}
     </View>
   );
 }
 
-interface SwitchProps {
-  value: boolean;
-  onChange: (value: boolean) => void;
-  disabled?: boolean;
-}
-
-function switchBehaviour(label: string, { value, onChange, disabled }: SwitchProps): TappableProps {
-  return {
-    role: 'switch',
-    'aria-label': label,
-    'aria-checked': value,
-    disabled,
-    onPress: () => {
-      haptics.tap();
-      onChange(!value);
-    },
-  };
-}
-
-/** A switch alone, with a thumb-sized target around it. */
-export function Toggle({ label, ...state }: SwitchProps & { label: string }): ReactElement {
-  return (
-    <Tappable {...switchBehaviour(label, state)} style={styles.toggle}>
-      <SwitchFace on={state.value} />
-    </Tappable>
-  );
-}
-
-/** A row that is one switch: a tap anywhere on it flips it. */
-export function SwitchRow({
-  title,
-  detail,
-  icon,
-  ...state
-}: SwitchProps & Omit<RowWordsProps, 'tone'>): ReactElement {
-  return (
-    <Tappable {...switchBehaviour(title, state)} style={styles.row}>
-      <RowWords title={title} detail={detail} icon={icon} />
-      <SwitchFace on={state.value} />
-    </Tappable>
-  );
-}
-
-const styles = StyleSheet.create({
+export const rowStyles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -122,5 +77,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
-  toggle: { justifyContent: 'center' },
 });

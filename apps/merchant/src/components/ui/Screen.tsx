@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useFocusEffect, useIsFocused } from 'expo-router';
-import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { revealFocusedField } from '@/device/focusedField';
@@ -32,16 +32,24 @@ export function Screen({
   const { bottom } = useSafeAreaInsets();
   const focused = useIsFocused();
   const queryClient = useQueryClient();
+  // The frame answers the tap, and the body follows it.
+  const filled = useDeferredValue(true, false);
   useFocusEffect(
     useCallback(() => {
+      if (!filled) return;
       void queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
-    }, [queryClient]),
+    }, [filled, queryClient]),
   );
 
   const width = !wide && styles.column;
   const inert = { inert: !focused };
   return (
-    <View {...inert} role="main" style={[styles.fill, { paddingBottom: bottom }]}>
+    <View
+      {...inert}
+      role="main"
+      aria-busy={!filled}
+      style={[styles.fill, { paddingBottom: bottom }]}
+    >
       <View style={width}>
         <ScreenHeader {...header} />
         {toolbar ? (
@@ -56,12 +64,12 @@ export function Screen({
           onLayout={revealFocusedField}
           contentContainerStyle={[listPadding, styles.content, width]}
         >
-          {children}
+          {filled && children}
         </ScrollView>
       ) : (
-        <View style={[styles.fill, width]}>{children}</View>
+        <View style={[styles.fill, width]}>{filled && children}</View>
       )}
-      {footer ? (
+      {filled && footer ? (
         <Column gap="sm" style={[styles.footer, width]}>
           {footer}
         </Column>

@@ -4,6 +4,7 @@ import { haptics } from '@/device/haptics';
 import { fonts, makeStyles, radius, space } from '@/theme';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
+import { useOptionStyles } from './useOptionStyles';
 
 export interface Segment<T> {
   value: T;
@@ -32,6 +33,7 @@ export function Segments<T extends string | number>({
   plain,
 }: SegmentsProps<T>): ReactElement {
   const styles = useStyles();
+  const look = useOptionStyles();
   return (
     <View role="tablist" aria-label={label} style={[styles.group, plain && styles.plainGroup]}>
       {options.map((option) => {
@@ -48,7 +50,7 @@ export function Segments<T extends string | number>({
               haptics.tap();
               onChange(option.value);
             }}
-            style={[styles.option, !plain && [styles.box, styles.share, selected && styles.chosen]]}
+            style={[look.option, !plain && [look.box, look.share, selected && look.chosen]]}
           >
             <Text
               variant={plain && !selected ? 'body' : 'strong'}
@@ -79,69 +81,9 @@ export function Segments<T extends string | number>({
   );
 }
 
-interface ChoiceProps {
-  label: string;
-  selected: boolean;
-  onPress: () => void;
-  /** `radio` when choosing it drops the others. */
-  role?: 'checkbox' | 'radio';
-  /** A figure after the label, such as a price. */
-  detail?: string;
-  disabled?: boolean;
-  grow?: boolean;
-}
-
-/** A value to pick in a form. Lay several out in a wrapping `Row`. */
-export function Choice({
-  label,
-  selected,
-  onPress,
-  role = 'checkbox',
-  detail,
-  disabled,
-  grow,
-}: ChoiceProps): ReactElement {
-  const styles = useStyles();
-  return (
-    <Tappable
-      role={role}
-      aria-checked={selected}
-      disabled={disabled}
-      onPress={() => {
-        haptics.tap();
-        onPress();
-      }}
-      style={[
-        styles.option,
-        styles.box,
-        styles.choice,
-        grow && styles.share,
-        selected && styles.chosen,
-      ]}
-    >
-      <Text variant={selected ? 'strong' : 'body'} style={styles.choiceLabel}>
-        {label}
-      </Text>
-      {detail !== undefined && (
-        <Text variant="numberSmall" tone="quiet">
-          {detail}
-        </Text>
-      )}
-    </Tappable>
-  );
-}
-
 const useStyles = makeStyles((colors) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   plainGroup: { columnGap: space.lg, rowGap: 0 },
-  option: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
-  box: {
-    paddingHorizontal: space.sm,
-    borderWidth: 1,
-    borderRadius: radius.md,
-    borderColor: colors.hairline,
-    backgroundColor: colors.card,
-  },
   flag: {
     position: 'absolute',
     top: -space.sm,
@@ -153,8 +95,4 @@ const useStyles = makeStyles((colors) => ({
     fontFamily: fonts.monoBold,
     letterSpacing: 0.3,
   },
-  share: { flexGrow: 1 },
-  chosen: { borderColor: colors.accentFill, backgroundColor: colors.tint },
-  choice: { paddingHorizontal: space.md, paddingVertical: space.xs, maxWidth: '100%' },
-  choiceLabel: { flexShrink: 1 },
 }));

@@ -1,12 +1,15 @@
+import { parseCount } from '@roq/domain';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { use, useState, type ReactElement } from 'react';
+import { TextInput, useWindowDimensions } from 'react-native';
 import { haptics } from '@/device/haptics';
-import { size } from '@/theme';
+import { SheetInput } from '@/device/SheetInput';
+import { toast } from '@/lib/toast';
+import { makeStyles, size, typeScale } from '@/theme';
 import { IconButton } from './Button';
 import { Row } from './Layout';
-import { Text } from './Text';
+import { InBottomSheet } from './SheetDrawer';
 
 interface StepperProps {
   /** Names the buttons: "Decrease guests", "Increase guests". */
@@ -18,6 +21,9 @@ interface StepperProps {
   disabled?: boolean;
 }
 
+const LARGEST_TEXT = 1.6;
+
+/** A count to step, or to type over when it is far off. */
 export function Stepper({
   label,
   value,
@@ -26,10 +32,31 @@ export function Stepper({
   max = Infinity,
   disabled,
 }: StepperProps): ReactElement {
+  const styles = useStyles();
+  const Input = use(InBottomSheet) ? SheetInput : TextInput;
+  const scale = Math.min(useWindowDimensions().fontScale, LARGEST_TEXT);
+  const [typed, setTyped] = useState<string | null>(null);
+
   function step(by: number): void {
     haptics.tap();
+    setTyped(null);
     onChange(value + by);
   }
+
+  function type(text: string): void {
+    const count = parseCount(text);
+    const refused = text.trim() !== '' && (count === null || count < min || count > max);
+    if (refused) toast.info(`Enter a whole number from ${min} to ${max}.`);
+    setTyped(refused ? null : text);
+    // Zero can remove the row that holds this field, so it waits until the typing is over.
+    if (!refused && count) onChange(count);
+  }
+
+  function finish(): void {
+    if (typed !== null && parseCount(typed) === 0) onChange(0);
+    setTyped(null);
+  }
+
   return (
     <Row gap="xs" role="group" aria-label={label}>
       <IconButton
@@ -38,9 +65,17 @@ export function Stepper({
         disabled={disabled || value <= min}
         onPress={() => step(-1)}
       />
-      <Text variant="numberLarge" align="center" aria-live="polite" style={styles.value}>
-        {value}
-      </Text>
+      <Input
+        selectTextOnFocus
+        aria-label={`Number of ${label}`}
+        inputMode="numeric"
+        readOnly={disabled}
+        maxFontSizeMultiplier={LARGEST_TEXT}
+        value={typed ?? String(value)}
+        onChangeText={type}
+        onBlur={finish}
+        style={[styles.value, { width: size.control * Math.max(scale, 1) }]}
+      />
       <IconButton
         icon={Plus}
         label={`Increase ${label}`}
@@ -51,4 +86,15 @@ export function Stepper({
   );
 }
 
-const styles = StyleSheet.create({ value: { minWidth: size.target } });
+const useStyles = makeStyles((colors) => ({
+  value: {
+    ...typeScale.numberLarge,
+    lineHeight: undefined,
+    minHeight: size.target,
+    padding: 0,
+    color: colors.text,
+    textAlign: 'center',
+    borderBottomWidth: 1,
+    borderColor: colors.hairline,
+  },
+}));

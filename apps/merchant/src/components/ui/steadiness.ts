@@ -4,7 +4,9 @@ import { create } from 'zustand';
 
 const HOLD = 1200;
 /** Longer than the gap between the two taps of a double tap. */
-const DOUBLE_TAP = 700;
+export const DOUBLE_TAP = 450;
+/** Also covers a tap that was aimed before the change could be seen. */
+const REST = 700;
 
 const useHeld = create<boolean>(() => false);
 let release: ReturnType<typeof setTimeout> | undefined;
@@ -40,7 +42,7 @@ export function useSteady<T>(value: T): T {
 export function useJustChanged<T>(
   subject: string,
   value: T,
-  milliseconds = DOUBLE_TAP,
+  milliseconds = REST,
   counts: (before: T, after: T) => boolean = () => true,
 ): boolean {
   const [seen, see] = useState({ subject, value, recent: false });

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { useJustChanged } from '@/components/orders/steadiness';
-import { TapCatcher } from '@/components/ui';
+import { DOUBLE_TAP, useJustChanged } from './steadiness';
+import { TapCatcher } from './TapCatcher';
 
-export const DOUBLE_TAP = 450;
 /** Outlasts a button's own guard, so that a tap which gets through is never dropped. */
 const SHIELDED = DOUBLE_TAP + 50;
 

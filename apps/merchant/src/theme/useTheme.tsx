@@ -1,10 +1,19 @@
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { palettes, type Colors } from './tokens';
 
 export type Scheme = keyof typeof palettes;
 
+const SchemeContext = createContext<Scheme>('light');
+
+/** Listens to the system once, so that each of a screen's hundreds of texts need not. */
+export function SystemScheme({ children }: { children: ReactNode }): ReactElement {
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return <SchemeContext value={scheme}>{children}</SchemeContext>;
+}
+
 export function useScheme(): Scheme {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
+  return use(SchemeContext);
 }
 
 export function useColors(): Colors {

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { haptics } from '@/device/haptics';
+import { space } from '@/theme';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+import { useOptionStyles } from './useOptionStyles';
+
+interface ChoiceProps {
+  label: string;
+  selected: boolean;
+  onPress: () => void;
+  /** `radio` when choosing it drops the others. */
+  role?: 'checkbox' | 'radio';
+  /** A figure after the label, such as a price. */
+  detail?: string;
+  disabled?: boolean;
+  grow?: boolean;
+}
+
+/** A value to pick in a form. Lay several out in a wrapping `Row`. */
+export function Choice({
+  label,
+  selected,
+  onPress,
+  role = 'checkbox',
+  detail,
+  disabled,
+  grow,
+}: ChoiceProps): ReactElement {
+  const look = useOptionStyles();
+  return (
+    <Tappable
+      role={role}
+      aria-checked={selected}
+      disabled={disabled}
+      onPress={() => {
+        haptics.tap();
+        onPress();
+      }}
+      style={[look.option, look.box, styles.choice, grow && look.share, selected && look.chosen]}
+    >
+      <Text variant={selected ? 'strong' : 'body'} style={styles.choiceLabel}>
+        {label}
+      </Text>
+      {detail !== undefined && (
+        <Text variant="numberSmall" tone="quiet">
+          {detail}
+        </Text>
+      )}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  choice: { paddingHorizontal: space.md, paddingVertical: space.xs, maxWidth: '100%' },
+  choiceLabel: { flexShrink: 1 },
+});
