@@ -21,6 +21,8 @@ const { warnings } = await generateSW({
   dontCacheBustURLsMatching: /./,
   maximumFileSizeToCacheInBytes: 20_000_000,
   navigateFallback: page,
+  importScripts: ['sw-routes.js'],
+  skipWaiting: true,
   clientsClaim: true,
   inlineWorkboxRuntime: true,
   sourcemap: false,
