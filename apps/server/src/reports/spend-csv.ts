@@ -1,8 +1,8 @@
 import {
   amountText,
   centsEach,
-  localTime,
   waitedMinutes,
+  wallClock,
   type DateRange,
   type QueueTicket,
 } from '@roq/domain';
@@ -11,13 +11,24 @@ import { sql, type SqlBool } from 'kysely';
 import type { StoreReader } from '../db/store-reader';
 
 const TICKETS_PER_READ = 1_000;
+const FIELDS = [
+  'date',
+  'number',
+  'name',
+  'partySize',
+  'state',
+  'skipReason',
+  'table',
+  'takenAt',
+  'firstCalledAt',
+  'quotedWaitMinutes',
+  'spendCents',
+] as const;
+type Ticket = Pick<QueueTicket, (typeof FIELDS)[number]>;
 
-function columnsFor({
-  store,
-  zone,
-}: StoreReader): Record<string, (ticket: QueueTicket) => unknown> {
+function columnsFor({ store, zone }: StoreReader): Record<string, (ticket: Ticket) => unknown> {
   const time = (at: string | null): string | null =>
-    at && localTime(at, zone).toISOString().slice(0, 16).replace('T', ' ');
+    at && wallClock(Date.parse(at), zone).slice(0, 16).replace('T', ' ');
   const amount = (cents: number | null): string | null =>
     cents === null ? null : amountText(cents, store.currency);
   return {
@@ -57,8 +68,9 @@ export async function* spendCsv(
 
   let last: Pick<QueueTicket, 'date' | 'number'> | undefined = { date: from, number: 0 };
   while (last) {
-    const tickets: QueueTicket[] = await reader
-      .select('ticket')
+    const tickets: Ticket[] = await reader
+      .from('ticket')
+      .select(FIELDS)
       .where('date', '>=', last.date)
       .where(sql<SqlBool>`(date, number) > (${last.date}, ${last.number})`)
       .where('date', '<=', to)

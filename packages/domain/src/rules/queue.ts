@@ -69,7 +69,10 @@ export function ticketsMissingSpend(tickets: QueueTicket[]): QueueTicket[] {
     .sort(lineOrder);
 }
 
-export function waitedMinutes({ takenAt, firstCalledAt }: QueueTicket): number | null {
+export function waitedMinutes({
+  takenAt,
+  firstCalledAt,
+}: Pick<QueueTicket, 'takenAt' | 'firstCalledAt'>): number | null {
   if (firstCalledAt === null) return null;
   return Math.max(0, Math.round((Date.parse(firstCalledAt) - Date.parse(takenAt)) / MINUTE));
 }

@@ -35,8 +35,13 @@ export function localTime(instant: number | string, zone: Zone): dayjs.Dayjs {
   return moment.add(zone(moment.valueOf()), 'minute');
 }
 
+/** The same as ISO text, which is much quicker to make. Its "Z" means nothing. */
+export function wallClock(instant: number, zone: Zone): string {
+  return isoOf(instant + zone(instant) * MINUTE);
+}
+
 export function localDate(instant: number, zone: Zone): string {
-  return isoOf(instant + zone(instant) * MINUTE).slice(0, 10);
+  return wallClock(instant, zone).slice(0, 10);
 }
 
 /**
