@@ -8,9 +8,14 @@ export interface ToastOptions {
   action?: { label: string; onPress: () => void };
 }
 
+let hiding: ReturnType<typeof setTimeout> | undefined;
+
 function show(type: ToastKind, text1: string, options: ToastOptions = {}): void {
   const needsReading = type === 'error' || options.action !== undefined;
-  Toast.show({ type, text1, props: options, visibilityTime: needsReading ? 6000 : 3000 });
+  Toast.show({ type, text1, props: options, autoHide: false });
+  // The library restarts its own timer a render late, so the last notice's could hide this one.
+  clearTimeout(hiding);
+  hiding = setTimeout(() => Toast.hide(), needsReading ? 6000 : 3000);
 }
 
 /** Short notices. Errors, and notices with an action, stay longer. */
