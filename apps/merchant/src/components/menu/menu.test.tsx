@@ -6,6 +6,7 @@ import { pass, renderApp } from '@test/renderApp';
 
 // Each row draws one thumbnail, so its calls tell which rows rendered.
 jest.mock('@/components/menu/DishThumbnail', () => ({ DishThumbnail: jest.fn(() => null) }));
+jest.mock('expo-file-system', () => ({ File: jest.fn(() => ({ exists: true })) }));
 jest.mock('@/device/photos', () => ({
   pickPhoto: async () => ({ uri: 'file:///IMG_1.heic' }),
   toUploadableJpeg: async () => 'file:///small.jpg',
