@@ -3,6 +3,7 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Button as PaperButton, IconButton as PaperIconButton } from 'react-native-paper';
 import { radius, size, space, typeScale, useColors, type Tone } from '@/theme';
 import type { Glyph } from './Icon';
+import { useLasting } from './useLasting';
 
 const variants = {
   primary: { mode: 'contained', tone: 'onAccent' },
@@ -20,7 +21,7 @@ export interface ButtonProps {
   large?: boolean;
   icon?: Glyph;
   disabled?: boolean;
-  /** Shows a spinner and ignores taps. */
+  /** Ignores taps, and shows a spinner if it lasts. */
   loading?: boolean;
   /** Shares a row's width with its neighbours. */
   grow?: boolean;
@@ -44,6 +45,7 @@ export function Button({
   const colors = useColors();
   const { mode, tone } = variants[variant];
   const inactive = disabled || loading;
+  const spinning = useLasting(loading ?? false);
   const borders = mode === 'contained' ? 0 : 2;
   return (
     <PaperButton
@@ -51,7 +53,7 @@ export function Button({
       mode={mode}
       onPress={() => onPress()}
       disabled={inactive}
-      loading={loading}
+      loading={spinning}
       icon={Drawing && (({ color }) => <Drawing color={color} size={18} />)}
       buttonColor={variant === 'primary' ? colors.accentFill : undefined}
       textColor={colors[tone]}
@@ -67,7 +69,7 @@ export function Button({
       labelStyle={[
         styles.label,
         large && styles.largeLabel,
-        (Drawing || loading) && variant !== 'text' && styles.labelAfterIcon,
+        (Drawing || spinning) && variant !== 'text' && styles.labelAfterIcon,
       ]}
     >
       {label}

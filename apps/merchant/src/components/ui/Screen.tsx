@@ -1,12 +1,13 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useFocusEffect, useIsFocused } from 'expo-router';
-import { useCallback, useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { revealFocusedField } from '@/device/focusedField';
 import { size, space } from '@/theme';
 import { Column } from './Layout';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { useFilled } from './useFilled';
 
 interface ScreenProps extends ScreenHeaderProps {
   /** Stays under the header while the body scrolls: segments, a search field. */
@@ -32,8 +33,7 @@ export function Screen({
   const { bottom } = useSafeAreaInsets();
   const focused = useIsFocused();
   const queryClient = useQueryClient();
-  // The frame answers the tap, and the body follows it.
-  const filled = useDeferredValue(true, false);
+  const filled = useFilled();
   useFocusEffect(
     useCallback(() => {
       if (!filled) return;

@@ -2,12 +2,11 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { createContext, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, radius, space } from '@/theme';
-
-export const InBottomSheet = createContext(false);
+import { InBottomSheet } from './InBottomSheet';
 
 function Background({ style }: BottomSheetBackgroundProps): ReactElement {
   const styles = useStyles();

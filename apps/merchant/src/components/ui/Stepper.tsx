@@ -9,7 +9,7 @@ import { toast } from '@/lib/toast';
 import { makeStyles, size, typeScale } from '@/theme';
 import { IconButton } from './Button';
 import { Row } from './Layout';
-import { InBottomSheet } from './SheetDrawer';
+import { InBottomSheet } from './InBottomSheet';
 
 interface StepperProps {
   /** Names the buttons: "Decrease guests", "Increase guests". */

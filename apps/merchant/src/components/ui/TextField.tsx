@@ -8,7 +8,7 @@ import { fonts, makeStyles, radius, size, space, useColors } from '@/theme';
 import { IconButton } from './Button';
 import { Field, type FieldWords } from './Field';
 import { Icon } from './Icon';
-import { InBottomSheet } from './SheetDrawer';
+import { InBottomSheet } from './InBottomSheet';
 
 export interface TextFieldProps extends FieldWords, Omit<TextInputProps, 'style'> {
   /** For numbers and codes. */

@@ -1,0 +1,14 @@
+import { useDeferredValue, useEffect } from 'react';
+
+let launching = true;
+
+/**
+ * False while a screen shows only its frame, which answers the tap that opened it. The app's first
+ * screen answers no tap, so it comes whole.
+ */
+export function useFilled(): boolean {
+  useEffect(() => {
+    launching = false;
+  }, []);
+  return useDeferredValue(true, launching);
+}
