@@ -41,6 +41,17 @@ describe('placing an order', () => {
     expect((await tokyo.order()).number).toBe('21');
   });
 
+  test('goes on counting where the date is a day off UTC', async () => {
+    for (const [timeZone, now] of [
+      ['Pacific/Kiritimati', '2027-01-07T23:59:00Z'],
+      ['Pacific/Pago_Pago', '2027-01-08T00:00:00Z'],
+    ]) {
+      world.clock.set(now);
+      const shop = await openShop(world, { timeZone });
+      expect([(await shop.order()).number, (await shop.order()).number]).toEqual(['1', '2']);
+    }
+  });
+
   test('is refused with the service off, outside hours and on a local holiday', async () => {
     const shop = await openShop(world, {
       timeZone: 'Asia/Tokyo',
