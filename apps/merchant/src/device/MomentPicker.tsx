@@ -43,7 +43,9 @@ export function MomentPicker({
       onPress={() => DateTimePickerAndroid.open({ ...picker, is24Hour: true })}
       style={({ pressed }) => [styles.box, pressed && styles.dimmed]}
     >
-      <Text style={styles.value}>{shown}</Text>
+      <Text maxFontSizeMultiplier={mode === 'time' ? 1.6 : 2} style={styles.value}>
+        {shown}
+      </Text>
     </Pressable>
   );
 }

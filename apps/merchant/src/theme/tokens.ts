@@ -58,6 +58,7 @@ export const size = {
   /** Forms and lists stop growing here on a tablet. */
   column: 720,
   panel: 480,
+  rail: 100,
 } as const;
 
 /** Grounds for a dish with no photo. Each keeps a contrast of 3 with the light drawing on it. */

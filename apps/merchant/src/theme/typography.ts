@@ -25,7 +25,11 @@ export const fonts = {
   flourish: family('Fraunces_600SemiBold_Italic', 'serif'),
 };
 
-function face(fontFamily: string, fontSize: number, lineHeight: number): TextStyle {
+function face(
+  fontFamily: string,
+  fontSize: number,
+  lineHeight: number,
+): TextStyle & { fontSize: number } {
   return { fontFamily, fontSize, lineHeight };
 }
 

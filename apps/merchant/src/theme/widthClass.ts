@@ -8,3 +8,9 @@ export function useWidthClass(): WidthClass {
   if (width < 600) return 'compact';
   return width < 900 ? 'medium' : 'expanded';
 }
+
+/** How many tiles stand side by side. Larger text needs wider ones. */
+export function useColumns(usual: Record<WidthClass, number>): number {
+  const { fontScale } = useWindowDimensions();
+  return Math.max(1, Math.round(usual[useWidthClass()] / Math.max(1, fontScale)));
+}

@@ -27,7 +27,7 @@ export function AlarmBar(): ReactElement | null {
   const wide = useWidthClass() !== 'compact';
   const { waiting, ringing, quiet } = useAlarm();
   const [oldest] = waiting;
-  // Its coming and going moves the whole screen, so that waits for a finger on the board to leave.
+  // Its coming and going moves the whole screen, so that waits for a busy finger to leave.
   if (!useSteady(oldest !== undefined)) return null;
 
   if (!oldest) {

@@ -27,10 +27,10 @@ export function CancellationBar(): ReactElement | null {
     <Row role="alert" testID="cancellations" style={styles.bar}>
       <Icon glyph={OctagonX} tone="late" />
       <Column grow gap="none">
-        <Text variant="strong" tone="late">
+        <Text variant="strong" tone="late" maxFontSizeMultiplier={1.3}>
           {`${numbers} cancelled. Stop cooking ${one ? 'it' : 'them'}.`}
         </Text>
-        <Text variant="caption" numberOfLines={2}>
+        <Text variant="caption" numberOfLines={2} maxFontSizeMultiplier={1.3}>
           {detail.filter(Boolean).join(' · ')}
         </Text>
       </Column>

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useOpenOrders } from '@/api/lists';
 import { Loaded, Row, RowGroup, Tappable, Text } from '@/components/ui';
 import { goToTab } from '@/lib/navigation';
-import { space, type Tone } from '@/theme';
+import { space, useLargeText, type Tone } from '@/theme';
 
 const STAGES: { label: string; tone: Tone; states: OrderState[] }[] = [
   { label: 'New', tone: 'accent', states: ['new'] },
@@ -13,6 +13,7 @@ const STAGES: { label: string; tone: Tone; states: OrderState[] }[] = [
 ];
 
 function ChannelRow({ channel, orders }: { channel: Channel; orders: Order[] }): ReactElement {
+  const stacked = useLargeText();
   const stages = STAGES.map((stage) => ({
     ...stage,
     count: orders.filter((order) => order.channel === channel && stage.states.includes(order.state))
@@ -20,7 +21,7 @@ function ChannelRow({ channel, orders }: { channel: Channel; orders: Order[] }):
   }));
   return (
     <Tappable onPress={() => goToTab(`/orders?channel=${channel}`)} style={styles.row}>
-      <Text variant="strong" maxFontSizeMultiplier={1.4} grow>
+      <Text variant="strong" grow style={stacked && styles.above}>
         {CHANNEL_LABELS[channel]}
       </Text>
       {stages.map(({ label, tone, count }) => (
@@ -29,10 +30,9 @@ function ChannelRow({ channel, orders }: { channel: Channel; orders: Order[] }):
           role="img"
           aria-label={`${count} ${label.toLowerCase()}`}
           variant="numberLarge"
-          maxFontSizeMultiplier={1.4}
           align="center"
           tone={count > 0 ? tone : 'quiet'}
-          style={[styles.cell, count === 0 && styles.zero]}
+          style={[stacked ? styles.third : styles.cell, count === 0 && styles.zero]}
         >
           {count}
         </Text>
@@ -42,6 +42,7 @@ function ChannelRow({ channel, orders }: { channel: Channel; orders: Order[] }):
 }
 
 export function OrderCounts(): ReactElement {
+  const stacked = useLargeText();
   return (
     <Loaded query={useOpenOrders()}>
       {(orders) => (
@@ -53,8 +54,8 @@ export function OrderCounts(): ReactElement {
                 variant="caption"
                 tone="quiet"
                 align="center"
-                maxFontSizeMultiplier={1.1}
-                style={styles.cell}
+                maxFontSizeMultiplier={stacked ? 1.5 : 1.1}
+                style={stacked ? styles.third : styles.cell}
               >
                 {label}
               </Text>
@@ -70,14 +71,18 @@ export function OrderCounts(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  head: { padding: space.sm },
+  head: { padding: space.sm, paddingLeft: space.lg },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
+    alignContent: 'center',
+    flexWrap: 'wrap',
     minHeight: 52,
     paddingLeft: space.lg,
     paddingRight: space.sm,
   },
   cell: { width: 68 },
+  above: { minWidth: '100%' },
+  third: { width: '33%' },
   zero: { fontSize: 15 },
 });

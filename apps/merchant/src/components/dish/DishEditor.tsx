@@ -75,7 +75,7 @@ export function DishEditor({ dish, deleted, categories, startIn }: DishEditorPro
       }
     >
       <FormField control={control} name="name" label="Name" autoFocus={!dish} />
-      <Row align="flex-start" gap="md">
+      <Row wrap align="flex-start" gap="md">
         <FormField
           {...moneyInput(currency)}
           control={control}

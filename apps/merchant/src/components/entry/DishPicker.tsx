@@ -9,6 +9,7 @@ import {
   CardRow,
   Choice,
   EmptyState,
+  holdOnTouch,
   List,
   listPadding,
   SearchField,
@@ -68,7 +69,7 @@ export function DishPicker({
     );
   }
   return (
-    <View style={styles.fill}>
+    <View style={styles.fill} {...holdOnTouch}>
       <View style={styles.search}>
         <SearchField label="Search dishes" value={typed} onChangeText={setTyped} />
       </View>
@@ -117,6 +118,7 @@ export function DishPicker({
           {offered.map(({ category }) => (
             <Choice
               key={category.id}
+              brief
               role="radio"
               label={category.name}
               selected={category.id === categoryId}

@@ -3,7 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMoney } from '@/api/store';
-import { Button, Column, Leader, Row, Stepper, Text } from '@/components/ui';
+import { Button, Column, LeaderRow, Row, Stepper, Text } from '@/components/ui';
 import { space } from '@/theme';
 import type { ReviewedLine } from './review';
 
@@ -27,15 +27,23 @@ export function DraftLineRow({
     <Column gap="xs" testID="draft-line" style={styles.line}>
       <Row align="flex-start">
         <Text variant="numberStrong" tone="accent">{`${qty}×`}</Text>
-        <Text variant="strong" style={styles.name}>
-          {name}
-        </Text>
-        <Row grow style={styles.leader}>
-          <Leader />
-        </Row>
-        <Text variant="number" tone={problem ? 'quiet' : 'text'} style={problem && styles.struck}>
-          {amount(priceCents * qty)}
-        </Text>
+        <Column grow>
+          <LeaderRow
+            figure={
+              <Text
+                variant="number"
+                tone={problem ? 'quiet' : 'text'}
+                style={problem && styles.struck}
+              >
+                {amount(priceCents * qty)}
+              </Text>
+            }
+          >
+            <Text variant="strong" style={styles.name}>
+              {name}
+            </Text>
+          </LeaderRow>
+        </Column>
       </Row>
       {optionNames.length > 0 && <Text>{optionNames.join(' · ')}</Text>}
       {note !== '' && (
@@ -86,8 +94,7 @@ export function DraftLineRow({
 
 const styles = StyleSheet.create({
   line: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.sm },
-  name: { flexShrink: 1, textAlign: 'left' },
-  leader: { minWidth: space.md, paddingTop: space.sm },
+  name: { textAlign: 'left' },
   struck: { textDecorationLine: 'line-through' },
   flush: { marginLeft: -space.sm },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useMoney } from '@/api/store';
-import { Card, Column, listPadding, Row, TearLine, Text } from '@/components/ui';
+import { Card, Column, FittedNumber, listPadding, Row, TearLine, Text } from '@/components/ui';
 import { revealFocusedField } from '@/device/focusedField';
 import { space } from '@/theme';
 import { replaceLine, type Draft } from './draft';
@@ -57,13 +57,11 @@ export function DraftTicket({
             Tap a dish to add it.
           </Text>
         ) : (
-          <Row justify="space-between" style={styles.total}>
+          <Row wrap justify="space-between" style={styles.total}>
             <Text variant="eyebrow" tone="quiet">
               Total
             </Text>
-            <Text variant="numberLarge" testID="draft-total">
-              {money(review.totalCents)}
-            </Text>
+            <FittedNumber testID="draft-total">{money(review.totalCents)}</FittedNumber>
           </Row>
         )}
       </Card>

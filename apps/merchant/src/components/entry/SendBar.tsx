@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useMoney } from '@/api/store';
 import { Button, Row } from '@/components/ui';
 import { useOffline } from '@/stores/connection';
+import { useLargeText } from '@/theme';
 import type { Draft } from './draft';
 import type { Review } from './review';
 
@@ -31,6 +32,7 @@ export function SendBar({
 }: SendBarProps): ReactElement {
   const { money } = useMoney();
   const offline = useOffline();
+  const largeText = useLargeText();
   const portions = portionsOf(draft.lines);
 
   if (draft.attempt && !sending) {
@@ -52,6 +54,7 @@ export function SendBar({
       {panes && (
         <Button
           large
+          grow={largeText}
           variant="outline"
           label={panes.ticketShown ? 'Add dishes' : `Review · ${portions}`}
           disabled={sending}

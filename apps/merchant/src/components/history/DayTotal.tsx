@@ -2,7 +2,7 @@ import { CHANNEL_LABELS, formatDate, type HistoryChannel, type HistoryPage } fro
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMoney } from '@/api/store';
-import { Card, Leader, Row, TearLine, Text } from '@/components/ui';
+import { Card, FittedNumber, LeaderRow, TearLine, Text } from '@/components/ui';
 import { space } from '@/theme';
 
 export const HISTORY_CHANNEL_LABELS = { ...CHANNEL_LABELS, queue: 'Queue' };
@@ -21,9 +21,7 @@ export function DayTotal({ day, channel }: DayTotalProps): ReactElement {
       <Text variant="eyebrow" tone="quiet">
         {channel ? `${HISTORY_CHANNEL_LABELS[channel]} total` : 'Total'} · {formatDate(date)}
       </Text>
-      <Text variant="figure" maxFontSizeMultiplier={1.2}>
-        {money(totalCents)}
-      </Text>
+      <FittedNumber variant="figure">{money(totalCents)}</FittedNumber>
       {!channel && spendCents + Math.abs(adjustmentCents) > 0 && (
         <>
           <TearLine />
@@ -47,11 +45,9 @@ export function DayTotal({ day, channel }: DayTotalProps): ReactElement {
 function Part({ label, cents }: { label: string; cents: number }): ReactElement {
   const { money } = useMoney();
   return (
-    <Row>
+    <LeaderRow figure={<Text variant="number">{money(cents)}</Text>}>
       <Text>{label}</Text>
-      <Leader />
-      <Text variant="number">{money(cents)}</Text>
-    </Row>
+    </LeaderRow>
   );
 }
 

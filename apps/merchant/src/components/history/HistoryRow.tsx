@@ -16,9 +16,9 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }): ReactElement {
     router.push(entry.kind === 'order' ? `/orders/${entry.id}` : `/tickets/${entry.id}`);
   return (
     <Tappable onPress={open} style={styles.row}>
-      <Row align="flex-start">
+      <Row wrap align="flex-start" justify="flex-end" style={styles.lines}>
         <Text variant="numberStrong">{number}</Text>
-        <Text variant="strong" numberOfLines={2} grow>
+        <Text variant="strong" numberOfLines={2} grow style={styles.words}>
           {title}
         </Text>
         {cents !== null && (
@@ -27,11 +27,11 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }): ReactElement {
           </Text>
         )}
       </Row>
-      <Row>
+      <Row wrap justify="flex-end" style={styles.lines}>
         <Text variant="numberSmall" tone="quiet">
           {time(at)}
         </Text>
-        <Text variant="caption" tone="quiet" numberOfLines={1} grow>
+        <Text variant="caption" tone="quiet" numberOfLines={1} grow style={styles.words}>
           {detail}
         </Text>
         {exception && <StateLabel {...exception} />}
@@ -42,5 +42,7 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { gap: space.xxs, paddingHorizontal: space.lg, paddingVertical: space.md },
+  lines: { rowGap: 0 },
+  words: { minWidth: '45%' },
   uncounted: { textDecorationLine: 'line-through' },
 });

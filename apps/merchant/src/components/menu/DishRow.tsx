@@ -17,6 +17,8 @@ interface DishRowProps {
   dish: MenuItem;
   first: boolean;
   last: boolean;
+  /** Large text needs the picture's room. */
+  pictured: boolean;
   onOpen: (dishId: string) => void;
 }
 
@@ -24,6 +26,7 @@ export const DishRow = memo(function DishRow({
   dish: saved,
   first,
   last,
+  pictured,
   onOpen,
 }: DishRowProps): ReactElement {
   const dish = useShownDish(saved);
@@ -50,12 +53,14 @@ export const DishRow = memo(function DishRow({
           onPress={() => onOpen(id)}
           style={({ pressed }) => [StyleSheet.absoluteFill, pressed && { backgroundColor: wash }]}
         />
-        <View style={styles.passive}>
-          <DishThumbnail dish={dish} />
-        </View>
+        {pictured && (
+          <View style={styles.passive}>
+            <DishThumbnail dish={dish} />
+          </View>
+        )}
         <View style={styles.words}>
           <View style={[styles.passive, styles.name]}>
-            <Text variant="strong" tone={tone}>
+            <Text variant="strong" tone={tone} style={styles.fromLeft}>
               {name}
             </Text>
           </View>
@@ -101,11 +106,13 @@ export const DishRow = memo(function DishRow({
 });
 
 const PRICE_HEIGHT = 22;
+const BELOW_PRICE = size.target - PRICE_HEIGHT - space.xs;
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: space.lg, paddingVertical: space.md },
   words: { flex: 1, alignItems: 'flex-start', gap: space.xxs, pointerEvents: 'box-none' },
   name: { maxWidth: '100%' },
+  fromLeft: { textAlign: 'left' },
   facts: { alignSelf: 'stretch', rowGap: space.xxs, pointerEvents: 'box-none' },
   // For views only: on Android, text takes a tap whatever its style says.
   passive: { pointerEvents: 'none' },
@@ -113,7 +120,8 @@ const styles = StyleSheet.create({
   price: {
     marginTop: -space.xs,
     paddingTop: space.xs,
-    marginBottom: PRICE_HEIGHT + space.xs - size.target,
+    marginBottom: -BELOW_PRICE,
+    paddingBottom: BELOW_PRICE,
   },
   underline: { flexDirection: 'row', marginTop: -space.sm },
 });

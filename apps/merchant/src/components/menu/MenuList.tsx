@@ -5,7 +5,7 @@ import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsOwner } from '@/api/store';
 import { IconButton, List, listPadding, SectionHeading } from '@/components/ui';
-import { space } from '@/theme';
+import { space, useLargeText } from '@/theme';
 import { DishRow } from './DishRow';
 import type { MenuRow } from './menuRows';
 
@@ -26,6 +26,7 @@ export function MenuList({
   onOpenCategory,
 }: MenuListProps): ReactElement {
   const list = useRef<FlashListRef<MenuRow>>(null);
+  const pictured = !useLargeText();
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [search]);
   return (
     <List
@@ -39,7 +40,13 @@ export function MenuList({
         row.kind === 'heading' ? (
           <CategoryHeading category={row.category} count={row.count} onOpen={onOpenCategory} />
         ) : (
-          <DishRow dish={row.dish} first={row.first} last={row.last} onOpen={onOpenDish} />
+          <DishRow
+            dish={row.dish}
+            first={row.first}
+            last={row.last}
+            pictured={pictured}
+            onOpen={onOpenDish}
+          />
         )
       }
     />

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useFieldArray, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Button, Column, Field, FormField, IconButton, moneyInput, Row } from '@/components/ui';
+import { useLargeText } from '@/theme';
 import { BLANK_CHOICE, type GroupEntry, type GroupValues } from './groupForm';
 
 interface ChoiceRowsProps {
@@ -14,20 +15,22 @@ interface ChoiceRowsProps {
 
 export function ChoiceRows({ control, currency }: ChoiceRowsProps): ReactElement {
   const { fields, append, remove } = useFieldArray({ control, name: 'choices' });
+  const stacked = useLargeText();
   return (
     <Field label="Choices, and what each adds to the price">
       <Column gap="sm">
         {fields.map(({ id }, index) => (
-          <Row key={id} align="flex-start" gap="xs">
-            <FormField
-              control={control}
-              name={`choices.${index}.name`}
-              label={`Choice ${index + 1}`}
-              placeholder={`Choice ${index + 1}`}
-              hideLabel
-              grow
-            />
-            <View style={styles.price}>
+          <Row key={id} wrap align="flex-start" gap="xs">
+            <View style={stacked ? styles.whole : styles.rest}>
+              <FormField
+                control={control}
+                name={`choices.${index}.name`}
+                label={`Choice ${index + 1}`}
+                placeholder={`Choice ${index + 1}`}
+                hideLabel
+              />
+            </View>
+            <View style={stacked ? styles.rest : styles.price}>
               <FormField
                 {...moneyInput(currency)}
                 control={control}
@@ -60,4 +63,9 @@ export function ChoiceRows({ control, currency }: ChoiceRowsProps): ReactElement
   );
 }
 
-const styles = StyleSheet.create({ price: { width: '36%' }, add: { alignSelf: 'flex-start' } });
+const styles = StyleSheet.create({
+  whole: { width: '100%' },
+  rest: { flex: 1 },
+  price: { width: '36%' },
+  add: { alignSelf: 'flex-start' },
+});

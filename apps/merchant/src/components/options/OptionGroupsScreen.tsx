@@ -93,10 +93,12 @@ function ChoiceLine({ groupId, choice }: { groupId: string; choice: OptionChoice
   return (
     <Row gap="md" style={styles.line}>
       <Column grow gap="xxs" align="flex-start">
-        <Text tone={onSale ? 'text' : 'quiet'}>{choice.name}</Text>
+        <Row wrap justify="space-between" style={styles.facts}>
+          <Text tone={onSale ? 'text' : 'quiet'}>{choice.name}</Text>
+          {choice.priceCents > 0 && <Text variant="number">+{money(choice.priceCents)}</Text>}
+        </Row>
         {!onSale && <StateLabel label="Sold out" tone="late" />}
       </Column>
-      {choice.priceCents > 0 && <Text variant="number">+{money(choice.priceCents)}</Text>}
       <Toggle
         label={`${choice.name} on sale`}
         value={onSale}
@@ -109,5 +111,6 @@ function ChoiceLine({ groupId, choice }: { groupId: string; choice: OptionChoice
 
 const styles = StyleSheet.create({
   card: { paddingBottom: space.md },
+  facts: { alignSelf: 'stretch', rowGap: 0 },
   line: { paddingHorizontal: space.lg, paddingVertical: space.xs },
 });

@@ -9,7 +9,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMenuItems, useOptionGroups } from '@/api/lists';
 import { useMoney } from '@/api/store';
-import { Column, Leader, Row, Text } from '@/components/ui';
+import { Column, LeaderRow, Row, Text } from '@/components/ui';
 import { optionsText } from './toCook';
 
 /** Works out a selection once for a list, however many cards ask for it. */
@@ -52,29 +52,28 @@ function Line({ line, offSale = [], removedFor }: LineProps): ReactElement {
   const missing = [{ id: line.itemId, name: 'This dish' }, ...line.options].filter(({ id }) =>
     offSale.includes(id),
   );
+  const name = (
+    <Text
+      variant="strong"
+      tone={removed ? 'quiet' : 'text'}
+      style={[styles.words, removed && styles.struck]}
+    >
+      {line.name}
+    </Text>
+  );
   return (
     <Row align="flex-start">
       <Text variant="numberStrong" tone={removed ? 'quiet' : 'accent'}>
         {`${line.qty}×`}
       </Text>
       <Column grow gap="none">
-        <Row align="flex-end">
-          <Text
-            variant="strong"
-            tone={removed ? 'quiet' : 'text'}
-            style={[styles.name, removed && styles.struck]}
-          >
-            {line.name}
-          </Text>
-          {!removed && (
-            <Row style={styles.price}>
-              <Leader />
-              <Text variant="number" maxFontSizeMultiplier={1.3}>
-                {amount(line.priceCents * line.qty)}
-              </Text>
-            </Row>
-          )}
-        </Row>
+        {removed ? (
+          name
+        ) : (
+          <LeaderRow figure={<Text variant="number">{amount(line.priceCents * line.qty)}</Text>}>
+            {name}
+          </LeaderRow>
+        )}
         {line.options.length > 0 && (
           <Text tone={removed ? 'quiet' : 'text'} style={[styles.words, removed && styles.struck]}>
             {optionsText(line)}
@@ -127,8 +126,6 @@ export function OrderLines({ order, lineAction }: OrderLinesProps): ReactElement
 
 const styles = StyleSheet.create({
   // Right-to-left words stay beside their quantity.
-  name: { flexShrink: 1, textAlign: 'left' },
   words: { textAlign: 'left' },
-  price: { flexGrow: 1 },
   struck: { textDecorationLine: 'line-through' },
 });

@@ -5,7 +5,7 @@ import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useMoney } from '@/api/store';
 import { useStoreTime } from '@/api/time';
-import { Card, Column, Icon, Row, Tappable, TearLine, Text } from '@/components/ui';
+import { Card, Column, FittedNumber, Icon, Row, Tappable, TearLine, Text } from '@/components/ui';
 import { makeStyles, radius, space, useLargeText } from '@/theme';
 import { waitingSince } from './board';
 import { Age, useEdge } from './OrderAge';
@@ -66,7 +66,7 @@ export function OrderTicket({
       <Row wrap justify="space-between" style={styles.foot}>
         {!action && <Text variant="strong">Total</Text>}
         <Column gap="none">
-          <Text variant="numberLarge">{money(order.totalCents)}</Text>
+          <FittedNumber>{money(order.totalCents)}</FittedNumber>
           {onOpen && <OrderTime at={order.createdAt} />}
         </Column>
         {action}

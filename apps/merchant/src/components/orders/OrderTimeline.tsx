@@ -1,7 +1,7 @@
 import { ORDER_STATE_LABELS, type Order } from '@roq/domain';
 import type { ReactElement } from 'react';
 import { useStoreTime } from '@/api/time';
-import { Card, Column, Leader, Row, SectionHeading, Text } from '@/components/ui';
+import { Card, Column, LeaderRow, SectionHeading, Text } from '@/components/ui';
 
 interface Happening {
   at: string;
@@ -34,11 +34,9 @@ export function OrderTimeline({ order }: { order: Order }): ReactElement {
       <Card role="list" aria-label="History">
         {happeningsOf(order).map(({ at, what, why }, index) => (
           <Column key={index} role="listitem" gap="none">
-            <Row wrap>
+            <LeaderRow figure={<Text variant="number">{when(at)}</Text>}>
               <Text variant="strong">{what}</Text>
-              <Leader />
-              <Text variant="number">{when(at)}</Text>
-            </Row>
+            </LeaderRow>
             {why ? (
               <Text variant="caption" tone="quiet">
                 {why}

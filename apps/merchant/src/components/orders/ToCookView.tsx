@@ -3,7 +3,7 @@ import CookingPot from 'lucide-react-native/icons/cooking-pot';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, Column, EmptyState, List, listPadding, Row, Text } from '@/components/ui';
-import { space, useWidthClass } from '@/theme';
+import { space, useColumns } from '@/theme';
 import { Age } from './OrderAge';
 import { dishesToCook, type DishToCook, type Variant } from './toCook';
 
@@ -34,7 +34,7 @@ function VariantRow({ variant, alone }: { variant: Variant; alone: boolean }): R
 function renderDish({ item: dish }: { item: DishToCook }): ReactElement {
   return (
     <Card testID="to-cook" style={styles.dish}>
-      <Row>
+      <Row wrap justify="flex-end" style={styles.heading}>
         <Text variant="numberLarge" tone="accent">{`${dish.qty}×`}</Text>
         <Text grow variant="heading" style={styles.name}>
           {dish.name}
@@ -50,7 +50,7 @@ function renderDish({ item: dish }: { item: DishToCook }): ReactElement {
 
 /** Each dish, summed over the orders that are not ready. */
 export function ToCookView({ orders }: { orders: Order[] }): ReactElement {
-  const columns = COLUMNS[useWidthClass()];
+  const columns = useColumns(COLUMNS);
   const dishes = dishesToCook(orders);
   if (dishes.length === 0) {
     return (
@@ -78,5 +78,6 @@ export function ToCookView({ orders }: { orders: Order[] }): ReactElement {
 const styles = StyleSheet.create({
   list: { ...listPadding, paddingHorizontal: space.lg - GUTTER },
   dish: { marginHorizontal: GUTTER, marginBottom: space.md },
-  name: { textAlign: 'left' },
+  heading: { rowGap: 0 },
+  name: { minWidth: '55%', textAlign: 'left' },
 });

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useCallNext } from '@/api/tickets';
 import { Button, DOUBLE_TAP, Row, Sheet, TapShield, Text, useJustChanged } from '@/components/ui';
 import { haptics } from '@/device/haptics';
+import { useLargeText } from '@/theme';
 import { PartySizePicker } from './PartySizePicker';
 import { partyWords } from './ticketWords';
 
@@ -11,6 +12,7 @@ const USUAL_TABLE = 4;
 /** `line` is the waiting tickets, in order. */
 export function CallNextBar({ line }: { line: QueueTicket[] }): ReactElement {
   const callNext = useCallNext();
+  const largeText = useLargeText();
   const [fitting, setFitting] = useState(false);
   const [seats, setSeats] = useState(USUAL_TABLE);
   // The server can answer between the two halves of a double tap.
@@ -33,6 +35,7 @@ export function CallNextBar({ line }: { line: QueueTicket[] }): ReactElement {
         <Row wrap>
           <Button
             large
+            grow={largeText}
             variant="outline"
             label="Call by size"
             disabled={!first || callNext.disabled}
@@ -61,7 +64,7 @@ export function CallNextBar({ line }: { line: QueueTicket[] }): ReactElement {
         }
       >
         <PartySizePicker label="Seats" value={seats} onChange={setSeats} />
-        <Text tone="quiet" aria-live="polite" numberOfLines={2}>
+        <Text tone="quiet" aria-live="polite" numberOfLines={largeText ? 4 : 2}>
           {fit
             ? `First in line that fits: No. ${fit.number} · ${partyWords(fit)}`
             : `Every waiting party is larger than ${seats}.`}

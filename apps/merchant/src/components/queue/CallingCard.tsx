@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useNow } from '@/api/time';
 import { Card, Column, Row, SectionHeading, Text } from '@/components/ui';
-import { monoSizeToFit, space, useWidthClass } from '@/theme';
+import { monoSizeToFit, space, useLargeText, useWidthClass } from '@/theme';
 import { CalledActions } from './CalledActions';
 import { QueueCode } from './QueueCode';
 import { callsWords, joinFacts, partyWords, stateOf } from './ticketWords';
@@ -21,6 +21,7 @@ function SinceCall({ ticket }: { ticket: QueueTicket }): ReactElement {
 
 function CurrentNumber({ ticket }: { ticket: QueueTicket | undefined }): ReactElement {
   const calling = ticket?.state === 'called';
+  const largeText = useLargeText();
   const digits = String(ticket?.number ?? '–');
   return (
     <Column grow gap="none" role="group" aria-label="Current number">
@@ -36,7 +37,7 @@ function CurrentNumber({ ticket }: { ticket: QueueTicket | undefined }): ReactEl
       >
         {digits}
       </Text>
-      <Text tone={calling ? 'text' : 'quiet'} numberOfLines={2}>
+      <Text tone={calling ? 'text' : 'quiet'} numberOfLines={largeText ? 4 : 2}>
         {ticket ? partyWords(ticket) : 'Nobody called yet'}
       </Text>
       {calling && <SinceCall ticket={ticket} />}
@@ -76,7 +77,7 @@ export function CallingCard({ tickets, onSeat }: CallingCardProps): ReactElement
       {earlier.length > 0 && <SectionHeading title="Also called" count={earlier.length} />}
       {earlier.map((ticket) => (
         <Card key={ticket.id} style={styles.earlier}>
-          <Row gap="md" wrap>
+          <Row gap="md" wrap style={styles.lines}>
             <Text variant="numberLarge">{ticket.number}</Text>
             <Text variant="strong" numberOfLines={2} grow style={styles.party}>
               {partyWords(ticket)}
@@ -93,5 +94,6 @@ export function CallingCard({ tickets, onSeat }: CallingCardProps): ReactElement
 const styles = StyleSheet.create({
   card: { gap: space.md },
   earlier: { paddingVertical: space.md },
-  party: { minWidth: 96 },
+  lines: { rowGap: 0 },
+  party: { minWidth: '45%' },
 });

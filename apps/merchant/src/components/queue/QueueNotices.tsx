@@ -38,7 +38,7 @@ export function MissingSpend({ tickets, onRecord }: MissingSpendProps): ReactEle
   if (!first) return null;
   return (
     <Tappable onPress={() => onRecord(first)} style={styles.missing}>
-      <Text variant="caption" tone="quiet" grow>
+      <Text variant="caption" tone="quiet" grow style={styles.count}>
         {countOf(missing.length, 'served party has', 'served parties have')} no spend
       </Text>
       <Text variant="label" tone="accent">
@@ -52,8 +52,12 @@ const styles = StyleSheet.create({
   missing: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm,
+    alignContent: 'center',
+    flexWrap: 'wrap',
+    columnGap: space.sm,
     marginVertical: -space.md,
     paddingHorizontal: space.xs,
+    paddingVertical: space.md,
   },
+  count: { minWidth: '60%' },
 });

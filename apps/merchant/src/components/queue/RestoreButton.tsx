@@ -1,7 +1,9 @@
 import { isOutdated, type QueueTicket } from '@roq/domain';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useFromNow, useToday } from '@/api/time';
 import { Button } from '@/components/ui';
+import { space } from '@/theme';
 import { useTicketActions } from './useTicketActions';
 
 interface RestoreButtonProps {
@@ -22,6 +24,9 @@ export function RestoreButton({ ticket, large }: RestoreButtonProps): ReactEleme
       accessibilityLabel={`Restore No. ${ticket.number}`}
       disabled={disabled}
       onPress={() => restore(ticket)}
+      style={!large && styles.inRow}
     />
   );
 }
+
+const styles = StyleSheet.create({ inRow: { marginVertical: space.xs } });

@@ -36,12 +36,12 @@ export function TicketRow({
 
   return (
     <CardRow first={first} last={last}>
-      <Row style={styles.slice}>
+      <Row wrap justify="flex-end" style={styles.slice}>
         <Tappable testID="ticket-row" onPress={() => onPress(ticket)} style={styles.row}>
           <Text variant="numberLarge" style={styles.number}>
             {ticket.number}
           </Text>
-          <Column grow gap="none">
+          <Column grow gap="none" style={styles.words}>
             <Text variant="strong" numberOfLines={2}>
               {partyWords(ticket)}
             </Text>
@@ -56,7 +56,7 @@ export function TicketRow({
           )}
           {spendCents !== null && <Text variant="numberStrong">{money(spendCents)}</Text>}
           {state === 'served' && spendCents === null && (
-            <Text variant="label" tone="accent" align="right" style={styles.prompt}>
+            <Text variant="label" tone="accent">
               Record spend
             </Text>
           )}
@@ -68,15 +68,20 @@ export function TicketRow({
 }
 
 const styles = StyleSheet.create({
-  slice: { paddingHorizontal: space.lg },
+  slice: { paddingHorizontal: space.lg, rowGap: 0 },
   row: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.md,
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    flexWrap: 'wrap',
+    columnGap: space.md,
+    minWidth: '60%',
     minHeight: size.mainAction + space.xs,
     paddingVertical: space.sm,
   },
   number: { minWidth: space.xxl },
-  prompt: { maxWidth: '35%' },
+  // A figure that would leave the words less than this moves below them.
+  words: { minWidth: '45%' },
 });

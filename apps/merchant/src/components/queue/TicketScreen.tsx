@@ -13,6 +13,7 @@ import {
   Card,
   confirm,
   Figure,
+  FittedNumber,
   IconButton,
   Leader,
   Loaded,
@@ -76,9 +77,7 @@ function TicketFacts({ ticket }: { ticket: QueueTicket }): ReactElement {
               <Text tone="quiet">Not recorded</Text>
             ) : (
               <Row wrap align="baseline" justify="space-between">
-                <Text variant="figure" maxFontSizeMultiplier={1.2}>
-                  {money(spendCents)}
-                </Text>
+                <FittedNumber variant="figure">{money(spendCents)}</FittedNumber>
                 <Text variant="numberSmall" tone="quiet">
                   {money(centsEach(spendCents, partySize) ?? 0)} a guest
                 </Text>

@@ -5,11 +5,9 @@ import { StyleSheet } from 'react-native';
 import { useTickets } from '@/api/lists';
 import { useMoney } from '@/api/store';
 import { SpendSheet } from '@/components/spend/SpendSheet';
-import { Button, Card, Row, Text } from '@/components/ui';
-import { monoSizeToFit, space } from '@/theme';
+import { Button, Card, FittedNumber, Row, Text } from '@/components/ui';
+import { space } from '@/theme';
 import { changeWords, periodBeforeWords, rangeWords } from './figures';
-
-const ROOM = 280;
 
 export function TotalCard({ report }: { report: SpendReport }): ReactElement {
   const { money } = useMoney();
@@ -20,7 +18,6 @@ export function TotalCard({ report }: { report: SpendReport }): ReactElement {
     ({ date }) => from <= date && date <= to,
   );
   const [first] = atHand;
-  const total = money(totalCents);
   const change = previous && changeWords(totalCents, previous.totalCents);
   const before = previous && `${money(previous.totalCents)} ${periodBeforeWords(report)}`;
 
@@ -29,13 +26,7 @@ export function TotalCard({ report }: { report: SpendReport }): ReactElement {
       <Text variant="eyebrow" tone="quiet">
         {rangeWords(report)}
       </Text>
-      <Text
-        variant="figure"
-        allowFontScaling={false}
-        style={{ fontSize: monoSizeToFit(total.length, ROOM, 40) }}
-      >
-        {total}
-      </Text>
+      <FittedNumber variant="figure">{money(totalCents)}</FittedNumber>
       {before && <Text variant="caption">{change ? `${change} on ${before}` : before}</Text>}
       <Row wrap gap="none" justify="space-between">
         <Text variant="caption" tone="quiet">

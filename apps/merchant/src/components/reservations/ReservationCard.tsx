@@ -23,7 +23,7 @@ import {
   Text,
   useJustChanged,
 } from '@/components/ui';
-import type { Tone } from '@/theme';
+import { useLargeText, type Tone } from '@/theme';
 
 const TONES: Record<ReservationState, Tone> = {
   pending: 'accent',
@@ -56,6 +56,7 @@ export function ReservationCard({ reservation, day }: ReservationCardProps): Rea
   // A second tap on Accept must not land on Seat.
   const disabled = useJustChanged(id, state) || move.disabled;
   const due = useFromNow((now) => day.date <= localDate(now + EARLY_BY, zone));
+  const stacked = useLargeText();
   const over = exceedsCapacity(reservation, day);
   const guests = countOf(partySize, 'guest');
   const wouldBe = `${day.bookedGuests + partySize} / ${day.capacity}`;
@@ -82,20 +83,23 @@ export function ReservationCard({ reservation, day }: ReservationCardProps): Rea
     return <Button grow variant="outline" label={label} disabled={disabled} onPress={end} />;
   }
 
+  const party = (
+    <Column grow={!stacked} gap="none">
+      <Text variant="strong" style={styles.words}>
+        {name}
+      </Text>
+      <Text variant="caption" tone="quiet">{`Party of ${partySize}`}</Text>
+    </Column>
+  );
+
   return (
     <Card testID={`reservation-${name}`} edge={state === 'pending' ? 'accentFill' : undefined}>
-      <Row gap="md" align="flex-start">
-        <Text variant="numberLarge" maxFontSizeMultiplier={1.1}>
-          {time(at)}
-        </Text>
-        <Column grow gap="none">
-          <Text variant="strong" style={styles.words}>
-            {name}
-          </Text>
-          <Text variant="caption" tone="quiet">{`Party of ${partySize}`}</Text>
-        </Column>
+      <Row wrap gap="md" align="flex-start" justify="space-between" style={styles.heading}>
+        <Text variant="numberLarge">{time(at)}</Text>
+        {!stacked && party}
         <StateLabel label={RESERVATION_STATE_LABELS[state]} tone={TONES[state]} />
       </Row>
+      {stacked && party}
       {note !== '' && <Text style={styles.words}>{note}</Text>}
       {RESERVATION_MOVES[state].length > 0 && <TearLine />}
       {state === 'pending' && (
@@ -128,4 +132,4 @@ export function ReservationCard({ reservation, day }: ReservationCardProps): Rea
   );
 }
 
-const styles = StyleSheet.create({ words: { textAlign: 'left' } });
+const styles = StyleSheet.create({ heading: { rowGap: 0 }, words: { textAlign: 'left' } });

@@ -14,7 +14,7 @@ import {
   Loaded,
   Screen,
 } from '@/components/ui';
-import { space } from '@/theme';
+import { space, useLargeText } from '@/theme';
 import { BookedGuests } from './BookedGuests';
 import { OtherRequests } from './OtherRequests';
 import { ReservationCard } from './ReservationCard';
@@ -27,6 +27,21 @@ export function ReservationsScreen(): ReactElement {
   const date = picked ?? today;
   const query = useReservationDay(date);
   const show = (next: string): void => setPicked(next === today ? null : next);
+  // In large text these would leave the list no room, so they scroll with it.
+  const pinned = !useLargeText();
+  const booked = query.data && <BookedGuests day={query.data} />;
+  const others = <OtherRequests shownDate={date} onShow={show} />;
+  const empty = (
+    <EmptyState
+      icon={CalendarDays}
+      title="No reservations this day"
+      message={
+        services.reservations
+          ? "Customers' requests show here as they come in."
+          : 'Reservations are switched off. The owner can switch them on in Settings.'
+      }
+    />
+  );
   return (
     <Screen
       title="Reservations"
@@ -42,29 +57,24 @@ export function ReservationsScreen(): ReactElement {
       toolbar={
         <>
           <DayPicker value={date} onChange={show} />
-          {query.data && <BookedGuests day={query.data} />}
+          {pinned && booked}
         </>
       }
-      footer={<OtherRequests shownDate={date} onShow={show} />}
+      footer={pinned && others}
     >
       <Loaded query={query}>
         {(day) =>
-          day.items.length === 0 ? (
-            <EmptyState
-              icon={CalendarDays}
-              title="No reservations this day"
-              message={
-                services.reservations
-                  ? "Customers' requests show here as they come in."
-                  : 'Reservations are switched off. The owner can switch them on in Settings.'
-              }
-            />
+          day.items.length === 0 && pinned ? (
+            empty
           ) : (
             <List
               key={day.date}
               data={day.items}
               keyExtractor={({ id }) => id}
               contentContainerStyle={listPadding}
+              ListHeaderComponent={pinned ? null : <View style={styles.slot}>{booked}</View>}
+              ListEmptyComponent={empty}
+              ListFooterComponent={pinned ? null : others}
               renderItem={({ item }) => (
                 <View style={styles.slot}>
                   <ReservationCard reservation={item} day={day} />

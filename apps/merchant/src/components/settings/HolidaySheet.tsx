@@ -33,7 +33,7 @@ export function HolidaySheet({ onClose }: { onClose: () => void }): ReactElement
         <Button large label="Add" loading={add.pending} disabled={add.disabled} onPress={save} />
       }
     >
-      <Row align="flex-start">
+      <Row wrap align="flex-start">
         <Controller
           control={control}
           name="startDate"

@@ -1,11 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { View, type LayoutChangeEvent } from 'react-native';
 import { useOrderEntryLists } from '@/api/lists';
 import { useStoreStatus } from '@/api/storeStatus';
 import { AccountLoading } from '@/components/account/AccountLoading';
-import { Column, Row } from '@/components/ui';
+import { Column, noteShift, Row } from '@/components/ui';
 import { useStoreLink } from '@/realtime/useStoreLink';
 import { useAccount } from '@/stores/account';
-import { useWidthClass } from '@/theme';
+import { space, useWidthClass } from '@/theme';
 import { SideRail } from './NavigationBar';
 import { NewBuildBar } from './NewBuildBar';
 import { OfflineBanner } from './OfflineBanner';
@@ -29,13 +30,26 @@ function StoreFrame({ alarm, children }: ConsoleFrameProps): ReactElement {
   useOrderEntryLists();
   return (
     <>
-      <OfflineBanner />
-      <NewBuildBar />
-      {alarm}
+      <Bars>
+        <OfflineBanner />
+        <NewBuildBar />
+        {alarm}
+      </Bars>
       <Row grow gap="none" align="stretch">
         {expanded && <SideRail />}
         <Column grow>{children}</Column>
       </Row>
     </>
   );
+}
+
+/** One bar is as tall as a row, so a tap aimed before it came would land on the next row. */
+function Bars({ children }: { children: ReactNode }): ReactElement {
+  const known = useRef<number>(undefined);
+  function measure({ nativeEvent }: LayoutChangeEvent): void {
+    const { height } = nativeEvent.layout;
+    if (Math.abs(height - (known.current ?? height)) > space.md) noteShift();
+    known.current = height;
+  }
+  return <View onLayout={measure}>{children}</View>;
 }

@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CountBadge, Icon, Tappable, Text } from '@/components/ui';
 import { goToTab } from '@/lib/navigation';
-import { makeStyles, radius, space } from '@/theme';
+import { makeStyles, radius, size, space } from '@/theme';
 import { railStops, tabs, type Destination } from './destinations';
 import { useWaitingCounts } from './useWaitingCounts';
 
@@ -75,7 +75,7 @@ const useStyles = makeStyles((colors) => ({
   rail: {
     flexGrow: 0,
     flexShrink: 0,
-    width: 100,
+    width: size.rail,
     borderRightWidth: 1,
     borderColor: colors.hairline,
   },

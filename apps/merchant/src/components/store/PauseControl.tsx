@@ -5,6 +5,7 @@ import { useIsOwner, useStore } from '@/api/store';
 import { useSetPause } from '@/api/storeActions';
 import { useFromNow, useStoreTime } from '@/api/time';
 import { Banner, Button, Icon, Row, Sheet, Tappable, Text } from '@/components/ui';
+import { useLargeText } from '@/theme';
 
 /** When the pause ends, or null while there is none. */
 function usePausedUntil(): string | null {
@@ -40,6 +41,7 @@ export function PauseControl({ compact }: { compact?: boolean }): ReactElement |
   const until = usePausedUntil();
   const isOwner = useIsOwner();
   const setPause = useSetPause();
+  const largeText = useLargeText();
   if (!isOwner) return null;
   const label = until ? 'Change the pause' : 'Pause orders';
   const opener = { disabled: setPause.disabled, onPress: () => setOpen(true) };
@@ -47,11 +49,9 @@ export function PauseControl({ compact }: { compact?: boolean }): ReactElement |
     <>
       {compact ? (
         <Tappable aria-label={label} {...opener}>
-          <Row grow gap="xxs">
-            <Icon glyph={Pause} tone="quiet" size={16} />
-            <Text tone="quiet" maxFontSizeMultiplier={1.3}>
-              Pause
-            </Text>
+          <Row grow gap="xxs" justify="center">
+            <Icon glyph={Pause} tone="quiet" size={largeText ? 20 : 16} />
+            {!largeText && <Text tone="quiet">Pause</Text>}
           </Row>
         </Tappable>
       ) : (

@@ -76,7 +76,7 @@ export function AddTablesSheet({ onClose }: { onClose: () => void }): ReactEleme
         />
       ) : (
         <>
-          <Row align="flex-start">
+          <Row wrap align="flex-start">
             <FormField
               grow
               mono

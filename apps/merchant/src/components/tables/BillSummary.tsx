@@ -2,7 +2,17 @@ import type { ReactElement } from 'react';
 import { useMoney } from '@/api/store';
 import { useFreeTable, type FloorTable } from '@/api/tables';
 import { useStoreTime } from '@/api/time';
-import { Button, Card, Column, confirm, Row, StateLabel, TearLine, Text } from '@/components/ui';
+import {
+  Button,
+  Card,
+  Column,
+  confirm,
+  FittedNumber,
+  Row,
+  StateLabel,
+  TearLine,
+  Text,
+} from '@/components/ui';
 import { seatedWords, progressOf } from './tableWords';
 import { TimeAtTable } from './TimeAtTable';
 
@@ -33,15 +43,15 @@ export function BillSummary({ bill, since, onFreed }: BillSummaryProps): ReactEl
   return (
     <Card>
       <Column gap="none">
-        <Row justify="space-between">
+        <Row wrap justify="space-between">
           <Text variant="eyebrow" tone="quiet">
             Running bill
           </Text>
           <StateLabel {...progressOf(bill)} />
         </Row>
-        <Text variant="figure" maxFontSizeMultiplier={1.3} testID="running-bill">
+        <FittedNumber variant="figure" testID="running-bill">
           {money(bill.totalCents)}
-        </Text>
+        </FittedNumber>
         <Row wrap>
           <Text variant="caption" tone="quiet">{`Since ${when(since)} ·`}</Text>
           <TimeAtTable since={since} />

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useMoney } from '@/api/store';
 import type { FloorTable } from '@/api/tables';
 import { useSavedDraft } from '@/components/entry/savedDrafts';
-import { Card, Column, Icon, Row, StateLabel, Text } from '@/components/ui';
+import { Card, Column, FittedNumber, Icon, Row, StateLabel, Text } from '@/components/ui';
 import { makeStyles, space } from '@/theme';
 import { openBill, openNewRound } from './links';
 import { seatedWords, progressOf } from './tableWords';
@@ -18,7 +18,7 @@ const EDGES = {
 } as const;
 
 /** A free table leads straight to the menu, and an occupied one to its bill. */
-export function FloorSquare({ bill }: { bill: FloorTable }): ReactElement {
+export function FloorSquare({ bill, room }: { bill: FloorTable; room: number }): ReactElement {
   const styles = useStyles();
   const { money } = useMoney();
   const { table, party, rounds, occupiedSince } = bill;
@@ -51,7 +51,7 @@ export function FloorSquare({ bill }: { bill: FloorTable }): ReactElement {
         )}
       </Column>
       <Column gap="xxs">
-        {rounds.length > 0 && <Text variant="numberLarge">{money(bill.totalCents)}</Text>}
+        {rounds.length > 0 && <FittedNumber room={room}>{money(bill.totalCents)}</FittedNumber>}
         <Row wrap gap="xs">
           {occupiedSince && <StateLabel {...progress} />}
           {unsent > 0 && (
@@ -82,6 +82,6 @@ const useStyles = makeStyles((colors) => ({
     justifyContent: 'space-between',
   },
   heading: { rowGap: 0 },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, textAlign: 'left' },
   free: { backgroundColor: colors.page, borderColor: colors.outline, borderStyle: 'dashed' },
 }));

@@ -5,11 +5,13 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useIsOwner, useMoney } from '@/api/store';
 import { useFloor, type FloorTable } from '@/api/tables';
 import { dropOldDrafts } from '@/components/entry/savedDrafts';
-import { EmptyState, List, Loaded, SectionHeading, Text } from '@/components/ui';
-import { space, useWidthClass } from '@/theme';
+import { EmptyState, LeaderRow, List, Loaded, Text } from '@/components/ui';
+import { size, space, useColumns, useWidthClass } from '@/theme';
 import { FloorSquare } from './FloorSquare';
 
 const COLUMNS = { compact: 2, medium: 3, expanded: 5 };
+/** The margins, borders and padding around a tile's words. */
+const TILE_EDGES = 50;
 
 /** The dining room at a glance. Tiles keep their places, whatever happens at a table. */
 export function TablesView(): ReactElement {
@@ -23,8 +25,9 @@ export function TablesView(): ReactElement {
 
 function Tiles({ floor }: { floor: FloorTable[] }): ReactElement {
   const { money } = useMoney();
-  const { fontScale } = useWindowDimensions();
-  const columns = Math.max(1, Math.round(COLUMNS[useWidthClass()] / Math.max(1, fontScale)));
+  const { width } = useWindowDimensions();
+  const columns = useColumns(COLUMNS);
+  const room = (width - (useWidthClass() === 'expanded' ? size.rail : 0)) / columns - TILE_EDGES;
   const occupied = floor.filter(({ occupiedSince }) => occupiedSince !== null);
   const unpaid = occupied.reduce((sum, { totalCents }) => sum + totalCents, 0);
   return (
@@ -32,14 +35,20 @@ function Tiles({ floor }: { floor: FloorTable[] }): ReactElement {
       data={floor}
       numColumns={columns}
       keyExtractor={({ table }) => table.id}
-      renderItem={({ item }) => <FloorSquare bill={item} />}
+      renderItem={({ item }) => <FloorSquare bill={item} room={room} />}
       contentContainerStyle={styles.tiles}
       ListHeaderComponent={
         <View style={styles.heading}>
-          <SectionHeading
-            title={`${occupied.length} of ${floor.length} occupied`}
-            action={<Text variant="numberSmall" tone="quiet">{`${money(unpaid)} open`}</Text>}
-          />
+          <LeaderRow
+            figure={<Text variant="numberSmall" tone="quiet">{`${money(unpaid)} open`}</Text>}
+          >
+            <Text
+              role="heading"
+              aria-level={2}
+              variant="eyebrow"
+              tone="quiet"
+            >{`${occupied.length} of ${floor.length} occupied`}</Text>
+          </LeaderRow>
         </View>
       }
     />
@@ -60,5 +69,5 @@ function NoTables(): ReactElement {
 
 const styles = StyleSheet.create({
   tiles: { paddingHorizontal: space.md, paddingBottom: space.xl },
-  heading: { paddingHorizontal: space.xs, marginTop: -space.sm },
+  heading: { paddingHorizontal: space.xs, paddingTop: space.xs, paddingBottom: space.md },
 });

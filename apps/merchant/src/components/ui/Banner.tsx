@@ -21,7 +21,7 @@ export function Banner({ icon, title, detail, tone = 'quiet', action }: BannerPr
   const button = action && <Button variant="text" {...action} style={stacked && styles.below} />;
   return (
     <Row role="status" gap="md" style={[styles.banner, styles[tone], action && styles.withAction]}>
-      <Icon glyph={icon} tone={tone} />
+      {!stacked && <Icon glyph={icon} tone={tone} />}
       <Column grow gap="none" style={styles.words}>
         <Text variant="strong">{title}</Text>
         {detail ? <Text variant="caption">{detail}</Text> : null}

@@ -1,22 +1,22 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { Button as PaperButton, IconButton as PaperIconButton } from 'react-native-paper';
-import { radius, size, space, typeScale, useColors, type Tone } from '@/theme';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  ActivityIndicator,
+  IconButton as PaperIconButton,
+  TouchableRipple,
+} from 'react-native-paper';
+import { makeStyles, palettes, radius, size, space, useColors, type Tone } from '@/theme';
 import type { Glyph } from './Icon';
+import { Text } from './Text';
 import { useLasting } from './useLasting';
 
-const variants = {
-  primary: { mode: 'contained', tone: 'onAccent' },
-  outline: { mode: 'outlined', tone: 'text' },
-  danger: { mode: 'outlined', tone: 'late' },
-  text: { mode: 'text', tone: 'accent' },
-} as const;
+const TONES = { primary: 'onAccent', outline: 'text', danger: 'late', text: 'accent' } as const;
 
 export interface ButtonProps {
   label: string;
   onPress: () => void;
   /** `primary` is amber, so keep it for what needs a hand now. */
-  variant?: keyof typeof variants;
+  variant?: keyof typeof TONES;
   /** The main action of a screen or a sheet. */
   large?: boolean;
   icon?: Glyph;
@@ -30,6 +30,7 @@ export interface ButtonProps {
   testID?: string;
 }
 
+/** Paper's own button keeps its label to one line, which would cut off large text. */
 export function Button({
   label,
   variant = 'primary',
@@ -43,37 +44,45 @@ export function Button({
   ...rest
 }: ButtonProps): ReactElement {
   const colors = useColors();
-  const { mode, tone } = variants[variant];
+  const styles = useStyles();
   const inactive = disabled || loading;
-  const spinning = useLasting(loading ?? false);
-  const borders = mode === 'contained' ? 0 : 2;
+  const color = inactive ? colors.outline : colors[TONES[variant]];
   return (
-    <PaperButton
+    <TouchableRipple
       {...rest}
-      mode={mode}
+      borderless
+      role="button"
       onPress={() => onPress()}
       disabled={inactive}
-      loading={spinning}
-      icon={Drawing && (({ color }) => <Drawing color={color} size={18} />)}
-      buttonColor={variant === 'primary' ? colors.accentFill : undefined}
-      textColor={colors[tone]}
-      // Its label cannot wrap.
-      maxFontSizeMultiplier={1.6}
+      rippleColor={variant === 'primary' ? palettes.light.pressed : colors.pressed}
       style={[
         styles.button,
-        variant === 'danger' && !inactive && { borderColor: colors.late },
+        styles[variant],
+        large && styles.large,
+        inactive && styles.inactive,
+        inactive && variant === 'primary' && styles.inactiveFill,
         grow && styles.grow,
         style,
       ]}
-      contentStyle={{ minHeight: (large ? size.mainAction : size.control) - borders }}
-      labelStyle={[
-        styles.label,
-        large && styles.largeLabel,
-        (Drawing || spinning) && variant !== 'text' && styles.labelAfterIcon,
-      ]}
     >
-      {label}
-    </PaperButton>
+      <View style={styles.content}>
+        {loading && <ActivityIndicator size={18} color={color} />}
+        {Drawing && !loading && (
+          <View>
+            <Drawing color={color} size={18} />
+          </View>
+        )}
+        <Text
+          variant="strong"
+          tone={TONES[variant]}
+          align={variant === 'text' ? undefined : 'center'}
+          selectable={false}
+          style={[styles.label, large && styles.largeLabel, inactive && styles.inactiveLabel]}
+        >
+          {label}
+        </Text>
+      </View>
+    </TouchableRipple>
   );
 }
 
@@ -112,11 +121,35 @@ export function IconButton({
   );
 }
 
-const styles = StyleSheet.create({
-  button: { borderRadius: radius.md, maxWidth: '100%' },
+const useStyles = makeStyles((colors) => ({
+  button: {
+    minWidth: 64,
+    maxWidth: '100%',
+    minHeight: size.control,
+    justifyContent: 'center',
+    borderRadius: radius.md,
+  },
+  primary: { backgroundColor: colors.accentFill },
+  outline: { borderWidth: 1, borderColor: colors.outline },
+  danger: { borderWidth: 1, borderColor: colors.late },
+  text: {},
+  large: { minHeight: size.mainAction },
+  inactive: { borderColor: colors.hairline },
+  inactiveFill: { backgroundColor: colors.hairline },
   grow: { flexGrow: 1 },
-  label: { ...typeScale.strong, marginHorizontal: space.md, flexShrink: 1 },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+  },
+  label: { flexShrink: 1 },
   largeLabel: { fontSize: 16 },
-  labelAfterIcon: { marginLeft: space.xl },
+  inactiveLabel: { color: colors.outline },
+}));
+
+const styles = StyleSheet.create({
   round: { width: size.target + 2, height: size.target + 2, borderRadius: radius.round, margin: 0 },
 });

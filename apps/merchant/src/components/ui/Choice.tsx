@@ -16,6 +16,8 @@ interface ChoiceProps {
   detail?: string;
   disabled?: boolean;
   grow?: boolean;
+  /** In a strip that scrolls sideways, where one long name would push the rest out of sight. */
+  brief?: boolean;
 }
 
 /** A value to pick in a form. Lay several out in a wrapping `Row`. */
@@ -27,6 +29,7 @@ export function Choice({
   detail,
   disabled,
   grow,
+  brief,
 }: ChoiceProps): ReactElement {
   const look = useOptionStyles();
   return (
@@ -38,9 +41,20 @@ export function Choice({
         haptics.tap();
         onPress();
       }}
-      style={[look.option, look.box, styles.choice, grow && look.share, selected && look.chosen]}
+      style={[
+        look.option,
+        look.box,
+        styles.choice,
+        brief && styles.brief,
+        grow && look.share,
+        selected && look.chosen,
+      ]}
     >
-      <Text variant={selected ? 'strong' : 'body'} style={styles.choiceLabel}>
+      <Text
+        variant={selected ? 'strong' : 'body'}
+        numberOfLines={brief ? 1 : undefined}
+        style={styles.choiceLabel}
+      >
         {label}
       </Text>
       {detail !== undefined && (
@@ -53,6 +67,14 @@ export function Choice({
 }
 
 const styles = StyleSheet.create({
-  choice: { paddingHorizontal: space.md, paddingVertical: space.xs, maxWidth: '100%' },
+  choice: {
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    maxWidth: '100%',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    rowGap: 0,
+  },
+  brief: { maxWidth: 240 },
   choiceLabel: { flexShrink: 1 },
 });

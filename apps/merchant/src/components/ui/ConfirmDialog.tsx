@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { radius, size, space } from '@/theme';
 import { Button } from './Button';
@@ -11,6 +11,7 @@ import { Text } from './Text';
 /** Shows the question that `confirm` is waiting on. Mounted once, at the root. */
 export function ConfirmDialog(): ReactElement | null {
   const question = useOpenQuestion();
+  const { height } = useWindowDimensions();
   if (!question) return null;
   const { title, message, confirmLabel, cancelLabel = 'Cancel', destructive, answer } = question;
   const decline = (): void => answer(false);
@@ -18,10 +19,12 @@ export function ConfirmDialog(): ReactElement | null {
     <Overlay label={title} onDismiss={decline}>
       <Dialog visible onDismiss={decline} style={styles.dialog}>
         <Column style={styles.content}>
-          <Text role="heading" aria-level={2} variant="heading">
-            {title}
-          </Text>
-          {message ? <Text tone="quiet">{message}</Text> : null}
+          <ScrollView style={{ maxHeight: height / 2 }} contentContainerStyle={styles.words}>
+            <Text role="heading" aria-level={2} variant="heading">
+              {title}
+            </Text>
+            {message ? <Text tone="quiet">{message}</Text> : null}
+          </ScrollView>
           <Row wrap style={styles.actions}>
             <Button grow variant="outline" label={cancelLabel} onPress={decline} />
             <Button
@@ -40,5 +43,6 @@ export function ConfirmDialog(): ReactElement | null {
 const styles = StyleSheet.create({
   dialog: { alignSelf: 'center', width: '88%', maxWidth: size.panel, borderRadius: radius.xl },
   content: { paddingHorizontal: space.xl, paddingBottom: space.xl },
+  words: { gap: space.md },
   actions: { marginTop: space.sm },
 });

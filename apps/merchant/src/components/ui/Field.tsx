@@ -1,4 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useLargeText } from '@/theme';
 import { Column } from './Layout';
 import { Text } from './Text';
 
@@ -8,7 +10,7 @@ export interface FieldWords {
   hideLabel?: boolean;
   hint?: string;
   error?: string;
-  /** Shares a row's width with its neighbours. */
+  /** Shares a row's width with its neighbours. Let that row wrap, for a label in large text. */
   grow?: boolean;
 }
 
@@ -21,8 +23,9 @@ export function Field({
   grow,
   children,
 }: FieldWords & { children: ReactNode }): ReactElement {
+  const alone = useLargeText() && grow && !hideLabel;
   return (
-    <Column gap="xs" grow={grow}>
+    <Column gap="xs" grow={grow} style={alone && styles.alone}>
       {!hideLabel && <Text variant="label">{label}</Text>}
       {children}
       {error ? (
@@ -38,3 +41,5 @@ export function Field({
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ alone: { minWidth: '100%' } });

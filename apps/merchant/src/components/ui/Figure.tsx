@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '@/theme';
 import { Card } from './Card';
+import { FittedNumber } from './FittedNumber';
 import { Text } from './Text';
 
 interface FigureProps {
@@ -18,7 +19,7 @@ export function Figure({ label, value, detail, onPress }: FigureProps): ReactEle
       <Text variant="eyebrow" tone="quiet">
         {label}
       </Text>
-      <Text variant="numberLarge">{value}</Text>
+      <FittedNumber>{String(value)}</FittedNumber>
       {detail ? (
         <Text variant="caption" tone="quiet">
           {detail}

@@ -19,8 +19,8 @@ export function RowWords({ title, detail, icon, tone }: RowWordsProps): ReactEle
   return (
     <>
       {icon && !largeText && <Icon glyph={icon} tone={tone ?? 'quiet'} />}
-      <Column grow gap="none">
-        <Text variant="strong" tone={tone} maxFontSizeMultiplier={1.7}>
+      <Column grow gap="none" style={largeText && rowStyles.roomy}>
+        <Text variant="strong" tone={tone}>
           {title}
         </Text>
         {detail ? (
@@ -72,9 +72,14 @@ export const rowStyles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.md,
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    flexWrap: 'wrap',
+    columnGap: space.md,
     minHeight: 56,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
+  // Whatever would leave the words less than this moves below them.
+  roomy: { minWidth: '70%' },
 });

@@ -25,6 +25,24 @@ export function Leader(): ReactElement {
   return <BrokenLine borderStyle="dotted" borderColor={colors.outline} style={styles.leader} />;
 }
 
+interface LeaderRowProps {
+  figure: ReactNode;
+  children: ReactNode;
+}
+
+/** Words, dots and a figure. The figure takes a line of its own sooner than squeeze the words. */
+export function LeaderRow({ figure, children }: LeaderRowProps): ReactElement {
+  return (
+    <Row wrap style={styles.lines}>
+      {children}
+      <Row style={styles.figure}>
+        <Leader />
+        {figure}
+      </Row>
+    </Row>
+  );
+}
+
 /** Where a paper ticket would be torn off. */
 export function TearLine(): ReactElement {
   const colors = useColors();
@@ -54,6 +72,8 @@ const styles = StyleSheet.create({
   window: { height: 1, overflow: 'hidden' },
   box: { height: 4, borderWidth: 1, marginHorizontal: -1 },
   leader: { flex: 1, minWidth: space.md, marginTop: space.sm, opacity: 0.7 },
+  lines: { rowGap: 0 },
+  figure: { flexGrow: 1, maxWidth: '100%', justifyContent: 'flex-end' },
   heading: { paddingTop: space.xs },
   tall: { minHeight: size.target },
   title: { flexShrink: 1 },

@@ -7,6 +7,7 @@ import { revealFocusedField } from '@/device/focusedField';
 import { size, space } from '@/theme';
 import { Column } from './Layout';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { ShiftShield } from './TapShield';
 import { useFilled } from './useFilled';
 
 interface ScreenProps extends ScreenHeaderProps {
@@ -69,6 +70,8 @@ export function Screen({
       ) : (
         <View style={[styles.fill, width]}>{filled && children}</View>
       )}
+      {/* Under the footer, which stays where it is. */}
+      {focused && <ShiftShield />}
       {filled && footer ? (
         <Column gap="sm" style={[styles.footer, width]}>
           {footer}

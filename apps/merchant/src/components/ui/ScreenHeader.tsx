@@ -2,7 +2,7 @@ import type { Href } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import House from 'lucide-react-native/icons/house';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { goBack, goToTab } from '@/lib/navigation';
 import { useMembership } from '@/stores/account';
 import { space, useLargeText } from '@/theme';
@@ -29,15 +29,18 @@ export function ScreenHeader({ title, back, actions }: ScreenHeaderProps): React
       {back && <IconButton icon={ArrowLeft} label="Back" onPress={() => goBack(back)} />}
       <Column grow gap="none">
         <Row wrap={largeText} justify="space-between" style={styles.titleRow}>
-          <Text
-            role="heading"
-            aria-level={1}
-            variant="title"
-            maxFontSizeMultiplier={back ? 1.3 : 1.1}
-            style={[styles.title, back && styles.titleAfterArrow]}
-          >
-            {title}
-          </Text>
+          <View style={styles.title}>
+            <Text
+              role="heading"
+              numberOfLines={2}
+              aria-level={1}
+              variant="title"
+              maxFontSizeMultiplier={back ? 1.3 : 1.1}
+              style={back && styles.titleAfterArrow}
+            >
+              {title}
+            </Text>
+          </View>
           <ConnectionLabel />
         </Row>
         <Tappable
@@ -53,7 +56,7 @@ export function ScreenHeader({ title, back, actions }: ScreenHeaderProps): React
               tone="accent"
               numberOfLines={1}
               maxFontSizeMultiplier={1.3}
-              grow
+              style={styles.storeName}
             >
               {storeName}
             </Text>
@@ -67,9 +70,11 @@ export function ScreenHeader({ title, back, actions }: ScreenHeaderProps): React
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.sm },
-  // The link is laid over the title, which makes the small line of text a full-sized target.
-  home: { position: 'absolute', top: 0, left: 0, right: 0 },
-  titleRow: { marginTop: space.lg + space.xxs, rowGap: 0 },
-  title: { flexShrink: 1 },
+  // The link reaches under the title, which makes the small line of text a full-sized target.
+  home: { position: 'absolute', top: 0, left: 0, maxWidth: '100%' },
+  storeName: { flexShrink: 1 },
+  // The connection's label keeps its taps, which were meant for the button beside it.
+  titleRow: { marginTop: space.lg + space.xxs, rowGap: 0, zIndex: 1, pointerEvents: 'box-none' },
+  title: { flexShrink: 1, pointerEvents: 'none' },
   titleAfterArrow: { fontSize: 22, lineHeight: 28 },
 });

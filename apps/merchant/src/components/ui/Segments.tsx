@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { haptics } from '@/device/haptics';
-import { fonts, makeStyles, radius, space } from '@/theme';
+import { fonts, makeStyles, radius, space, useLargeText } from '@/theme';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { useOptionStyles } from './useOptionStyles';
@@ -24,7 +24,7 @@ interface SegmentsProps<T> {
   plain?: boolean;
 }
 
-/** One of a few views. Boxes share the width, and wrap when large text needs it. */
+/** One of a few views. It is a bar, so large text stops early and puts each count under its word. */
 export function Segments<T extends string | number>({
   label,
   options,
@@ -34,6 +34,8 @@ export function Segments<T extends string | number>({
 }: SegmentsProps<T>): ReactElement {
   const styles = useStyles();
   const look = useOptionStyles();
+  const stacked = useLargeText();
+  const largest = plain ? 1.2 : 1.4;
   return (
     <View role="tablist" aria-label={label} style={[styles.group, plain && styles.plainGroup]}>
       {options.map((option) => {
@@ -50,17 +52,20 @@ export function Segments<T extends string | number>({
               haptics.tap();
               onChange(option.value);
             }}
-            style={[look.option, !plain && [look.box, look.share, selected && look.chosen]]}
+            style={[
+              look.option,
+              !plain && [look.box, look.share, stacked && styles.stacked, selected && look.chosen],
+            ]}
           >
             <Text
               variant={plain && !selected ? 'body' : 'strong'}
               tone={plain ? plainTone : 'text'}
-              maxFontSizeMultiplier={1.5}
+              maxFontSizeMultiplier={largest}
             >
               {option.label}
             </Text>
             {option.count !== undefined && (
-              <Text variant="numberSmall" tone="accent" maxFontSizeMultiplier={1.5}>
+              <Text variant="numberSmall" tone="accent" maxFontSizeMultiplier={largest}>
                 {option.count}
               </Text>
             )}
@@ -84,6 +89,7 @@ export function Segments<T extends string | number>({
 const useStyles = makeStyles((colors) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   plainGroup: { columnGap: space.lg, rowGap: 0 },
+  stacked: { flexDirection: 'column', gap: 0, paddingTop: space.sm, paddingBottom: space.xs },
   flag: {
     position: 'absolute',
     top: -space.sm,

@@ -1,8 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
-import { makeStyles, radius, space } from '@/theme';
+import { makeStyles, radius, space, useLargeText } from '@/theme';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type Glyph } from './Icon';
 import { Column } from './Layout';
@@ -18,11 +18,14 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactElement {
   const styles = useStyles();
-  return (
+  const largeText = useLargeText();
+  const state = (
     <Column gap="sm" style={styles.state}>
-      <View style={styles.disc}>
-        <Icon glyph={icon} tone="quiet" size={26} />
-      </View>
+      {!largeText && (
+        <View style={styles.disc}>
+          <Icon glyph={icon} tone="quiet" size={26} />
+        </View>
+      )}
       <Text variant="heading" align="center">
         {title}
       </Text>
@@ -33,6 +36,14 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
       ) : null}
       {action && <Button style={styles.action} {...action} />}
     </Column>
+  );
+  // It often stands in for a list, on a screen that does not scroll.
+  return largeText ? (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fill}>
+      {state}
+    </ScrollView>
+  ) : (
+    state
   );
 }
 
@@ -78,6 +89,7 @@ export function Loaded<T>({ query, children }: LoadedProps<T>): ReactNode {
 
 const useStyles = makeStyles((colors) => ({
   state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.xl },
+  fill: { flexGrow: 1 },
   disc: {
     padding: space.lg,
     marginBottom: space.xs,

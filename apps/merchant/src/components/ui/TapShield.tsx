@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { DOUBLE_TAP, useJustChanged } from './steadiness';
+import { DOUBLE_TAP, useJustChanged, useShifts } from './steadiness';
 import { TapCatcher } from './TapCatcher';
 
 /** Outlasts a button's own guard, so that a tap which gets through is never dropped. */
@@ -19,4 +19,9 @@ export function TapShield({
       {shielded && <TapCatcher />}
     </View>
   );
+}
+
+/** Takes the taps on its parent for a moment after a bar has pushed the screen down or let it up. */
+export function ShiftShield(): ReactElement | null {
+  return useJustChanged('', useShifts(), SHIELDED) ? <TapCatcher /> : null;
 }

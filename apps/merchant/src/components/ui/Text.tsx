@@ -1,5 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 import { makeStyles, typeScale, type TextVariant, type Tone } from '@/theme';
 
 export interface TextProps extends NativeTextProps {
@@ -23,7 +28,14 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={2}
       {...rest}
-      style={[variants[variant], tones[tone], align && layout[align], grow && layout.grow, style]}
+      style={[
+        layout.base,
+        variants[variant],
+        tones[tone],
+        align && layout[align],
+        grow && layout.grow,
+        style,
+      ]}
     />
   );
 }
@@ -31,6 +43,8 @@ export function Text({
 const variants = StyleSheet.create(typeScale);
 
 const layout = StyleSheet.create({
+  // As on a phone: text shrinks only when told to, and then a word too long for its line is broken.
+  base: Platform.select({ web: { flexShrink: 0, minWidth: 0, maxWidth: '100%' }, default: {} }),
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
   grow: { flex: 1 },

@@ -8,19 +8,27 @@ export { DateField, TimeField } from './DateField';
 export { DayPicker } from './DayPicker';
 export { Field } from './Field';
 export { Figure } from './Figure';
+export { FittedNumber } from './FittedNumber';
 export { Icon, type Glyph } from './Icon';
 export { Column, Row } from './Layout';
 export { List } from './List';
 export { ListRow } from './ListRow';
 export { moneyInput } from './moneyInput';
 export { QrCode } from './QrCode';
-export { Leader, SectionHeading, TearLine } from './Rules';
+export { Leader, LeaderRow, SectionHeading, TearLine } from './Rules';
 export { listPadding, Screen } from './Screen';
 export { Segments } from './Segments';
 export { Sheet } from './Sheet';
 export { CountBadge, StateLabel } from './StateLabel';
 export { EmptyState, ErrorState, Loaded, LoadingState } from './States';
-export { DOUBLE_TAP, holdOnTouch, holdSteady, useJustChanged, useSteady } from './steadiness';
+export {
+  DOUBLE_TAP,
+  holdOnTouch,
+  holdSteady,
+  noteShift,
+  useJustChanged,
+  useSteady,
+} from './steadiness';
 export { Stepper } from './Stepper';
 export { SwitchRow, Toggle } from './Switches';
 export { TapCatcher } from './TapCatcher';

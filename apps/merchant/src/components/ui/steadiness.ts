@@ -26,6 +26,13 @@ export const holdOnTouch = {
   },
 };
 
+/** How often the whole screen has moved. */
+export const useShifts = create<number>(() => 0);
+
+export function noteShift(): void {
+  useShifts.setState((count) => count + 1, true);
+}
+
 /** `value`, or what it was when the present hold began. */
 export function useSteady<T>(value: T): T {
   const [kept, keep] = useState(value);
