@@ -143,3 +143,11 @@ test('the menu and the settings are accessible', async ({ shop, openConsole }) =
   await visit(page, '/settings/holidays', 'Holidays');
   await visit(page, '/settings/staff', 'Staff');
 });
+
+test('an address that leads nowhere is accessible', async ({ openConsole }) => {
+  const page = await openConsole('/no-such-screen');
+  await expect(page.getByRole('heading', { name: 'Dashboard' })).toBeVisible();
+  await scan(page, 'unknown address');
+  await visit(page, `/tables/${crypto.randomUUID()}`, 'Table');
+  await expect(words(page, 'This table no longer exists')).toBeVisible();
+});

@@ -100,7 +100,7 @@ export function AnnouncementEditor({
       <FormField control={control} name="title" label="Title" autoFocus={!announcement} />
       <FormField control={control} name="body" label="Text" multiline />
       <PhotoField value={values.photoUrl} onChange={setPhoto} onBusy={setResizing} />
-      <Row align="flex-start" gap="md">
+      <Row wrap align="flex-start" gap="md">
         <DateField
           grow
           label="Start date"

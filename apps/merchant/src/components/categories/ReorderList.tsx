@@ -7,7 +7,7 @@ import type { Action } from '@/api/useAction';
 import { CardRow, Column, IconButton, List, listPadding, Row } from '@/components/ui';
 import { haptics } from '@/device/haptics';
 import { useOffline } from '@/stores/connection';
-import { space } from '@/theme';
+import { space, useLargeText } from '@/theme';
 import { inSequence, moved } from './sequence';
 
 /** Up to this length a few steps reach the top, and names can use the room of that button. */
@@ -26,6 +26,7 @@ export function ReorderList<T extends { id: string; name: string }>({
   children,
 }: ReorderListProps<T>): ReactElement {
   const offline = useOffline();
+  const stacked = useLargeText();
   const shown = reorder.sending ? inSequence(records, reorder.sending) : records;
   const lastIndex = shown.length - 1;
 
@@ -41,8 +42,10 @@ export function ReorderList<T extends { id: string; name: string }>({
       contentContainerStyle={listPadding}
       renderItem={({ item, index }) => (
         <CardRow first={index === 0} last={index === lastIndex}>
-          <Row gap="none" style={styles.row}>
-            <Column grow>{children(item)}</Column>
+          <Row wrap gap="none" justify="flex-end" style={styles.row}>
+            <Column grow style={stacked && styles.above}>
+              {children(item)}
+            </Column>
             {[
               { icon: ArrowUpToLine, way: 'to the top', to: 0 },
               { icon: ArrowUp, way: 'up', to: Math.max(index - 1, 0) },
@@ -66,4 +69,4 @@ export function ReorderList<T extends { id: string; name: string }>({
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingRight: space.xs } });
+const styles = StyleSheet.create({ row: { paddingRight: space.xs }, above: { minWidth: '100%' } });

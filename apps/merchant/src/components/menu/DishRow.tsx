@@ -17,7 +17,7 @@ interface DishRowProps {
   dish: MenuItem;
   first: boolean;
   last: boolean;
-  /** Large text needs the picture's room. */
+  /** On a phone, large text needs the picture's room. */
   pictured: boolean;
   onOpen: (dishId: string) => void;
 }

@@ -5,7 +5,7 @@ import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsOwner } from '@/api/store';
 import { IconButton, List, listPadding, SectionHeading } from '@/components/ui';
-import { space, useLargeText } from '@/theme';
+import { space, useLargeText, useWidthClass } from '@/theme';
 import { DishRow } from './DishRow';
 import type { MenuRow } from './menuRows';
 
@@ -26,7 +26,8 @@ export function MenuList({
   onOpenCategory,
 }: MenuListProps): ReactElement {
   const list = useRef<FlashListRef<MenuRow>>(null);
-  const pictured = !useLargeText();
+  const compact = useWidthClass() === 'compact';
+  const pictured = !useLargeText() || !compact;
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [search]);
   return (
     <List

@@ -66,6 +66,6 @@ export function ChoiceRows({ control, currency }: ChoiceRowsProps): ReactElement
 const styles = StyleSheet.create({
   whole: { width: '100%' },
   rest: { flex: 1 },
-  price: { width: '36%' },
+  price: { width: '40%' },
   add: { alignSelf: 'flex-start' },
 });

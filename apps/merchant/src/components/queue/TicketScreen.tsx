@@ -15,7 +15,7 @@ import {
   Figure,
   FittedNumber,
   IconButton,
-  Leader,
+  LeaderRow,
   Loaded,
   Row,
   Screen,
@@ -35,11 +35,9 @@ import { WaitingActions } from './WaitingActions';
 function Fact({ label, value }: { label: string; value?: string | null }): ReactElement | null {
   if (!value) return null;
   return (
-    <Row wrap>
+    <LeaderRow figure={<Text variant="number">{value}</Text>}>
       <Text tone="quiet">{label}</Text>
-      <Leader />
-      <Text variant="number">{value}</Text>
-    </Row>
+    </LeaderRow>
   );
 }
 

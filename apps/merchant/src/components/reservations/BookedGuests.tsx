@@ -18,7 +18,7 @@ export function BookedGuests({ day }: { day: ReservationDay }): ReactElement {
         <Text role="heading" aria-level={2} variant="heading">
           {'Booked guests: '}
           <Text variant="heading" tone={over ? 'late' : 'text'} style={styles.figure}>
-            {`${bookedGuests} / ${capacity}`}
+            {`${bookedGuests}\u00a0/\u00a0${capacity}`}
           </Text>
         </Text>
         {over ? (
