@@ -46,6 +46,7 @@ export function Button({
   const colors = useColors();
   const styles = useStyles();
   const inactive = disabled || loading;
+  const spinning = useLasting(loading ?? false);
   const color = inactive ? colors.outline : colors[TONES[variant]];
   return (
     <TouchableRipple
@@ -66,8 +67,8 @@ export function Button({
       ]}
     >
       <View style={styles.content}>
-        {loading && <ActivityIndicator size={18} color={color} />}
-        {Drawing && !loading && (
+        {spinning && <ActivityIndicator size={18} color={color} />}
+        {Drawing && !spinning && (
           <View>
             <Drawing color={color} size={18} />
           </View>
