@@ -43,3 +43,23 @@ test('a signed-in device is signed out before it becomes the display', async ({
   await expect(words(page, 'Scan to take a number')).toBeVisible();
   await expect(shop.api.auth.me()).rejects.toMatchObject({ status: 401 });
 });
+
+test('holding a finger on the display asks to leave, and lifting it does not answer', async ({
+  shop,
+  page,
+  appUrl,
+}) => {
+  const { token } = await shop.api.displays.create({ body: { name: 'Door' } });
+  await page.goto(appUrl(`/display#display=${token}`));
+  await expect(words(page, 'Scan to take a number')).toBeVisible();
+  const screen = await page.context().newCDPSession(page);
+  await screen.send('Emulation.setTouchEmulationEnabled', { enabled: true });
+  await screen.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: [{ x: 40, y: 120 }],
+  });
+  await button(page, 'Stop').waitFor();
+  await screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await button(page, 'Stop').click();
+  await expect(field(page, 'E-mail')).toBeVisible();
+});

@@ -27,6 +27,7 @@ export function DoorDisplay({ token }: { token: string }): ReactElement {
   const revoked = board.error?.status === 401;
   const soundBlocked = useSoundBlocked();
   const { late } = useColors();
+  const held = useRef(false);
   useScreenAwake(!revoked);
   useCallChime(board.data);
 
@@ -45,7 +46,15 @@ export function DoorDisplay({ token }: { token: string }): ReactElement {
       accessible={false}
       tabIndex={-1}
       delayLongPress={HOLD_TO_LEAVE}
-      onLongPress={askToLeaveDisplay}
+      onLongPress={() => {
+        held.current = true;
+        void askToLeaveDisplay();
+      }}
+      // A browser would turn the lifted finger into a tap on the question that is now under it.
+      onTouchEnd={(event) => {
+        if (held.current) event.preventDefault();
+        held.current = false;
+      }}
       style={styles.screen}
     >
       {board.error && board.data && (
