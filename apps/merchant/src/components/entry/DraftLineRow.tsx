@@ -71,7 +71,7 @@ export function DraftLineRow({
           onPress={onEdit}
           style={styles.flush}
         />
-        {problem ? (
+        {problem && !line.tooMany ? (
           <Button
             variant="danger"
             label="Remove"
@@ -80,6 +80,7 @@ export function DraftLineRow({
           />
         ) : (
           <Stepper
+            zeroRemoves
             label={name}
             value={qty}
             max={LIMITS.qty}

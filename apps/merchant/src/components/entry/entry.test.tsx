@@ -32,9 +32,9 @@ async function press(name: string | RegExp) {
   await pass(500);
 }
 
-async function takeAnOrder() {
+async function takeAnOrder(dish = tea) {
   server.on(routes.categories.list, () => page([category]));
-  server.on(routes.menuItems.list, () => page([tea]));
+  server.on(routes.menuItems.list, () => page([dish]));
   await renderApp('/orders/new?channel=takeout');
   await press(/^Jasmine tea/);
 }
@@ -71,6 +71,35 @@ it('shows a price that the server had first, and sends the new total under a new
   const [first, second] = server.sentTo(routes.orders.create);
   expect(second.body.expectedTotalCents).toBe(400);
   expect(second.headers['Idempotency-Key']).not.toBe(first.headers['Idempotency-Key']);
+});
+
+describe('a typed quantity', () => {
+  const field = () => screen.getByLabelText('Number of Jasmine tea');
+
+  async function type(text: string) {
+    for (let length = 1; length <= text.length; length++) {
+      await fireEvent.changeText(field(), text.slice(0, length));
+    }
+  }
+
+  beforeEach(async () => {
+    await takeAnOrder({ ...tea, stock: 46 });
+  });
+
+  it.each(['250', '2,5'])('of %s is refused whole, and no part of it is kept', async (text) => {
+    await type(text);
+    expect(field()).toHaveDisplayValue(text);
+    expect(savedDraft(COUNTER).lines[0].qty).toBe(1);
+    await fireEvent(field(), 'blur');
+    expect(field()).toHaveDisplayValue('1');
+  });
+
+  it('above the portions left can be put right in place', async () => {
+    await type('47');
+    expect(screen.getByText('Jasmine tea: only 46 left.')).toBeTruthy();
+    await press('Decrease Jasmine tea');
+    expect(screen.getByRole('button', { name: 'Send · $161.00' })).toBeEnabled();
+  });
 });
 
 it('wipes drafts at sign-out', async () => {

@@ -15,6 +15,8 @@ export interface ReviewedLine extends DraftLine {
   optionNames: string[];
   /** Why the line cannot be ordered as it stands. */
   problem: string | null;
+  /** The problem is the count: some portions are left, but fewer. */
+  tooMany?: boolean;
 }
 
 export interface Review {
@@ -44,7 +46,9 @@ export function reviewLine(
     return { ...line, ...priced, qty: line.qty, optionNames, problem: null } as ReviewedLine;
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
-    return { ...line, priceCents: line.quotedCents, optionNames, problem: error.message };
+    const [short] = (error.details?.items ?? []) as { left: number }[];
+    const tooMany = Boolean(short?.left);
+    return { ...line, priceCents: line.quotedCents, optionNames, problem: error.message, tooMany };
   }
 }
 

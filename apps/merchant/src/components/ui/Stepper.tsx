@@ -19,6 +19,17 @@ interface StepperProps {
   min?: number;
   max?: number;
   disabled?: boolean;
+  /** Zero removes the row that holds this field, so a typed one waits until the typing is over. */
+  zeroRemoves?: boolean;
+}
+
+interface Typing {
+  text: string;
+  refused: boolean;
+  /** The count from before the first key. It stands while the text is empty or refused. */
+  before: number;
+  /** The count that was passed on. Once the value is another, the text is out of date. */
+  passed: number;
 }
 
 const LARGEST_TEXT = 1.6;
@@ -31,11 +42,13 @@ export function Stepper({
   min = 0,
   max = Infinity,
   disabled,
+  zeroRemoves,
 }: StepperProps): ReactElement {
   const styles = useStyles();
   const Input = use(InBottomSheet) ? SheetInput : TextInput;
   const scale = Math.min(useWindowDimensions().fontScale, LARGEST_TEXT);
-  const [typed, setTyped] = useState<string | null>(null);
+  const [lastTyped, setTyped] = useState<Typing | null>(null);
+  const typed = lastTyped?.passed === value ? lastTyped : null;
 
   function step(by: number): void {
     haptics.tap();
@@ -47,13 +60,14 @@ export function Stepper({
     const count = parseCount(text);
     const refused = text.trim() !== '' && (count === null || count < min || count > max);
     if (refused) toast.info(`Enter a whole number from ${min} to ${max}.`);
-    setTyped(refused ? null : text);
-    // Zero can remove the row that holds this field, so it waits until the typing is over.
-    if (!refused && count) onChange(count);
+    const before = typed?.before ?? value;
+    const passed = refused || count === null || (count === 0 && zeroRemoves) ? before : count;
+    setTyped({ text, refused, before, passed });
+    if (passed !== value) onChange(passed);
   }
 
   function finish(): void {
-    if (typed !== null && parseCount(typed) === 0) onChange(0);
+    if (zeroRemoves && typed && parseCount(typed.text) === 0) onChange(0);
     setTyped(null);
   }
 
@@ -71,10 +85,15 @@ export function Stepper({
         inputMode="numeric"
         readOnly={disabled}
         maxFontSizeMultiplier={LARGEST_TEXT}
-        value={typed ?? String(value)}
+        aria-invalid={typed?.refused}
+        value={typed?.text ?? String(value)}
         onChangeText={type}
         onBlur={finish}
-        style={[styles.value, { width: size.control * Math.max(scale, 1) }]}
+        style={[
+          styles.value,
+          typed?.refused && styles.refused,
+          { width: size.control * Math.max(scale, 1) },
+        ]}
       />
       <IconButton
         icon={Plus}
@@ -97,4 +116,5 @@ const useStyles = makeStyles((colors) => ({
     borderBottomWidth: 1,
     borderColor: colors.hairline,
   },
+  refused: { color: colors.late, borderColor: colors.late },
 }));
