@@ -76,3 +76,20 @@ test('a slip, a failed save and a conflict lose nothing', async ({ shop, openCon
   await button(page, 'Save').click();
   await expect(words(page, 'Recorded $0.00')).toBeVisible();
 });
+
+test("a report's dates can be typed, and one that is too late is refused", async ({
+  openConsole,
+}) => {
+  const page = await openConsole('/reports/queue-spend');
+  await page.getByRole('tab', { name: 'Other' }).click();
+  const from = field(page, 'From');
+  await from.fill('2020-12-31');
+  await from.blur();
+  await from.pressSequentially('01012021', { delay: 20 });
+  await expect(from).toHaveValue('2021-01-01');
+  await from.blur();
+  await from.pressSequentially('05052999');
+  await from.blur();
+  await expect(words(page, /^The latest date is/)).toBeVisible();
+  await expect(from).toHaveValue('2021-01-01');
+});
