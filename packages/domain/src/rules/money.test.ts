@@ -9,6 +9,8 @@ const seeded = { seed: 20270106, numRuns: 2_000 };
 describe('a typed amount', () => {
   test.each([
     ['EUR', '12,50', 1250],
+    ['EUR', '+1,50', 150],
+    ['EUR', '+ €1.50', 150],
     ['EUR', '12.50', 1250],
     ['EUR', '€ 12.5', 1250],
     ['EUR', '12,50 €', 1250],

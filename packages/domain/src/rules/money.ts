@@ -38,7 +38,8 @@ export function parseMoney(
 ): ParsedMoney {
   const text = plainText(typed);
   if (text === '') return { ok: true, cents: null };
-  const number = withoutCurrency(text, currency)
+  // An option's price is often written as what it adds: "+1.50".
+  const number = withoutCurrency(text.replace(/^\+\s*(?=\S)/, ''), currency)
     .replace(/[\u066b。]/g, '.')
     .replace(/[\u066c’]/g, "'")
     .replace(/\s+/g, ' ');
