@@ -42,6 +42,19 @@ export function useFloor(): Floor {
 
 export type Checkout = ResponseOf<Routes['tables']['checkout']>;
 
+export type PartyBill = Pick<Checkout, 'ticket' | 'ticketBillCents'>;
+
+/** What a table's checkout says of its queue party, for a round that was checked out by itself. */
+export async function fetchPartyBill(ticketId: string): Promise<PartyBill> {
+  const params = { id: ticketId };
+  const [ticket, bill] = await Promise.all([
+    api.tickets.get({ params }),
+    api.tickets.bill({ params }),
+  ]);
+  putRecords('ticket', [ticket]);
+  return { ticket, ticketBillCents: bill.totalCents };
+}
+
 /** Names the rounds and the total that were on screen, so that nothing unseen is checked out. */
 export function useCheckOutTable(): Action<FloorTable, Checkout> {
   return useAction({

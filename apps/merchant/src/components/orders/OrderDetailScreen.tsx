@@ -4,6 +4,7 @@ import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useOrder } from '@/api/lists';
+import { useSpendOffer } from '@/components/spend/useSpendOffer';
 import { openBill } from '@/components/tables/links';
 import { Banner, Button, IconButton, Loaded, Row, Screen } from '@/components/ui';
 import { useOffline } from '@/stores/connection';
@@ -19,11 +20,17 @@ export function OrderDetailScreen({ id }: { id: string }): ReactElement {
   const query = useOrder(id);
   const order = query.data;
   const [correction, setCorrection] = useState<Correction | null>(null);
+  const spend = useSpendOffer();
   return (
     <Screen
       back="/orders"
       title={order ? `Order ${order.number}` : 'Order'}
-      footer={order && !order.archivedAt && <Actions order={order} onCorrect={setCorrection} />}
+      footer={
+        order &&
+        !order.archivedAt && (
+          <Actions order={order} onCorrect={setCorrection} onStepped={spend.afterStep} />
+        )
+      }
     >
       <Loaded query={query}>
         {(loaded) => <Details order={loaded} onCorrect={setCorrection} />}
@@ -31,6 +38,7 @@ export function OrderDetailScreen({ id }: { id: string }): ReactElement {
       {order && (
         <CorrectionSheet order={order} kind={correction} onClose={() => setCorrection(null)} />
       )}
+      {spend.sheet}
     </Screen>
   );
 }
@@ -71,7 +79,11 @@ function Details({ order, onCorrect }: PartProps): ReactElement {
   );
 }
 
-function Actions({ order, onCorrect }: PartProps): ReactElement {
+function Actions({
+  order,
+  onCorrect,
+  onStepped,
+}: PartProps & { onStepped: (order: Order) => unknown }): ReactElement {
   const offline = useOffline();
   const cancellable = isCooking(order);
   return (
@@ -86,7 +98,7 @@ function Actions({ order, onCorrect }: PartProps): ReactElement {
           onPress={() => onCorrect(cancellable ? 'cancel' : 'writeOff')}
         />
       )}
-      <StepButton large grow order={order} />
+      <StepButton large grow order={order} onStepped={onStepped} />
     </Row>
   );
 }

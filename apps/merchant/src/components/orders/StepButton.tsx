@@ -14,6 +14,8 @@ interface StepButtonProps extends Pick<ButtonProps, 'large' | 'grow' | 'style'> 
   checkoutLabel?: string;
   /** A table's ready round leads to the bill, since checking it out would take it off that bill. */
   staysOnBill?: boolean;
+  /** Gets the order as the server saved it. */
+  onStepped?: (order: Order) => unknown;
 }
 
 /**
@@ -24,6 +26,7 @@ export function StepButton({
   order,
   checkoutLabel,
   staysOnBill,
+  onStepped,
   ...look
 }: StepButtonProps): ReactElement {
   const offline = useOffline();
@@ -54,7 +57,7 @@ export function StepButton({
       onPress={() => {
         holdSteady();
         haptics.tap();
-        void advance.run(order);
+        void advance.run(order).then((saved) => saved && onStepped?.(saved));
       }}
     />
   );

@@ -26,10 +26,11 @@ function Standing({ order, found }: { order: Order; found: Order }): ReactElemen
 
 interface PickupSheetProps {
   orders: [Order, ...Order[]];
+  onStepped: (order: Order) => unknown;
   onClose: () => void;
 }
 
-export function PickupSheet({ orders, onClose }: PickupSheetProps): ReactElement {
+export function PickupSheet({ orders, onStepped, onClose }: PickupSheetProps): ReactElement {
   const [found, choose] = useState(orders[0]);
   const order = useOrder(found.id).data ?? found;
   const justClosed = useJustChanged(order.id, order.archivedAt);
@@ -41,7 +42,12 @@ export function PickupSheet({ orders, onClose }: PickupSheetProps): ReactElement
         order.archivedAt && !justClosed ? (
           <Button large variant="outline" label="Scan the next" onPress={onClose} />
         ) : (
-          <StepButton large order={order} checkoutLabel="Check out and archive" />
+          <StepButton
+            large
+            order={order}
+            checkoutLabel="Check out and archive"
+            onStepped={onStepped}
+          />
         )
       }
     >

@@ -2,6 +2,7 @@ import type { Order } from '@roq/domain';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState, type ReactElement } from 'react';
 import { useScanOrder } from '@/api/orderActions';
+import { useSpendOffer } from '@/components/spend/useSpendOffer';
 import { Banner, Screen } from '@/components/ui';
 import { haptics } from '@/device/haptics';
 import { createSightings, whyNotPickupCode } from './codes';
@@ -20,6 +21,7 @@ export function ScanScreen(): ReactElement {
     refuse(status === 404 || status === 422 ? UNKNOWN : message);
     return true;
   });
+  const spend = useSpendOffer(() => setFound([]));
   const [first, ...others] = found;
 
   function refuse(why: string): void {
@@ -47,7 +49,14 @@ export function ScanScreen(): ReactElement {
       <NumberSearch onFound={show} />
       <Viewfinder onCode={onCode} />
       {problem ? <Banner tone="late" icon={CircleAlert} title={problem} detail={ADVICE} /> : null}
-      {first && <PickupSheet orders={[first, ...others]} onClose={() => setFound([])} />}
+      {first && (
+        <PickupSheet
+          orders={[first, ...others]}
+          onStepped={spend.afterStep}
+          onClose={() => setFound([])}
+        />
+      )}
+      {spend.sheet}
     </Screen>
   );
 }

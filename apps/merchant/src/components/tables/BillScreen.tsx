@@ -7,7 +7,7 @@ import { useMoney } from '@/api/store';
 import { useFloor, type Checkout } from '@/api/tables';
 import { OrderCard } from '@/components/orders/OrderCard';
 import { OrderTicket } from '@/components/orders/OrderTicket';
-import { SpendSheet } from '@/components/spend/SpendSheet';
+import { useSpendOffer } from '@/components/spend/useSpendOffer';
 import { EmptyState, IconButton, Loaded, Screen, SectionHeading } from '@/components/ui';
 import { haptics } from '@/device/haptics';
 import { goToTab } from '@/lib/navigation';
@@ -24,11 +24,6 @@ function Round({ order }: { order: Order }): ReactElement {
   return <OrderTicket order={order} onOpen={() => router.navigate(`/orders/${order.id}`)} />;
 }
 
-/** A spend from before the last rounds would stand in for them too, and hide them from the day. */
-function asksForSpend({ ticket, ticketBillCents }: Checkout): boolean {
-  return ticket !== null && (ticket.spendCents === null || ticket.spendCents < ticketBillCents);
-}
-
 /** One table: its rounds and what they come to. */
 export function BillScreen({ tableId }: { tableId: string }): ReactElement {
   const { money } = useMoney();
@@ -36,7 +31,7 @@ export function BillScreen({ tableId }: { tableId: string }): ReactElement {
   const floor = useFloor();
   const leave = useLeave(() => goToTab('/orders'));
   const [moving, setMoving] = useState(false);
-  const [paid, setPaid] = useState<Checkout | null>(null);
+  const spend = useSpendOffer(leave);
   const bill = floor.data?.find(({ table }) => table.id === tableId);
 
   function finish(checkout: Checkout): void {
@@ -44,8 +39,7 @@ export function BillScreen({ tableId }: { tableId: string }): ReactElement {
     toast.success(`${tableLabel(checkout.table.name)} checked out`, {
       detail: money(checkout.totalCents),
     });
-    if (asksForSpend(checkout)) setPaid(checkout);
-    else leave();
+    if (!spend.offer(checkout)) leave();
   }
 
   return (
@@ -86,16 +80,7 @@ export function BillScreen({ tableId }: { tableId: string }): ReactElement {
         }
       </Loaded>
       {moving && bill && <MoveSheet table={bill.table} onClose={() => setMoving(false)} />}
-      {paid?.ticket && (
-        <SpendSheet
-          ticketId={paid.ticket.id}
-          initialCents={paid.ticketBillCents || undefined}
-          onClose={() => {
-            setPaid(null);
-            leave();
-          }}
-        />
-      )}
+      {spend.sheet}
     </Screen>
   );
 }

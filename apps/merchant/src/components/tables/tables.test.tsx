@@ -2,7 +2,7 @@ import { Refusal, routes } from '@roq/domain';
 import { page, server } from '@test/fakeServer';
 import { anOrder, aTable, aTicket } from '@test/records';
 import { pass, renderApp, tap } from '@test/renderApp';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 const table = aTable();
 const round = anOrder({ state: 'ready', tableId: table.id, round: 1, totalCents: 3000 });
@@ -52,6 +52,48 @@ describe("a table's checkout", () => {
     });
     await tap('Check out · $30.00');
     expect(screen.getByText('Already updated')).toBeOnTheScreen();
+  });
+});
+
+describe("a seated party's round, checked out by itself", () => {
+  const ticket = aTicket({ state: 'served', table: '7' });
+  const theirs = { ...round, ticketId: ticket.id };
+  const amount = () => screen.queryByLabelText('Amount in USD');
+
+  async function open(url, rounds = [theirs]) {
+    server.on(routes.orders.list, () => page(rounds));
+    server.on(routes.orders.get, () => theirs);
+    server.on(routes.orders.findByNumber, () => page([theirs]));
+    server.on(routes.orders.checkout, () => ({
+      ...theirs,
+      version: 2,
+      state: 'archived',
+      archivedAt: round.createdAt,
+    }));
+    server.on(routes.tickets.get, () => ticket);
+    server.on(routes.tickets.bill, () => ({ totalCents: 8000, orders: 2 }));
+    await renderApp(url);
+  }
+
+  test("offers the party's bill from Order Detail", async () => {
+    await open(`/orders/${round.id}`);
+    await tap('Check out');
+    expect(amount()).toHaveDisplayValue('80.00');
+  });
+
+  test('offers it from Scan', async () => {
+    await open('/scan');
+    await fireEvent.changeText(screen.getByLabelText('Order number'), round.number);
+    await tap('Find');
+    await tap('Check out and archive');
+    expect(amount()).toHaveDisplayValue('80.00');
+  });
+
+  test('offers nothing while the table has another round', async () => {
+    await open(`/orders/${round.id}`, [theirs, { ...theirs, id: 'next', round: 2 }]);
+    await tap('Check out');
+    expect(server.sentTo(routes.orders.checkout)).toHaveLength(1);
+    expect(amount()).toBeNull();
   });
 });
 
