@@ -26,7 +26,7 @@ export function GetReady(): ReactElement | null {
   const steps = [
     {
       title: 'Put dishes on the menu',
-      detail: 'A name and a price are enough.',
+      detail: 'Each needs a name, price and category.',
       done: hasDishes,
       onPress: () => goToTab('/menu'),
     },

@@ -23,7 +23,10 @@ function LostSpend({ report }: { report: SpendReport }): ReactElement | null {
   const { currency } = useMoney();
   const { skipped, left, lostEstimateCents, previous } = report;
   if (skipped + left === 0) return null;
-  const parties = `${countOf(left, 'party', 'parties')} left and ${skipped} ${skipped === 1 ? 'was' : 'were'} skipped.`;
+  const parties = [
+    left > 0 && `${countOf(left, 'party', 'parties')} left the line.`,
+    skipped > 0 && `${countOf(skipped, 'party was', 'parties were')} skipped.`,
+  ];
   return (
     <Card role="group" aria-label="Lost spend">
       <Row wrap justify="space-between">
@@ -36,10 +39,10 @@ function LostSpend({ report }: { report: SpendReport }): ReactElement | null {
         <Text variant="numberLarge">~{moneyFigure(lostEstimateCents, currency)}</Text>
       )}
       <Text variant="caption" tone="quiet">
-        {parties}{' '}
+        {parties.filter(Boolean).join(' ')}{' '}
         {lostEstimateCents === null
           ? 'Record some spend to see what they might have spent.'
-          : 'This is their guests at the spend a guest of those who stayed.'}
+          : 'Each of their guests is counted at the average spend per guest.'}
         {previous?.lostEstimateCents != null &&
           ` It was ~${moneyFigure(previous.lostEstimateCents, currency)} ${periodBeforeWords(report)}.`}
       </Text>

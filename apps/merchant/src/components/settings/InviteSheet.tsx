@@ -14,7 +14,8 @@ export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement 
   });
   const send = handleSubmit(async ({ email }) => {
     if (!(await invite.run(email))) return;
-    toast.success('Invite sent', { detail: email });
+    // Not "sent": a server without mail only prints the invite.
+    toast.success(`Invited ${email}`, { detail: 'They can sign in now.' });
     onClose();
   });
   return (

@@ -107,7 +107,7 @@ function InviteRow({ invite: { id, email, expiresAt } }: { invite: Invite }): Re
             icon={Send}
             label={`Send the invite to ${email} again`}
             disabled={renew.disabled}
-            onPress={async () => (await renew.run(id)) && toast.success('Invite sent again')}
+            onPress={async () => (await renew.run(id)) && toast.success('Invite renewed')}
           />
           <IconButton
             plain

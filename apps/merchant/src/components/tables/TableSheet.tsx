@@ -16,6 +16,7 @@ import {
   QrCode,
   RowGroup,
   Sheet,
+  Text,
 } from '@/components/ui';
 import { toast } from '@/lib/toast';
 import { tableNameForm } from './AddTablesSheet';
@@ -81,6 +82,9 @@ export function TableSheet({
     >
       <Column align="center">
         <QrCode value={tableCode(table)} size={180} label={`Code of ${label}`} />
+        <Text selectable variant="numberSmall" tone="quiet" align="center">
+          {tableCode(table)}
+        </Text>
       </Column>
       <FormField
         control={control}
