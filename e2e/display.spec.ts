@@ -14,7 +14,7 @@ test('a display link shows numbers and no names, survives a reload, and can be r
   await page.goto(appUrl(`/display#display=${token}`));
   const calling = page.getByRole('status', { name: 'Now calling' });
   await page.getByRole('img', { name: 'Queue code' }).click();
-  await expect(page).not.toHaveURL(/display=/);
+  await expect(page).toHaveURL(/\/display#?$/);
 
   await shop.order();
   await shop.api.tickets.callNext();
@@ -28,6 +28,8 @@ test('a display link shows numbers and no names, survives a reload, and can be r
   await shop.api.displays.remove({ params: { id } });
   await expect(words(page, 'This display was revoked')).toBeVisible();
   await expect(calling).toBeHidden();
+  await button(page, 'Go to sign in').click();
+  await expect(field(page, 'E-mail')).toBeVisible();
 });
 
 test('a signed-in device is signed out before it becomes the display', async ({

@@ -23,7 +23,7 @@ export function DisplayScreen(): ReactElement {
     if (!linked || signedIn) return;
     becomeDisplay(linked);
     // The router refuses to be used until the first render's effects have all run.
-    const timer = setTimeout(() => router.setParams({ '#': undefined }));
+    const timer = setTimeout(() => router.setParams({ '#': '' }));
     return () => clearTimeout(timer);
   }, [linked, signedIn]);
 
@@ -51,7 +51,7 @@ export function DisplayScreen(): ReactElement {
         <Button
           variant="text"
           label={signedIn ? 'Back to the console' : 'Go to sign in'}
-          onPress={() => router.replace('/')}
+          onPress={() => router.replace(signedIn ? '/' : '/sign-in')}
           style={styles.back}
         />
       )}

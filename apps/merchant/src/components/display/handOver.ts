@@ -18,7 +18,8 @@ export const HOLD_TO_LEAVE = 3_000;
 /** Leads only to Sign in. */
 export function leaveDisplay(): void {
   stopBeingDisplay();
-  router.replace('/');
+  // The router ignores a guarded route, and this one's guard lifts with the next render.
+  setTimeout(() => router.replace('/sign-in'));
 }
 
 export async function askToLeaveDisplay(): Promise<void> {
