@@ -1,5 +1,5 @@
 import type { Locator } from '@playwright/test';
-import { addTables } from './support/floor';
+import { addTables, dishButton } from './support/floor';
 import { words } from './support/forms';
 import { expect, line, SMALL_PHONE, test } from './support/test';
 
@@ -54,4 +54,17 @@ test('a bar that pushes the menu down takes the tap aimed at a switch', async ({
   await expect(page.locator('body')).toHaveAttribute('data-shielded', 'yes');
   await toggle.click();
   await expect(toggle).not.toBeChecked();
+});
+
+test('a notice leaves the alarm bar in view', async ({ shop, openConsole }) => {
+  const dish = await shop.addDish('Plum soda', 400, { stock: 1 });
+  await shop.order();
+  const page = await openConsole('/orders/new?channel=takeout');
+  await dishButton(page, dish.name).click();
+  await dishButton(page, dish.name).click();
+  const notice = page.getByRole('alert').filter({ hasText: 'only 1 left' });
+  await expect(async () => {
+    const alarm = await boxOf(page.getByTestId('alarm'));
+    expect((await boxOf(notice)).y).toBeGreaterThan(alarm.y + alarm.height);
+  }).toPass();
 });

@@ -1,12 +1,12 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
-import { View, type LayoutChangeEvent } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useOrderEntryLists } from '@/api/lists';
 import { useStoreStatus } from '@/api/storeStatus';
 import { AccountLoading } from '@/components/account/AccountLoading';
-import { Column, noteShift, Row } from '@/components/ui';
+import { Column, noteBarsHeight, Row } from '@/components/ui';
 import { useStoreLink } from '@/realtime/useStoreLink';
 import { useAccount } from '@/stores/account';
-import { space, useWidthClass } from '@/theme';
+import { useWidthClass } from '@/theme';
 import { SideRail } from './NavigationBar';
 import { NewBuildBar } from './NewBuildBar';
 import { OfflineBanner } from './OfflineBanner';
@@ -45,11 +45,10 @@ function StoreFrame({ alarm, children }: ConsoleFrameProps): ReactElement {
 
 /** One bar is as tall as a row, so a tap aimed before it came would land on the next row. */
 function Bars({ children }: { children: ReactNode }): ReactElement {
-  const known = useRef<number>(undefined);
-  function measure({ nativeEvent }: LayoutChangeEvent): void {
-    const { height } = nativeEvent.layout;
-    if (Math.abs(height - (known.current ?? height)) > space.md) noteShift();
-    known.current = height;
-  }
-  return <View onLayout={measure}>{children}</View>;
+  useEffect(() => () => noteBarsHeight(undefined), []);
+  return (
+    <View onLayout={({ nativeEvent }) => noteBarsHeight(nativeEvent.layout.height)}>
+      {children}
+    </View>
+  );
 }

@@ -79,7 +79,7 @@ const useStyles = makeStyles((colors) => ({
     borderRightWidth: 1,
     borderColor: colors.hairline,
   },
-  railStops: { padding: space.sm, paddingTop: space.md, gap: space.md },
+  railStops: { padding: space.xs, paddingTop: space.md, gap: space.md },
   stop: {
     // The name is read before its badge, and drawn below it.
     flexDirection: 'column-reverse',
@@ -89,7 +89,7 @@ const useStyles = makeStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xxs,
-    paddingHorizontal: space.xs,
+    paddingHorizontal: space.xxs,
     borderRadius: radius.md,
   },
   selected: { backgroundColor: colors.tint },

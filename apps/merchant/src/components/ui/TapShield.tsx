@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { DOUBLE_TAP, useJustChanged, useShifts } from './steadiness';
+import { DOUBLE_TAP, useBars, useJustChanged } from './steadiness';
 import { TapCatcher } from './TapCatcher';
 
 /** Outlasts a button's own guard, so that a tap which gets through is never dropped. */
@@ -23,5 +23,6 @@ export function TapShield({
 
 /** Takes the taps on its parent for a moment after a bar has pushed the screen down or let it up. */
 export function ShiftShield(): ReactElement | null {
-  return useJustChanged('', useShifts(), SHIELDED) ? <TapCatcher /> : null;
+  const shifts = useBars((bars) => bars.shifts);
+  return useJustChanged('', shifts, SHIELDED) ? <TapCatcher /> : null;
 }

@@ -8,6 +8,7 @@ import type { ToastKind, ToastOptions } from '@/lib/toast';
 import { makeStyles, radius, size, space } from '@/theme';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
+import { useBars } from './steadiness';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -52,10 +53,11 @@ function render(params: ToastConfigParams<ToastOptions>): ReactElement | null {
 
 const config = { success: render, info: render, error: render };
 
-/** At the top, so that a notice never covers the action under the thumb. */
+/** Over the header, so that a notice covers neither the alarm nor the action under the thumb. */
 export function ToastHost(): ReactElement {
   const { top } = useSafeAreaInsets();
-  return <Toast config={config} topOffset={top + space.xs} />;
+  const bars = useBars(({ height }) => height ?? 0);
+  return <Toast config={config} topOffset={top + bars + space.xs} />;
 }
 
 const useStyles = makeStyles((colors) => ({
@@ -65,7 +67,7 @@ const useStyles = makeStyles((colors) => ({
     paddingHorizontal: space.lg,
     borderRadius: radius.md,
     backgroundColor: colors.text,
-    // A notice never holds up a tap on the header or the alarm bar beneath it.
+    // A notice never holds up a tap on the header beneath it.
     pointerEvents: 'box-none',
   },
   words: { paddingVertical: space.md, pointerEvents: 'none' },

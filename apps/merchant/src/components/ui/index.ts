@@ -25,7 +25,7 @@ export {
   DOUBLE_TAP,
   holdOnTouch,
   holdSteady,
-  noteShift,
+  noteBarsHeight,
   useJustChanged,
   useSteady,
 } from './steadiness';

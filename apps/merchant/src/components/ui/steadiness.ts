@@ -26,11 +26,17 @@ export const holdOnTouch = {
   },
 };
 
-/** How often the whole screen has moved. */
-export const useShifts = create<number>(() => 0);
+/** The bars above every screen: how tall they are, and how often that has moved the screen. */
+export const useBars = create<{ height?: number; shifts: number }>(() => ({ shifts: 0 }));
 
-export function noteShift(): void {
-  useShifts.setState((count) => count + 1, true);
+/** A smaller change leaves a finger on its target. */
+const NUDGE = 12;
+
+export function noteBarsHeight(height: number | undefined): void {
+  useBars.setState(({ height: before, shifts }) => {
+    const moved = before !== undefined && height !== undefined && Math.abs(height - before) > NUDGE;
+    return { height, shifts: moved ? shifts + 1 : shifts };
+  });
 }
 
 /** `value`, or what it was when the present hold began. */
