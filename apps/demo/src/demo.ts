@@ -5,7 +5,7 @@ import { createApi, type Api } from '@roq/client';
 import { readSettings, startServer, startSession } from '@roq/server';
 import type { Venue } from '@roq/stand-in';
 import { DemoClock, playPast } from './past';
-import { openRestaurant } from './restaurant';
+import { countPortions, openRestaurant } from './restaurant';
 
 export interface Demo {
   /** The owner's. */
@@ -42,6 +42,7 @@ export async function startDemo({
     const api = createApi({ baseUrl: () => server.url, token: () => token });
     const venue = await openRestaurant(api, server.url, timeZone);
     await playPast(api, venue, clock);
+    await countPortions(api);
     return {
       api,
       venue,

@@ -16,7 +16,7 @@ type Dish = [
   name: string,
   priceCents: number,
   description: string,
-  more?: { options?: (keyof typeof OPTION_GROUPS)[]; stock?: number; onSale?: false },
+  more?: { options?: (keyof typeof OPTION_GROUPS)[]; onSale?: false },
 ];
 
 const MENU: Record<string, Dish[]> = {
@@ -34,7 +34,7 @@ const MENU: Record<string, Dish[]> = {
   'Small plates': [
     ['Pork dumplings', 900, 'Six, pan-fried, with black vinegar'],
     ['Scallion pancake', 650, 'Flaky and crisp'],
-    ['Chili oil wontons', 850, 'Prawn and pork', { stock: 12 }],
+    ['Chili oil wontons', 850, 'Prawn and pork'],
     ['Smashed cucumber', 550, 'Garlic and rice vinegar'],
   ],
   Rice: [
@@ -102,4 +102,12 @@ export async function openRestaurant(
     queueCode: formatCode({ kind: 'queue', id, secret: queueCode }),
     tableCodes: tables.items.map(({ code }) => formatCode({ kind: 'table', id, secret: code })),
   };
+}
+
+/** Only once the past is played, whose random carts could ask for more than is left. */
+export async function countPortions(api: Api): Promise<void> {
+  const { items } = await api.menuItems.list();
+  for (const params of items.filter(({ name }) => name === 'Chili oil wontons')) {
+    await api.menuItems.update({ params, body: { stock: 8 } });
+  }
 }
