@@ -52,7 +52,7 @@ test('the owner changes the store, its hours and its staff, and then deletes it'
     await expect(words(page, /^Enter a whole number from 1/)).toBeVisible();
     await page.getByLabel('Seats').fill('４８');
     await button(page, /^Time zone/).click();
-    await page.getByLabel('Search by city or country').fill('kathmandu');
+    await page.getByLabel('City or country').fill('kathmandu');
     await button(page, /^Asia\/Kathmandu/).click();
     await button(page, 'Save').click();
     await expect(words(page, /^1 future booking would show at another hour/)).toBeVisible();

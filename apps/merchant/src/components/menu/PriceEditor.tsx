@@ -11,7 +11,7 @@ import { typedPrice } from '@/components/forms/typedNumbers';
 import { useSharedForm } from '@/components/forms/useSharedForm';
 import { Column, FormField, IconButton, moneyInput, Row } from '@/components/ui';
 import { haptics } from '@/device/haptics';
-import { space } from '@/theme';
+import { space, useLargeText } from '@/theme';
 
 /** Opens inside a dish's row. */
 export function PriceEditor({
@@ -36,22 +36,24 @@ export function PriceEditor({
     haptics.success();
     onDone();
   });
+  const stacked = useLargeText();
 
   return (
     <Column gap="sm" style={styles.editor}>
-      <Row align="flex-start">
-        <FormField
-          {...moneyInput(currency)}
-          control={form.control}
-          name="price"
-          label={`New price of ${dish.name}`}
-          hideLabel
-          grow
-          autoFocus
-          enterKeyHint="done"
-          submitBehavior="submit"
-          onSubmitEditing={() => blocked || save()}
-        />
+      <Row wrap align="flex-start" justify="flex-end">
+        <Column grow style={stacked && styles.above}>
+          <FormField
+            {...moneyInput(currency)}
+            control={form.control}
+            name="price"
+            label={`New price of ${dish.name}`}
+            hideLabel
+            autoFocus
+            enterKeyHint="done"
+            submitBehavior="submit"
+            onSubmitEditing={() => blocked || save()}
+          />
+        </Column>
         <IconButton icon={Check} tone="good" label="Save price" disabled={blocked} onPress={save} />
         <IconButton icon={X} tone="quiet" label="Keep the old price" onPress={onDone} />
       </Row>
@@ -61,5 +63,6 @@ export function PriceEditor({
 }
 
 const styles = StyleSheet.create({
+  above: { minWidth: '100%' },
   editor: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.md },
 });

@@ -7,6 +7,7 @@ import {
   Column,
   EmptyState,
   Figure,
+  FittedNumber,
   ListRow,
   Row,
   RowGroup,
@@ -36,7 +37,7 @@ function LostSpend({ report }: { report: SpendReport }): ReactElement | null {
         <StateLabel label="Estimate" />
       </Row>
       {lostEstimateCents !== null && (
-        <Text variant="numberLarge">~{moneyFigure(lostEstimateCents, currency)}</Text>
+        <FittedNumber>{`~${moneyFigure(lostEstimateCents, currency)}`}</FittedNumber>
       )}
       <Text variant="caption" tone="quiet">
         {parties.filter(Boolean).join(' ')}{' '}

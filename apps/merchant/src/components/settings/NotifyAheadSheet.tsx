@@ -1,5 +1,6 @@
 import { storeSchema } from '@roq/domain';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useStore } from '@/api/store';
 import { useUpdateStore } from '@/api/storeActions';
 import { Button, Row, Sheet, Stepper, Text } from '@/components/ui';
@@ -32,8 +33,8 @@ export function NotifyAheadSheet({ onClose }: { onClose: () => void }): ReactEle
         />
       }
     >
-      <Row gap="lg">
-        <Text grow>{`${notifyWords(ahead)}.`}</Text>
+      <Row wrap gap="lg">
+        <Text grow style={styles.words}>{`${notifyWords(ahead)}.`}</Text>
         <Stepper
           label="parties"
           value={ahead}
@@ -44,3 +45,5 @@ export function NotifyAheadSheet({ onClose }: { onClose: () => void }): ReactEle
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ words: { minWidth: '48%' } });

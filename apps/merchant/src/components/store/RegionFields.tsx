@@ -33,7 +33,7 @@ export function TimeZoneField(props: PickOneProps): ReactElement {
     <PickOneField
       {...props}
       label="Time zone"
-      searchLabel="Search by city or country"
+      searchLabel="City or country"
       listOptions={timeZones}
     />
   );

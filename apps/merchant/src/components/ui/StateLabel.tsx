@@ -30,7 +30,7 @@ export function CountBadge({ count }: { count: number }): ReactElement | null {
   if (count === 0) return null;
   return (
     <Badge
-      maxFontSizeMultiplier={1.2}
+      allowFontScaling={false}
       style={[styles.badge, { backgroundColor: colors.accentFill, color: colors.onAccent }]}
     >
       {count > 99 ? '99+' : count}
@@ -50,5 +50,6 @@ const styles = StyleSheet.create({
   },
   dot: { width: 6, height: 6, borderRadius: radius.round },
   words: { fontFamily: fonts.monoBold, letterSpacing: 0.7 },
-  badge: { fontFamily: fonts.monoBold, fontSize: 12, alignSelf: 'center' },
+  // Paper divides this line height by the font scale, which would lift the count out of its disc.
+  badge: { fontFamily: fonts.monoBold, fontSize: 12, lineHeight: 20, alignSelf: 'center' },
 });
