@@ -10,7 +10,8 @@ import { changeLogOf } from './records';
 
 export const POLL_EVERY = 10_000;
 
-function shownList<Type extends RecordType>(type: Type): Records[Type][] | undefined {
+/** A list as it is now, for an event's handler: it renders nothing when the list changes. */
+export function shownList<Type extends RecordType>(type: Type): Records[Type][] | undefined {
   return queryClient.getQueryData(keys.list(type));
 }
 
@@ -59,16 +60,6 @@ export const useOptionGroups: ListHook<'optionGroup'> = (select) =>
   useLiveList('optionGroup', select);
 export const usePendingReservations: ListHook<'reservation'> = (select) =>
   useLiveList('reservation', select);
-
-const nothing = (): null => null;
-
-/** Keeps at hand what taking an order needs, so that its screen never opens on a spinner. */
-export function useOrderEntryLists(): void {
-  useTables(nothing);
-  useCategories(nothing);
-  useMenuItems(nothing);
-  useOptionGroups(nothing);
-}
 
 /** One record, also after it has left its list. It starts from the list's copy, if there is one. */
 function useLiveRecord<Type extends RecordType>(

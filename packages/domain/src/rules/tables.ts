@@ -22,6 +22,10 @@ export interface TableBill {
   occupiedSince: string | null;
 }
 
+export function sumOfTotals(bills: { totalCents: number }[]): number {
+  return bills.reduce((sum, { totalCents }) => sum + totalCents, 0);
+}
+
 export function billOf(table: Table, openOrders: Order[], now: number): TableBill {
   const rounds = openOrders.filter((order) => order.tableId === table.id).sort(oldestFirst);
   const party = partyAt(table, now);
@@ -29,7 +33,7 @@ export function billOf(table: Table, openOrders: Order[], now: number): TableBil
   return {
     rounds,
     cooking: rounds.filter((order) => !canCheckOut(order)),
-    totalCents: rounds.reduce((sum, order) => sum + order.totalCents, 0),
+    totalCents: sumOfTotals(rounds),
     party,
     occupiedSince: starts.sort()[0] ?? null,
   };

@@ -43,7 +43,7 @@ export function ReorderList<T extends { id: string; name: string }>({
       renderItem={({ item, index }) => (
         <CardRow first={index === 0} last={index === lastIndex}>
           <Row wrap gap="none" justify="flex-end" style={styles.row}>
-            <Column grow style={stacked && styles.above}>
+            <Column grow alone={stacked}>
               {children(item)}
             </Column>
             {[
@@ -69,4 +69,4 @@ export function ReorderList<T extends { id: string; name: string }>({
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingRight: space.xs }, above: { minWidth: '100%' } });
+const styles = StyleSheet.create({ row: { paddingRight: space.xs } });

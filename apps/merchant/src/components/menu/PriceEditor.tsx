@@ -41,7 +41,7 @@ export function PriceEditor({
   return (
     <Column gap="sm" style={styles.editor}>
       <Row wrap align="flex-start" justify="flex-end">
-        <Column grow style={stacked && styles.above}>
+        <Column grow alone={stacked}>
           <FormField
             {...moneyInput(currency)}
             control={form.control}
@@ -63,6 +63,5 @@ export function PriceEditor({
 }
 
 const styles = StyleSheet.create({
-  above: { minWidth: '100%' },
   editor: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.md },
 });

@@ -1,4 +1,4 @@
-import { tableLabel, type QueueTicket } from '@roq/domain';
+import { sumOfTotals, tableLabel, type QueueTicket } from '@roq/domain';
 import type { ReactElement } from 'react';
 import { useMoney } from '@/api/store';
 import type { FloorTable } from '@/api/tables';
@@ -14,11 +14,10 @@ function confirmInUse(
   money: (cents: number) => string,
 ): Promise<boolean> {
   const unclaimed = rounds.filter(({ ticketId }) => ticketId === null);
-  const billCents = unclaimed.reduce((sum, { totalCents }) => sum + totalCents, 0);
   const question =
     unclaimed.length > 0
       ? {
-          title: `${tableLabel(table.name)} has an open bill of ${money(billCents)}`,
+          title: `${tableLabel(table.name)} has an open bill of ${money(sumOfTotals(unclaimed))}`,
           message: `Does it belong to No. ${number}? Seating adds it to their bill, and cannot be undone.`,
           confirmLabel: 'It is theirs',
         }

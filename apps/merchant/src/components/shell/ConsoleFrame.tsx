@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useOrderEntryLists } from '@/api/lists';
+import { useCategories, useMenuItems, useOptionGroups, useTables } from '@/api/lists';
 import { useStoreStatus } from '@/api/storeStatus';
 import { AccountLoading } from '@/components/account/AccountLoading';
 import { Column, noteBarsHeight, Row } from '@/components/ui';
@@ -27,9 +27,9 @@ function StoreFrame({ alarm, children }: ConsoleFrameProps): ReactElement {
   useStoreLink();
   // Keeps this device's clock in step with the server's, whichever screen is shown.
   useStoreStatus();
-  useOrderEntryLists();
   return (
     <>
+      <OrderEntryLists />
       <Bars>
         <OfflineBanner />
         <NewBuildBar />
@@ -41,6 +41,15 @@ function StoreFrame({ alarm, children }: ConsoleFrameProps): ReactElement {
       </Row>
     </>
   );
+}
+
+/** Keeps at hand what taking an order needs, so that its screen never opens on a spinner. */
+function OrderEntryLists(): null {
+  useTables();
+  useCategories();
+  useMenuItems();
+  useOptionGroups();
+  return null;
 }
 
 /** One bar is as tall as a row, so a tap aimed before it came would land on the next row. */

@@ -1,6 +1,6 @@
 import type { Order } from '@roq/domain';
 import { useState, type ReactElement } from 'react';
-import { useOpenOrders } from '@/api/lists';
+import { shownList } from '@/api/lists';
 import { fetchPartyBill, type PartyBill } from '@/api/tables';
 import { SpendSheet } from './SpendSheet';
 
@@ -20,7 +20,6 @@ function asksForSpend({ ticket, ticketBillCents }: PartyBill): boolean {
 /** Asks for a seated queue party's spend once its table has paid, from whichever screen. */
 export function useSpendOffer(onClosed?: () => void): SpendOffer {
   const [paid, setPaid] = useState<PartyBill | null>(null);
-  const open = useOpenOrders().data ?? [];
 
   function offer(bill: PartyBill): boolean {
     const asks = asksForSpend(bill);
@@ -29,7 +28,9 @@ export function useSpendOffer(onClosed?: () => void): SpendOffer {
   }
 
   async function afterStep({ id, tableId, ticketId, archivedAt }: Order): Promise<void> {
-    const moreRounds = open.some((other) => other.id !== id && other.tableId === tableId);
+    const moreRounds = shownList('order')?.some(
+      (other) => other.id !== id && other.tableId === tableId,
+    );
     if (!archivedAt || !ticketId || moreRounds) return;
     // If this fails, the Queue tab still counts the party among those with no spend.
     await fetchPartyBill(ticketId).then(offer, () => undefined);

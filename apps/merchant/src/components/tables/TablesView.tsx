@@ -1,3 +1,4 @@
+import { sumOfTotals } from '@roq/domain';
 import { router } from 'expo-router';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useEffect, type ReactElement } from 'react';
@@ -29,7 +30,7 @@ function Tiles({ floor }: { floor: FloorTable[] }): ReactElement {
   const columns = useColumns(COLUMNS);
   const room = (width - (useWidthClass() === 'expanded' ? size.rail : 0)) / columns - TILE_EDGES;
   const occupied = floor.filter(({ occupiedSince }) => occupiedSince !== null);
-  const unpaid = occupied.reduce((sum, { totalCents }) => sum + totalCents, 0);
+  const unpaid = sumOfTotals(occupied);
   return (
     <List
       data={floor}

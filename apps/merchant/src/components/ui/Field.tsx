@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useLargeText } from '@/theme';
 import { Column } from './Layout';
 import { Text } from './Text';
@@ -25,7 +24,7 @@ export function Field({
 }: FieldWords & { children: ReactNode }): ReactElement {
   const alone = useLargeText() && grow && !hideLabel;
   return (
-    <Column gap="xs" grow={grow} style={alone && styles.alone}>
+    <Column gap="xs" grow={grow} alone={alone}>
       {!hideLabel && <Text variant="label">{label}</Text>}
       {children}
       {error ? (
@@ -41,5 +40,3 @@ export function Field({
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ alone: { minWidth: '100%' } });

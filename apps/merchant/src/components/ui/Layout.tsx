@@ -10,15 +10,17 @@ interface ColumnProps extends ViewProps {
   grow?: boolean;
 }
 
+/** `alone` gives it a whole line of a wrapping `Row`, as large text needs. */
 export function Column({
   gap = 'md',
   align,
   justify,
   grow,
+  alone,
   style,
   ...rest
-}: ColumnProps): ReactElement {
-  return <View {...rest} style={[flow(gap, align, justify, grow), style]} />;
+}: ColumnProps & { alone?: boolean }): ReactElement {
+  return <View {...rest} style={[flow(gap, align, justify, grow), alone && styles.alone, style]} />;
 }
 
 export function Row({
@@ -74,6 +76,7 @@ const spreads = StyleSheet.create({
 
 const styles = StyleSheet.create({
   grow: { flex: 1 },
+  alone: { minWidth: '100%' },
   row: { flexDirection: 'row' },
   wrap: { flexWrap: 'wrap' },
 });

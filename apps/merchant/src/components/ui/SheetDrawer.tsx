@@ -6,7 +6,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, radius, space } from '@/theme';
-import { InBottomSheet } from './InBottomSheet';
+import { InBottomSheet } from './Input';
 
 function Background({ style }: BottomSheetBackgroundProps): ReactElement {
   const styles = useStyles();

@@ -1,15 +1,14 @@
 import { parseCount } from '@roq/domain';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { use, useState, type ReactElement } from 'react';
-import { TextInput, useWindowDimensions } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { haptics } from '@/device/haptics';
-import { SheetInput } from '@/device/SheetInput';
 import { toast } from '@/lib/toast';
 import { makeStyles, size, typeScale } from '@/theme';
 import { IconButton } from './Button';
 import { Row } from './Layout';
-import { InBottomSheet } from './InBottomSheet';
+import { Input } from './Input';
 
 interface StepperProps {
   /** Names the buttons: "Decrease guests", "Increase guests". */
@@ -45,7 +44,6 @@ export function Stepper({
   zeroRemoves,
 }: StepperProps): ReactElement {
   const styles = useStyles();
-  const Input = use(InBottomSheet) ? SheetInput : TextInput;
   const scale = Math.min(useWindowDimensions().fontScale, LARGEST_TEXT);
   const [lastTyped, setTyped] = useState<Typing | null>(null);
   const typed = lastTyped?.passed === value ? lastTyped : null;

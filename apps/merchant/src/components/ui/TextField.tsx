@@ -1,14 +1,13 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { use, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { TextInput, View, type TextInputProps } from 'react-native';
-import { SheetInput } from '@/device/SheetInput';
+import { View, type TextInput, type TextInputProps } from 'react-native';
 import { fonts, makeStyles, radius, size, space, useColors } from '@/theme';
 import { IconButton } from './Button';
 import { Field, type FieldWords } from './Field';
 import { Icon } from './Icon';
-import { InBottomSheet } from './InBottomSheet';
+import { Input } from './Input';
 
 export interface TextFieldProps extends FieldWords, Omit<TextInputProps, 'style'> {
   /** For numbers and codes. */
@@ -34,7 +33,6 @@ export function TextField({
   const styles = useStyles();
   const colors = useColors();
   const [focused, setFocused] = useState(false);
-  const Input = use(InBottomSheet) ? SheetInput : TextInput;
   return (
     <Field label={label} hideLabel={hideLabel} hint={hint} error={error} grow={grow}>
       <View style={[styles.box, focused && styles.focused, Boolean(error) && styles.wrong]}>
