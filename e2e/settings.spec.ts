@@ -1,5 +1,5 @@
 import { DAY, isoOf } from '@roq/domain';
-import { button, words } from './support/forms';
+import { button, field, words } from './support/forms';
 import { expect, test } from './support/test';
 
 test('acceptance 10: a holiday that covers today closes the store to orders', async ({
@@ -30,6 +30,25 @@ test('acceptance 11: staff are not shown Settings', async ({ shop, openConsole, 
   await expect(page).not.toHaveURL(/settings/);
   await expect(page.getByTestId('tab-more')).toBeVisible();
   await expect(page.getByText('Delete the store')).toHaveCount(0);
+});
+
+test('a currency is found by its name, its code or a country', async ({ shop, openConsole }) => {
+  const page = await openConsole('/settings/store');
+  await button(page, 'Currency: USD').click();
+  for (const [typed, found] of [
+    [' Yen', /^JPY/],
+    ['chf', /^CHF/],
+    ['thailand', /^THB/],
+    ['euro', /^EUR/],
+  ] as const) {
+    await field(page, 'Name, code or country').fill(typed);
+    await expect(button(page, found)).toBeVisible();
+    await expect(button(page, /^USD/)).toBeHidden();
+  }
+  await button(page, /^EUR/).click();
+  await button(page, 'Save').click();
+  await button(page, 'Change').click();
+  await expect.poll(async () => (await shop.api.auth.me()).store.currency).toBe('EUR');
 });
 
 test('the owner changes the store, its hours and its staff, and then deletes it', async ({

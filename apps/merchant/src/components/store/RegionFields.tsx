@@ -16,11 +16,18 @@ function timeZones(): Option[] {
     }));
 }
 
+/** "euros", cut from a formatted amount, since a phone's engine has no `Intl.DisplayNames`. */
+function currencyName(currency: string): string {
+  return (0)
+    .toLocaleString('en', { style: 'currency', currency, currencyDisplay: 'name' })
+    .replace(/^[0.\s]+/, '');
+}
+
 function currencies(): Option[] {
   const countries = Object.values(getAllCountries());
   return CURRENCIES.map((code) => ({
     value: code,
-    title: `${code} · ${formatMoney(1250, code)}`,
+    title: `${code} · ${currencyName(code)} · ${formatMoney(1250, code)}`,
     detail: countries
       .filter(({ id }) => countryToCurrency[id] === code)
       .map(({ name }) => name)
@@ -44,7 +51,7 @@ export function CurrencyField(props: PickOneProps): ReactElement {
     <PickOneField
       {...props}
       label="Currency"
-      searchLabel="Search by code or country"
+      searchLabel="Name, code or country"
       listOptions={currencies}
     />
   );
