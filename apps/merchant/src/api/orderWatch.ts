@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 import { serverNow } from '@/stores/clock';
 import { forgetDepartures, noteDepartures, useDepartures } from '@/stores/departures';
 import { api } from './client';
+import { shownList } from './lists';
 import { queryClient } from './queryClient';
 import { keys } from './queryKeys';
 
@@ -15,7 +16,7 @@ import { keys } from './queryKeys';
 export function watchOpenOrders(handler: (orders: Order[], before: Order[]) => void): () => void {
   let before: Order[] = [];
   function look(): void {
-    const orders = queryClient.getQueryData<Order[]>(keys.list('order'));
+    const orders = shownList('order');
     if (!orders || orders === before) return;
     const earlier = before;
     before = orders;

@@ -30,7 +30,7 @@ export const DishRow = memo(function DishRow({
       <Text variant="strong" tone={dish.onSale ? 'text' : 'quiet'} style={styles.name}>
         {dish.name}
       </Text>
-      <Row wrap style={styles.facts}>
+      <Row wrap tight>
         <Text variant="numberSmall" tone="quiet">
           {money(dish.priceCents)}
         </Text>
@@ -81,7 +81,6 @@ const useStyles = makeStyles((colors) => ({
     paddingRight: space.md,
   },
   name: { textAlign: 'left' },
-  facts: { rowGap: 0 },
   disc: {
     width: DISC,
     height: DISC,

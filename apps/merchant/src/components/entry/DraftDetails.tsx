@@ -66,7 +66,7 @@ export function DraftDetails({
   if (!table) {
     return (
       <Field label="Choose a table">
-        <TablePicker disabled={frozen} onPick={({ id }) => seatAt(id)} />
+        <TablePicker disabled={frozen} onPick={({ table }) => seatAt(table.id)} />
       </Field>
     );
   }

@@ -16,7 +16,7 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }): ReactElement {
     router.push(entry.kind === 'order' ? `/orders/${entry.id}` : `/tickets/${entry.id}`);
   return (
     <Tappable onPress={open} style={styles.row}>
-      <Row wrap align="flex-start" justify="flex-end" style={styles.lines}>
+      <Row wrap tight align="flex-start" justify="flex-end">
         <Text variant="numberStrong">{number}</Text>
         <Text variant="strong" numberOfLines={2} grow style={styles.words}>
           {title}
@@ -27,7 +27,7 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }): ReactElement {
           </Text>
         )}
       </Row>
-      <Row wrap justify="flex-end" style={styles.lines}>
+      <Row wrap tight justify="flex-end">
         <Text variant="numberSmall" tone="quiet">
           {time(at)}
         </Text>
@@ -42,7 +42,6 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { gap: space.xxs, paddingHorizontal: space.lg, paddingVertical: space.md },
-  lines: { rowGap: 0 },
   words: { minWidth: '45%' },
   uncounted: { textDecorationLine: 'line-through' },
 });

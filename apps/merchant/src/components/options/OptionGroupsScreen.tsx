@@ -93,7 +93,7 @@ function ChoiceLine({ groupId, choice }: { groupId: string; choice: OptionChoice
   return (
     <Row gap="md" style={styles.line}>
       <Column grow gap="xxs" align="flex-start">
-        <Row wrap justify="space-between" style={styles.facts}>
+        <Row wrap tight justify="space-between" style={styles.facts}>
           <Text tone={onSale ? 'text' : 'quiet'}>{choice.name}</Text>
           {choice.priceCents > 0 && <Text variant="number">+{money(choice.priceCents)}</Text>}
         </Row>
@@ -111,6 +111,6 @@ function ChoiceLine({ groupId, choice }: { groupId: string; choice: OptionChoice
 
 const styles = StyleSheet.create({
   card: { paddingBottom: space.md },
-  facts: { alignSelf: 'stretch', rowGap: 0 },
+  facts: { alignSelf: 'stretch' },
   line: { paddingHorizontal: space.lg, paddingVertical: space.xs },
 });

@@ -34,7 +34,7 @@ function VariantRow({ variant, alone }: { variant: Variant; alone: boolean }): R
 function renderDish({ item: dish }: { item: DishToCook }): ReactElement {
   return (
     <Card testID="to-cook" style={styles.dish}>
-      <Row wrap justify="flex-end" style={styles.heading}>
+      <Row wrap tight justify="flex-end">
         <Text variant="numberLarge" tone="accent">{`${dish.qty}×`}</Text>
         <Text grow variant="heading" style={styles.name}>
           {dish.name}
@@ -78,6 +78,5 @@ export function ToCookView({ orders }: { orders: Order[] }): ReactElement {
 const styles = StyleSheet.create({
   list: { ...listPadding, paddingHorizontal: space.lg - GUTTER },
   dish: { marginHorizontal: GUTTER, marginBottom: space.md },
-  heading: { rowGap: 0 },
   name: { minWidth: '55%', textAlign: 'left' },
 });

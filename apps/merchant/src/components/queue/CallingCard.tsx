@@ -77,7 +77,7 @@ export function CallingCard({ tickets, onSeat }: CallingCardProps): ReactElement
       {earlier.length > 0 && <SectionHeading title="Also called" count={earlier.length} />}
       {earlier.map((ticket) => (
         <Card key={ticket.id} style={styles.earlier}>
-          <Row gap="md" wrap style={styles.lines}>
+          <Row gap="md" wrap tight>
             <Text variant="numberLarge">{ticket.number}</Text>
             <Text variant="strong" numberOfLines={2} grow style={styles.party}>
               {partyWords(ticket)}
@@ -94,6 +94,5 @@ export function CallingCard({ tickets, onSeat }: CallingCardProps): ReactElement
 const styles = StyleSheet.create({
   card: { gap: space.md },
   earlier: { paddingVertical: space.md },
-  lines: { rowGap: 0 },
   party: { minWidth: '45%' },
 });

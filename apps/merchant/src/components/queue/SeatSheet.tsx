@@ -59,7 +59,7 @@ export function SeatSheet({ ticket, onClose }: SeatSheetProps): ReactElement {
       }
     >
       <Text tone="quiet">{partyWords(ticket)}. The table&apos;s orders become their bill.</Text>
-      <TablePicker disabled={disabled} onPick={(_, bill) => seatAt(bill)} />
+      <TablePicker disabled={disabled} onPick={seatAt} />
     </Sheet>
   );
 }

@@ -36,7 +36,7 @@ export function TicketRow({
 
   return (
     <CardRow first={first} last={last}>
-      <Row wrap justify="flex-end" style={styles.slice}>
+      <Row wrap tight justify="flex-end" style={styles.slice}>
         <Tappable testID="ticket-row" onPress={() => onPress(ticket)} style={styles.row}>
           <Text variant="numberLarge" style={styles.number}>
             {ticket.number}
@@ -68,7 +68,7 @@ export function TicketRow({
 }
 
 const styles = StyleSheet.create({
-  slice: { paddingHorizontal: space.lg, rowGap: 0 },
+  slice: { paddingHorizontal: space.lg },
   row: {
     flex: 1,
     flexDirection: 'row',

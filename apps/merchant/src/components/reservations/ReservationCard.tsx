@@ -94,7 +94,7 @@ export function ReservationCard({ reservation, day }: ReservationCardProps): Rea
 
   return (
     <Card testID={`reservation-${name}`} edge={state === 'pending' ? 'accentFill' : undefined}>
-      <Row wrap gap="md" align="flex-start" justify="space-between" style={styles.heading}>
+      <Row wrap tight gap="md" align="flex-start" justify="space-between">
         <Text variant="numberLarge">{time(at)}</Text>
         {!stacked && party}
         <StateLabel label={RESERVATION_STATE_LABELS[state]} tone={TONES[state]} />
@@ -132,4 +132,4 @@ export function ReservationCard({ reservation, day }: ReservationCardProps): Rea
   );
 }
 
-const styles = StyleSheet.create({ heading: { rowGap: 0 }, words: { textAlign: 'left' } });
+const styles = StyleSheet.create({ words: { textAlign: 'left' } });

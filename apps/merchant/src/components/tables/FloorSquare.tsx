@@ -33,7 +33,7 @@ export function FloorSquare({ bill, room }: { bill: FloorTable; room: number }):
       style={[styles.tile, !occupiedSince && styles.free]}
     >
       <Column gap="none">
-        <Row wrap gap="xs" align="baseline" justify="space-between" style={styles.heading}>
+        <Row wrap tight gap="xs" align="baseline" justify="space-between">
           <Text
             variant="heading"
             tone={occupiedSince ? 'text' : 'quiet'}
@@ -81,7 +81,6 @@ const useStyles = makeStyles((colors) => ({
     padding: space.md,
     justifyContent: 'space-between',
   },
-  heading: { rowGap: 0 },
   name: { flexShrink: 1, textAlign: 'left' },
   free: { backgroundColor: colors.page, borderColor: colors.outline, borderStyle: 'dashed' },
 }));

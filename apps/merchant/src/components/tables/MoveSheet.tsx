@@ -1,7 +1,7 @@
 import { tableLabel, type Table } from '@roq/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useMoveParty } from '@/api/tables';
+import { useMoveParty, type FloorTable } from '@/api/tables';
 import { moveDraft } from '@/components/entry/savedDrafts';
 import { Sheet, Text } from '@/components/ui';
 import { toast } from '@/lib/toast';
@@ -10,7 +10,7 @@ import { TablePicker } from './TablePicker';
 export function MoveSheet({ table, onClose }: { table: Table; onClose: () => void }): ReactElement {
   const move = useMoveParty(table.id);
 
-  async function moveTo({ id, name }: Table): Promise<void> {
+  async function moveTo({ table: { id, name } }: FloorTable): Promise<void> {
     if (!(await move.run(id))) return;
     moveDraft(table.id, id);
     toast.success(`Moved to ${tableLabel(name)}`);

@@ -1,11 +1,10 @@
-import type { Table } from '@roq/domain';
 import type { ReactElement } from 'react';
 import { useFloor, type FloorTable } from '@/api/tables';
 import { Choice, Loaded, Row, Text } from '@/components/ui';
 
 interface TablePickerProps {
   selectedId?: string | null;
-  onPick: (table: Table, bill: FloorTable) => void;
+  onPick: (bill: FloorTable) => void;
   /** Occupied tables stay in their places, and cannot be picked. */
   freeOnly?: boolean;
   disabled?: boolean;
@@ -33,7 +32,7 @@ export function TablePicker({
                 detail={bill.occupiedSince ? 'in use' : undefined}
                 selected={bill.table.id === selectedId}
                 disabled={disabled || (freeOnly && bill.occupiedSince !== null)}
-                onPress={() => onPick(bill.table, bill)}
+                onPress={() => onPick(bill)}
               />
             ))}
           </Row>

@@ -23,19 +23,27 @@ export function Column({
   return <View {...rest} style={[flow(gap, align, justify, grow), alone && styles.alone, style]} />;
 }
 
+/** `tight` leaves no gap between its wrapped lines, as between lines of text. */
 export function Row({
   gap = 'sm',
   align = 'center',
   justify,
   grow,
   wrap,
+  tight,
   style,
   ...rest
-}: ColumnProps & { wrap?: boolean }): ReactElement {
+}: ColumnProps & { wrap?: boolean; tight?: boolean }): ReactElement {
   return (
     <View
       {...rest}
-      style={[flow(gap, align, justify, grow), styles.row, wrap && styles.wrap, style]}
+      style={[
+        flow(gap, align, justify, grow),
+        styles.row,
+        wrap && styles.wrap,
+        tight && styles.tight,
+        style,
+      ]}
     />
   );
 }
@@ -79,4 +87,5 @@ const styles = StyleSheet.create({
   alone: { minWidth: '100%' },
   row: { flexDirection: 'row' },
   wrap: { flexWrap: 'wrap' },
+  tight: { rowGap: 0 },
 });

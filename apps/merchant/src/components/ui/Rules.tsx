@@ -33,7 +33,7 @@ interface LeaderRowProps {
 /** Words, dots and a figure. The figure takes a line of its own sooner than squeeze the words. */
 export function LeaderRow({ figure, children }: LeaderRowProps): ReactElement {
   return (
-    <Row wrap style={styles.lines}>
+    <Row wrap tight>
       {children}
       <Row style={styles.figure}>
         <Leader />
@@ -72,7 +72,6 @@ const styles = StyleSheet.create({
   window: { height: 1, overflow: 'hidden' },
   box: { height: 4, borderWidth: 1, marginHorizontal: -1 },
   leader: { flex: 1, minWidth: space.md, marginTop: space.sm, opacity: 0.7 },
-  lines: { rowGap: 0 },
   figure: { flexGrow: 1, maxWidth: '100%', justifyContent: 'flex-end' },
   heading: { paddingTop: space.xs },
   tall: { minHeight: size.target },

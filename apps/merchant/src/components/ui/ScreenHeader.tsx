@@ -28,7 +28,7 @@ export function ScreenHeader({ title, back, actions }: ScreenHeaderProps): React
     <Row style={styles.header}>
       {back && <IconButton icon={ArrowLeft} label="Back" onPress={() => goBack(back)} />}
       <Column grow gap="none">
-        <Row wrap={largeText} justify="space-between" style={styles.titleRow}>
+        <Row wrap={largeText} tight justify="space-between" style={styles.titleRow}>
           <View style={styles.title}>
             <Text
               role="heading"
@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
   home: { position: 'absolute', top: 0, left: 0, maxWidth: '100%' },
   storeName: { flexShrink: 1 },
   // The connection's label keeps its taps, which were meant for the button beside it.
-  titleRow: { marginTop: space.lg + space.xxs, rowGap: 0, zIndex: 1, pointerEvents: 'box-none' },
+  titleRow: { marginTop: space.lg + space.xxs, zIndex: 1, pointerEvents: 'box-none' },
   title: { flexShrink: 1, pointerEvents: 'none' },
   titleAfterArrow: { fontSize: 22, lineHeight: 28 },
 });
