@@ -29,7 +29,6 @@ function StoreFrame({ alarm, children }: ConsoleFrameProps): ReactElement {
   useStoreStatus();
   return (
     <>
-      <OrderEntryLists />
       <Bars>
         <OfflineBanner />
         <NewBuildBar />
@@ -39,6 +38,8 @@ function StoreFrame({ alarm, children }: ConsoleFrameProps): ReactElement {
         {expanded && <SideRail />}
         <Column grow>{children}</Column>
       </Row>
+      {/* Last, so that the orders are asked for before the menu. */}
+      <OrderEntryLists />
     </>
   );
 }
