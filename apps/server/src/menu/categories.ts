@@ -1,12 +1,16 @@
 import {
   afterCategorySwitch,
   bySort,
+  DEFAULT_STATION,
   LIMITS,
   notFound,
   Refusal,
   type Category,
+  type CategoryChange,
   type MenuItem,
+  type NewCategory,
 } from '@roq/domain';
+import { requireAsSeen } from '../db/expected';
 import { requireWithin } from '../db/limits';
 import { requireFreeName } from '../db/names';
 import type { StoreReader } from '../db/store-reader';
@@ -20,9 +24,15 @@ async function dishesIn(reader: StoreReader, categoryId: string): Promise<MenuIt
   );
 }
 
+/** "bar" joins the station "Bar", so that a slip of the shift key opens no second screen. */
+function spelledAsKnown(station: string, categories: Category[]): string {
+  const known = [...categories.map((category) => category.station), DEFAULT_STATION];
+  return known.find((each) => each?.toLowerCase() === station.toLowerCase()) ?? station;
+}
+
 export async function addCategory(
   writer: StoreWriter,
-  { name, sort }: { name: string; sort?: number },
+  { name, sort, station = DEFAULT_STATION, hours = null }: NewCategory,
 ): Promise<Category> {
   const others = await writer.all('category');
   requireWithin(others.length + 1, LIMITS.categories, 'categories');
@@ -30,17 +40,22 @@ export async function addCategory(
   return writer.insert('category', {
     name,
     sort: sort ?? Math.max(-1, ...others.map((other) => other.sort)) + 1,
+    station: station && spelledAsKnown(station, others),
+    hours,
   });
 }
 
 export async function changeCategory(
   writer: StoreWriter,
   id: string,
-  change: { name?: string; sort?: number },
+  { expected, ...change }: CategoryChange,
 ): Promise<Category> {
   const category = await writer.find('category', id);
-  if (change.name) requireFreeName(await writer.all('category'), change.name, id);
-  return writer.update('category', category, change);
+  requireAsSeen(category, expected);
+  const others = (await writer.all('category')).filter((other) => other.id !== id);
+  if (change.name) requireFreeName(others, change.name);
+  const station = change.station && spelledAsKnown(change.station, others);
+  return writer.update('category', category, { ...change, station });
 }
 
 export async function deleteCategory(writer: StoreWriter, id: string): Promise<Category> {

@@ -19,7 +19,7 @@ type NewGroup = z.infer<typeof newOptionGroupSchema>;
 /** A choice keeps its id, so that carts stay valid. Any id that is not the group's own is new. */
 function identified(choices: NewGroup['choices'], existing: OptionChoice[]): OptionChoice[] {
   const unclaimed = new Map(existing.map((choice) => [choice.id, choice]));
-  return choices.map(({ id = '', name, priceCents, onSale }) => {
+  return choices.map(({ id = '', name, priceCents, onSale, isDefault }) => {
     const before = unclaimed.get(id);
     unclaimed.delete(id);
     return {
@@ -27,6 +27,7 @@ function identified(choices: NewGroup['choices'], existing: OptionChoice[]): Opt
       name,
       priceCents,
       onSale: onSale ?? before?.onSale ?? true,
+      isDefault: isDefault ?? before?.isDefault ?? false,
     };
   });
 }
@@ -44,13 +45,11 @@ export async function changeOptionGroup(
   const group = await writer.find('optionGroup', id);
   if (expectedVersion !== undefined && expectedVersion !== group.version)
     throw alreadyUpdated(group);
-  const { data, error } = newOptionGroupSchema.safeParse({ ...group, ...change });
+  const choices = identified(change.choices ?? group.choices, group.choices);
+  const { data, error } = newOptionGroupSchema.safeParse({ ...group, ...change, choices });
   if (error)
     throw new Refusal('invalid_request', error.issues.map(({ message }) => message).join(' '));
-  return writer.update('optionGroup', group, {
-    ...data,
-    choices: identified(data.choices, group.choices),
-  });
+  return writer.update('optionGroup', group, { ...data, choices });
 }
 
 export async function setChoiceOnSale(

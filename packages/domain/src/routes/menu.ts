@@ -1,9 +1,11 @@
 import { z } from 'zod';
-import { byId, id, listOf, name, sort } from '../schemas/common';
+import { byId, id, listOf } from '../schemas/common';
 import {
+  categoryChangeSchema,
   categorySchema,
   menuItemChangeSchema,
   menuItemSchema,
+  newCategorySchema,
   newMenuItemSchema,
   newOptionGroupSchema,
   optionGroupChangeSchema,
@@ -18,8 +20,8 @@ export const categories = {
     path: '/categories',
     noun: 'a category',
     item: categorySchema,
-    create: z.object({ name, sort: sort.optional() }),
-    change: z.object({ name, sort }).partial(),
+    create: newCategorySchema,
+    change: categoryChangeSchema,
     readers: 'staff',
   }),
   reorder: {

@@ -1,5 +1,5 @@
 import { LIMITS } from '../limits';
-import type { MenuItem, MenuItemChange } from '../schemas/menu';
+import type { MenuItem, MenuItemChange, OptionGroup } from '../schemas/menu';
 
 export type Availability = Pick<MenuItem, 'onSale' | 'offSaleReason' | 'stock' | 'backOnSaleAt'>;
 
@@ -66,6 +66,13 @@ export function afterCategorySwitch(item: Availability, onSale: boolean): Availa
 /** Customers see a dish that is off sale, but not a copy that is still being edited. */
 export function isPublic({ offSaleReason }: Availability): boolean {
   return offSaleReason !== 'draft';
+}
+
+/** The choices that a dish starts with. One that is sold out is left for a person to replace. */
+export function defaultOptionIds(groups: OptionGroup[]): string[] {
+  return groups.flatMap(({ choices }) =>
+    choices.filter(({ isDefault, onSale }) => isDefault && onSale).map(({ id }) => id),
+  );
 }
 
 export function bySort(a: { sort: number; id: string }, b: { sort: number; id: string }): number {

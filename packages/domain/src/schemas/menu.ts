@@ -14,13 +14,36 @@ import {
   storeRecord,
   wholeNumber,
 } from './common';
+import { hoursSchema } from './store';
 
 export const CHANNELS = ['dine_in', 'takeout', 'delivery'] as const;
 export const channelSchema = z.enum(CHANNELS);
 export type Channel = z.infer<typeof channelSchema>;
 
-export const categorySchema = storeRecord.extend({ name, sort }).meta({ id: 'Category' });
+export const DEFAULT_STATION = 'Kitchen';
+
+const categoryFields = z.object({
+  name,
+  sort,
+  station: name
+    .nullable()
+    .describe('Where its dishes are made: "Kitchen" unless given. Null if they need no preparing.'),
+  hours: hoursSchema
+    .refine((hours) => hours.some(({ open }) => open !== null), 'Give hours for at least one day.')
+    .nullable()
+    .describe('When its dishes can be ordered. Null for whenever the store is open.'),
+});
+
+export const categorySchema = storeRecord.extend(categoryFields.shape).meta({ id: 'Category' });
 export type Category = z.infer<typeof categorySchema>;
+
+export const newCategorySchema = categoryFields.partial().required({ name: true });
+export type NewCategory = z.infer<typeof newCategorySchema>;
+
+export const categoryChangeSchema = categoryFields
+  .partial()
+  .extend({ expected: expectedOf(categoryFields) });
+export type CategoryChange = z.infer<typeof categoryChangeSchema>;
 
 const dishFields = z.object({
   categoryId: id,
@@ -66,7 +89,15 @@ export const menuItemChangeSchema = dishFields.partial().extend({
 });
 export type MenuItemChange = z.infer<typeof menuItemChangeSchema>;
 
-const choiceSchema = z.object({ id, name, priceCents, onSale: z.boolean() });
+const choiceSchema = z.object({
+  id,
+  name,
+  priceCents,
+  onSale: z.boolean(),
+  isDefault: z
+    .boolean()
+    .describe('Chosen in advance by an app. An order still names every choice.'),
+});
 export type OptionChoice = z.infer<typeof choiceSchema>;
 
 const groupFields = z.object({
@@ -74,7 +105,7 @@ const groupFields = z.object({
   minChoices: wholeNumber(0, LIMITS.choicesPerGroup),
   maxChoices: wholeNumber(1, LIMITS.choicesPerGroup),
   choices: arrayUpTo(
-    choiceSchema.partial({ id: true, onSale: true }),
+    choiceSchema.partial({ id: true, onSale: true, isDefault: true }),
     LIMITS.choicesPerGroup,
     'choices',
     1,
@@ -94,7 +125,14 @@ export const newOptionGroupSchema = groupFields
   .refine(({ minChoices, choices }) => minChoices <= choices.length, {
     path: ['minChoices'],
     error: 'The least cannot be above the number of choices.',
-  });
+  })
+  .refine(
+    ({ maxChoices, choices }) => choices.filter(({ isDefault }) => isDefault).length <= maxChoices,
+    {
+      path: ['maxChoices'],
+      error: 'There are more defaults than can be chosen.',
+    },
+  );
 export const optionGroupChangeSchema = groupFields.extend({ expectedVersion: z.int() }).partial();
 
 export const sequenceSchema = z.object({
