@@ -14,7 +14,7 @@ const TESTS = [
 const APPS = ['@roq/server', '@roq/merchant', '@roq/stand-in'];
 
 /** The app's folders, from the top down. Each may import only from its own and those below. */
-const APP_LAYERS = [['app'], ['components'], ['api', 'realtime'], ['stores'], ['device']];
+const APP_LAYERS = [['app'], ['components'], ['api'], ['sync'], ['state'], ['device']];
 
 /** Forbids the source in `folder` the given packages, and whatever `more` matches. */
 function forbid(folder, packages, ...more) {

@@ -1,8 +1,8 @@
 import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
-import { queryClient } from '@/api/queryClient';
-import { useConnection } from '@/stores/connection';
-import { beginSession, chooseServer, endSession } from '@/stores/session';
+import { useConnection } from '@/state/connection';
+import { beginSession, chooseServer, endSession } from '@/state/session';
+import { queryClient } from '@/sync/queryClient';
 
 /** Lets timers and the answers that they wait for run. `renderApp` turns fake timers on. */
 export function pass(milliseconds = 0) {

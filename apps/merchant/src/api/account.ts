@@ -1,11 +1,11 @@
 import { MINUTE, type Me } from '@roq/domain';
 import { replaceEqualDeep, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { accountStorage } from '@/device/storage';
-import { setMe, useAccount } from '@/stores/account';
-import { endSession, useSession } from '@/stores/session';
-import { api } from './client';
-import { queryClient } from './queryClient';
-import { keys } from './queryKeys';
+import { setMe, useAccount } from '@/state/account';
+import { endSession, useSession } from '@/state/session';
+import { api } from '@/sync/client';
+import { queryClient } from '@/sync/queryClient';
+import { keys } from '@/sync/queryKeys';
 import { readStatus } from './storeStatus';
 
 const SIGN_OUT_TIMEOUT = 3_000;
@@ -43,11 +43,6 @@ export function useMeQuery(): UseQueryResult<Me> {
     refetchInterval: inStore ? MINUTE : 10_000,
     meta: { refreshOn: ['member'] },
   });
-}
-
-/** After joining, creating or deleting a store. The router follows by itself. */
-export function refreshMe(): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: keys.me });
 }
 
 /** Works offline too, or a phone could never leave a server that is gone. */

@@ -1,5 +1,5 @@
 import type { Announcement, InputOf, Routes } from '@roq/domain';
-import { api } from './client';
+import { api } from '@/sync/client';
 import { useAction, type Action } from './useAction';
 
 type NewAnnouncement = InputOf<Routes['announcements']['create']>['body'];

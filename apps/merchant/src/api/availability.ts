@@ -11,9 +11,9 @@ import { notifyManager } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { haptics } from '@/device/haptics';
 import { toast } from '@/lib/toast';
-import { api } from './client';
-import { inTurn } from './inTurn';
-import { dropRecord, putRecords } from './records';
+import { api } from '@/sync/client';
+import { inTurn } from '@/sync/inTurn';
+import { dropRecord, putRecords } from '@/sync/records';
 
 type AvailabilityChange = Pick<MenuItemChange, 'onSale' | 'stock' | 'untilNextOpeningDay'>;
 

@@ -1,6 +1,6 @@
 import type { Display } from '@roq/domain';
-import { api } from './client';
-import { putRecords } from './records';
+import { api } from '@/sync/client';
+import { putRecords } from '@/sync/records';
 import { useAction, type Action } from './useAction';
 
 export type NewDisplay = Display & { token: string };

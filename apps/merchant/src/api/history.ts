@@ -4,8 +4,8 @@ import {
   type InfiniteData,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import { api } from './client';
-import { keys } from './queryKeys';
+import { api } from '@/sync/client';
+import { keys } from '@/sync/queryKeys';
 
 /** A day, a page at a time. Each page carries the whole day's total. */
 export function useHistory(

@@ -1,12 +1,12 @@
 import { readAllPages } from '@roq/client';
 import type { Order, QueueTicket, Records, RecordType } from '@roq/domain';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useConnection } from '@/stores/connection';
-import { api } from './client';
-import { listSources } from './listSources';
-import { queryClient } from './queryClient';
-import { keys } from './queryKeys';
-import { changeLogOf } from './records';
+import { useConnection } from '@/state/connection';
+import { api } from '@/sync/client';
+import { listSources } from '@/sync/listSources';
+import { queryClient } from '@/sync/queryClient';
+import { keys } from '@/sync/queryKeys';
+import { changeLogOf } from '@/sync/records';
 
 export const POLL_EVERY = 10_000;
 

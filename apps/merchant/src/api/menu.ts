@@ -1,7 +1,7 @@
 import type { ApiError, RequestOf } from '@roq/client';
 import type { Category, MenuItem, MenuItemChange, OptionGroup, Page, Routes } from '@roq/domain';
-import { api } from './client';
-import { inTurn } from './inTurn';
+import { api } from '@/sync/client';
+import { inTurn } from '@/sync/inTurn';
 import { useAction, type Action } from './useAction';
 
 type NewDish = RequestOf<Routes['menuItems']['create']>['body'];

@@ -1,7 +1,7 @@
 import { canCheckOut, nextStep, type Order } from '@roq/domain';
-import { expectCancellation } from '@/stores/departures';
-import { api } from './client';
-import { putRecords } from './records';
+import { expectCancellation } from '@/state/departures';
+import { api } from '@/sync/client';
+import { putRecords } from '@/sync/records';
 import { useAction, type Action, type ActionOptions } from './useAction';
 
 function sendNextStep(order: Order): Promise<Order> {

@@ -2,12 +2,12 @@ import { hasCode } from '@roq/client';
 import { isCooking, MINUTE, type Order } from '@roq/domain';
 import { useQueries } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { serverNow } from '@/stores/clock';
-import { forgetDepartures, noteDepartures, useDepartures } from '@/stores/departures';
-import { api } from './client';
+import { serverNow } from '@/state/clock';
+import { forgetDepartures, noteDepartures, useDepartures } from '@/state/departures';
+import { api } from '@/sync/client';
+import { queryClient } from '@/sync/queryClient';
+import { keys } from '@/sync/queryKeys';
 import { shownList } from './lists';
-import { queryClient } from './queryClient';
-import { keys } from './queryKeys';
 
 /**
  * Calls back now, and at each change of the open orders. It does not wait for a render or a timer,

@@ -4,8 +4,8 @@ import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 import { photoForm } from '@/device/photoForm';
 import { accountStorage, persistIn } from '@/device/storage';
-import { onLeavingStore } from '@/stores/account';
-import { api } from './client';
+import { onLeavingStore } from '@/state/account';
+import { api } from '@/sync/client';
 import { useAction, type Action } from './useAction';
 
 const owners = { menuItem: api.menuItems, announcement: api.announcements };

@@ -1,5 +1,5 @@
 import { shareAsync } from 'expo-sharing';
-import { api } from './client';
+import { api } from '@/sync/client';
 import { exportSpendCsv } from './reports';
 
 const mockFiles = new Map();

@@ -1,8 +1,8 @@
 import { daysBetween, type DateRange, type SpendReport } from '@roq/domain';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { shareFile } from '@/device/shareFile';
-import { api } from './client';
-import { keys } from './queryKeys';
+import { api } from '@/sync/client';
+import { keys } from '@/sync/queryKeys';
 import { useAction, type Action } from './useAction';
 
 /** A longer report is too much work to repeat at each call of a number. It refreshes on focus. */

@@ -1,11 +1,11 @@
 import { readAllPages } from '@roq/client';
 import type { Reservation, ReservationState, ResponseOf, Routes } from '@roq/domain';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useConnectionStatus } from '@/stores/connection';
-import { api } from './client';
+import { useConnectionStatus } from '@/state/connection';
+import { api } from '@/sync/client';
+import { queryClient } from '@/sync/queryClient';
+import { keys } from '@/sync/queryKeys';
 import { POLL_EVERY } from './lists';
-import { queryClient } from './queryClient';
-import { keys } from './queryKeys';
 import { useAction, type Action } from './useAction';
 
 export type ReservationDay = ResponseOf<Routes['reservations']['list']>;

@@ -7,8 +7,8 @@ import {
   type Routes,
   type Store,
 } from '@roq/domain';
-import { refreshMe } from './account';
-import { api } from './client';
+import { api } from '@/sync/client';
+import { refreshMe } from '@/sync/queryClient';
 import { useStore } from './store';
 import { useAction, type Action } from './useAction';
 

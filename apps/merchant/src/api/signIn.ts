@@ -1,10 +1,10 @@
 import type { Page, Passkey } from '@roq/domain';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { passkeys } from '@/device/passkeys';
-import { beginSession } from '@/stores/session';
-import { api } from './client';
-import { queryClient } from './queryClient';
-import { keys } from './queryKeys';
+import { beginSession } from '@/state/session';
+import { api } from '@/sync/client';
+import { queryClient } from '@/sync/queryClient';
+import { keys } from '@/sync/queryKeys';
 import { useAction, type Action } from './useAction';
 
 const shownBesideTheField = (): boolean => true;

@@ -1,6 +1,5 @@
 import { formatAmount, formatMoney, type Member, type Store } from '@roq/domain';
-import { setMe, useAccount, useMembership } from '@/stores/account';
-import { refreshDependents } from './records';
+import { useMembership } from '@/state/account';
 
 export function useStore(): Store {
   return useMembership(({ store }) => store);
@@ -29,11 +28,4 @@ export function useMoney(): Money {
     money: (cents) => formatMoney(cents, currency),
     amount: (cents) => formatAmount(cents, currency),
   };
-}
-
-export function putStore(store: Store): void {
-  const { me } = useAccount.getState();
-  if (me?.store?.id !== store.id || me.store.version >= store.version) return;
-  setMe({ ...me, store });
-  refreshDependents('store');
 }

@@ -1,7 +1,7 @@
 import type { InputOf, Member, PAUSE_MINUTES, Routes, Store } from '@roq/domain';
-import { useMembership } from '@/stores/account';
-import { refreshMe } from './account';
-import { api } from './client';
+import { useMembership } from '@/state/account';
+import { api } from '@/sync/client';
+import { refreshMe } from '@/sync/queryClient';
 import { useAction, type Action } from './useAction';
 
 type NewStore = InputOf<Routes['stores']['create']>['body'];

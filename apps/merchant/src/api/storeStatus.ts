@@ -1,9 +1,9 @@
 import { MINUTE, type StoreStatus } from '@roq/domain';
 import { replaceEqualDeep, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useMembership } from '@/stores/account';
-import { serverNow, useClock } from '@/stores/clock';
-import { api } from './client';
-import { keys } from './queryKeys';
+import { useMembership } from '@/state/account';
+import { serverNow, useClock } from '@/state/clock';
+import { api } from '@/sync/client';
+import { keys } from '@/sync/queryKeys';
 
 /** Also sets this device's idea of the store's clock and zone. */
 export async function readStatus(id: string): Promise<StoreStatus> {

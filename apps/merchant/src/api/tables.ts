@@ -10,11 +10,11 @@ import {
   type TableRange,
 } from '@roq/domain';
 import { toast } from '@/lib/toast';
-import { api } from './client';
+import { api } from '@/sync/client';
+import { queryClient } from '@/sync/queryClient';
+import { keys } from '@/sync/queryKeys';
+import { putRecords } from '@/sync/records';
 import { useOpenOrders, useTables } from './lists';
-import { queryClient } from './queryClient';
-import { keys } from './queryKeys';
-import { putRecords } from './records';
 import { useFromNow } from './time';
 import { useAction, type Action } from './useAction';
 

@@ -8,9 +8,9 @@ import {
   type TicketState,
 } from '@roq/domain';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { api } from './client';
+import { api } from '@/sync/client';
+import { keys } from '@/sync/queryKeys';
 import { useTickets } from './lists';
-import { keys } from './queryKeys';
 import { useStore } from './store';
 import { useFromNow } from './time';
 import { useAction, type Action } from './useAction';

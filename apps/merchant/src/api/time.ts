@@ -1,6 +1,6 @@
 import { localDate, localTime, type Zone } from '@roq/domain';
 import { useSyncExternalStore } from 'react';
-import { serverNow, useClock, zoneOf } from '@/stores/clock';
+import { serverNow, useClock, zoneOf } from '@/state/clock';
 
 const listeners = new Set<() => void>();
 let ticker: ReturnType<typeof setInterval> | undefined;

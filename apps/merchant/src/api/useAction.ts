@@ -5,11 +5,10 @@ import { useRef } from 'react';
 import { haptics } from '@/device/haptics';
 import { randomKey } from '@/lib/randomKey';
 import { toast } from '@/lib/toast';
-import { useOffline } from '@/stores/connection';
-import { inTurn } from './inTurn';
-import { queryClient } from './queryClient';
-import { dropRecord, putRecords } from './records';
-import { putStore } from './store';
+import { useOffline } from '@/state/connection';
+import { inTurn } from '@/sync/inTurn';
+import { queryClient } from '@/sync/queryClient';
+import { dropRecord, putRecords, putStore } from '@/sync/records';
 
 type Kind = RecordType | 'store';
 

@@ -1,6 +1,6 @@
 import Toast from 'react-native-toast-message';
 
-export type ToastKind = 'success' | 'info' | 'error';
+export type NoticeTone = 'success' | 'info' | 'error';
 
 export interface ToastOptions {
   detail?: string;
@@ -10,7 +10,7 @@ export interface ToastOptions {
 
 let hiding: ReturnType<typeof setTimeout> | undefined;
 
-function show(type: ToastKind, text1: string, options: ToastOptions = {}): void {
+function show(type: NoticeTone, text1: string, options: ToastOptions = {}): void {
   const needsReading = type === 'error' || options.action !== undefined;
   Toast.show({ type, text1, props: options, autoHide: false });
   // The library restarts its own timer a render late, so the last notice's could hide this one.

@@ -84,9 +84,9 @@ export function oldestFirst(a: Order, b: Order): number {
   return Number(a.number) - Number(b.number);
 }
 
-export function urgencyOf(ageMilliseconds: number): 'fresh' | 'slow' | 'late' {
+export function paceAt(ageMilliseconds: number): 'onTime' | 'slow' | 'late' {
   if (ageMilliseconds >= 12 * MINUTE) return 'late';
-  return ageMilliseconds >= 6 * MINUTE ? 'slow' : 'fresh';
+  return ageMilliseconds >= 6 * MINUTE ? 'slow' : 'onTime';
 }
 
 /** Who an order is for: "Table 7 · round 2", "Takeout · Mina". */

@@ -86,7 +86,7 @@ export function formatDate(date: string, pattern = 'ddd D MMM'): string {
 }
 
 /** A running age: "0:12", "13:05", "1:02:03". */
-export function formatElapsed(milliseconds: number): string {
+export function stopwatchText(milliseconds: number): string {
   const seconds = Math.max(0, Math.floor(milliseconds / 1000));
   const pad = (value: number): string => String(value).padStart(2, '0');
   const [hours, minutes] = [Math.floor(seconds / 3600), Math.floor(seconds / 60) % 60];

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { signOut } from '@/api/account';
 import { useMember } from '@/api/store';
 import { Button, confirm, ListRow, RowGroup, Screen, SectionHeading } from '@/components/ui';
-import { useSession } from '@/stores/session';
+import { useSession } from '@/state/session';
 import { InsecureNotice } from './InsecureNotice';
 import { Membership } from './Membership';
 import { PasskeyList } from './PasskeyList';

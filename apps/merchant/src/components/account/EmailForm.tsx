@@ -7,7 +7,7 @@ import { usePasskeySignIn, useRequestCode } from '@/api/signIn';
 import { Button, Column, FormField, Row, Text } from '@/components/ui';
 import { host } from '@/device/host';
 import { passkeys } from '@/device/passkeys';
-import { useSession } from '@/stores/session';
+import { useSession } from '@/state/session';
 import type { SentCode } from './CodeForm';
 import { EntryPage } from './EntryPage';
 import { InsecureNotice } from './InsecureNotice';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useAcceptInvite } from '@/api/storeActions';
 import { Button, Card, Text } from '@/components/ui';
-import { useAccount } from '@/stores/account';
+import { useAccount } from '@/state/account';
 import { CreateStoreForm } from './CreateStoreForm';
 import { EntryPage } from './EntryPage';
 import { SignedInAs } from './SignedInAs';

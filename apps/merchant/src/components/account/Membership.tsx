@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useIsOwner, useStore } from '@/api/store';
 import { useLeaveStore } from '@/api/storeActions';
 import { Banner, confirm, ListRow, RowGroup } from '@/components/ui';
-import { useAccount } from '@/stores/account';
+import { useAccount } from '@/state/account';
 
 /** Invites from other stores, and the way out of this one that accepting them needs. */
 export function Membership(): ReactElement {

@@ -2,10 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { checkServer, isServerAt } from '@/api/reachability';
 import { Button, FormField } from '@/components/ui';
 import { serverAddress } from '@/lib/serverAddress';
-import { chooseServer, useSession } from '@/stores/session';
+import { chooseServer, useSession } from '@/state/session';
+import { checkServer, isServerAt } from '@/sync/reachability';
 import { EntryPage } from './EntryPage';
 
 const schema = z.object({

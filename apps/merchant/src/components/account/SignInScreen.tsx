@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useBackStep } from '@/lib/useBackStep';
-import { useSession } from '@/stores/session';
+import { useSession } from '@/state/session';
 import { CodeForm, type SentCode } from './CodeForm';
 import { EmailForm } from './EmailForm';
 import { ServerForm } from './ServerForm';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { signOut } from '@/api/account';
 import { Button, Row, Text } from '@/components/ui';
-import { useAccount } from '@/stores/account';
+import { useAccount } from '@/state/account';
 
 export function SignedInAs(): ReactElement {
   const email = useAccount(({ me }) => me?.user.email);

@@ -6,7 +6,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import * as Passkeys from 'react-native-passkeys';
 import { accountStorage, deviceStorage } from '@/device/storage';
-import { chooseServer, useSession } from '@/stores/session';
+import { chooseServer, useSession } from '@/state/session';
 
 const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);

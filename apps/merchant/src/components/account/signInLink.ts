@@ -3,7 +3,7 @@ import { signOut } from '@/api/account';
 import { confirm } from '@/components/ui';
 import { host } from '@/device/host';
 import { toast } from '@/lib/toast';
-import { beginSession, useSession } from '@/stores/session';
+import { beginSession, useSession } from '@/state/session';
 
 /** Signs in with the token of a `#token=` link. It never replaces a session without asking. */
 export async function followSignInLink(): Promise<void> {

@@ -1,4 +1,4 @@
-import { countOf, formatElapsed } from '@roq/domain';
+import { countOf, stopwatchText } from '@roq/domain';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Check from 'lucide-react-native/icons/check';
@@ -16,7 +16,7 @@ const BAR_SCALE = 1.25;
 function OldestAge({ since }: { since: string }): ReactElement {
   return (
     <Text variant="numberSmall" tone="onAccent" maxFontSizeMultiplier={BAR_SCALE}>
-      {`oldest ${formatElapsed(useNow() - Date.parse(since))}`}
+      {`oldest ${stopwatchText(useNow() - Date.parse(since))}`}
     </Text>
   );
 }

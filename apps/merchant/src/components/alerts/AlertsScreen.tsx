@@ -1,8 +1,9 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useEffect, useState, type ReactElement } from 'react';
-import { pushGateway, useSendTestAlert } from '@/api/pushGateway';
+import { useSendTestAlert } from '@/api/devices';
 import { Button, Choice, Row, Screen, SectionHeading, Text } from '@/components/ui';
-import { usePreferences } from '@/stores/preferences';
+import { usePreferences } from '@/state/preferences';
+import { pushGateway } from '@/sync/pushGateway';
 import { sound } from './notifications';
 import { Readiness } from './Readiness';
 

@@ -3,7 +3,7 @@ import OctagonX from 'lucide-react-native/icons/octagon-x';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useCancellations } from '@/api/orderWatch';
 import { Button, Column, Icon, Row, Text, useSteady } from '@/components/ui';
-import { forgetDepartures } from '@/stores/departures';
+import { forgetDepartures } from '@/state/departures';
 import { makeStyles, space } from '@/theme';
 import { sound } from './notifications';
 

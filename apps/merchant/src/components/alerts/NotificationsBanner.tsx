@@ -1,8 +1,8 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactElement } from 'react';
-import { allowNotifications, useNotificationPermission } from '@/api/pushGateway';
 import { Banner } from '@/components/ui';
 import { openPermissionSettings } from '@/device/systemSettings';
+import { allowNotifications, useNotificationPermission } from '@/sync/pushGateway';
 
 /** Also before a browser has been asked, which it allows only in answer to a tap. */
 export function NotificationsBanner(): ReactElement | null {

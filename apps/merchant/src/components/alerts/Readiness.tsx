@@ -2,12 +2,12 @@ import Bell from 'lucide-react-native/icons/bell';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactElement } from 'react';
-import { allowNotifications, useNotificationPermission } from '@/api/pushGateway';
 import { Button, ListRow, RowGroup, StateLabel } from '@/components/ui';
 import { CONNECTION_LOOKS } from '@/components/ui/ConnectionLabel';
 import { useSoundBlocked } from '@/device/sound';
 import { openPermissionSettings } from '@/device/systemSettings';
-import { useConnectionStatus } from '@/stores/connection';
+import { useConnectionStatus } from '@/state/connection';
+import { allowNotifications, useNotificationPermission } from '@/sync/pushGateway';
 
 const SOUND = {
   on: { label: 'On', tone: 'good', detail: 'It rings until every new order is accepted.' },

@@ -3,9 +3,6 @@ import { countOf, orderHeading, type Order, type Push } from '@roq/domain';
 import { router } from 'expo-router';
 import { AppState } from 'react-native';
 import { watchOpenOrders } from '@/api/orderWatch';
-import { pushGateway } from '@/api/pushGateway';
-import { queryClient } from '@/api/queryClient';
-import { keys } from '@/api/queryKeys';
 import { isNew } from '@/components/orders/board';
 import { haptics } from '@/device/haptics';
 import { notifier } from '@/device/notifications';
@@ -14,8 +11,11 @@ import { speaker } from '@/device/sound';
 import type { SoundName } from '@/device/soundFiles';
 import { goToTab } from '@/lib/navigation';
 import { toast } from '@/lib/toast';
-import { useConnection } from '@/stores/connection';
-import { usePreferences } from '@/stores/preferences';
+import { useConnection } from '@/state/connection';
+import { usePreferences } from '@/state/preferences';
+import { pushGateway } from '@/sync/pushGateway';
+import { queryClient } from '@/sync/queryClient';
+import { keys } from '@/sync/queryKeys';
 import { showOrder } from './showOrder';
 
 /** One notification stands for all the new orders, and leaves with the last of them. */

@@ -1,6 +1,6 @@
 import type { Order } from '@roq/domain';
 import { goToTab } from '@/lib/navigation';
-import { turnBoardTo, useBoard } from '@/stores/board';
+import { turnBoardTo, useBoard } from '@/state/board';
 
 /** Opens the board where the oldest new order is the first card. A board on All stays on All. */
 export function showOrder(order: Order | undefined, wide = false): void {

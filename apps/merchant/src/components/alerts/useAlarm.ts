@@ -6,7 +6,7 @@ import { isNew } from '@/components/orders/board';
 import { haptics } from '@/device/haptics';
 import { speaker } from '@/device/sound';
 import { ALARM_PERIOD } from '@/device/soundFiles';
-import { usePreferences } from '@/stores/preferences';
+import { usePreferences } from '@/state/preferences';
 
 const NONE: Order[] = [];
 const newOrdersOf = (orders: Order[]): Order[] => orders.filter(isNew);

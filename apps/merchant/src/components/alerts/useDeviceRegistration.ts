@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { registerDevice } from '@/api/pushGateway';
-import { useOffline } from '@/stores/connection';
+import { useOffline } from '@/state/connection';
+import { registerDevice } from '@/sync/pushGateway';
 
 /** Also on each return to the app, since the permission or the token can change meanwhile. */
 export function useDeviceRegistration(): void {

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import type { Action } from '@/api/useAction';
 import { CardRow, Column, IconButton, List, listPadding, Row } from '@/components/ui';
 import { haptics } from '@/device/haptics';
-import { useOffline } from '@/stores/connection';
+import { useOffline } from '@/state/connection';
 import { space, useLargeText } from '@/theme';
 import { inSequence, moved } from './sequence';
 

@@ -14,7 +14,7 @@ import {
   Screen,
   Text,
 } from '@/components/ui';
-import { useOffline } from '@/stores/connection';
+import { useOffline } from '@/state/connection';
 import { NewDisplaySheet } from './NewDisplaySheet';
 
 const ABOUT =

@@ -5,7 +5,7 @@ import { Pressable, StyleSheet } from 'react-native';
 import { EmptyState, Loaded, Text } from '@/components/ui';
 import { useScreenAwake } from '@/device/keepAwake';
 import { speaker, useSoundBlocked } from '@/device/sound';
-import { useDisplayBoard } from '@/realtime/useDisplayBoard';
+import { useDisplayBoard } from '@/api/displayBoard';
 import { space, useColors } from '@/theme';
 import { askToLeaveDisplay, HOLD_TO_LEAVE, leaveDisplay } from './handOver';
 import { NumberBoard } from './NumberBoard';

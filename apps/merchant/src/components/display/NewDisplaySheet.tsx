@@ -2,7 +2,7 @@ import { fields } from '@roq/domain';
 import { useState, type ReactElement } from 'react';
 import { useAddDisplay, type NewDisplay } from '@/api/displays';
 import { Button, Column, confirm, QrCode, Sheet, Text, TextField } from '@/components/ui';
-import { useSession } from '@/stores/session';
+import { useSession } from '@/state/session';
 import { HAND_OVER_WARNING, handOverToDisplay } from './handOver';
 
 const LOCAL_ONLY = /^https?:\/\/(localhost|127\.|\[::1\])/;

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { signOut } from '@/api/account';
 import { confirm } from '@/components/ui';
-import { becomeDisplay, stopBeingDisplay } from '@/stores/display';
+import { becomeDisplay, stopBeingDisplay } from '@/state/display';
 
 /** A device at the door is in anyone's reach, so it gives up its session first. */
 export async function handOverToDisplay(token: string): Promise<void> {

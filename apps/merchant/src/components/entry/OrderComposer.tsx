@@ -12,7 +12,7 @@ import { DishPicker } from './DishPicker';
 import { addLine, lineOf, removePortion, replaceLine, type Draft, type DraftLine } from './draft';
 import { DraftDetails } from './DraftDetails';
 import { COUNTER, savedDraft } from './savedDrafts';
-import { DraftTicket } from './DraftTicket';
+import { DraftOrder } from './DraftOrder';
 import { EntryNotice } from './EntryNotice';
 import { LineSheet } from './LineSheet';
 import { reviewDraft } from './review';
@@ -26,7 +26,7 @@ interface OrderComposerProps extends OpenDraft {
   tableIds: string[];
 }
 
-/** The menu and the ticket: side by side on a tablet, and one at a time on a phone. */
+/** The menu and the draft: side by side on a tablet, and one at a time on a phone. */
 export function OrderComposer({
   slot,
   draft,
@@ -42,10 +42,10 @@ export function OrderComposer({
 
   const review = reviewDraft(draft, menu, tableIds);
   const inDoubt = draft.attempt !== null && !pending;
-  const ticketShown = reviewing || inDoubt;
+  const draftShown = reviewing || inDoubt;
   useBackStep(!split && reviewing && !inDoubt, () => setReviewing(false));
   // Send lies under a sheet's Add, and under "Check the order": a double tap must not reach it.
-  const justUncovered = useJustChanged(slot, `${ticketShown} ${opened === null}`, DOUBLE_TAP);
+  const justUncovered = useJustChanged(slot, `${draftShown} ${opened === null}`, DOUBLE_TAP);
 
   // A refusal is about the draft as it was sent, so the next change dismisses it.
   function amend(change: (draft: Draft) => Draft): void {
@@ -89,12 +89,12 @@ export function OrderComposer({
         sending={pending}
         resting={justUncovered}
         onSend={sendOrder}
-        panes={split ? undefined : { ticketShown, showTicket: setReviewing }}
+        panes={split ? undefined : { draftShown, showDraft: setReviewing }}
       />
     </View>
   );
-  const ticket = (
-    <DraftTicket
+  const draftOrder = (
+    <DraftOrder
       draft={draft}
       review={review}
       edit={amend}
@@ -106,7 +106,7 @@ export function OrderComposer({
         seated={slot !== COUNTER}
         edit={amend}
       />
-    </DraftTicket>
+    </DraftOrder>
   );
 
   return (
@@ -114,7 +114,7 @@ export function OrderComposer({
       <View style={[styles.fill, split && styles.menuPane]}>
         {!split && notice}
         {/* Hidden rather than removed, so that it keeps its search and its place. */}
-        <View style={!split && ticketShown ? styles.hidden : styles.fill}>
+        <View style={!split && draftShown ? styles.hidden : styles.fill}>
           <DishPicker
             sections={menu.sections}
             channel={draft.channel}
@@ -123,13 +123,13 @@ export function OrderComposer({
             onRemove={remove}
           />
         </View>
-        {!split && ticketShown && ticket}
+        {!split && draftShown && draftOrder}
         {!split && sendBar}
       </View>
       {split && (
-        <View style={styles.ticketPane}>
+        <View style={styles.draftPane}>
           {notice}
-          {ticket}
+          {draftOrder}
           {sendBar}
         </View>
       )}
@@ -151,6 +151,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   hidden: { display: 'none' },
   menuPane: { paddingBottom: space.md },
-  ticketPane: { width: '46%', maxWidth: size.panel },
+  draftPane: { width: '46%', maxWidth: size.panel },
   sendBar: { paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.md },
 });

@@ -2,7 +2,7 @@ import { portionsOf } from '@roq/domain';
 import type { ReactElement } from 'react';
 import { useMoney } from '@/api/store';
 import { Button, Row } from '@/components/ui';
-import { useOffline } from '@/stores/connection';
+import { useOffline } from '@/state/connection';
 import { useLargeText } from '@/theme';
 import type { Draft } from './draft';
 import type { Review } from './review';
@@ -13,8 +13,8 @@ interface SendBarProps {
   sending: boolean;
   resting: boolean;
   onSend: () => void;
-  /** A phone shows either the menu or the ticket. Left out where both are in view. */
-  panes?: { ticketShown: boolean; showTicket: (shown: boolean) => void };
+  /** A phone shows either the menu or the draft. Left out where both are in view. */
+  panes?: { draftShown: boolean; showDraft: (shown: boolean) => void };
 }
 
 function whatIsMissing({ fieldErrors }: Review): string {
@@ -38,14 +38,14 @@ export function SendBar({
   if (draft.attempt && !sending) {
     return <Button large label="Send again" disabled={offline} onPress={onSend} />;
   }
-  // Nothing is sent from the menu while the ticket has something to say.
+  // Nothing is sent from the menu while the draft has something to say.
   const unread = !sending && portions > 0 && (!review.sendable || review.repriced);
-  if (panes && !panes.ticketShown && unread) {
+  if (panes && !panes.draftShown && unread) {
     return (
       <Button
         large
         label={`${whatIsMissing(review)} · ${money(review.totalCents)}`}
-        onPress={() => panes.showTicket(true)}
+        onPress={() => panes.showDraft(true)}
       />
     );
   }
@@ -56,9 +56,9 @@ export function SendBar({
           large
           grow={largeText}
           variant="outline"
-          label={panes.ticketShown ? 'Add dishes' : `Review · ${portions}`}
+          label={panes.draftShown ? 'Add dishes' : `Review · ${portions}`}
           disabled={sending}
-          onPress={() => panes.showTicket(!panes.ticketShown)}
+          onPress={() => panes.showDraft(!panes.draftShown)}
         />
       )}
       <Button

@@ -5,11 +5,11 @@ import { aMe, anOrder, aStore } from '@test/records';
 import { pass, renderApp } from '@test/renderApp';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
-import { refreshMe } from '@/api/account';
-import { queryClient } from '@/api/queryClient';
-import { keys } from '@/api/queryKeys';
 import { accountStorage } from '@/device/storage';
-import { endSession } from '@/stores/session';
+import { endSession } from '@/state/session';
+import { refreshMe } from '@/sync/queryClient';
+import { queryClient } from '@/sync/queryClient';
+import { keys } from '@/sync/queryKeys';
 import { addLine, emptyDraft, lineOf } from './draft';
 import { COUNTER, dropOldDrafts, moveDraft, savedDraft, saveDraft } from './savedDrafts';
 

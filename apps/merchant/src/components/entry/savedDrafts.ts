@@ -3,8 +3,8 @@ import { HOUR } from '@roq/domain';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 import { accountStorage, persistIn } from '@/device/storage';
-import { onLeavingStore } from '@/stores/account';
-import { serverNow } from '@/stores/clock';
+import { onLeavingStore } from '@/state/account';
+import { serverNow } from '@/state/clock';
 import { isBlank, type Draft } from './draft';
 
 /** Longer than a shift, and shorter than the server remembers an idempotency key. */

@@ -1,12 +1,12 @@
 import { orderHeading, type Order } from '@roq/domain';
 import { useRef } from 'react';
-import { api } from '@/api/client';
-import { queryClient } from '@/api/queryClient';
-import { keys } from '@/api/queryKeys';
 import { useAction, type Action } from '@/api/useAction';
 import { haptics } from '@/device/haptics';
 import { randomKey } from '@/lib/randomKey';
 import { toast } from '@/lib/toast';
+import { api } from '@/sync/client';
+import { queryClient } from '@/sync/queryClient';
+import { keys } from '@/sync/queryKeys';
 import { requestOf } from './draft';
 import { dropDraft, savedDraft, saveDraft } from './savedDrafts';
 import type { Review } from './review';

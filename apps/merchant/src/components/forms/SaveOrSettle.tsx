@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui';
-import { useOffline } from '@/stores/connection';
+import { useOffline } from '@/state/connection';
 import { ClashNotice, type ClashNoticeProps } from './ClashNotice';
 
 interface SaveOrSettleProps<Values> extends ClashNoticeProps<Values> {

@@ -6,7 +6,7 @@ import { setAvailability, useShownDish } from '@/api/availability';
 import { useIsOwner, useMoney } from '@/api/store';
 import { PhotoRetry } from '@/components/photos/PhotoRetry';
 import { CardRow, Leader, Row, Tappable, Text, Toggle } from '@/components/ui';
-import { useOffline } from '@/stores/connection';
+import { useOffline } from '@/state/connection';
 import { size, space, useColors } from '@/theme';
 import { AvailabilityLabel } from './AvailabilityLabel';
 import { DishThumbnail } from './DishThumbnail';

@@ -15,7 +15,7 @@ import { typedPortions } from '@/components/forms/typedNumbers';
 import { Button, FormField, ListRow, Row, RowGroup, Sheet, SwitchRow, Text } from '@/components/ui';
 import { haptics } from '@/device/haptics';
 import { toast } from '@/lib/toast';
-import { useOffline } from '@/stores/connection';
+import { useOffline } from '@/state/connection';
 import { AvailabilityLabel } from './AvailabilityLabel';
 import { OrdersHoldingList } from './OrdersHolding';
 

@@ -23,7 +23,7 @@ import {
   Text,
   Toggle,
 } from '@/components/ui';
-import { useOffline } from '@/stores/connection';
+import { useOffline } from '@/state/connection';
 import { space } from '@/theme';
 import { usage } from './groupForm';
 import { OptionGroupEditor } from './OptionGroupEditor';

@@ -3,7 +3,6 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { changeLogOf } from '@/api/records';
 import {
   Column,
   EmptyState,
@@ -13,8 +12,9 @@ import {
   SectionHeading,
   useSteady,
 } from '@/components/ui';
+import { changeLogOf } from '@/sync/records';
 import { space, useWidthClass } from '@/theme';
-import { inSegment, placeOrders, searchOrders, stageOf, STAGES, type Segment } from './board';
+import { inSegment, arrangeCards, searchOrders, stageOf, STAGES, type Segment } from './board';
 import { OrderList } from './OrderList';
 
 interface BoardOrdersProps {
@@ -31,7 +31,7 @@ export function BoardOrders({ orders, segment, query, visit }: BoardOrdersProps)
   const columns = useWidthClass() === 'expanded';
 
   // A card keeps its place under a finger, and shows the order as it is now, even once closed.
-  const places = placeOrders(useSteady(orders), orders);
+  const places = arrangeCards(useSteady(orders), orders);
   const open = new Map(orders.map((order) => [order.id, order]));
   const current = (order: Order): Order => open.get(order.id) ?? changeLogOf('order').newest(order);
   const shown = query ? searchOrders(places, query) : inSegment(places, segment);

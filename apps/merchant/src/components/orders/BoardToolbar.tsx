@@ -3,7 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { PauseControl } from '@/components/store/PauseControl';
 import { Button, Column, IconButton, Row, SearchField, Segments } from '@/components/ui';
-import { turnBoardTo, useBoard, type BoardView } from '@/stores/board';
+import { turnBoardTo, useBoard, type BoardView } from '@/state/board';
 import { useWidthClass } from '@/theme';
 import { inSegment, isNew, type Segment } from './board';
 

@@ -7,9 +7,9 @@ import { useOrder } from '@/api/lists';
 import { useSpendOffer } from '@/components/spend/useSpendOffer';
 import { openBill } from '@/components/tables/links';
 import { Banner, Button, IconButton, Loaded, Row, Screen } from '@/components/ui';
-import { useOffline } from '@/stores/connection';
+import { useOffline } from '@/state/connection';
 import { CancelSheet, RemoveLineSheet, WriteOffSheet } from './CorrectionSheets';
-import { OrderTicket } from './OrderTicket';
+import { OrderCard } from './OrderCard';
 import { OrderTimeline } from './OrderTimeline';
 import { StepButton } from './StepButton';
 
@@ -65,7 +65,7 @@ function Details({ order, onCorrect }: PartProps): ReactElement {
   return (
     <>
       {lost ? <Banner tone="late" icon={Ban} title={lost} detail="It counts in no total." /> : null}
-      <OrderTicket
+      <OrderCard
         order={order}
         testID="order-detail"
         // Taking the last line off is cancelling.

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { List, TapCatcher, useJustChanged } from '@/components/ui';
 import { space } from '@/theme';
-import { OrderCard } from './OrderCard';
+import { OpenOrderCard } from './OpenOrderCard';
 
 /** About the time that a hand takes to notice that its target has moved. */
 const REACTION = 300;
@@ -12,7 +12,7 @@ const REACTION = 300;
 function renderCard({ item }: { item: Order }): ReactElement {
   return (
     <View style={styles.cell}>
-      <OrderCard order={item} />
+      <OpenOrderCard order={item} />
     </View>
   );
 }

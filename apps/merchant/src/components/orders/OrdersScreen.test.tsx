@@ -8,7 +8,7 @@ import { palettes } from '@/theme';
 
 const mockRendered = jest.fn();
 
-// Each ticket asks for its edge once a render.
+// Each card asks for its edge once a render.
 jest.mock('./OrderAge', () => {
   const actual = jest.requireActual('./OrderAge');
   return { ...actual, useEdge: (order) => (mockRendered(order.number), actual.useEdge(order)) };

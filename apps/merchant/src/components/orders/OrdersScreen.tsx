@@ -8,7 +8,7 @@ import { NotificationsBanner } from '@/components/alerts/NotificationsBanner';
 import { PausedBanner } from '@/components/store/PauseControl';
 import { TablesView } from '@/components/tables/TablesView';
 import { IconButton, Loaded, Screen } from '@/components/ui';
-import { turnBoardTo, useBoard } from '@/stores/board';
+import { turnBoardTo, useBoard } from '@/state/board';
 import { BoardOrders } from './BoardOrders';
 import { BoardToolbar, useSegment } from './BoardToolbar';
 import { ToCookView } from './ToCookView';

@@ -1,7 +1,7 @@
 import { fields } from '@roq/domain';
 import { useState, type ReactElement } from 'react';
 import { Button, Choice, Row, Sheet, Text, TextField } from '@/components/ui';
-import { useOffline } from '@/stores/connection';
+import { useOffline } from '@/state/connection';
 
 interface ReasonSheetProps {
   title: string;

@@ -5,7 +5,7 @@ import { useAdvanceOrder } from '@/api/orderActions';
 import { openBill } from '@/components/tables/links';
 import { Button, holdSteady, useJustChanged, type ButtonProps } from '@/components/ui';
 import { haptics } from '@/device/haptics';
-import { useOffline } from '@/stores/connection';
+import { useOffline } from '@/state/connection';
 import { isNew } from './board';
 
 interface StepButtonProps extends Pick<ButtonProps, 'large' | 'grow' | 'style'> {

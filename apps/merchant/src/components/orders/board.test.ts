@@ -1,5 +1,5 @@
 import { anOrder } from '@test/records';
-import { placeOrders, searchOrders, typedOrderNumber, waitingSince } from './board';
+import { arrangeCards, searchOrders, typedOrderNumber, waitingSince } from './board';
 import { dishesToCook } from './toCook';
 
 const at = (minute) => `2027-01-08T12:0${minute}:00.000Z`;
@@ -14,13 +14,13 @@ test('new orders lead, and the oldest comes first otherwise', () => {
     order(2),
     order(1, { state: 'accepted' }),
   ];
-  expect(numbers(placeOrders(orders, orders))).toEqual([2, 4, 1, 3]);
+  expect(numbers(arrangeCards(orders, orders))).toEqual([2, 4, 1, 3]);
 });
 
 test('under a finger no card moves or leaves, and an arrival goes last', () => {
   const before = [order(1, { state: 'ready' }), order(2), order(3)];
   const now = [order(2, { state: 'accepted' }), order(3), order(4)];
-  expect(numbers(placeOrders(before, now))).toEqual([2, 3, 1, 4]);
+  expect(numbers(arrangeCards(before, now))).toEqual([2, 3, 1, 4]);
 });
 
 test.each([

@@ -53,7 +53,7 @@ export function searchOrders(orders: Order[], query: string): Order[] {
  * Lays the cards out as they were in `before`, so that none moves under a finger. An order that
  * has come since goes last.
  */
-export function placeOrders(before: Order[], now: Order[]): Order[] {
+export function arrangeCards(before: Order[], now: Order[]): Order[] {
   const known = new Set(before.map(({ id }) => id));
   return [...[...before].sort(boardOrder), ...now.filter(({ id }) => !known.has(id))];
 }

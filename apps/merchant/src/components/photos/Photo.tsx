@@ -1,7 +1,7 @@
 import { photoAddress } from '@roq/client';
 import { Image, type ImageProps } from 'expo-image';
 import type { ReactElement } from 'react';
-import { useSession } from '@/stores/session';
+import { useSession } from '@/state/session';
 
 interface PhotoProps extends Pick<ImageProps, 'style'> {
   /** A record's `photoUrl`. */

@@ -1,4 +1,4 @@
-import { calledTickets, currentTicket, formatElapsed, type QueueTicket } from '@roq/domain';
+import { calledTickets, currentTicket, stopwatchText, type QueueTicket } from '@roq/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useNow } from '@/api/time';
@@ -11,7 +11,7 @@ import { callsWords, joinFacts, partyWords, stateOf } from './ticketWords';
 const NUMBER_ROOM = 150;
 
 function SinceCall({ ticket }: { ticket: QueueTicket }): ReactElement {
-  const elapsed = formatElapsed(useNow() - Date.parse(ticket.calledAt ?? ''));
+  const elapsed = stopwatchText(useNow() - Date.parse(ticket.calledAt ?? ''));
   return (
     <Text variant="numberSmall" tone="quiet">
       {joinFacts(`${elapsed} ago`, callsWords(ticket))}

@@ -8,7 +8,7 @@ import { useTickets } from '@/api/lists';
 import { useStore } from '@/api/store';
 import { SpendSheet } from '@/components/spend/SpendSheet';
 import { Column, IconButton, listPadding, Loaded, Screen, TapShield } from '@/components/ui';
-import { useOffline } from '@/stores/connection';
+import { useOffline } from '@/state/connection';
 import { space, useWidthClass } from '@/theme';
 import { CallingCard } from './CallingCard';
 import { CallNextBar } from './CallNextBar';

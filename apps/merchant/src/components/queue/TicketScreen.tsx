@@ -24,7 +24,7 @@ import {
   TearLine,
   Text,
 } from '@/components/ui';
-import { useOffline } from '@/stores/connection';
+import { useOffline } from '@/state/connection';
 import { CalledActions } from './CalledActions';
 import { CorrectPartySheet } from './PartySheets';
 import { RestoreButton } from './RestoreButton';

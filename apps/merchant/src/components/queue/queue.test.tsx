@@ -4,8 +4,8 @@ import { aTicket } from '@test/records';
 import { pass, renderApp, tap } from '@test/renderApp';
 import { screen } from '@testing-library/react-native';
 import { speaker } from '@/device/sound';
-import { becomeDisplay, stopBeingDisplay } from '@/stores/display';
-import { chooseServer } from '@/stores/session';
+import { becomeDisplay, stopBeingDisplay } from '@/state/display';
+import { chooseServer } from '@/state/session';
 
 function called(number) {
   const calledAt = new Date().toISOString();

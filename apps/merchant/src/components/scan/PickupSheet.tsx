@@ -5,7 +5,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactElement } from 'react';
 import { useOrder } from '@/api/lists';
 import { useStoreTime } from '@/api/time';
-import { OrderTicket } from '@/components/orders/OrderTicket';
+import { OrderCard } from '@/components/orders/OrderCard';
 import { StepButton } from '@/components/orders/StepButton';
 import { Banner, Button, Choice, Row, Sheet, useJustChanged } from '@/components/ui';
 
@@ -65,7 +65,7 @@ export function PickupSheet({ orders, onStepped, onClose }: PickupSheetProps): R
         </Row>
       )}
       <Standing order={order} found={found} />
-      <OrderTicket order={order} />
+      <OrderCard order={order} />
     </Sheet>
   );
 }

@@ -4,8 +4,8 @@ import { useCategories, useMenuItems, useOptionGroups, useTables } from '@/api/l
 import { useStoreStatus } from '@/api/storeStatus';
 import { AccountLoading } from '@/components/account/AccountLoading';
 import { Column, noteBarsHeight, Row } from '@/components/ui';
-import { useStoreLink } from '@/realtime/useStoreLink';
-import { useAccount } from '@/stores/account';
+import { useAccount } from '@/state/account';
+import { useStoreLink } from '@/sync/useStoreLink';
 import { useWidthClass } from '@/theme';
 import { SideRail } from './NavigationBar';
 import { NewBuildBar } from './NewBuildBar';

@@ -3,10 +3,10 @@ import * as SplashScreen from 'expo-splash-screen';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { queryClient } from '@/api/queryClient';
 import { EmptyState } from '@/components/ui';
 import { reportCrash } from '@/device/crashReports';
 import { goToTab } from '@/lib/navigation';
+import { queryClient } from '@/sync/queryClient';
 import { makeStyles, SystemScheme } from '@/theme';
 
 /** It can stand in for the root, so it rests on none of the root's providers. */

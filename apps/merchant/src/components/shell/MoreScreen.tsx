@@ -9,7 +9,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useIsOwner } from '@/api/store';
 import { ListRow, RowGroup, Screen, SectionHeading, type Glyph } from '@/components/ui';
-import { useAccount } from '@/stores/account';
+import { useAccount } from '@/state/account';
 
 interface Place {
   href: Href;

@@ -1,7 +1,7 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { Icon, Row, Text } from '@/components/ui';
-import { useOffline } from '@/stores/connection';
+import { useOffline } from '@/state/connection';
 import { makeStyles, space } from '@/theme';
 
 export function OfflineBanner(): ReactElement | null {

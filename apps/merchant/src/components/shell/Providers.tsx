@@ -7,10 +7,10 @@ import { KeyboardAvoidingView } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { queryClient } from '@/api/queryClient';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Coverable } from '@/components/ui/Overlay';
 import { ToastHost } from '@/components/ui/ToastHost';
+import { queryClient } from '@/sync/queryClient';
 import { makeStyles, palettes, useScheme } from '@/theme';
 import { navigationTheme, paperTheme } from '@/theme/libraryThemes';
 

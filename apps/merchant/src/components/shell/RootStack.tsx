@@ -2,9 +2,9 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useMeQuery } from '@/api/account';
 import { useIsPhone } from '@/device/formFactor';
-import { useAccount } from '@/stores/account';
-import { useDisplayToken } from '@/stores/display';
-import { useSession } from '@/stores/session';
+import { useAccount } from '@/state/account';
+import { useDisplayToken } from '@/state/display';
+import { useSession } from '@/state/session';
 
 /** Who may see what. When the session changes, the router moves to the first allowed screen. */
 export function RootStack(): ReactElement {

@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { useMoney } from '@/api/store';
 import { Banner, Button, Row, TapShield, Text } from '@/components/ui';
-import { useOffline } from '@/stores/connection';
+import { useOffline } from '@/state/connection';
 import type { SpendEntry } from './useSpendEntry';
 
 interface SpendActionsProps {

@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 import { useIsOwner, useStore } from '@/api/store';
 import { useUpdateStore } from '@/api/storeActions';
 import { RowGroup, SwitchRow, type Glyph } from '@/components/ui';
-import { useOffline } from '@/stores/connection';
+import { useOffline } from '@/state/connection';
 
 interface ServiceRow {
   service: Service;

@@ -5,23 +5,23 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useState, type ReactElement } from 'react';
 import { useMoney } from '@/api/store';
 import { useFloor, type Checkout } from '@/api/tables';
+import { OpenOrderCard } from '@/components/orders/OpenOrderCard';
 import { OrderCard } from '@/components/orders/OrderCard';
-import { OrderTicket } from '@/components/orders/OrderTicket';
 import { useSpendOffer } from '@/components/spend/useSpendOffer';
 import { EmptyState, IconButton, Loaded, Screen, SectionHeading } from '@/components/ui';
 import { haptics } from '@/device/haptics';
 import { goToTab } from '@/lib/navigation';
 import { toast } from '@/lib/toast';
 import { useLeave } from '@/lib/useLeave';
-import { useOffline } from '@/stores/connection';
+import { useOffline } from '@/state/connection';
 import { BillActions } from './BillActions';
 import { BillSummary } from './BillSummary';
 import { MoveSheet } from './MoveSheet';
 
 /** A ready round has no button of its own here, which could be taken for the table's checkout. */
 function Round({ order }: { order: Order }): ReactElement {
-  if (!canCheckOut(order)) return <OrderCard order={order} />;
-  return <OrderTicket order={order} onOpen={() => router.navigate(`/orders/${order.id}`)} />;
+  if (!canCheckOut(order)) return <OpenOrderCard order={order} />;
+  return <OrderCard order={order} onOpen={() => router.navigate(`/orders/${order.id}`)} />;
 }
 
 /** One table: its rounds and what they come to. */

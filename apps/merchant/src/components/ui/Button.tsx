@@ -8,7 +8,7 @@ import {
 import { makeStyles, palettes, radius, size, space, useColors, type Tone } from '@/theme';
 import type { Glyph } from './Icon';
 import { Text } from './Text';
-import { useLasting } from './useLasting';
+import { useDelayedFlag } from './useDelayedFlag';
 
 const TONES = { primary: 'onAccent', outline: 'text', danger: 'late', text: 'accent' } as const;
 
@@ -46,7 +46,7 @@ export function Button({
   const colors = useColors();
   const styles = useStyles();
   const inactive = disabled || loading;
-  const spinning = useLasting(loading ?? false);
+  const spinning = useDelayedFlag(loading ?? false);
   const color = inactive ? colors.outline : colors[TONES[variant]];
   return (
     <TouchableRipple

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useConnection, useConnectionStatus } from '@/stores/connection';
+import { useConnection, useConnectionStatus } from '@/state/connection';
 import { Row } from './Layout';
 import { StateLabel } from './StateLabel';
 import { Spinner } from './States';

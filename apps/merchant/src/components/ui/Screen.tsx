@@ -8,7 +8,7 @@ import { size, space } from '@/theme';
 import { Column } from './Layout';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { ShiftShield } from './TapShield';
-import { useFilled } from './useFilled';
+import { useBodyMounted } from './useBodyMounted';
 
 interface ScreenProps extends ScreenHeaderProps {
   /** Stays under the header while the body scrolls: segments, a search field. */
@@ -34,7 +34,7 @@ export function Screen({
   const { bottom } = useSafeAreaInsets();
   const focused = useIsFocused();
   const queryClient = useQueryClient();
-  const filled = useFilled();
+  const filled = useBodyMounted();
   useFocusEffect(
     useCallback(() => {
       if (!filled) return;

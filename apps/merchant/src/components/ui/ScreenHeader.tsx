@@ -4,7 +4,7 @@ import House from 'lucide-react-native/icons/house';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { goBack, goToTab } from '@/lib/navigation';
-import { useMembership } from '@/stores/account';
+import { useMembership } from '@/state/account';
 import { space, useLargeText } from '@/theme';
 import { IconButton } from './Button';
 import { ConnectionLabel } from './ConnectionLabel';

@@ -4,7 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
-import type { ToastKind, ToastOptions } from '@/lib/toast';
+import type { NoticeTone, ToastOptions } from '@/lib/toast';
 import { makeStyles, radius, size, space } from '@/theme';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
@@ -19,7 +19,7 @@ function Notice({ type, text1, props, hide }: ToastConfigParams<ToastOptions>): 
   const { detail, action } = props;
   return (
     <Row role="alert" gap="md" style={styles.notice}>
-      <Icon glyph={glyphs[type as ToastKind]} tone="page" />
+      <Icon glyph={glyphs[type as NoticeTone]} tone="page" />
       <Column grow gap="none" style={styles.words}>
         <Text variant="strong" tone="page">
           {text1}

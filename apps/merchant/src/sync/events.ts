@@ -1,7 +1,6 @@
 import type { MerchantEvent, Push } from '@roq/domain';
-import { dropRecord, putRecords } from '@/api/records';
-import { listSources } from '@/api/listSources';
-import { putStore } from '@/api/store';
+import { listSources } from './listSources';
+import { dropRecord, putRecords, putStore } from './records';
 
 const pushHandlers = new Set<(push: Push) => void>();
 

@@ -2,8 +2,8 @@
 // prompts a health check, and that check decides.
 import { createApi, type Api } from '@roq/client';
 import { backoff } from '@/lib/backoff';
-import { useConnection } from '@/stores/connection';
-import { useSession } from '@/stores/session';
+import { useConnection } from '@/state/connection';
+import { useSession } from '@/state/session';
 import { api } from './client';
 import { refetchEverything } from './queryClient';
 
@@ -48,11 +48,11 @@ export async function checkServer(): Promise<void> {
 }
 
 /** A request failed, or the socket dropped. */
-export function doubtServer(): void {
+export function recheckIfOnline(): void {
   if (!checking && useConnection.getState().reachable) void checkServer();
 }
 
 /** Something got through, so there is no need to wait for the next check. */
-export function hopeForServer(): void {
+export function recheckIfOffline(): void {
   if (!checking && !useConnection.getState().reachable) void checkServer();
 }

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 const A_MOMENT = 300;
 
 /** True once `condition` has held for a moment. Most answers come sooner, and need no spinner. */
-export function useLasting(condition: boolean): boolean {
+export function useDelayedFlag(condition: boolean): boolean {
   const [lasted, setLasted] = useState(false);
   useEffect(() => {
     if (!condition) return;

@@ -1,5 +1,5 @@
 import { createApi } from '@roq/client';
-import { useSession } from '@/stores/session';
+import { useSession } from '@/state/session';
 
 /** Every route of the server: `api.orders.transition({ params: { id }, body })`. */
 export const api = createApi({

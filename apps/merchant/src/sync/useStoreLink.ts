@@ -1,12 +1,11 @@
 import type { MerchantEvent } from '@roq/domain';
 import { useEffect } from 'react';
-import { refreshMe } from '@/api/account';
-import { refetchEverything } from '@/api/queryClient';
-import { doubtServer, hopeForServer } from '@/api/reachability';
-import { useConnection } from '@/stores/connection';
-import { useSession } from '@/stores/session';
+import { useConnection } from '@/state/connection';
+import { useSession } from '@/state/session';
 import { applyEvent } from './events';
 import { openLink } from './link';
+import { refetchEverything, refreshMe } from './queryClient';
+import { recheckIfOnline, recheckIfOffline } from './reachability';
 
 /** The device's one socket, open for as long as a store's screens are shown. */
 export function useStoreLink(): void {
@@ -19,13 +18,13 @@ export function useStoreLink(): void {
       onEvent: applyEvent,
       onReady() {
         useConnection.setState({ socketLive: true });
-        hopeForServer();
+        recheckIfOffline();
         void refetchEverything();
       },
       onDown(refused) {
         useConnection.setState({ socketLive: false });
         if (refused) void refreshMe();
-        else doubtServer();
+        else recheckIfOnline();
       },
     });
     const unsubscribe = useConnection.subscribe(({ reachable }, before) => {

@@ -10,7 +10,7 @@ import { DraftLineRow } from './DraftLineRow';
 import type { Review } from './review';
 import type { EditDraft } from './useDraft';
 
-interface DraftTicketProps {
+interface DraftOrderProps {
   draft: Draft;
   review: Review;
   edit: EditDraft;
@@ -20,13 +20,13 @@ interface DraftTicketProps {
 }
 
 /** The order as the kitchen will read it. */
-export function DraftTicket({
+export function DraftOrder({
   draft,
   review,
   edit,
   onEditLine,
   children,
-}: DraftTicketProps): ReactElement {
+}: DraftOrderProps): ReactElement {
   const { money } = useMoney();
   return (
     <ScrollView

@@ -1,12 +1,12 @@
-import { toApiError } from '@roq/client';
+import { explainFailure } from '@roq/client';
 import { routes } from '@roq/domain';
 import { isCancel, type AxiosError, type InternalAxiosRequestConfig } from 'axios';
 import { toast } from '@/lib/toast';
-import { useConnection } from '@/stores/connection';
-import { endSession, useSession } from '@/stores/session';
-import { refreshMe } from './account';
+import { useConnection } from '@/state/connection';
+import { endSession, useSession } from '@/state/session';
 import { api } from './client';
-import { doubtServer, hopeForServer } from './reachability';
+import { refreshMe } from './queryClient';
+import { recheckIfOnline, recheckIfOffline } from './reachability';
 
 const SLOW_AFTER = 1_000;
 
@@ -31,8 +31,8 @@ function timeRequest(config: InternalAxiosRequestConfig): InternalAxiosRequestCo
 }
 
 function actOnFailure(error: AxiosError): void {
-  const { code } = toApiError(error);
-  if (code === 'unreachable' || code === 'database_unavailable') doubtServer();
+  const { code } = explainFailure(error);
+  if (code === 'unreachable' || code === 'database_unavailable') recheckIfOnline();
   // A late refusal of an earlier session's token must not end the current one.
   if (error.config?.headers.Authorization !== `Bearer ${useSession.getState().token}`) return;
   if (code === 'no_store' || code === 'forbidden') void refreshMe();
@@ -48,7 +48,7 @@ export function watchResponses(): void {
   api.http.interceptors.response.use(
     (response) => {
       settlers.get(response.config)?.();
-      if (!isHealthCheck(response.config)) hopeForServer();
+      if (!isHealthCheck(response.config)) recheckIfOffline();
       return response;
     },
     (error: AxiosError) => {

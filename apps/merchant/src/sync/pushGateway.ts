@@ -1,15 +1,14 @@
 // The device's half of the push gateway. The server has `send`.
-import { pushSchema, type Push, type PushGateway } from '@roq/domain';
+import { pushSchema, type PushGateway } from '@roq/domain';
 import { create } from 'zustand';
 import { notifier } from '@/device/notifications';
 import type { NotificationPermission } from '@/device/notificationTypes';
 import { deviceStorage } from '@/device/storage';
 import { randomKey } from '@/lib/randomKey';
-import { onPush } from '@/realtime/events';
-import { useConnection } from '@/stores/connection';
-import { useSession } from '@/stores/session';
+import { useConnection } from '@/state/connection';
+import { useSession } from '@/state/session';
 import { api } from './client';
-import { useAction, type Action } from './useAction';
+import { onPush } from './events';
 
 /** Null until the system has been asked. */
 export const useNotificationPermission = create<NotificationPermission | null>(() => null);
@@ -76,8 +75,4 @@ export async function registerDevice(): Promise<void> {
 
 export async function allowNotifications(): Promise<void> {
   useNotificationPermission.setState(await notifier.ask(), true);
-}
-
-export function useSendTestAlert(): Action<void, Push> {
-  return useAction({ send: () => api.devices.testAlert() });
 }

@@ -1,6 +1,7 @@
 // The one way in for a changed record, whether it came by socket or as a write's answer.
-import type { Records, RecordType } from '@roq/domain';
-import { onSessionEnd } from '@/stores/session';
+import type { Records, RecordType, Store } from '@roq/domain';
+import { setMe, useAccount } from '@/state/account';
+import { onSessionEnd } from '@/state/session';
 import { ChangeLog } from './changeLog';
 import { listSources } from './listSources';
 import { queryClient } from './queryClient';
@@ -51,4 +52,11 @@ export function dropRecord(type: RecordType, id: string): void {
     list?.filter((record) => record.id !== id),
   );
   refreshDependents(type);
+}
+
+export function putStore(store: Store): void {
+  const { me } = useAccount.getState();
+  if (me?.store?.id !== store.id || me.store.version >= store.version) return;
+  setMe({ ...me, store });
+  refreshDependents('store');
 }

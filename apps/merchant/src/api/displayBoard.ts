@@ -2,10 +2,10 @@ import { createApi } from '@roq/client';
 import type { DisplayBoard, DisplayEvent } from '@roq/domain';
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { POLL_EVERY } from '@/api/lists';
-import { keys } from '@/api/queryKeys';
-import { useSession } from '@/stores/session';
-import { openLink } from './link';
+import { useSession } from '@/state/session';
+import { openLink } from '@/sync/link';
+import { keys } from '@/sync/queryKeys';
+import { POLL_EVERY } from './lists';
 
 /** The door display's numbers, over a client and a socket that hold its token and no other. */
 export function useDisplayBoard(token: string): UseQueryResult<DisplayBoard> {

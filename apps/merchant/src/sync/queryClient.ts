@@ -1,6 +1,7 @@
 import type { ApiError } from '@roq/client';
 import { DAY, type RecordType } from '@roq/domain';
 import { notifyManager, QueryClient } from '@tanstack/react-query';
+import { keys } from './queryKeys';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -39,4 +40,9 @@ export async function refetchEverything(): Promise<void> {
   });
   await queryClient.invalidateQueries();
   await queryClient.invalidateQueries({ predicate: (query) => firstLoads.includes(query) });
+}
+
+/** After joining, creating or deleting a store. The router follows by itself. */
+export function refreshMe(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: keys.me });
 }

@@ -12,7 +12,7 @@ import {
   type Records,
   type RecordType,
 } from '@roq/domain';
-import { serverNow, useClock, zoneOf } from '@/stores/clock';
+import { serverNow, useClock, zoneOf } from '@/state/clock';
 import type { ListRules } from './changeLog';
 import { api } from './client';
 

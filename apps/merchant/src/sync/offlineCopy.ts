@@ -5,7 +5,7 @@ import type { Query, QueryKey } from '@tanstack/react-query';
 import Constants from 'expo-constants';
 import { AppState } from 'react-native';
 import { accountStorage } from '@/device/storage';
-import { useSession } from '@/stores/session';
+import { useSession } from '@/state/session';
 import { queryClient } from './queryClient';
 
 const PREFIX = 'query.';
