@@ -16,7 +16,7 @@ test.runIf(url)('a long write is free of both time limits, which then hold again
   const query = vi.spyOn(client, 'query');
 
   const transaction = new Transaction(client, []);
-  await transaction.writeAtLength(transaction.db.selectNoFrom((eb) => eb.lit(1).as('one')));
+  await transaction.writeWithoutTimeout(transaction.db.selectNoFrom((eb) => eb.lit(1).as('one')));
   expect(query).toHaveBeenLastCalledWith(expect.objectContaining({ query_timeout: DAY }));
   expect(await limit()).toBe('0');
   await transaction.commit();

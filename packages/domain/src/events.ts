@@ -1,7 +1,6 @@
 // What travels on the WebSocket at /events. Events carry whole records, after their commit.
 import { z } from 'zod';
-import type { Invite, Member } from './schemas/account';
-import type { Announcement } from './schemas/announcement';
+import type { Records, RecordType } from './records';
 import { id } from './schemas/common';
 import type {
   CustomerOrder,
@@ -9,30 +8,11 @@ import type {
   PublicMenuItem,
   publicStoreSchema,
 } from './schemas/customer';
-import type { Category, MenuItem, OptionGroup } from './schemas/menu';
-import type { Order } from './schemas/order';
+import type { Category, OptionGroup } from './schemas/menu';
 import type { Push } from './schemas/push';
-import type { Display, DisplayBoard, QueueTicket } from './schemas/queue';
+import type { DisplayBoard } from './schemas/queue';
 import type { Reservation } from './schemas/reservation';
-import type { Holiday, Store } from './schemas/store';
-import type { Table } from './schemas/table';
-
-/** A store's records, by the name that their events use. */
-export interface Records {
-  order: Order;
-  ticket: QueueTicket;
-  table: Table;
-  menuItem: MenuItem;
-  category: Category;
-  optionGroup: OptionGroup;
-  reservation: Reservation;
-  announcement: Announcement;
-  holiday: Holiday;
-  member: Member;
-  invite: Invite;
-  display: Display;
-}
-export type RecordType = keyof Records;
+import type { Store } from './schemas/store';
 
 type EventsOf<Data> = { [Type in keyof Data]: { type: Type; data: Data[Type] } }[keyof Data];
 type Removal = { type: RecordType; id: string };

@@ -1,6 +1,7 @@
 export * from './errors';
 export * from './events';
 export * from './limits';
+export * from './records';
 export * from './routes';
 export * from './routes/route';
 export * from './rules/announcements';

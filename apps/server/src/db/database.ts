@@ -4,7 +4,6 @@ import type pg from 'pg';
 import type { Clock } from '../clock';
 import { enterScope, kyselyOver, send, type Scope } from './connection';
 import type { Db, StoreRow } from './schema';
-import { anyOf } from './sql';
 import { StoreReader } from './store-reader';
 import { StoreWriter } from './store-writer';
 import { Transaction } from './transaction';
@@ -71,30 +70,16 @@ export class Database {
 
   /**
    * Every write to a store holds that store's lock, so a use case can read, decide and write with
-   * no race to think about. Locks are taken in id order, so two servers cannot deadlock.
+   * no race to think about.
    */
-  async lockStores(transaction: Transaction, storeIds: string[]): Promise<StoreWriter[]> {
-    const stores = await transaction.db
+  async lockStore(transaction: Transaction, storeId: string): Promise<StoreWriter> {
+    const store = await transaction.db
       .updateTable('stores')
       .set({ revision: sql`revision + 1` })
-      .where('id', 'in', (eb) =>
-        eb
-          .selectFrom('stores')
-          .select('id')
-          .where('id', '=', anyOf(storeIds))
-          .orderBy('id')
-          .forNoKeyUpdate(),
-      )
+      .where('id', '=', storeId)
       .returningAll()
-      .execute();
-    const now = this.clock.now();
-    return stores.map((store) => new StoreWriter(transaction, store, now, this.hooks.relaysPushes));
-  }
-
-  async lockStore(transaction: Transaction, storeId: string): Promise<StoreWriter> {
-    const [writer] = await this.lockStores(transaction, [storeId]);
-    if (!writer) throw notFound('store');
-    return writer;
+      .executeTakeFirstOrThrow(() => notFound('store'));
+    return new StoreWriter(transaction, store, this.clock.now(), this.hooks.relaysPushes);
   }
 
   writeStore<Result>(

@@ -29,7 +29,7 @@ export interface Customer {
   pushToken: string | null;
 }
 
-/** The records whose rows are exactly what the API sends. */
+/** The records that have a column for each field of their schema. */
 export const RECORD_TABLES = {
   order: 'orders',
   ticket: 'queue_tickets',
@@ -46,7 +46,12 @@ export const RECORD_TABLES = {
 export type RowType = keyof typeof RECORD_TABLES;
 export type TableOf<Type extends RowType> = (typeof RECORD_TABLES)[Type];
 
-export type Tables = { [Type in RowType as TableOf<Type>]: Records[Type] } & {
+/** Columns that only the server sees. Each needs a default, or must allow NULL. */
+export type PrivateColumns = Record<RowType, unknown>;
+
+export type Tables = {
+  [Type in RowType as TableOf<Type>]: Records[Type] & PrivateColumns[Type];
+} & {
   users: { id: string; email: string; createdAt: string };
   sign_in_codes: {
     id: string;

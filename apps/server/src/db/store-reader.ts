@@ -1,6 +1,7 @@
 import { isoOf, localDate, notFound, type Records, type Zone } from '@roq/domain';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { zoneNamed } from '../zones';
+import { withFieldsOf } from './records';
 import {
   RECORD_TABLES,
   type Db,
@@ -41,10 +42,11 @@ export class StoreReader {
       .where('storeId', '=', this.store.id) as never;
   }
 
+  /** Whole records, without their private columns. */
   select<Type extends RowType>(
     type: Type,
   ): SelectQueryBuilder<Tables, TableOf<Type>, Records[Type]> {
-    return this.from(type).selectAll() as never;
+    return withFieldsOf(type, this.from(type));
   }
 
   /** In the order of their creation. */

@@ -1,7 +1,8 @@
 import { narrow, storeSchema, type MerchantEvent, type Records, type Store } from '@roq/domain';
 import { newId } from './ids';
 import { requireWithin } from './limits';
-import { RECORD_TABLES, type RowType, type StoreRow } from './schema';
+import { recordOf } from './records';
+import { RECORD_TABLES, type PrivateColumns, type RowType, type StoreRow } from './schema';
 import { asColumns, withoutUndefined } from './sql';
 import { StoreReader } from './store-reader';
 import type { Transaction } from './transaction';
@@ -19,24 +20,24 @@ export class StoreWriter extends StoreReader {
     super(transaction.db, store, now);
   }
 
-  insert<Type extends RowType>(type: Type, fields: Fields<Type>): Records[Type] {
+  insert<Type extends RowType>(
+    type: Type,
+    fields: Fields<Type> & Partial<PrivateColumns[Type]>,
+  ): Records[Type] {
     const identity = { id: newId(), storeId: this.store.id, version: 1 };
     // V8 is several times slower at adding fields after a spread.
-    const record = Object.assign({}, fields, identity) as Records[Type];
-    this.transaction.insert(RECORD_TABLES[type], record as never);
-    this.emit({ type, data: record } as MerchantEvent);
-    return record;
+    const row = Object.assign({}, fields, identity);
+    this.transaction.insert(RECORD_TABLES[type], row as never);
+    return this.publish(type, row);
   }
 
   /** `record` must have been read under this lock. */
   update<Type extends RowType>(
     type: Type,
     record: Records[Type],
-    changes: Partial<Fields<Type>>,
+    changes: Partial<Fields<Type> & PrivateColumns[Type]>,
   ): Records[Type] {
-    const updated = this.save(RECORD_TABLES[type], record, changes);
-    this.emit({ type, data: updated } as MerchantEvent);
-    return updated;
+    return this.publish(type, this.save(RECORD_TABLES[type], record, changes));
   }
 
   remove<Type extends RowType>(type: Type, record: Records[Type]): Records[Type] {
@@ -60,6 +61,12 @@ export class StoreWriter extends StoreReader {
 
   async requireRoom(type: RowType, limit: number, plural: string): Promise<void> {
     requireWithin((await this.count(type)) + 1, limit, plural);
+  }
+
+  private publish<Type extends RowType>(type: Type, row: object): Records[Type] {
+    const record = recordOf(type, row);
+    this.emit({ type, data: record } as MerchantEvent);
+    return record;
   }
 
   private save<Row extends { id: string; version: number }>(

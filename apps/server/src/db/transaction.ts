@@ -1,6 +1,6 @@
 import { DAY } from '@roq/domain';
-import type { Compilable } from 'kysely';
-import type pg from 'pg';
+import type { Compilable, Insertable } from 'kysely';
+import pg from 'pg';
 import type { Notice } from '../realtime/notices';
 import { enterScope, kyselyOver, send, type Scope, type Statement } from './connection';
 import type { Db, OutboxRow, Tables } from './schema';
@@ -19,7 +19,10 @@ export class Transaction {
   readonly messages: OutboxRow[] = [];
 
   private readonly unawaited: Promise<unknown>[] = [];
-  private readonly inserts = new Map<string, object[]>();
+  private readonly inserts = new Map<
+    string,
+    { table: string; columns: string[]; rows: object[] }
+  >();
   private failure: unknown;
   private ending = 'COMMIT';
 
@@ -31,11 +34,19 @@ export class Transaction {
     this.sendAhead({ sql: 'BEGIN', parameters: [] });
   }
 
-  /** Rows for one table travel in one statement. They must all have the same fields. */
-  insert<Table extends keyof Tables>(table: Table, row: Tables[Table]): void {
-    const rows = this.inserts.get(table);
-    if (rows) rows.push(row);
-    else this.inserts.set(table, [row]);
+  /**
+   * The statement names the row's own fields, so one with no column fails the transaction, and a
+   * column with no field gets its default. Rows of one shape travel together, in the order in which
+   * the shapes first came.
+   */
+  insert<Table extends keyof Tables>(table: Table, row: Insertable<Tables[Table]>): void {
+    const columns = Object.keys(row).filter(
+      (field) => row[field as keyof typeof row] !== undefined,
+    );
+    const shape = `${table} ${columns}`;
+    const pending = this.inserts.get(shape);
+    if (pending) pending.rows.push(row);
+    else this.inserts.set(shape, { table, columns, rows: [row] });
   }
 
   write(query: Compilable): void {
@@ -44,7 +55,7 @@ export class Transaction {
   }
 
   /** Free of the pool's time limits. Await it, since a statement sent behind it would time out. */
-  async writeAtLength(query: Compilable): Promise<void> {
+  async writeWithoutTimeout(query: Compilable): Promise<void> {
     this.flushInserts();
     await send(this.client, { sql: 'SET LOCAL statement_timeout = 0', parameters: [] });
     const { sql: text, parameters } = query.compile();
@@ -74,9 +85,10 @@ export class Transaction {
   }
 
   private flushInserts(): void {
-    for (const [table, rows] of this.inserts) {
+    for (const { table, columns, rows } of this.inserts.values()) {
+      const named = columns.map(pg.escapeIdentifier);
       this.sendAhead({
-        sql: `INSERT INTO ${table} SELECT * FROM json_populate_recordset(null::${table}, $1)`,
+        sql: `INSERT INTO ${table} (${named}) SELECT ${named} FROM json_populate_recordset(null::${table}, $1)`,
         parameters: [JSON.stringify(rows)],
       });
     }

@@ -4,10 +4,12 @@ import multipart from '@fastify/multipart';
 import { LIMITS, notFound } from '@roq/domain';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
+import type { z } from 'zod';
 import type { Services } from '../services';
 import { serveConsole } from './console';
 import { sendError } from './errors';
 import { serveOpenApi } from './openapi';
+import { serializerFor } from './serializer';
 
 /** Fastify with everything but the API's own routes. */
 export async function createApp(
@@ -27,8 +29,7 @@ export async function createApp(
   });
 
   app.setValidatorCompiler(validatorCompiler);
-  // Handlers are typed by their route, and the tests check each answer against its schema.
-  app.setSerializerCompiler(() => JSON.stringify);
+  app.setSerializerCompiler<z.ZodType>(({ schema }) => serializerFor(schema));
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => {
     throw notFound('route');

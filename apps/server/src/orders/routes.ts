@@ -1,17 +1,17 @@
 import { alreadyUpdated, routes, type Order, type Page } from '@roq/domain';
-import { changeOwnRecord, ownRecord } from '../customers/own-record';
+import { changeOwnRecord, ownRecord } from '../db/own-record';
 import { readPage, wholeList } from '../db/paging';
 import type { Endpoints } from '../http/endpoints';
 import { RevisionCache } from '../http/revision-cache';
 import type { Services } from '../services';
 import { customerOrderOf } from './customer-view';
 import { findByCode, findByNumber } from './find';
-import { OrderIntake } from './intake';
+import { orderIntake } from './place';
 import { cancelOrder, checkOut, moveOrder, orderInState, removeLine } from './progress';
 
 export function orderRoutes(api: Endpoints, { database }: Services): void {
   const { orders, customer } = routes;
-  const intake = new OrderIntake(database);
+  const intake = orderIntake(database);
   const boards = new RevisionCache();
 
   api.read(orders.list, (reader, { query: { cursor }, reply }) => {
@@ -25,7 +25,7 @@ export function orderRoutes(api: Endpoints, { database }: Services): void {
   );
   api.read(orders.scan, (reader, { body }) => findByCode(reader, body.code));
   api.on(orders.create, ({ caller, body, attempt }) =>
-    intake.place({ storeId: caller.store.id, request: body, attempt, staff: caller }),
+    intake.add(caller.store.id, { request: body, attempt, staff: caller }),
   );
   api.write(orders.transition, async (writer, { caller, params, body }) =>
     moveOrder(writer, await orderInState(writer, params.id, body.expectedState), body, caller),
@@ -43,9 +43,7 @@ export function orderRoutes(api: Endpoints, { database }: Services): void {
   );
 
   api.on(customer.placeOrder, async ({ caller, params, body, attempt }) =>
-    customerOrderOf(
-      await intake.place({ storeId: params.id, request: body, attempt, customer: caller }),
-    ),
+    customerOrderOf(await intake.add(params.id, { request: body, attempt, customer: caller })),
   );
   api.on(customer.order, async (call) => customerOrderOf(await ownRecord(database, 'order', call)));
   api.on(customer.cancelOrder, (call) =>

@@ -1,5 +1,5 @@
 import { alreadyUpdated, dayBounds, routes } from '@roq/domain';
-import { changeOwnRecord, ownRecord } from '../customers/own-record';
+import { changeOwnRecord, ownRecord } from '../db/own-record';
 import { readPage } from '../db/paging';
 import type { Endpoints } from '../http/endpoints';
 import type { Services } from '../services';

@@ -43,7 +43,7 @@ export async function calendarOf(reader: StoreReader): Promise<Calendar> {
 
 /** Why a service takes nothing now, or null if it does. A pause holds only customers' orders. */
 export function closureOf(
-  { store, now, at }: StoreReader,
+  { store, now, at }: Pick<StoreReader, 'store' | 'now' | 'at'>,
   calendar: Calendar,
   service: Service,
   by: 'customer' | 'staff',

@@ -83,7 +83,7 @@ export async function deleteStore(
   if (nameKey(typedName) !== nameKey(store.name)) {
     throw new Refusal('name_mismatch', "That is not the store's name, so nothing was deleted.");
   }
-  await transaction.writeAtLength(db.deleteFrom('stores').where('id', '=', store.id));
+  await transaction.writeWithoutTimeout(db.deleteFrom('stores').where('id', '=', store.id));
   for (const audience of ['staff', 'displays'] as const) {
     const code = audience === 'staff' ? SOCKET_CLOSE.noStore : SOCKET_CLOSE.unauthorized;
     transaction.notices.push({ kind: 'close', topic: `${audience}:${store.id}`, code });

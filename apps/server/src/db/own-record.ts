@@ -1,7 +1,8 @@
 import { notFound, type Records } from '@roq/domain';
-import type { Database } from '../db/database';
-import { RECORD_TABLES, type Customer } from '../db/schema';
-import type { StoreWriter } from '../db/store-writer';
+import type { Database } from './database';
+import { withFieldsOf } from './records';
+import { RECORD_TABLES, type Customer } from './schema';
+import type { StoreWriter } from './store-writer';
 
 type Owned = 'order' | 'ticket' | 'reservation';
 
@@ -16,13 +17,13 @@ export async function ownRecord<Type extends Owned>(
   type: Type,
   { caller, params }: OwnCall,
 ): Promise<Records[Type]> {
-  const record: unknown = await database.everyStore
+  const own = database.everyStore
     .selectFrom(RECORD_TABLES[type] as 'orders')
-    .selectAll()
     .where('id', '=', params.id)
-    .where('customerId', '=', caller.id)
-    .executeTakeFirstOrThrow(() => notFound(type));
-  return record as Records[Type];
+    .where('customerId', '=', caller.id);
+  return (await withFieldsOf(type, own).executeTakeFirstOrThrow(() =>
+    notFound(type),
+  )) as Records[Type];
 }
 
 /** Hands `work` the record as it stands under its store's lock. */
