@@ -16,6 +16,46 @@ const APPS = ['@roq/server', '@roq/merchant', '@roq/stand-in'];
 /** The app's folders, from the top down. Each may import only from its own and those below. */
 const APP_LAYERS = [['app'], ['components'], ['api'], ['sync'], ['state'], ['device']];
 
+/** The server's folders, from the bottom up. Each may import only from those before it. */
+const SERVER_ORDER = [
+  // Plumbing
+  'storage',
+  'backup',
+  'mail',
+  'db',
+  'services',
+  'http',
+  'realtime',
+  'outbox',
+  'push',
+  // Areas
+  'accounts',
+  'stores',
+  'staff',
+  'media',
+  'announcements',
+  'menu',
+  'sittings',
+  'bills',
+  'orders',
+  'kitchen',
+  'tables',
+  'queue',
+  'reservations',
+  // What spans several areas
+  'floor',
+  'checkout',
+  'store-setup',
+  'reports',
+  'history',
+  'customers',
+  'broadcast',
+  'jobs',
+  'areas',
+  'server',
+  'cli',
+];
+
 /** Forbids the source in `folder` the given packages, and whatever `more` matches. */
 function forbid(folder, packages, ...more) {
   const upward = { group: packages, message: 'Imports point one way: apps, client, domain.' };
@@ -39,6 +79,16 @@ const appLayers = APP_LAYERS.flatMap((folders, depth) => {
       message: `Imports point downward: ${APP_LAYERS.flat().join(', ')}.`,
     }),
   );
+});
+
+const serverOrder = ['*', ...SERVER_ORDER].map((folder) => {
+  // A folder that is not in the list can import from no other, and no other from it.
+  const place = Math.max(SERVER_ORDER.indexOf(folder), 0);
+  const [below, above] = [SERVER_ORDER.slice(0, place), SERVER_ORDER.slice(place + 1)];
+  return forbid(`apps/server/src/${folder}`, [...APPS, '@roq/client'], {
+    regex: `^(\\.\\./)+((?!(${below.join('|')})/)[\\w-]+/|(${above.join('|')})$)`,
+    message: 'Import only from the folders before this one in SERVER_ORDER, in eslint.config.js.',
+  });
 });
 
 export default defineConfig(
@@ -86,6 +136,7 @@ export default defineConfig(
   }),
   forbid('packages/client/src', APPS),
   forbid('apps/server/src', [...APPS, '@roq/client']),
+  serverOrder,
   forbid('apps/merchant/src', APPS),
   appLayers,
 );

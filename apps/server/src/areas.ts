@@ -15,7 +15,7 @@ import { reportRoutes } from './reports/routes';
 import { reservationRoutes } from './reservations/routes';
 import type { Services } from './services';
 import { staffRoutes } from './staff/routes';
-import { storeRoutes } from './stores/routes';
+import { storeRoutes } from './store-setup/routes';
 import { tableRoutes } from './tables/routes';
 
 const AREAS: ((api: Endpoints, services: Services) => void)[] = [

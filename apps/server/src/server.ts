@@ -1,6 +1,6 @@
 import type { AddressInfo } from 'node:net';
 import { pino, type Logger } from 'pino';
-import { Callers } from './accounts/callers';
+import { Callers } from './http/callers';
 import { addAreas } from './areas';
 import { systemClock, type Clock } from './clock';
 import { Database } from './db/database';
@@ -9,16 +9,14 @@ import { createApp } from './http/app';
 import { Endpoints } from './http/endpoints';
 import { createRateLimits } from './http/rate-limits';
 import { Scheduler } from './jobs/scheduler';
-import { createMailer, mailCarrier, type Mailer } from './mail/mailer';
-import { Courier } from './outbox/courier';
-import { asPush } from './outbox/enqueue';
+import { createMailer, type Mailer } from './mail/mailer';
 import { consoleDir } from './paths';
-import { LocalPushGateway } from './push/local-gateway';
-import { pushRelay } from './push/relay';
+import { Dispatch } from './push/dispatch';
+import type { LocalPushGateway } from './push/local-gateway';
 import { LineWatch } from './queue/line-watch';
-import { fanOut } from './realtime/fan-out';
+import { fanOut } from './broadcast/fan-out';
 import { Hub, TRY_AGAIN } from './realtime/hub';
-import type { Notice } from './realtime/notices';
+import type { Notice } from './db/notices';
 import { Peers } from './realtime/peers';
 import { serveSocket } from './realtime/socket';
 import type { Services } from './services';
@@ -77,28 +75,13 @@ export async function startServer(
         log,
       )
     : undefined;
-  const pushGateway = new LocalPushGateway(publish);
-  const carriers = [
-    mailCarrier(mailer),
-    ...(settings.pushRelay ? [pushRelay(services, settings.pushRelay)] : []),
-  ];
-  const couriers = carriers.map((carrier) => new Courier(services, carrier));
-  const scheduler = new Scheduler(services, couriers);
-
-  function publish(notices: Notice[]): void {
-    deliverHere(notices);
-    peers?.publish(notices);
-  }
+  const dispatch = new Dispatch(services);
+  const scheduler = new Scheduler(services, dispatch);
 
   function committed({ notices, messages }: Transaction): void {
-    publish(notices);
-    for (const row of messages.filter(({ medium }) => medium === 'push')) {
-      const except = row.exceptSessionId ? (`session:${row.exceptSessionId}` as const) : undefined;
-      void pushGateway.send(row.address, row.title, row.body, asPush(row), except);
-    }
-    for (const courier of couriers) {
-      if (messages.some(({ medium }) => medium === courier.carrier.medium)) void courier.wake();
-    }
+    deliverHere(notices);
+    peers?.publish(notices);
+    dispatch.committed(messages);
   }
 
   const app = await createApp(services, options.consoleDir ?? consoleDir);
@@ -131,5 +114,11 @@ export async function startServer(
 
   const host = ['0.0.0.0', '::'].includes(settings.host) ? '127.0.0.1' : settings.host;
   const url = `http://${host.includes(':') ? `[${host}]` : host}:${port}`;
-  return { url, services, pushGateway, runJobs: () => scheduler.runDue(), close };
+  return {
+    url,
+    services,
+    pushGateway: dispatch.localGateway,
+    runJobs: () => scheduler.runDue(),
+    close,
+  };
 }

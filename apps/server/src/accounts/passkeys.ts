@@ -13,7 +13,7 @@ import { newId } from '../db/ids';
 import type { Db } from '../db/schema';
 import type { Transaction } from '../db/transaction';
 import type { Services } from '../services';
-import type { AccountCaller } from './callers';
+import type { AccountCaller } from '../http/callers';
 
 const CHALLENGE_LASTS = 5 * MINUTE;
 const PASSKEYS_PER_ACCOUNT = 20;

@@ -3,7 +3,6 @@ import { wholeList } from '../db/paging';
 import type { Endpoints } from '../http/endpoints';
 import { asPush, pushTo } from '../outbox/enqueue';
 import type { Services } from '../services';
-import { describeAccount } from './me';
 import { addPasskey, beginRegistration, beginSignIn, verifyPasskey } from './passkeys';
 import { endSessions, registerDevice, startSession, writeAccount } from './sessions';
 import { mailSignInCode, redeemSignInCode } from './sign-in-codes';
@@ -28,7 +27,6 @@ export function accountRoutes(api: Endpoints, services: Services): void {
     );
     return {};
   });
-  api.on(auth.me, ({ caller }) => describeAccount(services, caller));
 
   api.on(passkeys.registerOptions, ({ caller }) => beginRegistration(services, caller));
   api.on(passkeys.register, (call) =>

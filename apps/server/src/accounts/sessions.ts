@@ -4,7 +4,7 @@ import { newId } from '../db/ids';
 import type { Transaction } from '../db/transaction';
 import { digest, newToken } from '../secrets';
 import type { Services } from '../services';
-import { unauthorized, type AccountCaller } from './callers';
+import { unauthorized, type AccountCaller } from '../http/callers';
 
 const TOKENS_PER_SESSION = 5;
 

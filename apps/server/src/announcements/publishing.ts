@@ -16,7 +16,7 @@ import { requireAsSeen } from '../db/expected';
 import type { StoreWriter } from '../db/store-writer';
 import { claimPhoto } from '../media/photos';
 import { pushToCustomer } from '../outbox/enqueue';
-import { fitPush } from '../push/fit';
+import { fitPush } from '../outbox/fit-push';
 import type { Services } from '../services';
 import { zoneNamed } from '../zones';
 

@@ -1,7 +1,7 @@
 import { DAY } from '@roq/domain';
 import type { Compilable, Insertable } from 'kysely';
 import pg from 'pg';
-import type { Notice } from '../realtime/notices';
+import type { Notice } from './notices';
 import { enterScope, kyselyOver, send, type Scope, type Statement } from './connection';
 import type { Db, OutboxRow, Tables } from './schema';
 

@@ -14,7 +14,7 @@ import {
 } from '@roq/domain';
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 import { z } from 'zod';
-import type { AccountCaller, Callers, DisplayCaller, MemberCaller } from '../accounts/callers';
+import type { AccountCaller, Callers, DisplayCaller, MemberCaller } from './callers';
 import { once, type Attempt } from '../db/idempotency';
 import { wholeList } from '../db/paging';
 import type { Customer, RowType } from '../db/schema';

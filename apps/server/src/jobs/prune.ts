@@ -1,6 +1,6 @@
 import { DAY, isoOf } from '@roq/domain';
 import { sql } from 'kysely';
-import { CUSTOMER_LASTS, SESSION_LASTS } from '../accounts/callers';
+import { CUSTOMER_LASTS, SESSION_LASTS } from '../http/callers';
 import type { Tables } from '../db/schema';
 import type { Services } from '../services';
 

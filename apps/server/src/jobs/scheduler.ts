@@ -3,7 +3,7 @@ import { sendStartedAnnouncements } from '../announcements/publishing';
 import { sweepPhotos } from '../media/photos';
 import { putDishesBackOnSale } from '../menu/dishes';
 import { remindOfNewOrders } from '../orders/reminders';
-import type { Courier } from '../outbox/courier';
+import type { Dispatch } from '../push/dispatch';
 import { expireOldTickets } from '../queue/calling';
 import type { Services } from '../services';
 import { prune } from './prune';
@@ -27,13 +27,13 @@ export class Scheduler {
 
   constructor(
     private readonly services: Services,
-    private readonly couriers: Courier[],
+    private readonly dispatch: Dispatch,
   ) {}
 
   start(): void {
     const tick = (): void => {
       // Not awaited: a slow mail server must not delay a reminder.
-      for (const courier of this.couriers) void courier.wake();
+      void this.dispatch.deliverDue();
       this.running ??= this.runJobs().finally(() => (this.running = undefined));
     };
     this.timer = setInterval(tick, TICK);
@@ -42,13 +42,13 @@ export class Scheduler {
 
   async runDue(): Promise<void> {
     await this.runJobs();
-    await Promise.all(this.couriers.map((courier) => courier.wake()));
+    await this.dispatch.deliverDue();
   }
 
   async stop(): Promise<void> {
     clearInterval(this.timer);
     await this.running;
-    await Promise.all(this.couriers.map((courier) => courier.stop()));
+    await this.dispatch.stop();
   }
 
   private async runJobs(): Promise<void> {

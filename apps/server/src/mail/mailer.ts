@@ -1,6 +1,4 @@
-import { MINUTE } from '@roq/domain';
 import { createTransport } from 'nodemailer';
-import { Rejected, type Carrier } from '../outbox/courier';
 import type { Settings } from '../settings';
 
 // Less than the app waits, so that it can show the cause.
@@ -39,22 +37,6 @@ export function createMailer({ smtpUrl, mailFrom }: Settings): Mailer {
     delivery: 'mail',
     async send({ to, subject, text }) {
       await transport.sendMail({ from: mailFrom, to: { name: '', address: to }, subject, text });
-    },
-  };
-}
-
-export function mailCarrier(mailer: Mailer): Carrier {
-  return {
-    medium: 'mail',
-    batchSize: 1,
-    lease: 2 * MINUTE,
-    async deliver(messages) {
-      for (const { address, title, body } of messages) {
-        await mailer.send({ to: address, subject: title, text: body }).catch((error) => {
-          const aboutThisMail = error.code === 'EENVELOPE' || error.code === 'EMESSAGE';
-          throw aboutThisMail ? new Rejected(error.message) : error;
-        });
-      }
     },
   };
 }

@@ -16,7 +16,7 @@ import {
   type OrderRequest,
   type Table,
 } from '@roq/domain';
-import type { MemberCaller } from '../accounts/callers';
+import type { MemberCaller } from '../http/callers';
 import type { Attempt } from '../db/idempotency';
 import type { Customer } from '../db/schema';
 import type { StoreReader } from '../db/store-reader';

@@ -13,7 +13,7 @@ import {
   type OrderLine,
   type OrderState,
 } from '@roq/domain';
-import type { MemberCaller } from '../accounts/callers';
+import type { MemberCaller } from '../http/callers';
 import { anyOf } from '../db/sql';
 import type { StoreReader } from '../db/store-reader';
 import type { Fields, StoreWriter } from '../db/store-writer';

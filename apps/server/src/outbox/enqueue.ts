@@ -2,11 +2,11 @@ import { DAY, HOUR, isoOf, MINUTE, type Push, type PushKind } from '@roq/domain'
 import { newId } from '../db/ids';
 import type { OutboxRow } from '../db/schema';
 import type { StoreWriter } from '../db/store-writer';
-import { fitPush } from '../push/fit';
-import type { Topic } from '../realtime/notices';
+import { fitPush } from './fit-push';
+import type { Topic } from '../db/notices';
 
 /** How long each kind of push is worth delivering. */
-const LIFETIMES: Record<PushKind, number> = {
+export const PUSH_LIFETIMES: Record<PushKind, number> = {
   new_order: 10 * MINUTE,
   order_reminder: MINUTE,
   staff_order: 10 * MINUTE,
@@ -19,6 +19,10 @@ const LIFETIMES: Record<PushKind, number> = {
   reservation: DAY,
   announcement: DAY,
 };
+
+export function isUrgent(kind: PushKind): boolean {
+  return kind !== 'announcement';
+}
 
 export interface PushDraft {
   title: string;
@@ -53,16 +57,19 @@ function enqueue(
 
 export function pushTo(writer: StoreWriter, address: Topic, draft: PushDraft): OutboxRow {
   const data = { storeId: writer.store.id, ...draft.data };
-  return enqueue(writer, LIFETIMES[data.kind], {
+  const row = enqueue(writer, PUSH_LIFETIMES[data.kind], {
     medium: 'push',
     address,
     exceptSessionId: draft.exceptSessionId ?? null,
     title: draft.title,
     body: fitPush(draft.title, draft.body),
     data,
-    urgent: data.kind !== 'announcement',
+    urgent: isUrgent(data.kind),
     dueAt: writer.relaysPushes ? writer.at : null,
   });
+  const except = draft.exceptSessionId ? (`session:${draft.exceptSessionId}` as const) : undefined;
+  writer.transaction.notices.push({ kind: 'push', topic: address, except, push: asPush(row) });
+  return row;
 }
 
 export function pushToStaff(writer: StoreWriter, draft: PushDraft): void {

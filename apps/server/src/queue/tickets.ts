@@ -9,7 +9,7 @@ import {
   type QueueTicket,
 } from '@roq/domain';
 import { sql } from 'kysely';
-import type { MemberCaller } from '../accounts/callers';
+import type { MemberCaller } from '../http/callers';
 import type { Customer } from '../db/schema';
 import type { StoreReader } from '../db/store-reader';
 import type { Fields, StoreWriter } from '../db/store-writer';

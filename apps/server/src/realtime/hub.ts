@@ -2,7 +2,7 @@ import type { Socket } from 'node:net';
 import type { CustomerEvent, DisplayEvent, LinkEvent, MerchantEvent } from '@roq/domain';
 import type { WebSocket } from 'ws';
 import { corkUntilNextTick } from '../cork';
-import type { Topic } from './notices';
+import type { Topic } from '../db/notices';
 
 // A device this far behind is cut off. It reconnects and refetches, so it loses nothing.
 const MOST_BUFFERED_BYTES = 8 * 1024 * 1024;

@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { postgresEngine } from '../storage/postgres';
-import type { Notice } from './notices';
+import type { Notice } from '../db/notices';
 
 const CHANNEL = 'roq_notices';
 // A payload must be under 8,000 bytes.

@@ -3,10 +3,10 @@ import websocket from '@fastify/websocket';
 import { Refusal, SOCKET_CLOSE, socketHelloSchema } from '@roq/domain';
 import type { FastifyInstance } from 'fastify';
 import type { WebSocket } from 'ws';
-import type { Callers } from '../accounts/callers';
+import type { Callers } from '../http/callers';
 import { isTokenOf } from '../secrets';
 import { TRY_AGAIN, type Hub } from './hub';
-import type { Topic } from './notices';
+import type { Topic } from '../db/notices';
 
 const HELLO_WITHIN = 10_000;
 const PING_EVERY = 30_000;

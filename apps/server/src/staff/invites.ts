@@ -1,5 +1,5 @@
 import { DAY, isoOf, LIMITS, notFound, Refusal, type Invite, type Member } from '@roq/domain';
-import type { AccountCaller } from '../accounts/callers';
+import type { AccountCaller } from '../http/callers';
 import type { StoreWriter } from '../db/store-writer';
 import type { Transaction } from '../db/transaction';
 import { mailTo } from '../outbox/enqueue';

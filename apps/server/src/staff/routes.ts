@@ -4,10 +4,13 @@ import { wholeList } from '../db/paging';
 import type { Endpoints } from '../http/endpoints';
 import type { Services } from '../services';
 import { acceptInvite, sendInvite } from './invites';
+import { describeAccount } from './me';
 import { changeMember, leaveStore, membersOf } from './members';
 
 export function staffRoutes(api: Endpoints, services: Services): void {
-  const { invites, members } = routes;
+  const { auth, invites, members } = routes;
+
+  api.on(auth.me, ({ caller }) => describeAccount(services, caller));
 
   api.list(invites.list, 'invite');
   api.write(invites.create, (writer, { body }) => sendInvite(services, writer, body.email));

@@ -1,5 +1,5 @@
 import { ORDER_STATE_LABELS, Refusal, type ResponseOf, type Routes } from '@roq/domain';
-import type { MemberCaller } from '../accounts/callers';
+import type { MemberCaller } from '../http/callers';
 import type { StoreWriter } from '../db/store-writer';
 import { archive } from '../orders/progress';
 import { billOfTicket } from '../queue/tickets';

@@ -1,7 +1,7 @@
 import { isoOf, narrow, storeSchema, type Me } from '@roq/domain';
 import type { Services } from '../services';
-import { selectMembers } from '../staff/members';
-import type { AccountCaller } from './callers';
+import { selectMembers } from './members';
+import type { AccountCaller } from '../http/callers';
 
 export async function describeAccount(
   { database, clock }: Services,

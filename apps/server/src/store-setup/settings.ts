@@ -10,7 +10,7 @@ import {
   type storeChangeSchema,
 } from '@roq/domain';
 import type { z } from 'zod';
-import type { AccountCaller } from '../accounts/callers';
+import type { AccountCaller } from '../http/callers';
 import { requireAsSeen } from '../db/expected';
 import { newId } from '../db/ids';
 import { anyOf, withoutUndefined } from '../db/sql';

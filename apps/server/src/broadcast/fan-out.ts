@@ -8,8 +8,8 @@ import {
 } from '@roq/domain';
 import { customerOrderOf } from '../orders/customer-view';
 import type { LineWatch } from '../queue/line-watch';
-import type { Hub } from './hub';
-import type { Notice } from './notices';
+import type { Hub } from '../realtime/hub';
+import type { Notice } from '../db/notices';
 
 const MENU_TYPES = ['menuItem', 'category', 'optionGroup'];
 const OWNER_TYPES = ['member', 'invite', 'display'];

@@ -13,7 +13,7 @@ import { writeAccount } from '../accounts/sessions';
 import type { Endpoints } from '../http/endpoints';
 import { newCode } from '../secrets';
 import type { Services } from '../services';
-import { statusOf } from './opening';
+import { statusOf } from '../stores/opening';
 import { changeStore, countShiftedBookings, createStore, deleteStore } from './settings';
 
 export function storeRoutes(api: Endpoints, services: Services): void {
