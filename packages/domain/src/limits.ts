@@ -3,6 +3,7 @@ export const LIMITS = {
   name: 120,
   note: 500,
   announcement: 5_000,
+  /** These two count whole units where nobody uses the minor one: see `maxPriceCents`. */
   priceCents: 10_000_000,
   spendCents: 1_000_000_000,
   qty: 99,

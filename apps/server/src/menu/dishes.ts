@@ -4,9 +4,11 @@ import {
   changeAvailability,
   isoOf,
   LIMITS,
+  maxPriceCents,
   nextOpeningDay,
   notFound,
   Refusal,
+  requireAmountWithin,
   type Availability,
   type MenuItem,
   type MenuItemChange,
@@ -33,11 +35,12 @@ export function saveDish(
   return writer.update('menuItem', dish, { ...changes, updatedAt: writer.at });
 }
 
-/** Ids in a body must be this store's own. */
-async function checkReferences(
+/** What a schema cannot know: the currency's limit, and that each id is this store's own. */
+async function checkAgainstStore(
   writer: StoreWriter,
-  { categoryId, optionGroupIds, photoUrl }: Partial<NewDish>,
+  { categoryId, optionGroupIds, photoUrl, priceCents }: Partial<NewDish>,
 ): Promise<void> {
+  requireAmountWithin('priceCents', priceCents, maxPriceCents(writer.store.currency));
   if (categoryId) await writer.find('category', categoryId);
   if (optionGroupIds?.length) {
     const groups = await writer
@@ -72,7 +75,7 @@ export async function addDish(
   availability = changeAvailability(ON_SALE, dish),
 ): Promise<MenuItem> {
   await writer.requireRoom('menuItem', LIMITS.dishes, 'dishes');
-  await checkReferences(writer, dish);
+  await checkAgainstStore(writer, dish);
   return writer.insert('menuItem', {
     description: '',
     photoUrl: null,
@@ -108,7 +111,7 @@ export async function changeDish(
   }
   const { expected, untilNextOpeningDay, onSale, stock, ...fields } = change;
   requireAsSeen(dish, expected);
-  await checkReferences(writer, fields);
+  await checkAgainstStore(writer, fields);
 
   if (fields.categoryId && fields.categoryId !== dish.categoryId) {
     fields.sort ??= await endOfCategory(writer, fields.categoryId);

@@ -1,9 +1,11 @@
 import {
   alreadyUpdated,
   LIMITS,
+  maxPriceCents,
   newOptionGroupSchema,
   notFound,
   Refusal,
+  requireAmountWithin,
   type OptionChoice,
   type OptionGroup,
   type optionGroupChangeSchema,
@@ -11,6 +13,7 @@ import {
 import { sql, type SqlBool } from 'kysely';
 import type { z } from 'zod';
 import { newId } from '../db/ids';
+import { requireFreeName } from '../db/names';
 import type { StoreWriter } from '../db/store-writer';
 import { saveDish } from './dishes';
 
@@ -32,8 +35,21 @@ function identified(choices: NewGroup['choices'], existing: OptionChoice[]): Opt
   });
 }
 
+async function checkAgainstStore(
+  writer: StoreWriter,
+  { name, choices }: NewGroup,
+  ownId?: string,
+): Promise<void> {
+  const most = maxPriceCents(writer.store.currency);
+  choices.forEach(({ priceCents }, index) =>
+    requireAmountWithin(`choices.${index}.priceCents`, priceCents, most),
+  );
+  requireFreeName(await writer.from('optionGroup').select(['id', 'name']).execute(), name, ownId);
+}
+
 export async function addOptionGroup(writer: StoreWriter, group: NewGroup): Promise<OptionGroup> {
   await writer.requireRoom('optionGroup', LIMITS.optionGroups, 'option groups');
+  await checkAgainstStore(writer, group);
   return writer.insert('optionGroup', { ...group, choices: identified(group.choices, []) });
 }
 
@@ -49,6 +65,7 @@ export async function changeOptionGroup(
   const { data, error } = newOptionGroupSchema.safeParse({ ...group, ...change, choices });
   if (error)
     throw new Refusal('invalid_request', error.issues.map(({ message }) => message).join(' '));
+  await checkAgainstStore(writer, data, id);
   return writer.update('optionGroup', group, { ...data, choices });
 }
 

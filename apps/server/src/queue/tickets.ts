@@ -4,7 +4,9 @@ import {
   estimateWaitMinutes,
   localTime,
   parseCode,
+  maxSpendCents,
   Refusal,
+  requireAmountWithin,
   waitingLine,
   type QueueTicket,
 } from '@roq/domain';
@@ -111,6 +113,7 @@ export async function recordSpend(
   }: { spendCents: number | null; expectedSpendCents: number | null },
   { member, user }: MemberCaller,
 ): Promise<QueueTicket> {
+  requireAmountWithin('spendCents', spendCents, maxSpendCents(writer.store.currency));
   const ticket = await writer.find('ticket', id);
   if (ticket.state !== 'served')
     throw new Refusal('not_served', 'Spend is recorded once a party is served.');

@@ -1,4 +1,4 @@
-import { countOf, formatAmount, LIMITS, Refusal, sameAmountIn } from '@roq/domain';
+import { countOf, formatAmount, maxPriceCents, Refusal, sameAmountIn } from '@roq/domain';
 import type { StoreReader } from '../db/store-reader';
 import type { StoreWriter } from '../db/store-writer';
 import { saveDish } from '../menu/dishes';
@@ -25,7 +25,7 @@ export async function reprice(writer: StoreWriter, currency: string): Promise<vo
   const [dishes, groups] = await Promise.all([writer.all('menuItem'), writer.all('optionGroup')]);
 
   const [misfit, ...others] = [...dishes, ...groups.flatMap(({ choices }) => choices)].filter(
-    (each) => !Number.isInteger(priceOf(each)) || priceOf(each) > LIMITS.priceCents,
+    (each) => !Number.isInteger(priceOf(each)) || priceOf(each) > maxPriceCents(currency),
   );
   if (misfit) {
     const more = others.length > 0 ? `, and ${countOf(others.length, 'other')} like it` : '';

@@ -1,5 +1,5 @@
 // The owner's list of tables.
-import { LIMITS, nameKey, Refusal, tableLabel, type Table } from '@roq/domain';
+import { LIMITS, Refusal, tableKey, tableLabel, type Table } from '@roq/domain';
 import { requireFreeName } from '../db/names';
 import { requireWithin } from '../db/limits';
 import type { StoreWriter } from '../db/store-writer';
@@ -9,16 +9,16 @@ import { billAt, roundsAt } from './seating';
 /** Passes over the names that exist, so that a range can be extended. */
 export async function addTables(writer: StoreWriter, names: string[]): Promise<Table[]> {
   const existing = await writer.all('table');
-  const taken = new Set(existing.map(({ name }) => nameKey(name)));
-  const fresh = names.filter((name) => !taken.has(nameKey(name)));
-  if (fresh.length === 0) requireFreeName(existing, names[0] ?? '');
+  const taken = new Set(existing.map(({ name }) => tableKey(name)));
+  const fresh = names.filter((name) => !taken.has(tableKey(name)));
+  if (fresh.length === 0) requireFreeName(existing, names[0] ?? '', undefined, tableKey);
   requireWithin(existing.length + fresh.length, LIMITS.tables, 'tables');
   return fresh.map((name) => writer.insert('table', { name, code: newCode(), party: null }));
 }
 
 export async function renameTable(writer: StoreWriter, id: string, name: string): Promise<Table> {
   const table = await writer.find('table', id);
-  requireFreeName(await writer.all('table'), name, id);
+  requireFreeName(await writer.all('table'), name, id, tableKey);
   for (const order of await roundsAt(writer, id)) writer.update('order', order, { table: name });
   return writer.update('table', table, { name });
 }

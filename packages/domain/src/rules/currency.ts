@@ -17,6 +17,18 @@ const DIGITS = new Map(
   ),
 );
 
+/** Their minor unit is stored, as the standard has it, but no price is written in it. */
+const IN_WHOLE_UNITS = new Set(
+  `AFN ALL AMD ARS CDF COP CRC GYD HUF IDR IQD IRR KHR KPW LAK LBP MGA MMK MNT PKR SOS SYP TWD TZS
+  UZS YER`.split(/\s+/),
+);
+
+/** Their users write decimals only with a point, so a comma before three digits marks thousands. */
+const WITH_DECIMAL_POINT = new Set(
+  `AED AUD BDT CAD CNY DOP EGP ETB GBP GHS GTQ HKD HNL ILS INR JMD KES LKR MXN MYR NGN NPR NZD PHP
+  QAR SAR SGD THB USD`.split(/\s+/),
+);
+
 /** The first sign is the one shown; the others are accepted when typed. */
 const SIGNS: Record<string, string[]> = {
   ARS: ['$'],
@@ -68,6 +80,21 @@ export const CURRENCIES: string[] = [...DIGITS.keys()].sort();
 /** How many decimals the currency's minor unit has. */
 export function currencyDigits(currency: string): number {
   return DIGITS.get(currency) ?? 2;
+}
+
+/** How many decimals people write: none where nobody uses the minor unit. */
+export function shownDigits(currency: string): number {
+  return IN_WHOLE_UNITS.has(currency) ? 0 : currencyDigits(currency);
+}
+
+/** The smallest amount that people write, in minor units: 1 for USD, and 100 for IDR. */
+export function smallestShownCents(currency: string): number {
+  return 10 ** (currencyDigits(currency) - shownDigits(currency));
+}
+
+/** Whether `mark` in an amount such as "1,200" can only separate thousands. */
+export function marksThousands(mark: string, currency: string): boolean {
+  return shownDigits(currency) === 0 || (mark === ',' && WITH_DECIMAL_POINT.has(currency));
 }
 
 export function currencySign(currency: string): string {

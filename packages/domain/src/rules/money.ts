@@ -1,5 +1,13 @@
+import { Refusal } from '../errors';
 import { LIMITS } from '../limits';
-import { currencyDigits, currencyMarks, currencySign } from './currency';
+import {
+  currencyDigits,
+  currencyMarks,
+  currencySign,
+  marksThousands,
+  shownDigits,
+  smallestShownCents,
+} from './currency';
 import { plainText } from './text';
 
 /** `cents` is null when nothing was typed, which differs from 0. */
@@ -8,8 +16,31 @@ export type ParsedMoney = { ok: true; cents: number | null } | { ok: false; mess
 // Thousands in threes, or India's lakhs, with one separator throughout.
 const GROUPED = /^[1-9]\d{0,2}([., '])\d{3}(\1\d{3})*$|^[1-9]\d?(,\d{2})+,\d{3}$/;
 
+export function maxPriceCents(currency: string): number {
+  return LIMITS.priceCents * smallestShownCents(currency);
+}
+
+export function maxSpendCents(currency: string): number {
+  return LIMITS.spendCents * smallestShownCents(currency);
+}
+
+/** A schema does not know the store's currency, so it allows the most that any currency does. */
+export function requireAmountWithin(
+  field: string,
+  cents: number | null | undefined,
+  most: number,
+): void {
+  if ((cents ?? 0) <= most) return;
+  const message = `Enter a whole number from 0 to ${most}.`;
+  throw new Refusal('invalid_request', `${field}: ${message}`, {
+    issues: [{ path: field, message }],
+  });
+}
+
 /** The amount as an input or a spreadsheet cell holds it: "1234.50". */
 export function amountText(cents: number, currency: string): string {
+  const unit = smallestShownCents(currency);
+  if (unit > 1 && cents % unit === 0) return String(cents / unit);
   const digits = currencyDigits(currency);
   const padded = String(Math.abs(cents)).padStart(digits + 1, '0');
   const unsigned = digits ? `${padded.slice(0, -digits)}.${padded.slice(-digits)}` : padded;
@@ -34,7 +65,7 @@ export function formatMoney(cents: number, currency: string): string {
 export function parseMoney(
   typed: string,
   currency: string,
-  maxCents: number = LIMITS.spendCents,
+  maxCents: number = maxSpendCents(currency),
 ): ParsedMoney {
   const text = plainText(typed);
   if (text === '') return { ok: true, cents: null };
@@ -42,16 +73,21 @@ export function parseMoney(
   const number = withoutCurrency(text.replace(/^\+\s*(?=\S)/, ''), currency)
     .replace(/[\u066b。]/g, '.')
     .replace(/[\u066c’]/g, "'")
-    .replace(/\s+/g, ' ');
+    .replace(/\s+/g, ' ')
+    // As menus write a round amount: "12,-" and "25k".
+    .replace(/(\d[.,]) ?[-–—]{1,2}$/, (_, whole: string) => `${whole}0`)
+    .replace(/^(\d+) ?k$/, (all, thousands: string) =>
+      shownDigits(currency) === 0 ? `${thousands}000` : all,
+    );
   if (/^[-−–(]/.test(number)) return refuse('An amount cannot be negative.');
   const digits = currencyDigits(currency);
-  const example = amountText(digits ? 125 * 10 ** (digits - 1) : 980, currency);
+  const example = shownDigits(currency) ? amountText(125 * 10 ** (digits - 1), currency) : '980';
   const unreadable = refuse(`That is not an amount in ${currency}. Type it like ${example}.`);
   if (!/^[\d., ']+$/.test(number) || !/\d/.test(number)) return unreadable;
 
   const [, head, mark, tail] = /^([1-9]\d{0,2})([.,])(\d{3})$/.exec(number) ?? [];
-  const threeDecimals = digits === 3 && mark === '.';
-  if (mark && digits > 0 && !threeDecimals) {
+  const threeDecimals = shownDigits(currency) === 3 && mark === '.';
+  if (mark && !marksThousands(mark, currency) && !threeDecimals) {
     const asDecimals = `${head}.${tail?.slice(0, digits)}`;
     return refuse(`${number} can be read two ways. Type ${head}${tail} or ${asDecimals}.`);
   }

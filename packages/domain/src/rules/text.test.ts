@@ -47,3 +47,16 @@ test('a count is whole digits in any script', () => {
     null,
   ]);
 });
+
+test.each([
+  ['dau hu', 'Đậu hũ'],
+  ['smorrebrod', 'Smørrebrød'],
+  ['weisswurst', 'Weißwurst'],
+  ['golabki', 'Gołąbki'],
+  ["chef's", 'Chef’s'],
+  ['chefs', 'Chef’s'],
+  ['らーめん', 'ラーメン'],
+  ['ｷﾞｮｳｻﾞ', 'ぎょうざ'],
+])('searching %j finds %s', (query, dish) => {
+  expect([matchesSearch(query, dish), matchesSearch(query, 'Tea')]).toEqual([true, false]);
+});

@@ -23,12 +23,31 @@ export function nameKey(name: string): string {
   return plainText(name).toLowerCase().replace(/\s+/g, ' ');
 }
 
-/** As `nameKey`, and without Latin accents, so that "creme" finds "Crème". */
+/** The Latin letters that Unicode does not take apart into a plain letter and an accent. */
+const PLAIN_LETTERS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  ð: 'd',
+  ø: 'o',
+  þ: 'th',
+  đ: 'd',
+  ħ: 'h',
+  ı: 'i',
+  ł: 'l',
+  œ: 'oe',
+};
+const KATAKANA_FROM_HIRAGANA = 0x60;
+
+/** As `nameKey`, and without accents, apostrophes or katakana, so that "creme" finds "Crème". */
 export function searchKey(text: string): string {
-  return nameKey(text)
+  return nameKey(text.replace(/['‘’ʼʻ`´]/g, ''))
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
-    .normalize('NFC');
+    .normalize('NFC')
+    .replace(/[ß-œ]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
+    .replace(/[ァ-ヶ]/g, (kana) =>
+      String.fromCharCode(kana.charCodeAt(0) - KATAKANA_FROM_HIRAGANA),
+    );
 }
 
 /** Whether every word of the query occurs in one of the fields. */
@@ -54,8 +73,18 @@ export function tableLabel(name: string): string {
   return /^[a-z]?\d+[a-z]?$/i.test(name) ? `Table ${name}` : name;
 }
 
-/** Two tables or categories whose names differ only in case or spacing would be mistaken. */
-export function whyNameIsTaken(name: string, others: { name: string }[]): string | undefined {
-  const taken = others.find((other) => nameKey(other.name) === nameKey(name));
+/** Equal for tables that would be labelled alike, such as "1" and "Table 1". */
+export function tableKey(name: string): string {
+  return nameKey(tableLabel(plainText(name)));
+}
+
+/** Two records whose names differ only in case or spacing would be mistaken for each other. */
+export function whyNameIsTaken(
+  name: string,
+  others: { name: string }[],
+  keyOf = nameKey,
+): string | undefined {
+  const key = keyOf(name);
+  const taken = others.find((other) => keyOf(other.name) === key);
   return taken && `There is already one named ${taken.name}.`;
 }

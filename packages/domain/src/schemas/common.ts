@@ -42,7 +42,16 @@ export function wholeNumber(min: number, max: number): z.ZodInt {
   return z.int(message).min(min, message).max(max, message);
 }
 
-export const priceCents = wholeNumber(0, LIMITS.priceCents);
+/** The store's own limit depends on its currency, and is checked with `requireAmountWithin`. */
+function amountUpTo(limit: number): z.ZodInt {
+  const mostMinorUnitsInOne = 1_000;
+  return wholeNumber(0, limit * mostMinorUnitsInOne).describe(
+    `At most ${limit} minor units, or as many whole units where nobody uses the minor one.`,
+  );
+}
+
+export const priceCents = amountUpTo(LIMITS.priceCents);
+export const spentCents = amountUpTo(LIMITS.spendCents);
 export const totalCents = z.int().min(0);
 export const partySize = wholeNumber(1, LIMITS.guestsPerParty);
 export const sort = wholeNumber(0, 1_000_000);

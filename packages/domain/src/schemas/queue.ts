@@ -1,11 +1,10 @@
 import { z } from 'zod';
-import { LIMITS } from '../limits';
-import { date, id, instant, name, partySize, storeRecord, wholeNumber } from './common';
+import { date, id, instant, name, partySize, spentCents, storeRecord } from './common';
 
 export const ticketStateSchema = z.enum(['waiting', 'called', 'served', 'skipped']);
 export type TicketState = z.infer<typeof ticketStateSchema>;
 
-const spendCents = wholeNumber(0, LIMITS.spendCents).nullable();
+const spendCents = spentCents.nullable();
 
 export const queueTicketSchema = storeRecord
   .extend({

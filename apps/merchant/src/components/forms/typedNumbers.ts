@@ -1,11 +1,11 @@
 // Form fields that hold text as it was typed, and yield the number that the API takes.
-import { LIMITS, parseCount, parseMoney } from '@roq/domain';
+import { LIMITS, maxPriceCents, parseCount, parseMoney } from '@roq/domain';
 import { z } from 'zod';
 
 /** `whenEmpty` stands in for an empty field; without it, an empty field is an error. */
 export function typedPrice(currency: string, whenEmpty?: number): z.ZodType<number, string> {
   return z.string().transform((typed, context) => {
-    const parsed = parseMoney(typed, currency, LIMITS.priceCents);
+    const parsed = parseMoney(typed, currency, maxPriceCents(currency));
     const cents = parsed.ok ? (parsed.cents ?? whenEmpty) : undefined;
     if (cents === undefined) context.addIssue(parsed.ok ? 'Enter a price.' : parsed.message);
     return cents ?? z.NEVER;

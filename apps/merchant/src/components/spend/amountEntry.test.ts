@@ -40,3 +40,9 @@ test('erasing a zero leaves nothing, which is not recorded', () => {
 test('keys carry on from a pasted amount', () => {
   expect(press('EUR', ['5', '9'], { text: '€ 1.234,5', offered: false })).toBe('€ 1.234,55');
 });
+
+test('rupiah are typed in thousands', () => {
+  expect(keyRows('IDR').at(-1)).toEqual(['000', '0', ERASE]);
+  expect(press('IDR', ['2', '5', '000', '000'])).toBe('25000000');
+  expect(entryOf(2_500_000, 'IDR').text).toBe('25000');
+});

@@ -1,6 +1,6 @@
 // What the keypad does to the typed amount. The text stays text, so that keys, a hardware
 // keyboard and a paste all go through `parseMoney`, and none of them can mean something else.
-import { amountText, currencyDigits, parseMoney } from '@roq/domain';
+import { amountText, currencyDigits, parseMoney, shownDigits } from '@roq/domain';
 
 export const ERASE = 'erase';
 
@@ -15,13 +15,18 @@ export function entryOf(cents: number | null, currency: string): AmountEntry {
   return { text: amountText(cents, currency), offered: true };
 }
 
-/** A currency with no decimals gets a double zero where the point would be. */
+/** A currency that shows no decimals gets zeros where the point would be. */
+function pointKey(currency: string): string {
+  if (shownDigits(currency) > 0) return '.';
+  return currencyDigits(currency) > 0 ? '000' : '00';
+}
+
 export function keyRows(currency: string): string[][] {
   return [
     ['1', '2', '3'],
     ['4', '5', '6'],
     ['7', '8', '9'],
-    [currencyDigits(currency) > 0 ? '.' : '00', '0', ERASE],
+    [pointKey(currency), '0', ERASE],
   ];
 }
 

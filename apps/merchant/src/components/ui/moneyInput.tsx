@@ -1,4 +1,4 @@
-import { currencyDigits, currencySign } from '@roq/domain';
+import { currencySign, shownDigits } from '@roq/domain';
 import { Text } from './Text';
 import type { TextFieldProps } from './TextField';
 
@@ -6,7 +6,7 @@ import type { TextFieldProps } from './TextField';
 export function moneyInput(currency: string): Partial<TextFieldProps> {
   return {
     mono: true,
-    inputMode: currencyDigits(currency) > 0 ? 'decimal' : 'numeric',
+    inputMode: shownDigits(currency) > 0 ? 'decimal' : 'numeric',
     selectTextOnFocus: true,
     leading: (
       <Text variant="number" tone="quiet">
