@@ -8,6 +8,7 @@ export * from './rules/announcements';
 export * from './rules/cart';
 export * from './rules/codes';
 export * from './rules/currency';
+export * from './rules/edits';
 export * from './rules/hours';
 export * from './rules/menu';
 export * from './rules/money';

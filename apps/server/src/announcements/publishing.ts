@@ -12,7 +12,6 @@ import {
 } from '@roq/domain';
 import { sql, type SqlBool } from 'kysely';
 import type { z } from 'zod';
-import { requireAsSeen } from '../db/expected';
 import type { StoreWriter } from '../db/store-writer';
 import { claimPhoto } from '../media/photos';
 import { pushToCustomer } from '../outbox/enqueue';
@@ -72,10 +71,9 @@ export async function addAnnouncement(
 export async function changeAnnouncement(
   writer: StoreWriter,
   id: string,
-  { expected, ...change }: z.infer<typeof announcementChangeSchema>,
+  change: z.infer<typeof announcementChangeSchema>,
 ): Promise<Announcement> {
   const announcement = await writer.find('announcement', id);
-  requireAsSeen(announcement, expected);
   await check(writer, { ...announcement, ...change });
   return sendIfOwed(writer, writer.update('announcement', announcement, change));
 }

@@ -7,6 +7,8 @@ import type { Transaction } from './transaction';
 export interface Attempt {
   keyHash: string;
   bodyHash: string;
+  /** Not for a customer, whose view of a record is narrower than what may be kept. */
+  maySeeKeptAnswer?: boolean;
 }
 
 export type KeptAnswer = Tables['idempotency_keys'];
@@ -24,7 +26,12 @@ export async function keptAnswers(db: Db, attempts: Attempt[]): Promise<Map<stri
 
 export function replay<Answer>(kept: KeptAnswer, attempt: Attempt): Answer {
   if (kept.bodyHash === attempt.bodyHash) return kept.response as Answer;
-  throw new Refusal('idempotency_mismatch', 'This Idempotency-Key was used with another request.');
+  const details = attempt.maySeeKeptAnswer ? { first: kept.response } : undefined;
+  throw new Refusal(
+    'idempotency_mismatch',
+    'This Idempotency-Key was used with another request.',
+    details,
+  );
 }
 
 interface Keeper<Answer> {
@@ -36,11 +43,11 @@ interface Keeper<Answer> {
 
 export function keep<Answer>(
   { transaction, storeId: owner, at }: Keeper<Answer>,
-  attempt: Attempt,
+  { keyHash, bodyHash }: Attempt,
   response: Answer,
 ): KeptAnswer {
   const storeId = typeof owner === 'function' ? owner(response) : owner;
-  const kept = { storeId, response, createdAt: at, ...attempt };
+  const kept = { storeId, response, createdAt: at, keyHash, bodyHash };
   transaction.insert('idempotency_keys', kept);
   return kept;
 }

@@ -1,5 +1,6 @@
 import { notFound, type Records } from '@roq/domain';
 import type { Database } from './database';
+import { once, type Attempt } from './idempotency';
 import { withFieldsOf } from './records';
 import { RECORD_TABLES, type Customer } from './schema';
 import type { StoreWriter } from './store-writer';
@@ -9,6 +10,7 @@ type Owned = 'order' | 'ticket' | 'reservation';
 interface OwnCall {
   caller: Customer;
   params: { id: string };
+  attempt?: Attempt;
 }
 
 /** Another customer's record is as unknown as one that does not exist. */
@@ -34,5 +36,9 @@ export async function changeOwnRecord<Type extends Owned, Result>(
   work: (writer: StoreWriter, record: Records[Type]) => Result | Promise<Result>,
 ): Promise<Result> {
   const { id, storeId } = await ownRecord(database, type, call);
-  return database.writeStore(storeId, async (writer) => work(writer, await writer.find(type, id)));
+  return database.writeStore(storeId, (writer) =>
+    once({ transaction: writer.transaction, storeId, at: writer.at }, call.attempt, async () =>
+      work(writer, await writer.find(type, id)),
+    ),
+  );
 }

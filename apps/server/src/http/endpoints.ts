@@ -2,9 +2,11 @@
 // safely all come from the route, so no handler can forget them.
 import {
   errorBodySchema,
+  honoursIdempotencyKey,
   mayCall,
   notFound,
   Refusal,
+  requestBodyOf,
   type Access,
   type Page,
   type ParsedOf,
@@ -23,6 +25,7 @@ import type { StoreWriter } from '../db/store-writer';
 import { digest } from '../secrets';
 import type { Services } from '../services';
 import { bearerToken } from './bearer';
+import { requireAsSeen, subjectAt, type SubjectFinder } from './expected';
 import type { RateLimits } from './rate-limits';
 
 interface CallerByAccess {
@@ -37,7 +40,7 @@ type Caller = CallerByAccess[Access];
 
 export type Call<R extends Route> = ParsedOf<R> & {
   caller: CallerByAccess[R['access']];
-  /** Set when an idempotent route was given a key. */
+  /** Set when a signed-in POST was given a key. */
   attempt: Attempt | undefined;
   request: FastifyRequest;
   reply: FastifyReply;
@@ -60,6 +63,11 @@ export class Endpoints {
   ) {}
 
   on<R extends Route>(route: R, handle: (call: Call<R>) => Answer<R>): void {
+    if (route.method === 'PATCH') throw new Error(`Bind PATCH ${route.path} with api.write.`);
+    this.bind(route, handle);
+  }
+
+  private bind<R extends Route>(route: R, handle: (call: Call<R>) => Answer<R>): void {
     this.app.route({
       method: route.method,
       url: route.path,
@@ -106,13 +114,23 @@ export class Endpoints {
     });
   }
 
-  /** A member's change to their own store, in one transaction. */
+  /**
+   * A member's change to their own store, in one transaction. A PATCH's `expected` is checked here,
+   * against what its path names unless `findSubject` is given, and the handler never sees it.
+   */
   write<R extends MemberRoute>(
     route: R,
     handle: (writer: StoreWriter, call: Call<R>) => Answer<R>,
+    findSubject?: SubjectFinder<z.output<R['params']>>,
   ): void {
-    this.on(route, (call) =>
-      this.writeOnce(call.caller.store.id, call.attempt, (writer) => handle(writer, call)),
+    const find = route.method === 'PATCH' && (findSubject ?? subjectAt(route.path));
+    this.bind(route, (call) =>
+      this.writeOnce(call.caller.store.id, call.attempt, async (writer) => {
+        if (!find) return handle(writer, call);
+        const { expected, ...body } = call.request.body as { expected?: object };
+        if (expected) requireAsSeen(await find(writer, call.request.params as never), expected);
+        return handle(writer, { ...call, body });
+      }),
     );
   }
 
@@ -147,12 +165,13 @@ export class Endpoints {
 
 function attemptOf(route: Route, request: FastifyRequest, caller: Caller): Attempt | undefined {
   const key = request.headers['idempotency-key'];
-  if (!route.idempotent || !key || !caller) return undefined;
+  if (!honoursIdempotencyKey(route) || !key || !caller) return undefined;
   // The member, where there is one: an account that joins another store starts afresh.
   const who = 'store' in caller ? caller.member.id : 'user' in caller ? caller.user.id : caller.id;
   return {
     keyHash: digest(JSON.stringify([who, route.path, request.params, key])),
     bodyHash: digest(route.body ? JSON.stringify(request.body) : ''),
+    maySeeKeptAnswer: route.access !== 'customer',
   };
 }
 
@@ -167,8 +186,8 @@ function schemaOf(route: Route): FastifySchema {
     ...{ 'x-access': route.access },
     ...(route.params && { params: route.params }),
     ...(route.query && { querystring: route.query }),
-    ...(route.body && { body: route.body }),
-    ...(route.idempotent && { headers: keyHeader }),
+    ...(route.body && { body: requestBodyOf(route) }),
+    ...(honoursIdempotencyKey(route) && { headers: keyHeader }),
     ...(route.upload && { consumes: ['multipart/form-data'] }),
     response: { [route.creates ? 201 : 200]: success, default: errorBodySchema },
   };

@@ -10,7 +10,6 @@ import {
   type MenuItem,
   type NewCategory,
 } from '@roq/domain';
-import { requireAsSeen } from '../db/expected';
 import { requireWithin } from '../db/limits';
 import { requireFreeName } from '../db/names';
 import type { StoreReader } from '../db/store-reader';
@@ -48,10 +47,9 @@ export async function addCategory(
 export async function changeCategory(
   writer: StoreWriter,
   id: string,
-  { expected, ...change }: CategoryChange,
+  change: CategoryChange,
 ): Promise<Category> {
   const category = await writer.find('category', id);
-  requireAsSeen(category, expected);
   const others = (await writer.all('category')).filter((other) => other.id !== id);
   if (change.name) requireFreeName(others, change.name);
   const station = change.station && spelledAsKnown(change.station, others);

@@ -17,7 +17,6 @@ import {
 } from '@roq/domain';
 import { sql } from 'kysely';
 import type { z } from 'zod';
-import { requireAsSeen } from '../db/expected';
 import { anyOf } from '../db/sql';
 import type { StoreReader } from '../db/store-reader';
 import type { Fields, StoreWriter } from '../db/store-writer';
@@ -109,8 +108,7 @@ export async function changeDish(
       'Staff can only take a dish off sale, put it back, or count it.',
     );
   }
-  const { expected, untilNextOpeningDay, onSale, stock, ...fields } = change;
-  requireAsSeen(dish, expected);
+  const { untilNextOpeningDay, onSale, stock, ...fields } = change;
   await checkAgainstStore(writer, fields);
 
   if (fields.categoryId && fields.categoryId !== dish.categoryId) {

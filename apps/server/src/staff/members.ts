@@ -36,6 +36,12 @@ export function membersOf({ db, store }: StoreReader): Promise<Member[]> {
   return selectMembers(db).where('storeId', '=', store.id).orderBy('members.id').execute();
 }
 
+export function memberIn(members: Member[], id: string): Member {
+  const member = members.find((each) => each.id === id);
+  if (!member) throw notFound('member');
+  return member;
+}
+
 /** Call it under the account's lock, in a transaction that sees every store. */
 export async function addMember(writer: StoreWriter, userId: string, role: Role): Promise<Member> {
   const membership = selectMembers(writer.db).where('members.userId', '=', userId);
@@ -61,8 +67,7 @@ async function saveMember(
   change: MemberChange,
 ): Promise<{ member: Member; changed: Member }> {
   const members = await membersOf(writer);
-  const member = members.find((each) => each.id === id);
-  if (!member) throw notFound('member');
+  const member = memberIn(members, id);
   const changes = {
     role: change.role ?? member.role,
     active: change.active ?? true,

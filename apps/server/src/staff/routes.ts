@@ -5,7 +5,7 @@ import type { Endpoints } from '../http/endpoints';
 import type { Services } from '../services';
 import { acceptInvite, sendInvite } from './invites';
 import { describeAccount } from './me';
-import { changeMember, leaveStore, membersOf } from './members';
+import { changeMember, leaveStore, memberIn, membersOf } from './members';
 
 export function staffRoutes(api: Endpoints, services: Services): void {
   const { auth, invites, members } = routes;
@@ -33,7 +33,11 @@ export function staffRoutes(api: Endpoints, services: Services): void {
   }
 
   api.read(members.list, async (reader) => wholeList(await membersOf(reader)));
-  api.write(members.update, (writer, { params, body }) => changeMember(writer, params.id, body));
+  api.write(
+    members.update,
+    (writer, { params, body }) => changeMember(writer, params.id, body),
+    async (reader, { id }) => ({ record: memberIn(await membersOf(reader), id) }),
+  );
   api.write(members.leave, (writer, { caller }) => leaveStore(writer, caller.member.id));
   api.write(members.remove, (writer, { params }) =>
     changeMember(writer, params.id, { active: false }),

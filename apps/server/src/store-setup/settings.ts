@@ -11,7 +11,6 @@ import {
 } from '@roq/domain';
 import type { z } from 'zod';
 import type { AccountCaller } from '../http/callers';
-import { requireAsSeen } from '../db/expected';
 import { newId } from '../db/ids';
 import { anyOf, withoutUndefined } from '../db/sql';
 import type { StoreReader } from '../db/store-reader';
@@ -49,10 +48,9 @@ export async function createStore(
 
 export async function changeStore(
   writer: StoreWriter,
-  { services, timeZone, expected, ...changes }: z.infer<typeof storeChangeSchema>,
+  { services, timeZone, ...changes }: z.infer<typeof storeChangeSchema>,
 ): Promise<Store> {
   const { store } = writer;
-  requireAsSeen(narrow(storeSchema, store), expected);
   if (changes.currency && changes.currency !== store.currency)
     await reprice(writer, changes.currency);
   return writer.updateStore({

@@ -140,7 +140,13 @@ export const members = {
     noun: 'a member',
     item: memberSchema,
     create: nothing,
-    change: z.object({ role: roleSchema, active: z.literal(false) }).partial(),
+    change: z
+      .object({
+        role: roleSchema,
+        active: z.literal(false),
+        expected: memberSchema.pick({ role: true, active: true }).partial(),
+      })
+      .partial(),
     readers: 'owner',
   }),
   // Nobody is added without consent, so creating a member is accepting an invite.

@@ -57,7 +57,6 @@ export const tickets = {
     path: '/queue-tickets/call-next',
     access: 'staff',
     summary: 'Call the first party in line, or the first that fits a table',
-    idempotent: true,
     body: z.object({ maxPartySize: partySize.optional() }),
     response: queueTicketSchema,
   },

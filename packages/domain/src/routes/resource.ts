@@ -33,7 +33,7 @@ export function resource<
 }: Resource<Item, New, Change, Readers>): {
   list: Endpoint<Readers, ReturnType<typeof listOf<Item>>>;
   create: Endpoint<'owner', Item, typeof CREATES & { body: New }>;
-  update: Endpoint<'owner', Item, { params: typeof byId; body: Change }>;
+  update: Endpoint<'owner', Item, { method: 'PATCH'; params: typeof byId; body: Change }>;
   remove: Endpoint<'owner', Item, { params: typeof byId }>;
 } {
   const one = { path: `${path}/:id`, access: 'owner', params: byId, response: item } as const;

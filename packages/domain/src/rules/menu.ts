@@ -8,7 +8,6 @@ export const AVAILABILITY_FIELDS: (keyof MenuItemChange)[] = [
   'onSale',
   'stock',
   'untilNextOpeningDay',
-  'expected',
 ];
 
 /** Off sale by a decision, which no count undoes. */

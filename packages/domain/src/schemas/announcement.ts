@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { date, expectedOf, instant, photoUrl, storeRecord, text } from './common';
+import { date, instant, photoUrl, storeRecord, text } from './common';
 import { ENDS_TOO_EARLY } from './store';
 
 const announcementFields = z.object({
@@ -17,9 +17,7 @@ export const announcementSchema = storeRecord
   .meta({ id: 'Announcement' });
 export type Announcement = z.infer<typeof announcementSchema>;
 
-export const announcementChangeSchema = announcementFields
-  .partial()
-  .extend({ expected: expectedOf(announcementFields) });
+export const announcementChangeSchema = announcementFields.partial();
 export const newAnnouncementSchema = announcementFields
   .partial()
   .required({ title: true })

@@ -97,13 +97,3 @@ export function arrayUpTo<Item extends z.ZodType>(
 export function distinct(values: unknown[]): boolean {
   return new Set(values).size === values.length;
 }
-
-/** Sent with a change, so that it replaces nothing that its editor has not seen. */
-export function expectedOf<Shape extends z.ZodRawShape>(
-  fields: z.ZodObject<Shape>,
-): z.ZodOptional<z.ZodObject<{ [Field in keyof Shape]: z.ZodOptional<Shape[Field]> }>> {
-  return fields
-    .partial()
-    .optional()
-    .describe('What the editor saw in the fields it changes. 409 if any has changed since.');
-}

@@ -3,7 +3,6 @@ import { LIMITS } from '../limits';
 import {
   arrayUpTo,
   distinct,
-  expectedOf,
   id,
   instant,
   name,
@@ -40,9 +39,7 @@ export type Category = z.infer<typeof categorySchema>;
 export const newCategorySchema = categoryFields.partial().required({ name: true });
 export type NewCategory = z.infer<typeof newCategorySchema>;
 
-export const categoryChangeSchema = categoryFields
-  .partial()
-  .extend({ expected: expectedOf(categoryFields) });
+export const categoryChangeSchema = categoryFields.partial();
 export type CategoryChange = z.infer<typeof categoryChangeSchema>;
 
 const dishFields = z.object({
@@ -85,7 +82,6 @@ export const menuItemChangeSchema = dishFields.partial().extend({
     .literal(true)
     .optional()
     .describe('Takes the dish off sale until the store opens on its next day.'),
-  expected: expectedOf(dishFields),
 });
 export type MenuItemChange = z.infer<typeof menuItemChangeSchema>;
 

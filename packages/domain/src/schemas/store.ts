@@ -2,18 +2,7 @@ import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { CURRENCIES } from '../rules/currency';
 import { overlappingWeekday, WEEKDAYS } from '../rules/hours';
-import {
-  arrayUpTo,
-  date,
-  expectedOf,
-  id,
-  instant,
-  name,
-  note,
-  storeRecord,
-  text,
-  wholeNumber,
-} from './common';
+import { arrayUpTo, date, id, instant, name, note, storeRecord, text, wholeNumber } from './common';
 
 const timeOfDay = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Use a time such as 09:30.');
 
@@ -76,8 +65,7 @@ export type Store = z.infer<typeof storeSchema>;
 export const newStoreSchema = storeSettings.partial({ currency: true, queueNotifyAhead: true });
 export const storeChangeSchema = storeSettings
   .extend({ services: servicesSchema.partial() })
-  .partial()
-  .extend({ expected: expectedOf(storeSettings) });
+  .partial();
 
 export const PAUSE_MINUTES = [15, 30, 60] as const;
 
