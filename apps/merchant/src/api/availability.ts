@@ -15,7 +15,7 @@ import { api } from '@/sync/client';
 import { inTurn } from '@/sync/inTurn';
 import { dropRecord, putRecords } from '@/sync/records';
 
-type AvailabilityChange = Pick<MenuItemChange, 'onSale' | 'stock' | 'untilNextOpeningDay'>;
+type AvailabilityChange = Pick<MenuItemChange, 'onSale' | 'untilNextOpeningDay'>;
 
 const useUnconfirmed = create<Record<string, Availability | undefined>>(() => ({}));
 

@@ -11,19 +11,35 @@ import { useAction, type Action } from './useAction';
 const owners = { menuItem: api.menuItems, announcement: api.announcements };
 export type PhotoOwner = keyof typeof owners;
 
-type Unsent = Record<string, string | undefined>;
+export interface UnsentPhoto {
+  uri: string;
+  /** The record's photo when this one was chosen. A retry replaces no other without asking. */
+  replaces: string | null;
+}
+type Unsent = Record<string, UnsentPhoto | undefined>;
+
+/** Version 0 kept only the file's address. */
+function migrate(stored: unknown): Unsent {
+  const uris = Object.entries(stored as Record<string, string>);
+  return Object.fromEntries(uris.map(([id, uri]) => [id, { uri, replaces: null }]));
+}
 
 const useUnsent = create<Unsent>()(
-  persist(() => ({}), { name: 'unsentPhotos', storage: persistIn<Unsent>(accountStorage) }),
+  persist(() => ({}), {
+    name: 'unsentPhotos',
+    storage: persistIn<Unsent>(accountStorage),
+    version: 1,
+    migrate,
+  }),
 );
 onLeavingStore(() => useUnsent.setState({}, true));
 
-export function useUnsentPhoto(recordId: string): string | undefined {
+export function useUnsentPhoto(recordId: string): UnsentPhoto | undefined {
   return useUnsent((byRecord) => byRecord[recordId]);
 }
 
-export function setUnsentPhoto(recordId: string, uri: string | undefined): void {
-  useUnsent.setState({ [recordId]: uri });
+export function setUnsentPhoto(recordId: string, photo: UnsentPhoto | undefined): void {
+  useUnsent.setState({ [recordId]: photo });
 }
 
 /** Tells an upload's url from the address of a file on this device. */
@@ -39,10 +55,13 @@ export async function uploadPhoto(uri: string): Promise<string> {
 
 export function useRetryPhoto(
   owner: PhotoOwner,
-): Action<{ id: string; uri: string }, MenuItem | Announcement> {
-  return useAction<{ id: string; uri: string }, MenuItem | Announcement>({
-    send: async ({ id, uri }) =>
-      owners[owner].update({ params: { id }, body: { photoUrl: await uploadPhoto(uri) } }),
+): Action<UnsentPhoto & { id: string }, MenuItem | Announcement> {
+  return useAction<UnsentPhoto & { id: string }, MenuItem | Announcement>({
+    send: async ({ id, uri, replaces }) =>
+      owners[owner].update({
+        params: { id },
+        body: { photoUrl: await uploadPhoto(uri), expected: { photoUrl: replaces } },
+      }),
     saves: owner,
     onSuccess: ({ id }) => setUnsentPhoto(id, undefined),
   });

@@ -1,13 +1,10 @@
-import type { ApiError } from '@roq/client';
 import {
   billOf,
   MINUTE,
-  type Page,
   type ResponseOf,
   type Routes,
   type Table,
   type TableBill,
-  type TableRange,
 } from '@roq/domain';
 import { toast } from '@/lib/toast';
 import { api } from '@/sync/client';
@@ -93,38 +90,6 @@ export function useFreeTable(id: string): Action<void, Table> {
   return useAction({ send: () => api.tables.free({ params: { id } }), saves: 'table' });
 }
 
-export function useAddTable(): Action<string, Table> {
-  return useAction({
-    send: (name: string, once) => api.tables.create({ body: { name }, ...once }),
-    saves: 'table',
-    onError: isNameTaken,
-  });
-}
-
-export function useAddTableRange(): Action<TableRange, Page<Table>> {
-  return useAction({
-    send: (body: TableRange, once) => api.tables.createRange({ body, ...once }),
-    saves: 'table',
-  });
-}
-
-export function useRenameTable(id: string): Action<string, Table> {
-  return useAction({
-    send: (name: string) => api.tables.update({ params: { id }, body: { name } }),
-    saves: 'table',
-    onError: isNameTaken,
-  });
-}
-
 export function useRotateTableCode(id: string): Action<void, Table> {
   return useAction({ send: () => api.tables.rotateCode({ params: { id } }), saves: 'table' });
-}
-
-export function useDeleteTable(id: string): Action<void, Table> {
-  return useAction({ send: () => api.tables.remove({ params: { id } }), removes: 'table' });
-}
-
-/** A form shows this beside its field. */
-export function isNameTaken(error: ApiError | null): boolean {
-  return error?.code === 'name_taken';
 }

@@ -13,7 +13,7 @@ import { dropRecord, putRecords, putStore } from '@/sync/records';
 type Kind = RecordType | 'store';
 
 export interface ActionOptions<Input, Result> {
-  /** Pass `once` on to a route that creates something: it holds the idempotency key. */
+  /** Pass `once` on to every POST: it holds the idempotency key. */
   send: (input: Input, once: { idempotencyKey: string }) => Promise<Result>;
   /** The kind of record, or list of records, that the route answers with. It goes in the cache. */
   saves?: Kind;
@@ -57,6 +57,11 @@ function report(error: ApiError): void {
   toast.error(error.message, { detail: 'This may not have been saved. Check, then try again.' });
 }
 
+/** The write may or may not have happened. */
+export function isUnanswered(error: unknown): boolean {
+  return error instanceof ApiError && (error.code === 'unreachable' || error.status >= 500);
+}
+
 /** Any write to the server. */
 export function useAction<Input = void, Result = unknown>(
   options: ActionOptions<Input, Result>,
@@ -97,8 +102,8 @@ export function useAction<Input = void, Result = unknown>(
         return result;
       },
       (error: unknown) => {
-        const unanswered = error instanceof ApiError && (error.status === 0 || error.status >= 500);
-        if (unanswered) attempts.current.set(signature, { idempotencyKey, underWay: false });
+        if (isUnanswered(error))
+          attempts.current.set(signature, { idempotencyKey, underWay: false });
         else attempts.current.delete(signature);
         return undefined;
       },

@@ -17,7 +17,7 @@ export function AnnouncementScreen({ id }: { id: string }): ReactElement {
   const announcements = useLiveList('announcement');
   const current = announcements.data?.find((each) => each.id === id);
   const known = useLastKnown(current);
-  if (isOwner && known) return <AnnouncementEditor announcement={known} deleted={!current} />;
+  if (isOwner && known) return <AnnouncementEditor announcement={current} />;
   return (
     <Screen title="Announcement" back="/announcements">
       <Loaded query={announcements}>

@@ -59,7 +59,7 @@ export function AnnouncementsScreen(): ReactElement {
                     trailing={<AnnouncementStatus announcement={item} />}
                     onPress={() => router.push(`/announcements/${item.id}`)}
                   />
-                  <PhotoRetry owner="announcement" id={item.id} name={item.title} />
+                  <PhotoRetry owner="announcement" record={item} name={item.title} />
                 </CardRow>
               )}
             />

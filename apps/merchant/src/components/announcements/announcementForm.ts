@@ -1,5 +1,6 @@
 import { announcementSchema, ENDS_TOO_EARLY, formatDate, type Announcement } from '@roq/domain';
 import { z } from 'zod';
+import type { FieldWords } from '@/components/forms/useEditor';
 
 export const announcementFormSchema = announcementSchema
   .pick({ title: true, body: true, startsOn: true, endsOn: true, published: true })
@@ -21,19 +22,20 @@ export function blankAnnouncement(today: string): AnnouncementValues {
   return { title: '', body: '', startsOn: today, endsOn: null, published: false, photoUrl: null };
 }
 
-export function describeAnnouncementField(
-  field: keyof AnnouncementValues,
-  { title, body, startsOn, endsOn, published, photoUrl }: AnnouncementValues,
-): [name: string, value: string] {
-  const words: Record<typeof field, [string, string]> = {
-    title: ['The title', title],
-    body: ['The text', body],
+export function describeAnnouncement({
+  startsOn,
+  endsOn,
+  published,
+  photoUrl,
+}: AnnouncementValues): FieldWords<AnnouncementValues> {
+  return {
+    title: 'The title',
+    body: 'The text',
     startsOn: ['The start date', formatDate(startsOn)],
     endsOn: ['The end date', endsOn ? formatDate(endsOn) : 'no end'],
     published: ['Its status', published ? 'published' : 'hidden'],
     photoUrl: ['The photo', photoUrl ? 'a new photo' : 'no photo'],
   };
-  return words[field];
 }
 
 /** What saving will do, in the words under the Publish switch. */

@@ -17,6 +17,7 @@ export function CategoriesScreen(): ReactElement {
     ...category,
     dishCount: dishes.length,
   }));
+  const edited = menu.data?.find(({ category }) => category.id === editing?.id);
   return (
     <Screen
       title="Categories"
@@ -48,8 +49,8 @@ export function CategoriesScreen(): ReactElement {
       </Loaded>
       {editing && categories && (
         <CategoryEditor
-          category={categories.find(({ id }) => id === editing.id)}
-          others={categories.filter(({ id }) => id !== editing.id)}
+          category={edited?.category}
+          dishCount={edited?.dishes.length ?? 0}
           onClose={() => setEditing(undefined)}
         />
       )}

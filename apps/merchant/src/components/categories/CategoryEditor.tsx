@@ -1,81 +1,62 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { countOf, fields, whyNameIsTaken, type Category } from '@roq/domain';
+import { countOf, fields, type Category } from '@roq/domain';
 import type { ReactElement } from 'react';
-import { useForm, useFormState } from 'react-hook-form';
 import { z } from 'zod';
-import { useDeleteCategory, useSaveCategory } from '@/api/menu';
-import { Button, confirm, FormField, Row, Sheet, Text } from '@/components/ui';
+import { DeleteButton } from '@/components/forms/DeleteButton';
+import { EditorSheet } from '@/components/forms/EditorSheet';
+import { useEditor } from '@/components/forms/useEditor';
+import { FormField, Text } from '@/components/ui';
+import { api } from '@/sync/client';
+
+const schema = z.object({ name: fields.name });
 
 interface CategoryEditorProps {
   /** Left out for a new one. */
-  category?: Category & { dishCount: number };
-  others: Category[];
+  category?: Category;
+  dishCount: number;
   onClose: () => void;
 }
 
-export function CategoryEditor({ category, others, onClose }: CategoryEditorProps): ReactElement {
-  const save = useSaveCategory(category?.id);
-  const remove = useDeleteCategory();
-  const unused = fields.name.superRefine((name, context) => {
-    const why = whyNameIsTaken(name, others);
-    if (why) context.addIssue(why);
+export function CategoryEditor({
+  category,
+  dishCount,
+  onClose,
+}: CategoryEditorProps): ReactElement {
+  const editor = useEditor({
+    ...api.categories,
+    saves: 'category',
+    record: category,
+    schema,
+    valuesOf: (saved) => ({ name: saved?.name ?? '' }),
+    describe: () => ({ name: 'The name' }),
+    refusals: { name_taken: 'name' },
   });
-  const { control, handleSubmit } = useForm({
-    defaultValues: { name: category?.name ?? '' },
-    resolver: zodResolver(z.object({ name: unused })),
-  });
-  const { isDirty } = useFormState({ control });
-
-  const submit = handleSubmit(async ({ name }) => {
-    if (name === category?.name || (await save.run(name))) onClose();
-  });
-
-  async function askToDelete({ id, name }: Category): Promise<void> {
-    const question = { title: `Delete ${name}?`, confirmLabel: 'Delete', destructive: true };
-    if ((await confirm(question)) && (await remove.run(id))) onClose();
-  }
 
   return (
-    <Sheet
-      title={category ? 'Edit category' : 'New category'}
-      dirty={isDirty}
+    <EditorSheet
+      editor={editor}
+      title={editor.known ? 'Edit category' : 'New category'}
       onClose={onClose}
-      footer={
-        <Row wrap>
-          {category && (
-            <Button
-              large
-              variant="danger"
-              label="Delete category"
-              disabled={category.dishCount > 0 || remove.disabled}
-              onPress={() => askToDelete(category)}
-            />
-          )}
-          <Button
-            large
-            grow
-            label="Save"
-            loading={save.pending}
-            disabled={save.disabled}
-            onPress={submit}
-          />
-        </Row>
-      }
     >
       <FormField
-        control={control}
+        control={editor.control}
         name="name"
         label="Category name"
         autoFocus={!category}
         enterKeyHint="done"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={editor.save}
       />
-      {category && category.dishCount > 0 && (
+      {category && (
+        <DeleteButton
+          label="Delete category"
+          disabled={dishCount > 0}
+          onPress={() => editor.askToDelete(`Delete ${category.name}?`)}
+        />
+      )}
+      {dishCount > 0 && (
         <Text variant="caption" tone="quiet">
-          To delete this category, first move or delete its{' '}
-          {countOf(category.dishCount, 'dish', 'dishes')}.
+          To delete this category, first move or delete its {countOf(dishCount, 'dish', 'dishes')}.
         </Text>
       )}
-    </Sheet>
+    </EditorSheet>
   );
 }

@@ -19,14 +19,7 @@ export function DishScreen({ id, categoryId }: DishScreenProps): ReactElement {
   const dish = useLastKnown(current);
 
   if (categories && (dish || !id)) {
-    return (
-      <DishEditor
-        dish={dish}
-        deleted={dish !== current}
-        categories={categories}
-        startIn={categoryId}
-      />
-    );
+    return <DishEditor dish={current} categories={categories} startIn={categoryId} />;
   }
   return (
     <Screen title={id ? 'Edit dish' : 'New dish'} back="/menu">

@@ -13,6 +13,7 @@ import {
 } from '@roq/domain';
 import { z } from 'zod';
 import { typedPortions, typedPrice } from '@/components/forms/typedNumbers';
+import type { FieldWords } from '@/components/forms/useEditor';
 
 /** In place of a category's id: the one named in `newCategory`, which is created with the dish. */
 export const NEW_CATEGORY = '';
@@ -29,8 +30,8 @@ export interface DishValues {
   photoUrl: string | null;
 }
 
-export type DishEntry = Omit<DishValues, 'priceCents' | 'stock'> &
-  Pick<MenuItem, 'priceCents' | 'stock'>;
+export type DishEntry = Omit<DishValues, 'priceCents' | 'stock' | 'newCategory'> &
+  Pick<MenuItem, 'priceCents' | 'stock'> & { newCategory?: string };
 
 export function dishValues(dish: MenuItem, currency: string): DishValues {
   return {
@@ -85,21 +86,19 @@ export function dishFormSchema(currency: string): z.ZodType<DishEntry, DishValue
     });
 }
 
-export function describeDishField(
-  field: string,
+export function describeDish(
   dish: DishValues,
   named: (Category | OptionGroup)[],
-): [name: string, value: string] {
+): FieldWords<DishValues> {
   const nameOf = (id: string): string | undefined => named.find((each) => each.id === id)?.name;
-  const words: Record<string, [string, string]> = {
-    name: ['The name', dish.name],
-    priceCents: ['The price', dish.priceCents],
+  return {
+    name: 'The name',
+    priceCents: 'The price',
     categoryId: ['The category', nameOf(dish.categoryId) ?? ''],
-    description: ['The description', dish.description],
+    description: 'The description',
     channels: ['Where it is offered', dish.channels.map((each) => CHANNEL_LABELS[each]).join(', ')],
     optionGroupIds: ['The list of options', dish.optionGroupIds.map(nameOf).join(', ')],
     stock: ['The portion count', dish.stock || 'not counted'],
     photoUrl: ['The photo', dish.photoUrl ? 'a new photo' : 'no photo'],
   };
-  return words[field] ?? [field, ''];
 }

@@ -1,5 +1,4 @@
 import { CHANNEL_LABELS, CHANNELS, type MenuItem } from '@roq/domain';
-import { useRecyclingState } from '@shopify/flash-list';
 import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { setAvailability, useShownDish } from '@/api/availability';
@@ -11,7 +10,6 @@ import { size, space, useColors } from '@/theme';
 import { AvailabilityLabel } from './AvailabilityLabel';
 import { DishThumbnail } from './DishThumbnail';
 import { OrdersHoldingLine } from './OrdersHolding';
-import { PriceEditor } from './PriceEditor';
 
 interface DishRowProps {
   dish: MenuItem;
@@ -20,6 +18,7 @@ interface DishRowProps {
   /** On a phone, large text needs the picture's room. */
   pictured: boolean;
   onOpen: (dishId: string) => void;
+  onOpenPrice: (dishId: string) => void;
 }
 
 export const DishRow = memo(function DishRow({
@@ -28,9 +27,9 @@ export const DishRow = memo(function DishRow({
   last,
   pictured,
   onOpen,
+  onOpenPrice,
 }: DishRowProps): ReactElement {
   const dish = useShownDish(saved);
-  const [editingPrice, setEditingPrice] = useRecyclingState(false, [saved.id]);
   const isOwner = useIsOwner();
   const offline = useOffline();
   const wash = useColors().pressed;
@@ -68,7 +67,7 @@ export const DishRow = memo(function DishRow({
             {isOwner && !offline ? (
               <Tappable
                 aria-label={`${price}, change the price of ${name}`}
-                onPress={() => setEditingPrice(true)}
+                onPress={() => onOpenPrice(id)}
                 style={styles.price}
               >
                 {figure}
@@ -98,9 +97,8 @@ export const DishRow = memo(function DishRow({
           onChange={(next) => setAvailability(dish, { onSale: next })}
         />
       </Row>
-      {editingPrice && <PriceEditor key={id} dish={saved} onDone={() => setEditingPrice(false)} />}
       {!onSale && <OrdersHoldingLine dishId={id} onPress={() => onOpen(id)} />}
-      <PhotoRetry owner="menuItem" id={id} name={name} />
+      <PhotoRetry owner="menuItem" record={saved} name={name} />
     </CardRow>
   );
 });

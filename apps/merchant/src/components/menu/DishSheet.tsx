@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { MenuItem } from '@roq/domain';
 import { router } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
@@ -6,16 +5,18 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import Utensils from 'lucide-react-native/icons/utensils';
 import type { ReactElement } from 'react';
-import { useForm, useFormState } from 'react-hook-form';
 import { z } from 'zod';
 import { setAvailability, useShownDish } from '@/api/availability';
 import { useDuplicateDish } from '@/api/menu';
 import { useIsOwner, useMoney } from '@/api/store';
+import { EditorSheet } from '@/components/forms/EditorSheet';
 import { typedPortions } from '@/components/forms/typedNumbers';
-import { Button, FormField, ListRow, Row, RowGroup, Sheet, SwitchRow, Text } from '@/components/ui';
+import { useEditor } from '@/components/forms/useEditor';
+import { Button, FormField, ListRow, Row, RowGroup, SwitchRow, Text } from '@/components/ui';
 import { haptics } from '@/device/haptics';
 import { toast } from '@/lib/toast';
 import { useOffline } from '@/state/connection';
+import { api } from '@/sync/client';
 import { AvailabilityLabel } from './AvailabilityLabel';
 import { OrdersHoldingList } from './OrdersHolding';
 
@@ -32,39 +33,28 @@ export function DishSheet({ dish: saved, onClose }: DishSheetProps): ReactElemen
   const offline = useOffline();
   const isOwner = useIsOwner();
   const { money } = useMoney();
-  const { control, handleSubmit } = useForm({
-    values: { stock: String(saved.stock ?? '') },
-    resetOptions: { keepDirtyValues: true },
-    resolver: zodResolver(countSchema),
-  });
-  const { isDirty, isSubmitting } = useFormState({ control });
-
-  const saveCount = handleSubmit(async ({ stock }) => {
-    if (await setAvailability(dish, { stock })) onClose();
+  const editor = useEditor({
+    update: api.menuItems.update,
+    saves: 'menuItem',
+    record: saved,
+    schema: countSchema,
+    valuesOf: (counted) => ({ stock: String(counted?.stock ?? '') }),
+    describe: ({ stock }) => ({ stock: ['The portion count', stock || 'not counted'] }),
   });
 
   function restUntilNextDay(): void {
     haptics.tap();
     void setAvailability(dish, { untilNextOpeningDay: true });
-    if (!isDirty) onClose();
+    if (!editor.dirty) onClose();
   }
 
-  const saveButton = (
-    <Button
-      large
-      label="Save count"
-      loading={isSubmitting}
-      disabled={offline}
-      onPress={saveCount}
-    />
-  );
-  const ownerActions = isOwner && <OwnerActions dish={dish} onLeave={onClose} />;
   return (
-    <Sheet
+    <EditorSheet
+      editor={editor}
       title={dish.name}
-      dirty={isDirty}
+      action={{ label: 'Save count' }}
+      untouchedFooter={isOwner && <OwnerActions dish={dish} onLeave={onClose} />}
       onClose={onClose}
-      footer={isDirty ? saveButton : ownerActions}
     >
       <Row wrap>
         <Text variant="numberStrong">{money(dish.priceCents)}</Text>
@@ -90,7 +80,7 @@ export function DishSheet({ dish: saved, onClose }: DishSheetProps): ReactElemen
         )}
       </RowGroup>
       <FormField
-        control={control}
+        control={editor.control}
         name="stock"
         label="Portions left"
         placeholder="Not counted"
@@ -99,10 +89,10 @@ export function DishSheet({ dish: saved, onClose }: DishSheetProps): ReactElemen
         inputMode="numeric"
         selectTextOnFocus
         enterKeyHint="done"
-        onSubmitEditing={() => offline || saveCount()}
+        onSubmitEditing={editor.save}
       />
       <OrdersHoldingList dishId={dish.id} onPress={onClose} />
-    </Sheet>
+    </EditorSheet>
   );
 }
 

@@ -15,6 +15,7 @@ export interface MenuListProps {
   search: string;
   header?: ReactElement;
   onOpenDish: (id: string) => void;
+  onOpenPrice: (id: string) => void;
   onOpenCategory: (id: string) => void;
 }
 
@@ -23,6 +24,7 @@ export function MenuList({
   search,
   header,
   onOpenDish,
+  onOpenPrice,
   onOpenCategory,
 }: MenuListProps): ReactElement {
   const list = useRef<FlashListRef<MenuRow>>(null);
@@ -47,6 +49,7 @@ export function MenuList({
             last={row.last}
             pictured={pictured}
             onOpen={onOpenDish}
+            onOpenPrice={onOpenPrice}
           />
         )
       }

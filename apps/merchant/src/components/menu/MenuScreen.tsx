@@ -12,6 +12,7 @@ import { CategorySheet } from './CategorySheet';
 import { DishSheet } from './DishSheet';
 import { MenuList, type MenuListProps } from './MenuList';
 import { menuRows, type MenuSection } from './menuRows';
+import { PriceSheet } from './PriceSheet';
 import { useMenuSections } from './useMenuSections';
 
 function addDish(): void {
@@ -40,8 +41,10 @@ function MenuBody({ search }: { search: string }): ReactElement {
   const menu = useMenuSections();
   const settledSearch = useDeferredValue(search);
   const [dishId, setDishId] = useState<string>();
+  const [pricedId, setPricedId] = useState<string>();
   const [categoryId, setCategoryId] = useState<string>();
   const dish = useMenuItems((dishes) => dishes.find(({ id }) => id === dishId)).data;
+  const priced = useMenuItems((dishes) => dishes.find(({ id }) => id === pricedId)).data;
   const section = menu.data?.find(({ category }) => category.id === categoryId);
   return (
     <>
@@ -51,11 +54,13 @@ function MenuBody({ search }: { search: string }): ReactElement {
             sections={sections}
             search={settledSearch}
             onOpenDish={setDishId}
+            onOpenPrice={setPricedId}
             onOpenCategory={setCategoryId}
           />
         )}
       </Loaded>
       {dish && <DishSheet dish={dish} onClose={() => setDishId(undefined)} />}
+      {pricedId && <PriceSheet dish={priced} onClose={() => setPricedId(undefined)} />}
       {section && <CategorySheet section={section} onClose={() => setCategoryId(undefined)} />}
     </>
   );
@@ -65,12 +70,7 @@ interface DishesProps extends Omit<MenuListProps, 'rows' | 'header'> {
   sections: MenuSection[];
 }
 
-const Dishes = memo(function Dishes({
-  sections,
-  search,
-  onOpenDish,
-  onOpenCategory,
-}: DishesProps): ReactElement {
+const Dishes = memo(function Dishes({ sections, search, ...openers }: DishesProps): ReactElement {
   const isOwner = useIsOwner();
   if (sections.every(({ dishes }) => dishes.length === 0)) return <NoDishes />;
   const rows = menuRows(sections, search);
@@ -82,8 +82,7 @@ const Dishes = memo(function Dishes({
       rows={rows}
       search={search}
       header={isOwner && search === '' ? <OwnerLinks /> : undefined}
-      onOpenDish={onOpenDish}
-      onOpenCategory={onOpenCategory}
+      {...openers}
     />
   );
 });

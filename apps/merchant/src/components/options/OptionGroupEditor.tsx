@@ -2,15 +2,14 @@ import { LIMITS, type OptionGroup } from '@roq/domain';
 import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useMenuItems } from '@/api/lists';
-import { useDeleteOptionGroup, useSaveOptionGroup } from '@/api/menu';
 import { useMoney } from '@/api/store';
-import { DeletedElsewhere } from '@/components/forms/DeletedElsewhere';
-import { SaveOrSettle } from '@/components/forms/SaveOrSettle';
-import { useLastKnown } from '@/components/forms/useLastKnown';
-import { useSharedForm } from '@/components/forms/useSharedForm';
-import { Button, confirm, Field, FormField, Row, Sheet, Stepper } from '@/components/ui';
+import { DeleteButton } from '@/components/forms/DeleteButton';
+import { EditorSheet } from '@/components/forms/EditorSheet';
+import { useEditor } from '@/components/forms/useEditor';
+import { Field, FormField, Row, Stepper } from '@/components/ui';
+import { api } from '@/sync/client';
 import { ChoiceRows } from './ChoiceRows';
-import { BLANK_GROUP, describeGroupField, groupFormSchema, groupValues, usage } from './groupForm';
+import { BLANK_GROUP, describeGroup, groupFormSchema, groupValues, usage } from './groupForm';
 
 interface OptionGroupEditorProps {
   /** Left out for a new one. */
@@ -25,23 +24,18 @@ export function OptionGroupEditor({
   onClose,
 }: OptionGroupEditorProps): ReactElement {
   const { currency } = useMoney();
-  const known = useLastKnown(group);
   const dishes = useMenuItems().data ?? [];
-  const saveGroup = useSaveOptionGroup();
-  const remove = useDeleteOptionGroup();
-  const { form, values, dirty, saving, clashes } = useSharedForm(
-    known ? groupValues(known, currency) : BLANK_GROUP,
-    groupFormSchema(currency),
-  );
-  const { control } = form;
-  const { errors } = useFormState({ control });
-
-  const save = form.handleSubmit(async (entry) => {
-    const saved = await saveGroup.run({ group, body: entry });
-    if (!saved) return;
-    onSaved?.(saved);
-    onClose();
+  const editor = useEditor({
+    ...api.optionGroups,
+    saves: 'optionGroup',
+    record: group,
+    schema: groupFormSchema(currency),
+    valuesOf: (saved) => (saved ? groupValues(saved, currency) : BLANK_GROUP),
+    describe: describeGroup,
+    onSaved,
   });
+  const { form, control, values } = editor;
+  const { errors } = useFormState({ control });
 
   function setBounds(minChoices: number, maxChoices: number): void {
     form.setValue('minChoices', minChoices);
@@ -49,32 +43,20 @@ export function OptionGroupEditor({
     form.clearErrors('minChoices');
   }
 
-  async function askToDelete({ id, name }: OptionGroup): Promise<void> {
-    const agreed = await confirm({
-      title: `Delete ${name}?`,
-      message: `${usage(id, dishes)}. Orders that already hold its choices stay as they are.`,
-      confirmLabel: 'Delete',
-      destructive: true,
-    });
-    if (agreed && (await remove.run(id))) onClose();
+  function askToDelete({ id, name }: OptionGroup): Promise<void> {
+    return editor.askToDelete(
+      `Delete ${name}?`,
+      `${usage(id, dishes)}. Orders that already hold its choices stay as they are.`,
+    );
   }
 
   return (
-    <Sheet
-      title={known ? 'Edit option group' : 'New option group'}
-      dirty={dirty}
+    <EditorSheet
+      editor={editor}
+      title={editor.known ? 'Edit option group' : 'New option group'}
+      action={{ label: 'Save group' }}
       onClose={onClose}
-      footer={
-        <SaveOrSettle
-          label="Save group"
-          clashes={clashes}
-          describe={describeGroupField}
-          busy={saving}
-          onSave={save}
-        />
-      }
     >
-      {known && !group && !remove.pending && <DeletedElsewhere what="group" />}
       <FormField
         control={control}
         name="name"
@@ -103,14 +85,7 @@ export function OptionGroupEditor({
           </Field>
         </Row>
       </Field>
-      {group && (
-        <Button
-          variant="danger"
-          label="Delete group"
-          disabled={remove.disabled}
-          onPress={() => askToDelete(group)}
-        />
-      )}
-    </Sheet>
+      {group && <DeleteButton label="Delete group" onPress={() => askToDelete(group)} />}
+    </EditorSheet>
   );
 }

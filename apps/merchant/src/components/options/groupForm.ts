@@ -11,6 +11,7 @@ import {
 } from '@roq/domain';
 import { z } from 'zod';
 import { typedPrice } from '@/components/forms/typedNumbers';
+import type { FieldWords } from '@/components/forms/useEditor';
 
 export interface GroupValues {
   name: string;
@@ -77,15 +78,14 @@ export function groupFormSchema(currency: string): z.ZodType<GroupEntry, GroupVa
     .pipe(newOptionGroupSchema);
 }
 
-export function describeGroupField(
-  field: string,
-  group: GroupValues,
-): [name: string, value: string] {
-  if (field === 'name') return ['The name', group.name];
-  if (field === 'minChoices') return ['The least to choose', String(group.minChoices)];
-  if (field === 'maxChoices') return ['The most to choose', String(group.maxChoices)];
+export function describeGroup(group: GroupValues): FieldWords<GroupValues> {
   const choices = group.choices.map(({ name, price }) => (price ? `${name} +${price}` : name));
-  return ['The list of choices', choices.join(', ')];
+  return {
+    name: 'The name',
+    minChoices: 'The least to choose',
+    maxChoices: 'The most to choose',
+    choices: ['The list of choices', choices.join(', ')],
+  };
 }
 
 /** "Offered with 3 dishes". */

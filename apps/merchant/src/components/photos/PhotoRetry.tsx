@@ -1,13 +1,20 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { setUnsentPhoto, useRetryPhoto, useUnsentPhoto, type PhotoOwner } from '@/api/photos';
+import { StyleSheet, View } from 'react-native';
+import {
+  setUnsentPhoto,
+  useRetryPhoto,
+  useUnsentPhoto,
+  type PhotoOwner,
+  type UnsentPhoto,
+} from '@/api/photos';
+import { ClashNotice } from '@/components/forms/ClashNotice';
 import { Button, IconButton, Row, Text } from '@/components/ui';
 import { space } from '@/theme';
 
 interface PhotoRetryProps {
   owner: PhotoOwner;
-  id: string;
+  record: { id: string; photoUrl: string | null };
   /** The record's name, for a screen reader. */
   name: string;
   /** Without a list row's padding. */
@@ -16,18 +23,36 @@ interface PhotoRetryProps {
 
 /** Shows under a record's row for as long as its photo is waiting to be uploaded. */
 export function PhotoRetry(props: PhotoRetryProps): ReactElement | null {
-  const uri = useUnsentPhoto(props.id);
-  return uri ? <RetryLine key={props.id} {...props} uri={uri} /> : null;
+  const unsent = useUnsentPhoto(props.record.id);
+  return unsent ? <RetryLine key={props.record.id} {...props} {...unsent} /> : null;
 }
 
 function RetryLine({
   owner,
-  id,
+  record: { id, photoUrl },
   name,
   flush,
   uri,
-}: PhotoRetryProps & { uri: string }): ReactElement {
+  replaces,
+}: PhotoRetryProps & UnsentPhoto): ReactElement {
   const retry = useRetryPhoto(owner);
+
+  function keepMine(): void {
+    setUnsentPhoto(id, { uri, replaces: photoUrl });
+    void retry.run({ id, uri, replaces: photoUrl });
+  }
+
+  if (photoUrl !== replaces && !retry.pending) {
+    return (
+      <View style={!flush && styles.line}>
+        <ClashNotice
+          name="The photo"
+          theirs={photoUrl ? 'a new photo' : 'no photo'}
+          settle={(keep) => (keep === 'mine' ? keepMine() : setUnsentPhoto(id, undefined))}
+        />
+      </View>
+    );
+  }
   return (
     <Row gap="xs" style={!flush && styles.line}>
       <Text variant="label" tone="late" grow>
@@ -39,7 +64,7 @@ function RetryLine({
         accessibilityLabel={`Retry the photo of ${name}`}
         loading={retry.pending}
         disabled={retry.disabled}
-        onPress={() => retry.run({ id, uri })}
+        onPress={() => retry.run({ id, uri, replaces })}
       />
       <IconButton
         plain

@@ -1,24 +1,21 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { countOf, storeSchema, type ErrorCode } from '@roq/domain';
+import { countOf, storeSchema, type Store } from '@roq/domain';
 import type { ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller } from 'react-hook-form';
 import { useTimeZoneImpact } from '@/api/settings';
 import { useStore } from '@/api/store';
-import { useUpdateStore } from '@/api/storeActions';
-import { changesTo } from '@/components/forms/changes';
+import { EditorScreen } from '@/components/forms/EditorScreen';
 import { typedCount } from '@/components/forms/typedNumbers';
-import { useLeaveEditor } from '@/components/forms/useLeaveEditor';
+import { useEditor } from '@/components/forms/useEditor';
 import { NameAndSeats } from '@/components/store/NameAndSeats';
 import { CurrencyField, TimeZoneField } from '@/components/store/RegionFields';
-import { Button, confirm, Screen } from '@/components/ui';
+import { confirm } from '@/components/ui';
 import { toast } from '@/lib/toast';
+import { api } from '@/sync/client';
 import { CustomerAppCodes } from './CustomerAppCodes';
 
 const schema = storeSchema
   .pick({ name: true, timeZone: true, currency: true })
   .extend({ capacity: typedCount(storeSchema.shape.capacity) });
-
-const CURRENCY_REFUSALS: unknown[] = ['currency_fixed', 'prices_do_not_fit'] satisfies ErrorCode[];
 
 function confirmZone(bookings: number): Promise<boolean> {
   const shifted =
@@ -42,42 +39,39 @@ function confirmCurrency(currency: string): Promise<boolean> {
 
 export function StoreDetailsScreen(): ReactElement {
   const store = useStore();
-  const update = useUpdateStore();
   const impact = useTimeZoneImpact();
-  const { name, timeZone, currency } = store;
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(schema),
-    values: { name, timeZone, currency, capacity: String(store.capacity) },
-    resetOptions: { keepDirtyValues: true },
+  const editor = useEditor({
+    update: api.stores.update,
+    saves: 'store',
+    record: store,
+    schema,
+    valuesOf: ({ name, timeZone, currency, capacity }: Store = store) => ({
+      name,
+      timeZone,
+      currency,
+      capacity: String(capacity),
+    }),
+    describe: () => ({
+      name: 'The name',
+      timeZone: 'The time zone',
+      currency: 'The currency',
+      capacity: 'The number of seats',
+    }),
+    prepare: async (edited) => {
+      if (edited.timeZone !== store.timeZone) {
+        const shift = await impact.run(edited.timeZone);
+        if (!shift || !(await confirmZone(shift.bookings))) return undefined;
+      }
+      const agreed = edited.currency === store.currency || (await confirmCurrency(edited.currency));
+      return agreed ? edited : undefined;
+    },
+    refusals: { currency_fixed: 'currency', prices_do_not_fit: 'currency' },
+    onSaved: () => toast.success('Store details saved'),
   });
-  const { leave } = useLeaveEditor(formState.isDirty, '/settings');
-
-  const save = handleSubmit(async (edited) => {
-    const { changes } = changesTo(store, edited);
-    if (changes.timeZone) {
-      const shift = await impact.run(changes.timeZone);
-      if (!shift || !(await confirmZone(shift.bookings))) return;
-    }
-    if (changes.currency && !(await confirmCurrency(changes.currency))) return;
-    if (!(await update.run(changes))) return;
-    toast.success('Store details saved');
-    leave();
-  });
+  const { control } = editor;
 
   return (
-    <Screen
-      title="Store details"
-      back="/settings"
-      footer={
-        <Button
-          large
-          label="Save"
-          loading={update.pending || impact.pending}
-          disabled={update.disabled}
-          onPress={save}
-        />
-      }
-    >
+    <EditorScreen editor={editor} title="Store details" back="/settings">
       <NameAndSeats
         control={control}
         seatsHint="Accepting more guests than this for a day brings a warning."
@@ -90,20 +84,16 @@ export function StoreDetailsScreen(): ReactElement {
       <Controller
         control={control}
         name="currency"
-        render={({ field: { value, onChange } }) => (
+        render={({ field: { value, onChange }, fieldState }) => (
           <CurrencyField
             value={value}
             onChange={onChange}
             hint="It cannot be changed after the first order or spend."
-            error={
-              CURRENCY_REFUSALS.includes(update.error?.code) && value !== currency
-                ? update.error?.message
-                : undefined
-            }
+            error={fieldState.error?.message}
           />
         )}
       />
       <CustomerAppCodes />
-    </Screen>
+    </EditorScreen>
   );
 }

@@ -90,6 +90,8 @@ interface HoursEditorProps {
 
 export function HoursEditor({ value, onChange, error }: HoursEditorProps): ReactElement {
   const [byDay, setByDay] = useState(false);
+  // What the days held before they were made the same, which turning the switch off brings back.
+  const [ownHours, setOwnHours] = useState<WeekdayHours[]>();
   const same = !byDay && isSameEveryDay(value);
   const firstOpenDay = MONDAY_FIRST.map((day) => spansOn(value, day)).find((spans) => spans[0]);
   const typical = firstOpenDay ?? [USUAL_SPAN];
@@ -102,7 +104,9 @@ export function HoursEditor({ value, onChange, error }: HoursEditorProps): React
 
   function setSame(on: boolean): void {
     setByDay(!on);
+    setOwnHours(on && !isSameEveryDay(value) ? value : undefined);
     if (on) set(MONDAY_FIRST, typical);
+    else if (ownHours) onChange(ownHours);
   }
 
   return (

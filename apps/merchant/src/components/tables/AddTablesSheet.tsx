@@ -1,12 +1,12 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { countOf, fields, tableLabel, tableNames, tableRangeSchema } from '@roq/domain';
+import { countOf, fields, tableLabel, tableNames, tableRangeSchema, type Table } from '@roq/domain';
 import { useState, type ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import { isNameTaken, useAddTable, useAddTableRange } from '@/api/tables';
+import { EditorSheet } from '@/components/forms/EditorSheet';
 import { typedCount } from '@/components/forms/typedNumbers';
-import { Button, FormField, Row, Segments, Sheet } from '@/components/ui';
+import { useEditor } from '@/components/forms/useEditor';
+import { FormField, Row, Segments } from '@/components/ui';
 import { toast } from '@/lib/toast';
+import { api } from '@/sync/client';
 
 const WAYS = [
   { value: 'range', label: 'Numbered range' },
@@ -25,44 +25,36 @@ const rangeForm = z
 
 export function AddTablesSheet({ onClose }: { onClose: () => void }): ReactElement {
   const [way, setWay] = useState<(typeof WAYS)[number]['value']>('range');
-  const addOne = useAddTable();
-  const addRange = useAddTableRange();
-  const one = useForm({ resolver: zodResolver(tableNameForm), defaultValues: { name: '' } });
-  const range = useForm({
-    resolver: zodResolver(rangeForm),
-    defaultValues: { prefix: '', from: '1', to: '' },
+  const one = useEditor({
+    saves: 'table',
+    schema: tableNameForm,
+    valuesOf: (table?: Table) => ({ name: table?.name ?? '' }),
+    create: api.tables.create,
+    update: ({ params, body }) => api.tables.update({ params, body: { name: '', ...body } }),
+    refusals: { name_taken: 'name' },
   });
-  const typedRange = rangeForm.safeParse(useWatch({ control: range.control })).data;
+  const range = useEditor({
+    create: api.tables.createRange,
+    saves: 'table',
+    schema: rangeForm,
+    valuesOf: () => ({ prefix: '', from: '1', to: '' }),
+    onSaved: ({ items }, asked) => {
+      const skipped = tableNames(asked).length - items.length;
+      toast.success(`${countOf(items.length, 'table')} added`, {
+        detail: skipped > 0 ? `${skipped} existed already.` : undefined,
+      });
+    },
+  });
+  const typedRange = rangeForm.safeParse(range.values).data;
   const names = typedRange ? tableNames(typedRange).map(tableLabel) : [];
+  const label = way === 'range' && typedRange ? `Add ${countOf(names.length, 'table')}` : 'Add';
 
-  const saveOne = one.handleSubmit(async ({ name }) => {
-    if (await addOne.run(name)) onClose();
-  });
-  const saveRange = range.handleSubmit(async (body) => {
-    const added = (await addRange.run(body))?.items.length;
-    if (added === undefined) return;
-    const skipped = tableNames(body).length - added;
-    toast.success(`${countOf(added, 'table')} added`, {
-      detail: skipped > 0 ? `${skipped} existed already.` : undefined,
-    });
-    onClose();
-  });
-
-  const action = way === 'one' ? addOne : addRange;
   return (
-    <Sheet
+    <EditorSheet
+      editor={way === 'one' ? one : range}
       title="Add tables"
+      action={{ label }}
       onClose={onClose}
-      dirty={(way === 'one' ? one : range).formState.isDirty}
-      footer={
-        <Button
-          large
-          label={way === 'range' && typedRange ? `Add ${countOf(names.length, 'table')}` : 'Add'}
-          loading={action.pending}
-          disabled={action.disabled}
-          onPress={way === 'one' ? saveOne : saveRange}
-        />
-      }
     >
       <Segments label="How many" options={WAYS} value={way} onChange={setWay} />
       {way === 'one' ? (
@@ -71,8 +63,7 @@ export function AddTablesSheet({ onClose }: { onClose: () => void }): ReactEleme
           control={one.control}
           name="name"
           label="Name or number"
-          error={isNameTaken(addOne.error) ? addOne.error?.message : undefined}
-          onSubmitEditing={saveOne}
+          onSubmitEditing={one.save}
         />
       ) : (
         <>
@@ -92,7 +83,7 @@ export function AddTablesSheet({ onClose }: { onClose: () => void }): ReactEleme
               name="to"
               label="Last number"
               inputMode="numeric"
-              onSubmitEditing={saveRange}
+              onSubmitEditing={range.save}
             />
           </Row>
           <FormField
@@ -104,6 +95,6 @@ export function AddTablesSheet({ onClose }: { onClose: () => void }): ReactEleme
           />
         </>
       )}
-    </Sheet>
+    </EditorSheet>
   );
 }

@@ -1,12 +1,12 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { tableLabel, type Table } from '@roq/domain';
 import Printer from 'lucide-react-native/icons/printer';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useStore } from '@/api/store';
-import { isNameTaken, useDeleteTable, useRenameTable, useRotateTableCode } from '@/api/tables';
+import { useRotateTableCode } from '@/api/tables';
+import { EditorSheet } from '@/components/forms/EditorSheet';
+import { useEditor } from '@/components/forms/useEditor';
 import {
   Button,
   Column,
@@ -15,10 +15,10 @@ import {
   ListRow,
   QrCode,
   RowGroup,
-  Sheet,
   Text,
 } from '@/components/ui';
 import { toast } from '@/lib/toast';
+import { api } from '@/sync/client';
 import { tableNameForm } from './AddTablesSheet';
 import { printCodes, tableCode } from './codeSheet';
 
@@ -30,17 +30,18 @@ export function TableSheet({
   onClose: () => void;
 }): ReactElement {
   const store = useStore();
-  const rename = useRenameTable(table.id);
   const rotate = useRotateTableCode(table.id);
-  const remove = useDeleteTable(table.id);
   const label = tableLabel(table.name);
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(tableNameForm),
-    defaultValues: { name: table.name },
-  });
-
-  const save = handleSubmit(async ({ name }) => {
-    if (await rename.run(name)) onClose();
+  const editor = useEditor({
+    saves: 'table',
+    record: table,
+    schema: tableNameForm,
+    valuesOf: ({ name }: Table = table) => ({ name }),
+    describe: () => ({ name: 'The name' }),
+    update: ({ params, body }) =>
+      api.tables.update({ params, body: { name: table.name, ...body } }),
+    remove: api.tables.remove,
+    refusals: { name_taken: 'name' },
   });
 
   async function replaceCode(): Promise<void> {
@@ -53,32 +54,20 @@ export function TableSheet({
     if (agreed && (await rotate.run())) toast.success('Code replaced');
   }
 
-  async function deleteTable(): Promise<void> {
-    const agreed = await confirm({
-      title: `Delete ${label}?`,
-      message: 'Its code stops working. Past orders stay in History.',
-      confirmLabel: 'Delete',
-      destructive: true,
-    });
-    if (agreed && (await remove.run())) onClose();
+  function deleteTable(): Promise<void> {
+    return editor.askToDelete(
+      `Delete ${label}?`,
+      'Its code stops working. Past orders stay in History.',
+    );
   }
 
   return (
-    <Sheet
+    <EditorSheet
+      editor={editor}
       title={label}
+      action={{ label: 'Save name' }}
+      untouchedFooter={null}
       onClose={onClose}
-      dirty={formState.isDirty}
-      footer={
-        formState.isDirty && (
-          <Button
-            large
-            label="Save name"
-            loading={rename.pending}
-            disabled={rename.disabled}
-            onPress={save}
-          />
-        )
-      }
     >
       <Column align="center">
         <QrCode value={tableCode(table)} size={180} label={`Code of ${label}`} />
@@ -87,11 +76,10 @@ export function TableSheet({
         </Text>
       </Column>
       <FormField
-        control={control}
+        control={editor.control}
         name="name"
         label="Name or number"
-        error={isNameTaken(rename.error) ? rename.error?.message : undefined}
-        onSubmitEditing={save}
+        onSubmitEditing={editor.save}
       />
       <RowGroup>
         <ListRow
@@ -109,10 +97,10 @@ export function TableSheet({
           icon={Trash}
           tone="late"
           title="Delete the table"
-          disabled={remove.disabled}
+          disabled={rotate.disabled}
           onPress={deleteTable}
         />
       </RowGroup>
-    </Sheet>
+    </EditorSheet>
   );
 }

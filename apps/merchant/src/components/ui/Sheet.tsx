@@ -21,6 +21,8 @@ interface SheetProps {
   footer?: ReactNode;
   /** Holds unsaved input, so closing asks first. */
   dirty?: boolean;
+  /** Asks in place of the usual question. */
+  mayClose?: () => Promise<boolean>;
   children: ReactNode;
 }
 
@@ -35,6 +37,7 @@ export function Sheet({
   accessory,
   footer,
   dirty = false,
+  mayClose = confirmDiscard,
   children,
 }: SheetProps): ReactElement | null {
   const styles = useStyles();
@@ -42,7 +45,7 @@ export function Sheet({
   if (!open) return null;
 
   async function dismiss(): Promise<void> {
-    if (!dirty || (await confirmDiscard())) onClose();
+    if (!dirty || (await mayClose())) onClose();
   }
 
   const header = (

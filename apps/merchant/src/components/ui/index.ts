@@ -36,4 +36,3 @@ export { Tappable } from './Tappable';
 export { TapShield } from './TapShield';
 export { Text, type TextProps } from './Text';
 export { FormField, SearchField, TextField, type TextFieldProps } from './TextField';
-export { useUnsavedGuard } from './useUnsavedGuard';
