@@ -1,71 +1,38 @@
-import {
-  DAY,
-  isoOf,
-  MINUTE,
-  Refusal,
-  zoneFromOffsets,
-  type Zone,
-  type ZoneOffset,
-} from '@roq/domain';
-import dayjs from 'dayjs';
-import timezone from 'dayjs/plugin/timezone.js';
-import utc from 'dayjs/plugin/utc.js';
-import { LRUCache } from 'lru-cache';
+// The only place that knows the world's zone rules. They come from a pinned package, because those
+// in Node are as old as that Node, and two servers must agree.
+import { isoOf, Refusal, type Zone, type ZoneOffset } from '@roq/domain';
+import moment, { type MomentZone } from 'moment-timezone';
 
-dayjs.extend(utc);
-dayjs.extend(timezone);
+function rulesOf(timeZone: string): MomentZone {
+  const rules = moment.tz.zone(timeZone) ?? moment.tz.zone(ianaNameOf(timeZone));
+  if (rules) return rules;
+  throw new Refusal('invalid_request', 'timeZone: Use an IANA name, such as Europe/Paris.');
+}
 
-// No zone changes its offset twice within this.
-const PROBE_STEP = 14 * DAY;
-
-// Asking dayjs takes longer than placing an order, so each year's offsets are worked out once.
-const years = new LRUCache<string, { offsets: ZoneOffset[]; zone: Zone }>({ max: 2_000 });
-
-function yearOf(name: string, year: number): { offsets: ZoneOffset[]; zone: Zone } {
-  const key = `${name} ${year}`;
-  const known = years.get(key);
-  if (known) return known;
-
-  const offsetAt = (instant: number): number => dayjs(instant).tz(name).utcOffset();
-  const [start, end] = [Date.UTC(year, 0), Date.UTC(year + 1, 0)];
-  let minutes = offsetAt(start);
-  const offsets = [{ from: isoOf(start), minutes }];
-  for (let probe = start; probe < end; probe += PROBE_STEP) {
-    let [before, after] = [probe, Math.min(probe + PROBE_STEP, end)];
-    if (offsetAt(after) === minutes) continue;
-    while (after - before > MINUTE) {
-      const middle = before + Math.floor((after - before) / MINUTE / 2) * MINUTE;
-      if (offsetAt(middle) === minutes) before = middle;
-      else after = middle;
-    }
-    minutes = offsetAt(after);
-    offsets.push({ from: isoOf(after), minutes });
+/** Node also takes a few nicknames, such as PST, and a store may hold one. */
+function ianaNameOf(timeZone: string): string {
+  try {
+    return new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
+  } catch {
+    return timeZone;
   }
-  const found = { offsets, zone: zoneFromOffsets(offsets) };
-  years.set(key, found);
-  return found;
 }
 
 export function zoneNamed(name: string): Zone {
-  return (instant) => yearOf(name, new Date(instant).getUTCFullYear()).zone(instant);
+  const rules = rulesOf(name);
+  // The package counts minutes behind UTC. A plain minus sign would give -0.
+  return (instant) => 0 - rules.utcOffset(instant);
 }
 
-/** The changes of offset in the years from one instant to another, for a device to rebuild. */
+/** The changes of offset from the start of `from`'s year until `to`, for a device to rebuild. */
 export function zoneOffsets(name: string, from: number, to: number): ZoneOffset[] {
-  const [first, last] = [new Date(from).getUTCFullYear(), new Date(to).getUTCFullYear()];
-  return Array.from({ length: last - first + 1 }, (_, index) => yearOf(name, first + index).offsets)
-    .flat()
-    .filter(({ minutes }, index, all) => minutes !== all[index - 1]?.minutes);
+  const start = Date.UTC(new Date(from).getUTCFullYear(), 0);
+  const changes = rulesOf(name).untils.filter((instant) => start < instant && instant <= to);
+  const zone = zoneNamed(name);
+  return [start, ...changes].map((instant) => ({ from: isoOf(instant), minutes: zone(instant) }));
 }
 
 /** "america/new york" gives "America/New_York". */
 export function checkedZoneName(typed: string): string {
-  const timeZone = typed.replaceAll(' ', '_');
-  try {
-    const canonical = new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
-    // Intl swaps some current names for old ones, such as Asia/Calcutta; the owner's stays.
-    return canonical.toLowerCase() === timeZone.toLowerCase() ? canonical : timeZone;
-  } catch {
-    throw new Refusal('invalid_request', 'timeZone: Use an IANA name, such as Europe/Paris.');
-  }
+  return rulesOf(typed.replaceAll(' ', '_')).name;
 }

@@ -69,3 +69,9 @@ export function alreadyUpdated(current: object): Refusal {
 export function notFound(what: string): Refusal {
   return new Refusal('not_found', `That ${what} was not found.`);
 }
+
+/** `wait` is in milliseconds, and becomes the answer's `Retry-After`. */
+export function rateLimited(message: string, wait: number): Refusal {
+  const retryAfterSeconds = Math.max(1, Math.ceil(wait / 1000));
+  return new Refusal('rate_limited', message, { retryAfterSeconds });
+}

@@ -50,6 +50,9 @@ export function sendError(error: FastifyError, request: FastifyRequest, reply: F
     // Not the whole error: a database error can quote the row, with its customer's details.
     request.log.error({ code: error.code, route: request.routeOptions.url }, error.stack);
   }
+  if (status === 429 && !reply.hasHeader('Retry-After')) {
+    reply.header('Retry-After', details?.retryAfterSeconds ?? 60);
+  }
   const body: ErrorBody = { code, message, details };
   void reply.code(status).type('application/json').send(JSON.stringify(body));
 }

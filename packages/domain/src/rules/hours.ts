@@ -83,6 +83,7 @@ function openingsOn({ hours, holidays, zone }: Calendar, date: string): Opening[
       const start = instantOf(date, span[0], zone);
       return [{ date, start, end: instantOf(date, Math.min(span[1], latestEnd), zone) }];
     })
+    .filter(({ start, end }) => start < end)
     .sort((a, b) => a.start - b.start);
 }
 

@@ -18,9 +18,14 @@ export function plainText(typed: string): string {
     .trim();
 }
 
-/** Equal for names that differ only in case, width or spacing. */
+/** Equal for names that differ only in case, width, spacing, or a keyboard's quotes and dashes. */
 export function nameKey(name: string): string {
-  return plainText(name).toLowerCase().replace(/\s+/g, ' ');
+  return plainText(name)
+    .toLowerCase()
+    .replace(/\s+/g, ' ')
+    .replace(/[‘’ʼʻ`]/g, "'")
+    .replace(/[“”„]/g, '"')
+    .replace(/[‐-―]/g, '-');
 }
 
 /** The Latin letters that Unicode does not take apart into a plain letter and an accent. */

@@ -46,14 +46,17 @@ export function localDate(instant: number, zone: Zone): string {
 
 /**
  * When the wall clock shows `minutes` past the start of `date`. A time that happens twice gives
- * the first; one that is skipped moves on by the length of the gap.
+ * the first; one that is skipped gives the moment when the clocks jump over it.
  */
 export function instantOf(date: string, minutes: number, zone: Zone): number {
   const wall = Date.parse(date) + minutes * MINUTE;
   const byOldOffset = wall - zone(wall - DAY) * MINUTE;
   const byNewOffset = wall - zone(wall + DAY) * MINUTE;
   const shows = (instant: number): boolean => instant + zone(instant) * MINUTE === wall;
-  return !shows(byOldOffset) && shows(byNewOffset) ? byNewOffset : byOldOffset;
+  if (shows(byOldOffset)) return byOldOffset;
+  let instant = byNewOffset;
+  while (instant + zone(instant) * MINUTE < wall) instant += MINUTE;
+  return instant;
 }
 
 /** The first instant of a local date, and the first of the next. */
