@@ -76,7 +76,7 @@ export async function startServer(
       )
     : undefined;
   const dispatch = new Dispatch(services);
-  const scheduler = new Scheduler(services, dispatch);
+  const scheduler = new Scheduler(services, dispatch, storage);
 
   function committed({ notices, messages }: Transaction): void {
     deliverHere(notices);

@@ -1,4 +1,4 @@
-import { notFound } from '@roq/domain';
+import { notFound, Refusal } from '@roq/domain';
 import { sql } from 'kysely';
 import type pg from 'pg';
 import type { Clock } from '../clock';
@@ -45,6 +45,7 @@ export class Database {
       .selectFrom('stores')
       .selectAll()
       .where('id', '=', storeId)
+      .where('deletedAt', 'is', null)
       .executeTakeFirstOrThrow(() => notFound('store'));
     return this.reader(store);
   }
@@ -75,8 +76,12 @@ export class Database {
   async lockStore(transaction: Transaction, storeId: string): Promise<StoreWriter> {
     const store = await transaction.db
       .updateTable('stores')
-      .set({ revision: sql`revision + 1` })
+      .set({
+        revision: sql`revision + 1`,
+        idClock: sql`greatest("idClock" + 1, ${Math.floor(this.clock.now())})`,
+      })
       .where('id', '=', storeId)
+      .where('deletedAt', 'is', null)
       .returningAll()
       .executeTakeFirstOrThrow(() => notFound('store'));
     return new StoreWriter(transaction, store, this.clock.now(), this.hooks.relaysPushes);
@@ -89,5 +94,19 @@ export class Database {
     return this.transact([storeId], async (transaction) =>
       work(await this.lockStore(transaction, storeId)),
     );
+  }
+
+  /** For timed work. A store that fails, or has been deleted, keeps no other from its turn. */
+  async writeEach(
+    stores: { storeId: string }[],
+    work: (writer: StoreWriter) => unknown,
+  ): Promise<void> {
+    const failures: unknown[] = [];
+    for (const storeId of new Set(stores.map((each) => each.storeId))) {
+      await this.writeStore(storeId, work).catch((error: unknown) => {
+        if (!(error instanceof Refusal && error.code === 'not_found')) failures.push(error);
+      });
+    }
+    if (failures.length > 0) throw failures[0];
   }
 }

@@ -3,6 +3,8 @@ import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { z } from 'zod';
 
 export const PAGE_SIZE = 200;
+/** A page ends with the row that takes its JSON past this, so that it loads on a weak network. */
+export const PAGE_BYTES = 512 * 1024;
 
 interface Paging<Row> {
   cursor: string | undefined;
@@ -17,8 +19,13 @@ export function wholeList<Item>(items: Item[]): Page<Item> {
 
 /** `rows` holds one more than a page when there is a next one. */
 export function pageOf<Row>(rows: Row[], keyOf: (row: Row) => unknown[]): Page<Row> {
-  const items = rows.slice(0, PAGE_SIZE);
-  const last = rows.length > PAGE_SIZE ? items.at(-1) : undefined;
+  let bytes = 0;
+  const items = rows.slice(0, PAGE_SIZE).filter((row) => {
+    if (bytes >= PAGE_BYTES) return false;
+    bytes += Buffer.byteLength(JSON.stringify(row));
+    return true;
+  });
+  const last = rows.length > items.length ? items.at(-1) : undefined;
   return { items, nextCursor: last ? keyOf(last).join('_') : null };
 }
 

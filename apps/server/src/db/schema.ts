@@ -1,8 +1,12 @@
 import type { Member, Passkey, Push, Records, Store } from '@roq/domain';
-import type { Kysely } from 'kysely';
+import type { Generated, Kysely } from 'kysely';
 
 export interface StoreRow extends Store {
   revision: number;
+  idClock: number;
+  deletedAt: string | null;
+  /** When the last of a deleted store's records went. */
+  emptiedAt: string | null;
   /** The owner has been mailed about the present run of unanswered orders. */
   ownerWasMailed: boolean;
 }
@@ -66,7 +70,7 @@ export type Tables = {
   passkeys: Passkey & { userId: string; credentialId: string; publicKey: string; counter: number };
   passkey_challenges: { id: string; challenge: string; userId: string | null; createdAt: string };
   customers: Customer & { tokenHash: string; lastUsedAt: string };
-  stores: StoreRow;
+  stores: Store & { [Column in Exclude<keyof StoreRow, keyof Store>]: Generated<StoreRow[Column]> };
   members: Omit<Member, 'email' | 'pushToken'>;
   media: {
     id: string;

@@ -1,5 +1,5 @@
 import { narrow, storeSchema, type MerchantEvent, type Records, type Store } from '@roq/domain';
-import { newId } from './ids';
+import { idAt } from './ids';
 import { requireWithin } from './limits';
 import { recordOf } from './records';
 import { RECORD_TABLES, type PrivateColumns, type RowType, type StoreRow } from './schema';
@@ -11,6 +11,8 @@ export type Fields<Type extends RowType> = Omit<Records[Type], 'id' | 'storeId' 
 
 /** A store under its lock. Each change raises the record's version and tells the devices. */
 export class StoreWriter extends StoreReader {
+  private idsMade = 0;
+
   constructor(
     readonly transaction: Transaction,
     store: StoreRow,
@@ -20,11 +22,16 @@ export class StoreWriter extends StoreReader {
     super(transaction.db, store, now);
   }
 
+  /** Sorts after every id that the store has had, on any server and whatever the clock says. */
+  nextId(): string {
+    return idAt(this.store.idClock, this.idsMade++);
+  }
+
   insert<Type extends RowType>(
     type: Type,
     fields: Fields<Type> & Partial<PrivateColumns[Type]>,
   ): Records[Type] {
-    const identity = { id: newId(), storeId: this.store.id, version: 1 };
+    const identity = { id: this.nextId(), storeId: this.store.id, version: 1 };
     // V8 is several times slower at adding fields after a spread.
     const row = Object.assign({}, fields, identity);
     this.transaction.insert(RECORD_TABLES[type], row as never);

@@ -1,4 +1,3 @@
-import { DAY } from '@roq/domain';
 import type { Compilable, Insertable } from 'kysely';
 import pg from 'pg';
 import type { Notice } from './notices';
@@ -52,16 +51,6 @@ export class Transaction {
   write(query: Compilable): void {
     this.flushInserts();
     this.sendAhead(query.compile());
-  }
-
-  /** Free of the pool's time limits. Await it, since a statement sent behind it would time out. */
-  async writeWithoutTimeout(query: Compilable): Promise<void> {
-    this.flushInserts();
-    await send(this.client, { sql: 'SET LOCAL statement_timeout = 0', parameters: [] });
-    const { sql: text, parameters } = query.compile();
-    // The driver reads 0 as "use the pool's".
-    const statement = { text, values: [...parameters], query_timeout: DAY };
-    await this.client.query(statement);
   }
 
   /** For work that only took locks: it then ends with no change, and no sync to wait for. */

@@ -2,10 +2,8 @@ import { DAY, isoOf } from '@roq/domain';
 import { sql } from 'kysely';
 import { CUSTOMER_LASTS, SESSION_LASTS } from '../http/callers';
 import type { Tables } from '../db/schema';
+import { deleteInSteps, type Steps } from '../db/steps';
 import type { Services } from '../services';
-
-// In parts, since a long statement would hold up the embedded database.
-const ROWS_PER_DELETE = 2_000;
 
 const RETENTION: [table: keyof Tables, column: string, keptFor: number][] = [
   ['sessions', 'lastUsedAt', SESSION_LASTS],
@@ -16,19 +14,15 @@ const RETENTION: [table: keyof Tables, column: string, keptFor: number][] = [
   ['outbox', 'createdAt', 3 * DAY],
   ['deleted_dishes', 'createdAt', 7 * DAY],
   ['invites', 'expiresAt', 30 * DAY],
+  // By then its deleted rows are vacuumed, and the cascade has none to walk.
+  ['stores', 'emptiedAt', 7 * DAY],
 ];
 
-export async function prune({ database, clock }: Services): Promise<void> {
+export async function* prune({ database, clock }: Services): Steps {
   const db = database.everyStore;
-  for (const [name, column, keptFor] of RETENTION) {
-    const table = sql.table(name);
-    const statement = sql`
-      DELETE FROM ${table} WHERE ctid = ANY (ARRAY(
-        SELECT ctid FROM ${table} WHERE ${sql.ref(column)} < ${isoOf(clock.now() - keptFor)}
-        LIMIT ${sql.lit(ROWS_PER_DELETE)}))`;
-    let deleted: number;
-    do deleted = Number((await statement.execute(db)).numAffectedRows);
-    while (deleted === ROWS_PER_DELETE);
+  for (const [table, column, keptFor] of RETENTION) {
+    yield* deleteInSteps(db, table, column, sql`< ${isoOf(clock.now() - keptFor)}`);
+    yield;
   }
   await sql`
     DELETE FROM order_reminders

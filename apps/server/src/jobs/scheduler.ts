@@ -1,11 +1,14 @@
 import { HOUR } from '@roq/domain';
 import { sendStartedAnnouncements } from '../announcements/publishing';
+import { letOthersIn, type Steps } from '../db/steps';
 import { sweepPhotos } from '../media/photos';
 import { putDishesBackOnSale } from '../menu/dishes';
 import { remindOfNewOrders } from '../orders/reminders';
 import type { Dispatch } from '../push/dispatch';
 import { expireOldTickets } from '../queue/calling';
 import type { Services } from '../services';
+import type { Storage } from '../storage/open';
+import { emptyDeletedStores } from '../store-setup/purge';
 import { prune } from './prune';
 
 const TICK = 2_000;
@@ -18,47 +21,77 @@ const EVERY_TICK = [
   expireOldTickets,
   sendStartedAnnouncements,
 ];
-const HOURLY = [prune, sweepPhotos];
+
+// These run beside the others, so that however long they take, no reminder is late.
+const LONG_JOBS: [job: (services: Services) => Steps, every: number][] = [
+  [emptyDeletedStores, 0],
+  [prune, HOUR],
+  [sweepPhotos, HOUR],
+];
 
 export class Scheduler {
   private timer?: NodeJS.Timeout;
-  private running?: Promise<void>;
-  private lastHourly = -Infinity;
+  private short?: Promise<void>;
+  private long?: Promise<void>;
+  private stopped = false;
+  private readonly lastRuns = new Map<object, number>();
 
   constructor(
     private readonly services: Services,
     private readonly dispatch: Dispatch,
+    private readonly storage: Storage,
   ) {}
 
   start(): void {
     const tick = (): void => {
       // Not awaited: a slow mail server must not delay a reminder.
       void this.dispatch.deliverDue();
-      this.running ??= this.runJobs().finally(() => (this.running = undefined));
+      this.short ??= this.runShortJobs().finally(() => (this.short = undefined));
+      this.long ??= this.runLongJobs().finally(() => (this.long = undefined));
     };
     this.timer = setInterval(tick, TICK);
     tick();
   }
 
   async runDue(): Promise<void> {
-    await this.runJobs();
+    await this.runShortJobs();
+    await this.runLongJobs();
     await this.dispatch.deliverDue();
   }
 
   async stop(): Promise<void> {
+    this.stopped = true;
     clearInterval(this.timer);
-    await this.running;
+    await Promise.all([this.short, this.long]);
     await this.dispatch.stop();
   }
 
-  private async runJobs(): Promise<void> {
-    const { clock, log } = this.services;
-    const hourly = Math.abs(clock.now() - this.lastHourly) >= HOUR;
-    if (hourly) this.lastHourly = clock.now();
-    for (const job of hourly ? [...EVERY_TICK, ...HOURLY] : EVERY_TICK) {
-      await job(this.services).catch((error: Error) =>
-        log.warn(`${job.name} failed, and will run again: ${error.message}`),
-      );
+  private async runShortJobs(): Promise<void> {
+    for (const job of EVERY_TICK) await this.logFailure(job.name, job(this.services));
+  }
+
+  private async runLongJobs(): Promise<void> {
+    for (const [job, every] of LONG_JOBS) {
+      const now = this.services.clock.now();
+      if (Math.abs(now - (this.lastRuns.get(job) ?? -Infinity)) < every) continue;
+      this.lastRuns.set(job, now);
+      await this.logFailure(job.name, this.step(job(this.services)));
     }
+  }
+
+  private async step(steps: Steps): Promise<void> {
+    while (!this.stopped && !(await steps.next()).done) {
+      // `runDue` has nobody to make way for.
+      if (!this.timer) continue;
+      await letOthersIn();
+      await this.storage.settle();
+      await letOthersIn();
+    }
+  }
+
+  private logFailure(name: string, work: Promise<void>): Promise<void> {
+    return work.catch((error: Error) =>
+      this.services.log.warn(`${name} failed, and will run again: ${error.message}`),
+    );
   }
 }

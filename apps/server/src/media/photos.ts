@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY, isoOf, notFound, Refusal } from '@roq/domain';
 import { sql, type SqlBool } from 'kysely';
+import { deleteInSteps, type Steps } from '../db/steps';
 import type { StoreWriter } from '../db/store-writer';
 import type { Services } from '../services';
 
@@ -47,20 +48,21 @@ export async function claimPhoto(
 }
 
 /** Notes which photos nothing uses any more, and removes those that have been so for a day. */
-export async function sweepPhotos({ database, clock }: Services): Promise<void> {
+export async function* sweepPhotos({ database, clock }: Services): Steps {
   const [db, now] = [database.everyStore, clock.now()];
-  const unused = sql<SqlBool>`NOT EXISTS (
-    SELECT FROM (SELECT "photoUrl" FROM menu_items UNION ALL SELECT "photoUrl" FROM announcements) used
-    WHERE "photoUrl" = ${PATH} || media.id)`;
-  await db
-    .updateTable('media')
-    .set({ unusedSince: isoOf(now) })
-    .where('unusedSince', 'is', null)
-    .where(unused)
-    .execute();
-  await db
-    .deleteFrom('media')
-    .where('unusedSince', '<=', isoOf(now - DAY))
-    .where(unused)
-    .execute();
+  for (const { id } of await db.selectFrom('stores').select('id').execute()) {
+    const unused = sql<SqlBool>`${PATH} || media.id NOT IN (
+      SELECT "photoUrl" FROM menu_items WHERE "storeId" = ${id} AND "photoUrl" IS NOT NULL UNION ALL
+      SELECT "photoUrl" FROM announcements WHERE "storeId" = ${id} AND "photoUrl" IS NOT NULL)`;
+    await db
+      .updateTable('media')
+      .set({ unusedSince: isoOf(now) })
+      .where('storeId', '=', id)
+      .where('unusedSince', 'is', null)
+      .where(unused)
+      .execute();
+    yield;
+    const longUnused = sql`= ${id} AND "unusedSince" <= ${isoOf(now - DAY)} AND ${unused}`;
+    yield* deleteInSteps(db, 'media', 'storeId', longUnused);
+  }
 }

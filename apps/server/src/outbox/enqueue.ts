@@ -1,5 +1,4 @@
 import { DAY, HOUR, isoOf, MINUTE, type Push, type PushKind } from '@roq/domain';
-import { newId } from '../db/ids';
 import type { OutboxRow } from '../db/schema';
 import type { StoreWriter } from '../db/store-writer';
 import { fitPush } from './fit-push';
@@ -43,7 +42,7 @@ function enqueue(
 ): OutboxRow {
   const expiresAt = isoOf(writer.now + lifetime);
   const row = {
-    id: newId(),
+    id: writer.nextId(),
     storeId: writer.store.id,
     createdAt: writer.at,
     expiresAt,

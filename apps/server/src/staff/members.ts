@@ -1,7 +1,6 @@
 import { notFound, Refusal, SOCKET_CLOSE, type Member, type Role } from '@roq/domain';
 import type { SelectQueryBuilder } from 'kysely';
 import { endSessions } from '../accounts/sessions';
-import { newId } from '../db/ids';
 import type { Db, Tables } from '../db/schema';
 import type { StoreReader } from '../db/store-reader';
 import type { StoreWriter } from '../db/store-writer';
@@ -49,7 +48,7 @@ export async function addMember(writer: StoreWriter, userId: string, role: Role)
     throw new Refusal('already_member', 'This account already belongs to a store.');
   }
   writer.transaction.insert('members', {
-    id: newId(),
+    id: writer.nextId(),
     storeId: writer.store.id,
     userId,
     role,

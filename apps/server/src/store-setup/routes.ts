@@ -14,6 +14,7 @@ import type { Endpoints } from '../http/endpoints';
 import { newCode } from '../secrets';
 import type { Services } from '../services';
 import { statusOf } from '../stores/opening';
+import { purgeIfSmall } from './purge';
 import { changeStore, countShiftedBookings, createStore, deleteStore } from './settings';
 
 export function storeRoutes(api: Endpoints, services: Services): void {
@@ -38,7 +39,14 @@ export function storeRoutes(api: Endpoints, services: Services): void {
   );
   api.write(stores.resume, (writer) => writer.updateStore({ pausedUntil: null }));
   api.write(stores.rotateQueueCode, (writer) => writer.updateStore({ queueCode: newCode() }));
-  api.write(stores.remove, (writer, { body }) => deleteStore(writer, body.name));
+  api.on(stores.remove, async ({ caller, body }) => {
+    const { database } = services;
+    const store = await database.writeStore(caller.store.id, (writer) =>
+      deleteStore(writer, body.name),
+    );
+    await purgeIfSmall(database.everyStore, store.id);
+    return store;
+  });
 
   api.list(holidays.list, 'holiday', byStartDate);
   api.write(holidays.create, async (writer, { body }) => {

@@ -41,7 +41,7 @@ export async function createStore(
     createdAt: at,
     version: 1,
   };
-  transaction.insert('stores', { ...store, revision: 0, ownerWasMailed: false });
+  transaction.insert('stores', store);
   await addMember(await database.lockStore(transaction, store.id), user.id, 'owner');
   return store;
 }
@@ -73,15 +73,20 @@ export async function countShiftedBookings(reader: StoreReader, timeZone: string
     .length;
 }
 
-/** Every record and photo goes with the store's row. The accounts stay, with no store. */
+/** Ends every way into the store, and leaves its records to `purge.ts`. The accounts stay. */
 export async function deleteStore(
-  { transaction, db, store }: StoreWriter,
+  { transaction, db, store, at }: StoreWriter,
   typedName: string,
 ): Promise<Store> {
   if (nameKey(typedName) !== nameKey(store.name)) {
     throw new Refusal('name_mismatch', "That is not the store's name, so nothing was deleted.");
   }
-  await transaction.writeWithoutTimeout(db.deleteFrom('stores').where('id', '=', store.id));
+  transaction.write(
+    db.updateTable('stores').set({ name: '', deletedAt: at }).where('id', '=', store.id),
+  );
+  for (const table of ['members', 'invites', 'displays'] as const) {
+    transaction.write(db.deleteFrom(table).where('storeId', '=', store.id));
+  }
   for (const audience of ['staff', 'displays'] as const) {
     const code = audience === 'staff' ? SOCKET_CLOSE.noStore : SOCKET_CLOSE.unauthorized;
     transaction.notices.push({ kind: 'close', topic: `${audience}:${store.id}`, code });

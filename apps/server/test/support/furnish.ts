@@ -1,11 +1,11 @@
 import { smallPhoto } from './photos';
 import { query } from './raw';
-import { line, openShop } from './shop';
+import { line, openShop, type Shop } from './shop';
 import type { World } from './world';
 
 /** A shop with a record of every kind. */
-export async function furnish(world: World) {
-  const shop = await openShop(world);
+export async function furnish(world: World, opened?: Shop) {
+  const shop = opened ?? (await openShop(world));
   const { api, dishes } = shop;
   const params = { id: shop.id };
   const guest = await shop.customer('Mina');

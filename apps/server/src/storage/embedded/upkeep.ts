@@ -1,39 +1,68 @@
 // The embedded database has no background workers. Without this, dead rows and its log grow for ever.
+import { DAY, MINUTE } from '@roq/domain';
 import type pg from 'pg';
 import type { Logger } from 'pino';
 import { APP_ROLE } from '../role';
 
 const INTERVAL_MS = 10_000;
+const MEGABYTE = 1024 * 1024;
+
+// A vacuum cannot be split, and holds up every request. That of a large table waits for a lull.
+const SMALL_TABLE_BYTES = MEGABYTE;
+const LULL = 5 * MINUTE;
+const LONGEST_WAIT_FOR_LULL = 2 * DAY;
 
 export const UPKEEP_GRANT = `GRANT pg_maintain, pg_checkpoint, pg_monitor TO ${APP_ROLE}`;
 
-/** Close to autovacuum's own thresholds. */
+/** Close to autovacuum's own thresholds. `small` goes by the size that the planner last saw. */
 const STALE_TABLES = `
-  SELECT oid::regclass::text AS name FROM pg_class
+  SELECT oid::regclass::text AS name, relpages::bigint * 8192 < ${SMALL_TABLE_BYTES} AS small
+  FROM pg_class
   WHERE relkind = 'r' AND (
     pg_stat_get_dead_tuples(oid) > 200 + 0.05 * reltuples
     OR (relnamespace = 'public'::regnamespace AND pg_stat_get_mod_since_analyze(oid) > 200 + 0.2 * reltuples)
     OR pg_stat_get_dead_tuples(reltoastrelid) > 2000
     OR age(relfrozenxid) > 200000000)`;
 
-/** Bounds both the log's size and the time that recovery from a crash takes. */
-const CHECKPOINT_DUE = `
-  SELECT FROM pg_control_checkpoint() WHERE pg_current_wal_insert_lsn() - redo_lsn > 32 * 1024 * 1024`;
+async function checkpointPast(pool: pg.Pool, logBytes: number): Promise<void> {
+  const { rowCount } = await pool.query(
+    `SELECT FROM pg_control_checkpoint() WHERE pg_current_wal_insert_lsn() - redo_lsn > ${logBytes}`,
+  );
+  if (rowCount) await pool.query('CHECKPOINT');
+}
+
+export function checkpointEarly(pool: pg.Pool): Promise<void> {
+  return checkpointPast(pool, MEGABYTE);
+}
 
 /** One table at a time, so that requests are served in between. */
-export async function runUpkeep(pool: pg.Pool): Promise<void> {
+export async function runUpkeep(pool: pg.Pool, tables: 'all' | 'small' = 'all'): Promise<void> {
   await pool.query('SELECT pg_stat_force_next_flush()');
-  const { rows } = await pool.query<{ name: string }>(STALE_TABLES);
-  for (const { name } of rows) await pool.query(`VACUUM (ANALYZE) ${name}`);
-  const { rowCount } = await pool.query(CHECKPOINT_DUE);
-  if (rowCount) await pool.query('CHECKPOINT');
+  const { rows } = await pool.query<{ name: string; small: boolean }>(STALE_TABLES);
+  for (const { name, small } of rows) {
+    if (small || tables === 'all') await pool.query(`VACUUM (ANALYZE) ${name}`);
+  }
+  // Bounds both the log's size and the time that recovery from a crash takes.
+  await checkpointPast(pool, 32 * MEGABYTE);
 }
 
 /** Answers with the way to stop, which waits for a round in progress. */
 export function scheduleUpkeep(pool: pg.Pool, log: Logger): () => Promise<void> {
+  let lastWrite = { id: '', at: performance.now() };
+  let lastFullRound = performance.now();
+
+  async function runRound(): Promise<void> {
+    const now = performance.now();
+    const { rows } = await pool.query('SELECT pg_snapshot_xmax(pg_current_snapshot())::text AS id');
+    if (rows[0].id !== lastWrite.id) lastWrite = { id: rows[0].id, at: now };
+    const full = now - lastWrite.at > LULL || now - lastFullRound > LONGEST_WAIT_FOR_LULL;
+    if (full) lastFullRound = now;
+    await runUpkeep(pool, full ? 'all' : 'small');
+  }
+
   let round: Promise<void> | undefined;
   const timer = setInterval(() => {
-    round ??= runUpkeep(pool)
+    round ??= runRound()
       .catch((error: unknown) => log.error(error, 'Upkeep of the embedded database failed'))
       .finally(() => (round = undefined));
   }, INTERVAL_MS).unref();

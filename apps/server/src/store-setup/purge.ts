@@ -1,0 +1,79 @@
+// Removes the rows of a store that has been marked as deleted.
+import { isoOf } from '@roq/domain';
+import { sql } from 'kysely';
+import type { Db } from '../db/schema';
+import { deleteInSteps, letOthersIn, type Steps } from '../db/steps';
+import type { Services } from '../services';
+
+const STEPS_BY_INDEX = 100;
+const PAGES_PER_STEP = 24;
+
+/** Photos first, since their addresses work for as long as they exist. */
+async function tablesOfStores(db: Db): Promise<string[]> {
+  const { rows } = await sql<{ name: string }>`
+    SELECT relname AS name FROM pg_class JOIN pg_attribute ON attrelid = pg_class.oid
+    WHERE relnamespace = 'public'::regnamespace AND relkind = 'r' AND attname = 'storeId'
+    ORDER BY relname <> 'media', relname`.execute(db);
+  return rows.map(({ name }) => name);
+}
+
+/** An index keeps deleted rows until a vacuum, so by it each step would be slower than the last. */
+async function* deleteByPages(db: Db, table: string, storeId: string): Steps {
+  const { pages } = await db
+    .selectNoFrom(
+      sql<number>`pg_relation_size(${table}) / current_setting('block_size')::int`.as('pages'),
+    )
+    .executeTakeFirstOrThrow();
+  for (let page = 0; page < pages; page += PAGES_PER_STEP) {
+    // Literals, so that the planner sees how few pages these are.
+    const [from, to] = [page, page + PAGES_PER_STEP].map((each) => sql.lit(`(${each},0)`));
+    await sql`
+      DELETE FROM ${sql.table(table)}
+      WHERE ctid >= ${from} AND ctid < ${to} AND "storeId"::text = ${sql.lit(storeId)}`.execute(db);
+    yield;
+  }
+}
+
+async function* emptyStore(db: Db, storeId: string): Steps {
+  // A range, since after "=" the planner would drop the ORDER BY that keeps it on the index.
+  const isTheStore = sql`BETWEEN ${storeId} AND ${storeId}`;
+  for (const table of await tablesOfStores(db)) {
+    let steps = 0;
+    for await (const step of deleteInSteps(db, table, 'storeId', isTheStore)) {
+      yield step;
+      if (++steps < STEPS_BY_INDEX || table === 'media') continue;
+      yield* deleteByPages(db, table, storeId);
+      break;
+    }
+    yield;
+  }
+}
+
+/** For the request that deletes it. A larger store is left to `emptyDeletedStores`. */
+export async function purgeIfSmall(db: Db, storeId: string): Promise<void> {
+  const steps = emptyStore(db, storeId);
+  for (let taken = 0; !(await steps.next()).done; taken++) {
+    if (taken === STEPS_BY_INDEX) return;
+    await letOthersIn();
+  }
+  await db.deleteFrom('stores').where('id', '=', storeId).execute();
+}
+
+/** The store's own row is pruned later, since its cascade would now walk every dead row at once. */
+export async function* emptyDeletedStores({ database, clock }: Services): Steps {
+  const db = database.everyStore;
+  const stores = await db
+    .selectFrom('stores')
+    .select('id')
+    .where('deletedAt', 'is not', null)
+    .where('emptiedAt', 'is', null)
+    .execute();
+  for (const { id } of stores) {
+    yield* emptyStore(db, id);
+    await db
+      .updateTable('stores')
+      .set({ emptiedAt: isoOf(clock.now()) })
+      .where('id', '=', id)
+      .execute();
+  }
+}
