@@ -6,11 +6,13 @@ import { startDemo } from '@roq/demo';
 import sharp from 'sharp';
 import { findBrowser } from '../scripts/browser';
 import { launchOptions, PHONE, TABLET } from './support/browser';
+import { repeatIgnoredClicks } from './support/patience';
 import { zoneAtHour } from './support/zone';
 
 const folder = fileURLToPath(new URL('../docs/images/', import.meta.url));
 const demo = await startDemo({ port: '0', timeZone: zoneAtHour(19) });
 const browser = await chromium.launch({ ...launchOptions, executablePath: findBrowser() });
+repeatIgnoredClicks(await browser.newPage());
 
 async function openDevice(viewport: typeof PHONE, colorScheme: 'light' | 'dark') {
   const page = await browser.newPage({

@@ -11,7 +11,11 @@ function project(platform) {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testMatch: ['**/*.test.ts?(x)'],
-    setupFilesAfterEnv: ['<rootDir>/test/setup.ts', '<rootDir>/test/fakeServer.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/setup.ts',
+      '<rootDir>/test/finger.ts',
+      '<rootDir>/test/fakeServer.ts',
+    ],
     // Faked microtasks can clear a timer just as it fires, which breaks the fake clock.
     fakeTimers: { doNotFake: ['nextTick', 'queueMicrotask'] },
     transformIgnorePatterns: [`/node_modules/\\.pnpm/(?![^/]*(${UNTRANSPILED}))`],

@@ -8,6 +8,7 @@ import {
 } from '@playwright/test';
 import { openShop, type Shop, type ShopOptions } from '../../apps/server/test/support/shop';
 import { startWorld, type World } from '../../apps/server/test/support/world';
+import { repeatIgnoredClicks } from './patience';
 import { zoneAtHour } from './zone';
 
 export { expect };
@@ -28,7 +29,16 @@ interface Fixtures {
   ) => Promise<Page>;
 }
 
-export const test = base.extend<Fixtures, { world: World }>({
+export const test = base.extend<Fixtures, { world: World; patience: void }>({
+  patience: [
+    async ({ browser }, use) => {
+      const page = await browser.newPage();
+      repeatIgnoredClicks(page);
+      await page.close();
+      await use();
+    },
+    { scope: 'worker', auto: true },
+  ],
   world: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, use) => {

@@ -1,5 +1,6 @@
 import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import { useNotices } from '@/lib/toast';
 import { useConnection } from '@/state/connection';
 import { beginSession, chooseServer, endSession } from '@/state/session';
 import { queryClient } from '@/sync/queryClient';
@@ -28,5 +29,6 @@ afterEach(async () => {
   await cleanup();
   endSession();
   queryClient.clear();
+  useNotices.setState([], true);
   useConnection.setState(useConnection.getInitialState());
 });

@@ -1,26 +1,42 @@
-import Toast from 'react-native-toast-message';
+import { create } from 'zustand';
+import { beforeScreenChange } from './tapGuard';
 
-export type NoticeTone = 'success' | 'info' | 'error';
-
-export interface ToastOptions {
+export interface NoticeOptions {
   detail?: string;
   /** One follow-up, such as Undo or Retry. */
   action?: { label: string; onPress: () => void };
 }
 
-let hiding: ReturnType<typeof setTimeout> | undefined;
+export interface Notice extends NoticeOptions {
+  id: number;
+  tone: 'success' | 'info' | 'error';
+  message: string;
+}
 
-function show(type: NoticeTone, text1: string, options: ToastOptions = {}): void {
-  const needsReading = type === 'error' || options.action !== undefined;
-  Toast.show({ type, text1, props: options, autoHide: false });
-  // The library restarts its own timer a render late, so the last notice's could hide this one.
-  clearTimeout(hiding);
-  hiding = setTimeout(() => Toast.hide(), needsReading ? 6000 : 3000);
+/** At most one with an action and one without, so that passing news never cuts an Undo short. */
+export const useNotices = create<Notice[]>(() => []);
+
+function keepOnly(stays: (notice: Notice) => boolean, ...added: Notice[]): void {
+  beforeScreenChange();
+  useNotices.setState((shown) => [...shown.filter(stays), ...added], true);
+}
+
+export function dismissNotice(notice: Notice): void {
+  if (useNotices.getState().includes(notice)) keepOnly((other) => other !== notice);
+}
+
+const SHOWN_FOR = { success: 3_000, info: 3_000, error: 6_000, action: 10_000 };
+let lastId = 0;
+
+function show(tone: Notice['tone'], message: string, options?: NoticeOptions): void {
+  const notice = { ...options, id: ++lastId, tone, message };
+  keepOnly((other) => !notice.action && Boolean(other.action), notice);
+  setTimeout(() => dismissNotice(notice), SHOWN_FOR[notice.action ? 'action' : tone]);
 }
 
 /** Short notices. Errors, and notices with an action, stay longer. */
 export const toast = {
-  success: (message: string, options?: ToastOptions): void => show('success', message, options),
-  info: (message: string, options?: ToastOptions): void => show('info', message, options),
-  error: (message: string, options?: ToastOptions): void => show('error', message, options),
+  success: (message: string, options?: NoticeOptions): void => show('success', message, options),
+  info: (message: string, options?: NoticeOptions): void => show('info', message, options),
+  error: (message: string, options?: NoticeOptions): void => show('error', message, options),
 };

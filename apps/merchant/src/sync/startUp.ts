@@ -4,6 +4,7 @@ import { onNetworkChange } from '@/device/network';
 import { accountStorage } from '@/device/storage';
 import { setMe } from '@/state/account';
 import { onSessionEnd, useSession } from '@/state/session';
+import { guardTapsOnChanges } from './guardTaps';
 import { keepOfflineCopy, restoreOfflineCopy } from './offlineCopy';
 import { stopPushesIfSignedOut } from './pushGateway';
 import { queryClient } from './queryClient';
@@ -28,6 +29,7 @@ function catchUp(): void {
 /** The root's effect: keeps data and the offline state true while the app runs. */
 export function keepDataCurrent(): () => void {
   catchUp();
+  const stopGuarding = guardTapsOnChanges();
   const stopCopying = keepOfflineCopy();
   const stopListening = onNetworkChange(catchUp);
   const appState = AppState.addEventListener('change', (state) => {
@@ -35,6 +37,7 @@ export function keepDataCurrent(): () => void {
     if (state === 'active') catchUp();
   });
   return () => {
+    stopGuarding();
     stopCopying();
     stopListening();
     appState.remove();

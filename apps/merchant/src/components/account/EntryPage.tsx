@@ -2,7 +2,6 @@ import { Image } from 'expo-image';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { OfflineBanner } from '@/components/shell/OfflineBanner';
 import { Column, Row, Text } from '@/components/ui';
 import { revealFocusedField } from '@/device/focusedField';
 import { size, space } from '@/theme';
@@ -19,7 +18,6 @@ export function EntryPage({ title, lead, footer, children }: EntryPageProps): Re
   const { bottom } = useSafeAreaInsets();
   return (
     <View role="main" style={[styles.page, { paddingBottom: bottom }]}>
-      <OfflineBanner />
       <ScrollView
         keyboardShouldPersistTaps="handled"
         onLayout={revealFocusedField}

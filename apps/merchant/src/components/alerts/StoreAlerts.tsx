@@ -2,10 +2,8 @@ import { useEffect, type ReactElement } from 'react';
 import { useStore } from '@/api/store';
 import { useStoreStatus } from '@/api/storeStatus';
 import { useScreenAwake } from '@/device/keepAwake';
-import { AlarmBar } from './AlarmBar';
-import { CancellationBar } from './CancellationBar';
 import { startNotifications } from './notifications';
-import { SoundOffBar } from './SoundOffBar';
+import { AlarmEntry, CancellationEntry, DeviceEntries } from './StripEntries';
 import { useDeviceRegistration } from './useDeviceRegistration';
 
 /** All that keeps an order from being missed. Mounted once, above every screen of a store. */
@@ -18,9 +16,9 @@ export function StoreAlerts(): ReactElement {
   useScreenAwake(open || serving);
   return (
     <>
-      <SoundOffBar />
-      <AlarmBar />
-      <CancellationBar />
+      <DeviceEntries />
+      <AlarmEntry />
+      <CancellationEntry />
     </>
   );
 }

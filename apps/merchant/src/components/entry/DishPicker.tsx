@@ -9,7 +9,6 @@ import {
   CardRow,
   Choice,
   EmptyState,
-  holdOnTouch,
   List,
   listPadding,
   SearchField,
@@ -69,7 +68,7 @@ export function DishPicker({
     );
   }
   return (
-    <View style={styles.fill} {...holdOnTouch}>
+    <View style={styles.fill}>
       <View style={styles.search}>
         <SearchField label="Search dishes" value={typed} onChangeText={setTyped} />
       </View>

@@ -46,7 +46,12 @@ export const DishRow = memo(function DishRow({
   if (!dish.onSale) return <View style={styles.row}>{words}</View>;
   return (
     <View style={styles.slot}>
-      <Tappable accessibilityHint="Adds a portion" onPress={() => onAdd(dish)} style={styles.row}>
+      <Tappable
+        repeats
+        accessibilityHint="Adds a portion"
+        onPress={() => onAdd(dish)}
+        style={styles.row}
+      >
         {words}
         <View style={[styles.disc, count > 0 && styles.filled]}>
           {count > 0 ? (
@@ -60,7 +65,12 @@ export const DishRow = memo(function DishRow({
       </Tappable>
       {count > 0 && (
         <View style={styles.minus}>
-          <IconButton icon={Minus} label={`One less ${dish.name}`} onPress={() => onRemove(dish)} />
+          <IconButton
+            repeats
+            icon={Minus}
+            label={`One less ${dish.name}`}
+            onPress={() => onRemove(dish)}
+          />
         </View>
       )}
     </View>

@@ -1,7 +1,7 @@
 import { portionsByItem, type MenuItem } from '@roq/domain';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DOUBLE_TAP, Row, useJustChanged } from '@/components/ui';
+import { Row } from '@/components/ui';
 import { haptics } from '@/device/haptics';
 import { goBack } from '@/lib/navigation';
 import { toast } from '@/lib/toast';
@@ -44,8 +44,6 @@ export function OrderComposer({
   const inDoubt = draft.attempt !== null && !pending;
   const draftShown = reviewing || inDoubt;
   useBackStep(!split && reviewing && !inDoubt, () => setReviewing(false));
-  // Send lies under a sheet's Add, and under "Check the order": a double tap must not reach it.
-  const justUncovered = useJustChanged(slot, `${draftShown} ${opened === null}`, DOUBLE_TAP);
 
   // A refusal is about the draft as it was sent, so the next change dismisses it.
   function amend(change: (draft: Draft) => Draft): void {
@@ -87,7 +85,6 @@ export function OrderComposer({
         draft={draft}
         review={review}
         sending={pending}
-        resting={justUncovered}
         onSend={sendOrder}
         panes={split ? undefined : { draftShown, showDraft: setReviewing }}
       />

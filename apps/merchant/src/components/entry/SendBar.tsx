@@ -11,7 +11,6 @@ interface SendBarProps {
   draft: Draft;
   review: Review;
   sending: boolean;
-  resting: boolean;
   onSend: () => void;
   /** A phone shows either the menu or the draft. Left out where both are in view. */
   panes?: { draftShown: boolean; showDraft: (shown: boolean) => void };
@@ -22,14 +21,7 @@ function whatIsMissing({ fieldErrors }: Review): string {
   return fieldErrors.deliveryAddress ? 'Add the address' : 'Check the order';
 }
 
-export function SendBar({
-  draft,
-  review,
-  sending,
-  resting,
-  onSend,
-  panes,
-}: SendBarProps): ReactElement {
+export function SendBar({ draft, review, sending, onSend, panes }: SendBarProps): ReactElement {
   const { money } = useMoney();
   const offline = useOffline();
   const largeText = useLargeText();
@@ -66,7 +58,7 @@ export function SendBar({
         grow
         label={portions > 0 ? `Send · ${money(review.totalCents)}` : 'Send'}
         loading={sending}
-        disabled={offline || resting || !review.sendable}
+        disabled={offline || !review.sendable}
         onPress={onSend}
       />
     </Row>

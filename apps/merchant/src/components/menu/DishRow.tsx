@@ -1,6 +1,6 @@
 import { CHANNEL_LABELS, CHANNELS, type MenuItem } from '@roq/domain';
 import { memo, type ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { setAvailability, useShownDish } from '@/api/availability';
 import { useIsOwner, useMoney } from '@/api/store';
 import { PhotoRetry } from '@/components/photos/PhotoRetry';
@@ -46,11 +46,11 @@ export const DishRow = memo(function DishRow({
     <CardRow first={first} last={last}>
       <Row gap="md" role="group" aria-label={name} style={styles.row}>
         {/* Under the rest, since a button cannot hold the price's button and the switch. */}
-        <Pressable
-          role="button"
+        <Tappable
           aria-label={name}
           onPress={() => onOpen(id)}
-          style={({ pressed }) => [StyleSheet.absoluteFill, pressed && { backgroundColor: wash }]}
+          style={StyleSheet.absoluteFill}
+          pressedStyle={{ backgroundColor: wash }}
         />
         {pictured && (
           <View style={styles.passive}>

@@ -3,15 +3,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  Column,
-  EmptyState,
-  holdOnTouch,
-  listPadding,
-  Row,
-  SectionHeading,
-  useSteady,
-} from '@/components/ui';
+import { Column, EmptyState, listPadding, Row, SectionHeading, useSteady } from '@/components/ui';
 import { changeLogOf } from '@/sync/records';
 import { space, useWidthClass } from '@/theme';
 import { inSegment, arrangeCards, searchOrders, stageOf, STAGES, type Segment } from './board';
@@ -40,13 +32,13 @@ export function BoardOrders({ orders, segment, query, visit }: BoardOrdersProps)
   if (shown.length === 0) return <NoOrders segment={segment} query={query} />;
   if (!columns) {
     return (
-      <Column grow {...holdOnTouch}>
+      <Column grow>
         <OrderList key={listKey} orders={shown.map(current)} contentContainerStyle={listPadding} />
       </Column>
     );
   }
   return (
-    <Row grow gap="md" align="stretch" style={styles.columns} {...holdOnTouch}>
+    <Row grow gap="md" align="stretch" style={styles.columns}>
       {STAGES.map((stage) => {
         const cards = shown.filter((order) => stageOf(order) === stage).map(current);
         return (

@@ -1,5 +1,5 @@
 import type { Order, OrderLine } from '@roq/domain';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useCancelOrder, useRemoveLine, useWriteOffOrder } from '@/api/orderActions';
 import { useMoney } from '@/api/store';
 import { ReasonSheet } from './ReasonSheet';
@@ -15,6 +15,7 @@ export function CancelSheet({ order, onClose }: CorrectionProps): ReactElement {
   return (
     <ReasonSheet
       title={`Cancel order ${order.number}`}
+      basis={order.state}
       consequence={`${told}, and the order counts in no total.`}
       suggestions={['Customer asked', 'Sold out', 'Kitchen too busy', 'Entered by mistake']}
       confirmLabel="Cancel the order"
@@ -30,6 +31,7 @@ export function WriteOffSheet({ order, onClose }: CorrectionProps): ReactElement
   return (
     <ReasonSheet
       title={`Write off order ${order.number}`}
+      basis={order.state}
       consequence={`It moves to History, and its ${money(order.totalCents)} counts in no total.`}
       suggestions={['Never collected', 'Could not be delivered', 'Left without paying']}
       confirmLabel="Write it off"
@@ -46,10 +48,11 @@ export function RemoveLineSheet({
 }: CorrectionProps & { line: OrderLine }): ReactElement {
   const removeLine = useRemoveLine();
   const { money } = useMoney();
-  const total = money(order.totalCents - priceCents * qty);
+  const [total] = useState(money(order.totalCents - priceCents * qty));
   return (
     <ReasonSheet
       title="Remove a line"
+      basis={`${order.state} ${order.lines.length}`}
       consequence={`${qty}× ${name} comes off the order, and the total becomes ${total}.`}
       suggestions={['Sold out', 'Customer asked', 'Entered by mistake']}
       confirmLabel="Remove the line"

@@ -103,7 +103,6 @@ function Actions({
   );
 }
 
-/** A sheet leaves by itself when another device has put its correction out of reach. */
 function CorrectionSheet({
   kind,
   ...props
@@ -112,13 +111,10 @@ function CorrectionSheet({
   kind: Correction | null;
   onClose: () => void;
 }): ReactElement | null {
-  const { order } = props;
   if (kind === null) return null;
-  if (kind === 'writeOff') return canWriteOff(order) ? <WriteOffSheet {...props} /> : null;
-  if (!isCooking(order)) return null;
+  if (kind === 'writeOff') return <WriteOffSheet {...props} />;
   if (kind === 'cancel') return <CancelSheet {...props} />;
-  const line = order.lines.find(({ lineNo }) => lineNo === kind.lineNo);
-  return line ? <RemoveLineSheet {...props} line={line} /> : null;
+  return <RemoveLineSheet {...props} line={kind} />;
 }
 
 // As wide for either label, so that the step beside it stays where it is.

@@ -5,6 +5,8 @@ import { useOffline } from '@/state/connection';
 
 interface ReasonSheetProps {
   title: string;
+  /** As for `Sheet`. */
+  basis: string;
   /** What will happen. */
   consequence: string;
   /** The usual reasons, each one tap. */
@@ -17,7 +19,7 @@ interface ReasonSheetProps {
 
 /** Asks why, before something that cannot be taken back. */
 export function ReasonSheet(props: ReasonSheetProps): ReactElement {
-  const { title, consequence, suggestions, confirmLabel, onConfirm, onClose } = props;
+  const { title, basis, consequence, suggestions, confirmLabel, onConfirm, onClose } = props;
   const offline = useOffline();
   const [reason, setReason] = useState('');
   const [error, setError] = useState<string>();
@@ -39,6 +41,7 @@ export function ReasonSheet(props: ReasonSheetProps): ReactElement {
   return (
     <Sheet
       title={title}
+      basis={basis}
       onClose={onClose}
       dirty={reason.trim() !== '' && !suggestions.includes(reason)}
       footer={

@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useAdvanceOrder } from '@/api/orderActions';
 import { openBill } from '@/components/tables/links';
-import { Button, holdSteady, useJustChanged, type ButtonProps } from '@/components/ui';
+import { Button, type ButtonProps } from '@/components/ui';
 import { haptics } from '@/device/haptics';
 import { useOffline } from '@/state/connection';
 import { isNew } from './board';
@@ -18,10 +18,7 @@ interface StepButtonProps extends Pick<ButtonProps, 'large' | 'grow' | 'style'> 
   onStepped?: (order: Order) => unknown;
 }
 
-/**
- * Moves an order one step on. After any change of state it rests, so that a tap meant for the last
- * step never lands on the next one.
- */
+/** Moves an order one step on. */
 export function StepButton({
   order,
   checkoutLabel,
@@ -31,12 +28,11 @@ export function StepButton({
 }: StepButtonProps): ReactElement {
   const offline = useOffline();
   const advance = useAdvanceOrder();
-  const resting = useJustChanged(order.id, order.state);
   const step = nextStep(order);
   // A list hands this button on to another order while the request is still out.
   const sending = advance.sending?.id === order.id;
 
-  if (!step || resting) {
+  if (!step) {
     const label = order.state === 'archived' ? 'Checked out' : ORDER_STATE_LABELS[order.state];
     const icon = order.state === 'cancelled' ? undefined : Check;
     return <Button {...look} disabled variant="outline" icon={icon} label={label} onPress={noop} />;
@@ -55,7 +51,6 @@ export function StepButton({
       loading={sending}
       disabled={offline}
       onPress={() => {
-        holdSteady();
         haptics.tap();
         void advance.run(order).then((saved) => saved && onStepped?.(saved));
       }}

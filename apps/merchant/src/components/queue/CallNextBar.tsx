@@ -1,7 +1,7 @@
 import type { QueueTicket } from '@roq/domain';
 import { useState, type ReactElement } from 'react';
 import { useCallNext } from '@/api/tickets';
-import { Button, DOUBLE_TAP, Row, Sheet, TapShield, Text, useJustChanged } from '@/components/ui';
+import { Button, Row, Sheet, Text } from '@/components/ui';
 import { haptics } from '@/device/haptics';
 import { useLargeText } from '@/theme';
 import { PartySizePicker } from './PartySizePicker';
@@ -15,15 +15,11 @@ export function CallNextBar({ line }: { line: QueueTicket[] }): ReactElement {
   const largeText = useLargeText();
   const [fitting, setFitting] = useState(false);
   const [seats, setSeats] = useState(USUAL_TABLE);
-  // The server can answer between the two halves of a double tap.
-  const [taps, setTaps] = useState(0);
-  const justTapped = useJustChanged('', taps, DOUBLE_TAP);
   const [first] = line;
   const fit = line.find(({ partySize }) => partySize <= seats);
 
   async function call(shown: QueueTicket | undefined, maxPartySize?: number): Promise<void> {
-    if (!shown || justTapped) return;
-    setTaps(taps + 1);
+    if (!shown) return;
     if (!(await callNext.run({ shownId: shown.id, shownCalls: shown.calls, maxPartySize }))) return;
     haptics.success();
     setFitting(false);
@@ -31,25 +27,23 @@ export function CallNextBar({ line }: { line: QueueTicket[] }): ReactElement {
 
   return (
     <>
-      <TapShield watch={taps}>
-        <Row wrap>
-          <Button
-            large
-            grow={largeText}
-            variant="outline"
-            label="Call by size"
-            disabled={!first || callNext.disabled}
-            onPress={() => setFitting(true)}
-          />
-          <Button
-            large
-            grow
-            label={first ? `Call next · ${first.number}` : 'Call next'}
-            disabled={!first || callNext.disabled}
-            onPress={() => call(first)}
-          />
-        </Row>
-      </TapShield>
+      <Row wrap>
+        <Button
+          large
+          grow={largeText}
+          variant="outline"
+          label="Call by size"
+          disabled={!first || callNext.disabled}
+          onPress={() => setFitting(true)}
+        />
+        <Button
+          large
+          grow
+          label={first ? `Call next · ${first.number}` : 'Call next'}
+          disabled={!first || callNext.disabled}
+          onPress={() => call(first)}
+        />
+      </Row>
       <Sheet
         open={fitting}
         title="Call by table size"

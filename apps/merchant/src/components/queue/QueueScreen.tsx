@@ -7,7 +7,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTickets } from '@/api/lists';
 import { useStore } from '@/api/store';
 import { SpendSheet } from '@/components/spend/SpendSheet';
-import { Column, IconButton, listPadding, Loaded, Screen, TapShield } from '@/components/ui';
+import { Column, IconButton, listPadding, Loaded, Screen } from '@/components/ui';
 import { useOffline } from '@/state/connection';
 import { space, useWidthClass } from '@/theme';
 import { CallingCard } from './CallingCard';
@@ -17,12 +17,6 @@ import { MissingSpend, QueueClosedBanner } from './QueueNotices';
 import { SeatSheet } from './SeatSheet';
 import { TicketList } from './TicketList';
 import { WaitingSheet } from './WaitingSheet';
-
-/** Changes whenever a button comes to stand where another ticket's was. */
-function buttonLayout(tickets: QueueTicket[]): string {
-  const skipped = tickets.filter(({ state }) => state === 'skipped');
-  return [...calledTickets(tickets).map(({ id }) => id), skipped.length].join();
-}
 
 /** The ticket of a sheet, which closes when it leaves `among` and does not reopen if it returns. */
 function useChosen(among: QueueTicket[]): [QueueTicket | undefined, (id: string | null) => void] {
@@ -58,7 +52,7 @@ function QueueBoard({ tickets, split }: { tickets: QueueTicket[]; split: boolean
 
   return (
     <>
-      <TapShield watch={buttonLayout(tickets)} style={styles.columns}>
+      <View style={styles.columns}>
         {split && (
           <View style={styles.fill}>
             <ScrollView contentContainerStyle={listPadding}>{calling}</ScrollView>
@@ -73,7 +67,7 @@ function QueueBoard({ tickets, split }: { tickets: QueueTicket[]; split: boolean
             onPress={open}
           />
         </View>
-      </TapShield>
+      </View>
       {!split && callNext}
       {chosen && <WaitingSheet ticket={chosen} onClose={() => choose(null)} />}
       {seating && <SeatSheet ticket={seating} onClose={() => seat(null)} />}

@@ -20,7 +20,6 @@ import {
   Row,
   Screen,
   StateLabel,
-  TapShield,
   TearLine,
   Text,
 } from '@/components/ui';
@@ -161,12 +160,12 @@ export function TicketScreen({ id }: { id: string }): ReactElement {
       }
       footer={
         ticket && (
-          <TapShield watch={ticket.state}>
+          <>
             {ticket.state === 'waiting' && <WaitingActions ticket={ticket} />}
             {ticket.state === 'called' && <SeatingActions ticket={ticket} />}
             {ticket.state === 'served' && <ServedActions ticket={ticket} />}
             {ticket.state === 'skipped' && <RestoreButton large ticket={ticket} />}
-          </TapShield>
+          </>
         )
       }
     >

@@ -12,17 +12,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMoveReservation, type ReservationDay } from '@/api/reservations';
 import { useFromNow, useStoreTime } from '@/api/time';
-import {
-  Button,
-  Card,
-  Column,
-  confirm,
-  Row,
-  StateLabel,
-  TearLine,
-  Text,
-  useJustChanged,
-} from '@/components/ui';
+import { Button, Card, Column, confirm, Row, StateLabel, TearLine, Text } from '@/components/ui';
 import { useLargeText, type Tone } from '@/theme';
 
 const TONES: Record<ReservationState, Tone> = {
@@ -50,11 +40,10 @@ interface ReservationCardProps {
 }
 
 export function ReservationCard({ reservation, day }: ReservationCardProps): ReactElement {
-  const { id, name, partySize, at, state, note } = reservation;
+  const { name, partySize, at, state, note } = reservation;
   const { time, dateTime, zone } = useStoreTime();
   const move = useMoveReservation(reservation, day.date, acceptAnyway);
-  // A second tap on Accept must not land on Seat.
-  const disabled = useJustChanged(id, state) || move.disabled;
+  const { disabled } = move;
   const due = useFromNow((now) => day.date <= localDate(now + EARLY_BY, zone));
   const stacked = useLargeText();
   const over = exceedsCapacity(reservation, day);

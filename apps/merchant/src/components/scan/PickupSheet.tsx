@@ -7,7 +7,7 @@ import { useOrder } from '@/api/lists';
 import { useStoreTime } from '@/api/time';
 import { OrderCard } from '@/components/orders/OrderCard';
 import { StepButton } from '@/components/orders/StepButton';
-import { Banner, Button, Choice, Row, Sheet, useJustChanged } from '@/components/ui';
+import { Banner, Button, Choice, Row, Sheet } from '@/components/ui';
 
 /** Whether this order can be handed over. `found` is the order as it was scanned. */
 function Standing({ order, found }: { order: Order; found: Order }): ReactElement {
@@ -33,13 +33,12 @@ interface PickupSheetProps {
 export function PickupSheet({ orders, onStepped, onClose }: PickupSheetProps): ReactElement {
   const [found, choose] = useState(orders[0]);
   const order = useOrder(found.id).data ?? found;
-  const justClosed = useJustChanged(order.id, order.archivedAt);
   return (
     <Sheet
       title="Pickup"
       onClose={onClose}
       footer={
-        order.archivedAt && !justClosed ? (
+        order.archivedAt ? (
           <Button large variant="outline" label="Scan the next" onPress={onClose} />
         ) : (
           <StepButton

@@ -1,18 +1,15 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 import { useCategories, useMenuItems, useOptionGroups, useTables } from '@/api/lists';
 import { useStoreStatus } from '@/api/storeStatus';
 import { AccountLoading } from '@/components/account/AccountLoading';
-import { Column, noteBarsHeight, Row } from '@/components/ui';
+import { Column, Row } from '@/components/ui';
 import { useAccount } from '@/state/account';
 import { useStoreLink } from '@/sync/useStoreLink';
 import { useWidthClass } from '@/theme';
 import { SideRail } from './NavigationBar';
-import { NewBuildBar } from './NewBuildBar';
-import { OfflineBanner } from './OfflineBanner';
 
 interface ConsoleFrameProps {
-  /** Sits above every screen, for as long as somebody is signed in to a store. */
+  /** Runs behind every screen, for as long as somebody is signed in to a store. */
   alarm?: ReactNode;
   children: ReactNode;
 }
@@ -29,11 +26,7 @@ function StoreFrame({ alarm, children }: ConsoleFrameProps): ReactElement {
   useStoreStatus();
   return (
     <>
-      <Bars>
-        <OfflineBanner />
-        <NewBuildBar />
-        {alarm}
-      </Bars>
+      {alarm}
       <Row grow gap="none" align="stretch">
         {expanded && <SideRail />}
         <Column grow>{children}</Column>
@@ -51,14 +44,4 @@ function OrderEntryLists(): null {
   useMenuItems();
   useOptionGroups();
   return null;
-}
-
-/** One bar is as tall as a row, so a tap aimed before it came would land on the next row. */
-function Bars({ children }: { children: ReactNode }): ReactElement {
-  useEffect(() => () => noteBarsHeight(undefined), []);
-  return (
-    <View onLayout={({ nativeEvent }) => noteBarsHeight(nativeEvent.layout.height)}>
-      {children}
-    </View>
-  );
 }

@@ -8,11 +8,12 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { NoticeSlot } from '@/components/ui/Notices';
 import { Coverable } from '@/components/ui/Overlay';
-import { ToastHost } from '@/components/ui/ToastHost';
 import { queryClient } from '@/sync/queryClient';
 import { makeStyles, palettes, useScheme } from '@/theme';
 import { navigationTheme, paperTheme } from '@/theme/libraryThemes';
+import { AlertStrip, StripRoom } from './AlertStrip';
 
 /** Everything a screen stands on. It keeps all of them clear of the status bar and the keyboard. */
 export function Providers({ children }: { children: ReactNode }): ReactElement {
@@ -30,6 +31,8 @@ export function Providers({ children }: { children: ReactNode }): ReactElement {
             <Coverable>
               <KeyboardAvoidingView behavior="padding" style={styles.page}>
                 <SafeAreaView edges={['top', 'left', 'right']} style={styles.page}>
+                  <StripRoom />
+                  <NoticeSlot fallback />
                   {children}
                 </SafeAreaView>
               </KeyboardAvoidingView>
@@ -38,7 +41,7 @@ export function Providers({ children }: { children: ReactNode }): ReactElement {
           </PaperProvider>
         </ThemeProvider>
       </QueryClientProvider>
-      <ToastHost />
+      <AlertStrip />
       <StatusBar style="auto" />
     </GestureHandlerRootView>
   );

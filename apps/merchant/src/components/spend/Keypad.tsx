@@ -27,6 +27,7 @@ export function Keypad({ currency, onKey, onClear }: KeypadProps): ReactElement 
           {keys.map((key) => (
             <Tappable
               key={key}
+              repeats
               aria-label={KEY_NAMES[key] ?? key}
               tabIndex={-1}
               onPress={() => onKey(key)}

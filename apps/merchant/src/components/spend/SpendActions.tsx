@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { useMoney } from '@/api/store';
-import { Banner, Button, Row, TapShield, Text } from '@/components/ui';
+import { Banner, Button, Row, Text } from '@/components/ui';
 import { useOffline } from '@/state/connection';
 import type { SpendEntry } from './useSpendEntry';
 
@@ -40,22 +40,20 @@ export function SpendActions({ spend, left, onKeepTheirs }: SpendActionsProps): 
           {notice} Your amount is kept here.
         </Text>
       )}
-      <TapShield watch={theirs}>
-        <Row wrap>
-          {theirs && (
-            <Button large grow variant="outline" label="Keep theirs" onPress={onKeepTheirs} />
-          )}
-          <Button
-            large
-            grow
-            variant={cents === null && recorded !== null ? 'danger' : 'primary'}
-            label={saveLabel(spend, left)}
-            disabled={!spend.canSave}
-            loading={spend.saving}
-            onPress={spend.save}
-          />
-        </Row>
-      </TapShield>
+      <Row wrap>
+        {theirs && (
+          <Button large grow variant="outline" label="Keep theirs" onPress={onKeepTheirs} />
+        )}
+        <Button
+          large
+          grow
+          variant={cents === null && recorded !== null ? 'danger' : 'primary'}
+          label={saveLabel(spend, left)}
+          disabled={!spend.canSave}
+          loading={spend.saving}
+          onPress={spend.save}
+        />
+      </Row>
     </>
   );
 }

@@ -1,12 +1,9 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import {
-  ActivityIndicator,
-  IconButton as PaperIconButton,
-  TouchableRipple,
-} from 'react-native-paper';
-import { makeStyles, palettes, radius, size, space, useColors, type Tone } from '@/theme';
+import { use, type ReactElement } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import { makeStyles, radius, size, space, useColors, type Tone } from '@/theme';
 import type { Glyph } from './Icon';
+import { Locked, Tappable } from './Tappable';
 import { Text } from './Text';
 import { useDelayedFlag } from './useDelayedFlag';
 
@@ -25,6 +22,8 @@ export interface ButtonProps {
   loading?: boolean;
   /** Shares a row's width with its neighbours. */
   grow?: boolean;
+  /** Each of several quick taps counts. */
+  repeats?: boolean;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
   testID?: string;
@@ -45,26 +44,17 @@ export function Button({
 }: ButtonProps): ReactElement {
   const colors = useColors();
   const styles = useStyles();
-  const inactive = disabled || loading;
+  const inactive = use(Locked) || disabled || loading;
   const spinning = useDelayedFlag(loading ?? false);
   const color = inactive ? colors.outline : colors[TONES[variant]];
   return (
-    <TouchableRipple
+    <Tappable
       {...rest}
-      borderless
-      role="button"
+      meaning={`${label} ${rest.accessibilityLabel}`}
       onPress={() => onPress()}
       disabled={inactive}
-      rippleColor={variant === 'primary' ? palettes.light.pressed : colors.pressed}
-      style={[
-        styles.button,
-        styles[variant],
-        large && styles.large,
-        inactive && styles.inactive,
-        inactive && variant === 'primary' && styles.inactiveFill,
-        grow && styles.grow,
-        style,
-      ]}
+      disabledStyle={[styles.inactive, variant === 'primary' && styles.inactiveFill]}
+      style={[styles.button, styles[variant], large && styles.large, grow && styles.grow, style]}
     >
       <View style={styles.content}>
         {spinning && <ActivityIndicator size={18} color={color} />}
@@ -83,7 +73,7 @@ export function Button({
           {label}
         </Text>
       </View>
-    </TouchableRipple>
+    </Tappable>
   );
 }
 
@@ -95,6 +85,8 @@ interface IconButtonProps {
   /** Without the round card behind it. */
   plain?: boolean;
   tone?: Tone;
+  /** Each of several quick taps counts. */
+  repeats?: boolean;
   disabled?: boolean;
   testID?: string;
 }
@@ -108,17 +100,16 @@ export function IconButton({
   ...rest
 }: IconButtonProps): ReactElement {
   const colors = useColors();
+  const styles = useStyles();
   return (
-    <PaperIconButton
+    <Tappable
       {...rest}
-      accessibilityLabel={label}
+      aria-label={label}
       onPress={() => onPress()}
-      icon={({ color }) => <Drawing color={color} size={20} strokeWidth={1.9} />}
-      iconColor={colors[tone]}
-      mode={plain ? undefined : 'outlined'}
-      containerColor={plain ? undefined : colors.card}
-      style={[styles.round, { borderColor: colors.hairline }]}
-    />
+      style={[styles.round, !plain && styles.disc]}
+    >
+      <Drawing color={colors[tone]} size={20} strokeWidth={1.9} />
+    </Tappable>
   );
 }
 
@@ -149,8 +140,12 @@ const useStyles = makeStyles((colors) => ({
   label: { flexShrink: 1 },
   largeLabel: { fontSize: 16 },
   inactiveLabel: { color: colors.outline },
+  round: {
+    width: size.target + 2,
+    height: size.target + 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+  },
+  disc: { borderWidth: 1, borderColor: colors.hairline, backgroundColor: colors.card },
 }));
-
-const styles = StyleSheet.create({
-  round: { width: size.target + 2, height: size.target + 2, borderRadius: radius.round, margin: 0 },
-});

@@ -17,7 +17,7 @@ export function ConfirmDialog(): ReactElement | null {
   const decline = (): void => answer(false);
   return (
     <Overlay label={title} onDismiss={decline}>
-      <Dialog visible onDismiss={decline} style={styles.dialog}>
+      <Dialog visible dismissable={false} style={styles.dialog}>
         <Column style={styles.content}>
           <ScrollView style={{ maxHeight: height / 2 }} contentContainerStyle={styles.words}>
             <Text role="heading" aria-level={2} variant="heading">

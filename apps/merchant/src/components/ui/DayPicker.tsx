@@ -17,12 +17,14 @@ export function DayPicker({ value, onChange, max }: DayPickerProps): ReactElemen
   return (
     <Row>
       <IconButton
+        repeats
         icon={ChevronLeft}
         label="Previous day"
         onPress={() => onChange(addDays(value, -1))}
       />
       <DateField grow hideLabel label="Date" value={value} max={max} onChange={onChange} />
       <IconButton
+        repeats
         icon={ChevronRight}
         label="Next day"
         disabled={max !== undefined && value >= max}

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
 import { revealFocusedField } from '@/device/focusedField';
+import { TapSubject } from './Tappable';
 
 // A row that arrives at the top, such as a new order, must come into view there.
 const SHOW_ARRIVALS = { disabled: true };
@@ -8,9 +9,11 @@ const SHOW_ARRIVALS = { disabled: true };
 const DRAWN_AHEAD = 250;
 
 /** Any list that can outgrow the screen. */
-export function List<Item>(
-  props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
-): ReactElement {
+export function List<Item>({
+  renderItem,
+  keyExtractor,
+  ...props
+}: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }): ReactElement {
   return (
     <FlashList
       drawDistance={DRAWN_AHEAD}
@@ -18,6 +21,12 @@ export function List<Item>(
       maintainVisibleContentPosition={SHOW_ARRIVALS}
       onLayout={revealFocusedField}
       {...props}
+      keyExtractor={keyExtractor}
+      renderItem={(row) => (
+        <TapSubject value={keyExtractor?.(row.item, row.index) ?? ''}>
+          {renderItem?.(row)}
+        </TapSubject>
+      )}
     />
   );
 }

@@ -10,18 +10,22 @@ import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { create } from 'zustand';
 import { focusDialog, makeRoomForDialog, onDismissKey } from '@/device/dialogKeys';
+import { beforeScreenChange } from '@/lib/tapGuard';
+import { InReach } from './Tappable';
 
 /** The open sheets and dialogs, lowest first. */
 const useOverlays = create<string[]>(() => []);
 
+const isCovered = (open: string[], id?: string): boolean => open.length > 0 && open.at(-1) !== id;
+
 /** Takes its children out of reach of the keyboard and screen readers while they are covered. */
 export function Coverable({ id, children }: { id?: string; children: ReactNode }): ReactElement {
-  const covered = useOverlays((open) => open.length > 0 && open.at(-1) !== id);
+  const covered = useOverlays((open) => isCovered(open, id));
   const inert = { inert: covered };
   // A phone would otherwise make this view only while it is covered, and move every screen into it.
   return (
     <View {...inert} collapsable={false} aria-hidden={covered} style={StyleSheet.absoluteFill}>
-      {children}
+      <InReach value={() => !isCovered(useOverlays.getState(), id)}>{children}</InReach>
     </View>
   );
 }
@@ -49,6 +53,7 @@ export function Overlay({ label, onDismiss, children }: OverlayProps): ReactElem
     const stopListening = onDismissKey(() => dismissIfOnTop());
     return () => {
       stopListening();
+      beforeScreenChange();
       useOverlays.setState((open) => open.filter((other) => other !== id), true);
     };
   }, [id]);
@@ -59,7 +64,6 @@ export function Overlay({ label, onDismiss, children }: OverlayProps): ReactElem
         <View
           ref={focusDialog}
           role="dialog"
-          aria-modal
           aria-label={label}
           tabIndex={-1}
           onAccessibilityEscape={onDismiss}

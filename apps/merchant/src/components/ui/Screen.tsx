@@ -1,13 +1,14 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useFocusEffect, useIsFocused } from 'expo-router';
-import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { useFocusEffect, useIsFocused, useNavigation } from 'expo-router';
+import { use, useCallback, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { revealFocusedField } from '@/device/focusedField';
 import { size, space } from '@/theme';
 import { Column } from './Layout';
+import { NoticeSlot } from './Notices';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
-import { ShiftShield } from './TapShield';
+import { InReach } from './Tappable';
 import { useBodyMounted } from './useBodyMounted';
 
 interface ScreenProps extends ScreenHeaderProps {
@@ -33,6 +34,8 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const focused = useIsFocused();
+  const navigation = useNavigation();
+  const uncovered = use(InReach);
   const queryClient = useQueryClient();
   const filled = useBodyMounted();
   useFocusEffect(
@@ -45,39 +48,41 @@ export function Screen({
   const width = !wide && styles.column;
   const inert = { inert: !focused };
   return (
-    <View
-      {...inert}
-      role="main"
-      aria-busy={!filled}
-      style={[styles.fill, { paddingBottom: bottom }]}
-    >
-      <View style={width}>
-        <ScreenHeader {...header} />
-        {toolbar ? (
-          <Column gap="sm" style={styles.toolbar}>
-            {toolbar}
+    <InReach value={() => uncovered() && navigation.isFocused()}>
+      <View
+        {...inert}
+        role="main"
+        aria-busy={!filled}
+        style={[styles.fill, { paddingBottom: bottom }]}
+      >
+        <View style={width}>
+          <ScreenHeader {...header} />
+          {toolbar ? (
+            <Column gap="sm" style={styles.toolbar}>
+              {toolbar}
+            </Column>
+          ) : null}
+        </View>
+        {scroll ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            onLayout={revealFocusedField}
+            contentContainerStyle={[listPadding, styles.content, width]}
+          >
+            {filled && children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.fill, width]}>{filled && children}</View>
+        )}
+        {/* Here it takes its room from the end of the body, and moves nothing. */}
+        {focused && <NoticeSlot />}
+        {filled && footer ? (
+          <Column gap="sm" style={[styles.footer, width]}>
+            {footer}
           </Column>
         ) : null}
       </View>
-      {scroll ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          onLayout={revealFocusedField}
-          contentContainerStyle={[listPadding, styles.content, width]}
-        >
-          {filled && children}
-        </ScrollView>
-      ) : (
-        <View style={[styles.fill, width]}>{filled && children}</View>
-      )}
-      {/* Under the footer, which stays where it is. */}
-      {focused && <ShiftShield />}
-      {filled && footer ? (
-        <Column gap="sm" style={[styles.footer, width]}>
-          {footer}
-        </Column>
-      ) : null}
-    </View>
+    </InReach>
   );
 }
 

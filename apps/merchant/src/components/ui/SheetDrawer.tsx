@@ -21,6 +21,8 @@ interface SheetDrawerProps {
   header: ReactNode;
   footer: ReactNode;
   children: ReactNode;
+  /** How much of the window's top it leaves free. */
+  headroom: number;
   draggable: boolean;
   onDraggedAway: () => void;
 }
@@ -32,11 +34,12 @@ export function SheetDrawer({
   header,
   footer,
   children,
+  headroom,
   draggable,
   onDraggedAway,
 }: SheetDrawerProps): ReactElement {
-  const { top, bottom } = useSafeAreaInsets();
-  const topInset = top + space.xl;
+  const { bottom } = useSafeAreaInsets();
+  const topInset = headroom + space.xl;
   const room = useSafeAreaFrame().height - topInset;
   // The library's own sizing counts the scrolling part alone, so the three parts are added here.
   const [headerHeight, setHeaderHeight] = useState(0);

@@ -72,6 +72,7 @@ export function Stepper({
   return (
     <Row gap="xs" role="group" aria-label={label}>
       <IconButton
+        repeats
         icon={Minus}
         label={`Decrease ${label}`}
         disabled={disabled || value <= min}
@@ -94,6 +95,7 @@ export function Stepper({
         ]}
       />
       <IconButton
+        repeats
         icon={Plus}
         label={`Increase ${label}`}
         disabled={disabled || value >= max}

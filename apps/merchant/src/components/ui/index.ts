@@ -21,18 +21,10 @@ export { Segments } from './Segments';
 export { Sheet } from './Sheet';
 export { CountBadge, StateLabel } from './StateLabel';
 export { EmptyState, ErrorState, Loaded, LoadingState } from './States';
-export {
-  DOUBLE_TAP,
-  holdOnTouch,
-  holdSteady,
-  noteBarsHeight,
-  useJustChanged,
-  useSteady,
-} from './steadiness';
 export { Stepper } from './Stepper';
+export { useStripEntry, type StripEntry } from './stripEntries';
 export { SwitchRow, Toggle } from './Switches';
-export { TapCatcher } from './TapCatcher';
-export { Tappable } from './Tappable';
-export { TapShield } from './TapShield';
+export { Locked, Tappable, TapSubject } from './Tappable';
 export { Text, type TextProps } from './Text';
 export { FormField, SearchField, TextField, type TextFieldProps } from './TextField';
+export { useSteady } from './useSteady';
