@@ -3,7 +3,7 @@ import { server } from '@test/fakeServer';
 import { touch } from '@test/finger';
 import { openKitchen } from '@test/kitchen';
 import { anOrder } from '@test/records';
-import { pass } from '@test/renderApp';
+import { pass, tap } from '@test/renderApp';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { palettes } from '@/theme';
 
@@ -106,4 +106,22 @@ test('a cancellation needs a reason, and a failed one keeps it', async () => {
   await screen.findByText('It counts in no total.');
   await pass(3000);
   expect(screen.queryByTestId('cancellations')).toBeNull();
+});
+
+test.each([
+  ['Cancel', 'Cancel the order', 'preparing', 'ready'],
+  ['Remove Tea', 'Remove the line', 'preparing', 'ready'],
+  ['Write off', 'Write it off', 'ready', 'archived'],
+])('the sheet of "%s" stays when another device is first', async (open, confirm, state, next) => {
+  const [line] = order(1).lines;
+  const first = order(1, { state, lines: [line, { ...line, lineNo: 2, name: 'Tea' }] });
+  const kitchen = await openKitchen(`/orders/${first.id}`, [first]);
+  await tap(open);
+  await fireEvent.changeText(screen.getByLabelText('Reason'), 'Burnt');
+  await kitchen.change(first, { state: next });
+  await pass(1000);
+  expect(screen.getByText('Already updated')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: confirm })).toBeDisabled();
+  await tap('Close');
+  expect(screen.queryByText('Already updated')).toBeNull();
 });

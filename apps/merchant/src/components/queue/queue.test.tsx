@@ -1,5 +1,6 @@
 import { Refusal, routes } from '@roq/domain';
 import { page, server } from '@test/fakeServer';
+import { touch } from '@test/finger';
 import { aTicket } from '@test/records';
 import { pass, renderApp, tap } from '@test/renderApp';
 import { screen } from '@testing-library/react-native';
@@ -16,8 +17,8 @@ test('a double tap calls one party, even when the server answers in between', as
   server.on(routes.tickets.list, () => page([aTicket({ number: 1 }), aTicket({ number: 2 })]));
   server.on(routes.tickets.callNext, () => called(1));
   await renderApp('/queue');
-  await tap('Call next · 1');
-  await tap('Call next · 2');
+  await touch(screen.getByRole('button', { name: 'Call next · 1' }));
+  await touch(screen.getByRole('button', { name: 'Call next · 2' }));
   expect(server.sentTo(routes.tickets.callNext)).toHaveLength(1);
 });
 

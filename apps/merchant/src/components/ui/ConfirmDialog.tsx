@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { Dialog } from 'react-native-paper';
 import { radius, size, space } from '@/theme';
 import { Button } from './Button';
+import { Card } from './Card';
 import { useOpenQuestion } from './confirm';
-import { Column, Row } from './Layout';
+import { Row } from './Layout';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 
@@ -17,32 +17,36 @@ export function ConfirmDialog(): ReactElement | null {
   const decline = (): void => answer(false);
   return (
     <Overlay label={title} onDismiss={decline}>
-      <Dialog visible dismissable={false} style={styles.dialog}>
-        <Column style={styles.content}>
-          <ScrollView style={{ maxHeight: height / 2 }} contentContainerStyle={styles.words}>
-            <Text role="heading" aria-level={2} variant="heading">
-              {title}
-            </Text>
-            {message ? <Text tone="quiet">{message}</Text> : null}
-          </ScrollView>
-          <Row wrap style={styles.actions}>
-            <Button grow variant="outline" label={cancelLabel} onPress={decline} />
-            <Button
-              grow
-              variant={destructive ? 'danger' : 'primary'}
-              label={confirmLabel}
-              onPress={() => answer(true)}
-            />
-          </Row>
-        </Column>
-      </Dialog>
+      <Card style={styles.dialog}>
+        <ScrollView style={{ maxHeight: height / 2 }} contentContainerStyle={styles.words}>
+          <Text role="heading" aria-level={2} variant="heading">
+            {title}
+          </Text>
+          {message ? <Text tone="quiet">{message}</Text> : null}
+        </ScrollView>
+        <Row wrap style={styles.actions}>
+          <Button grow variant="outline" label={cancelLabel} onPress={decline} />
+          <Button
+            grow
+            variant={destructive ? 'danger' : 'primary'}
+            label={confirmLabel}
+            onPress={() => answer(true)}
+          />
+        </Row>
+      </Card>
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  dialog: { alignSelf: 'center', width: '88%', maxWidth: size.panel, borderRadius: radius.xl },
-  content: { paddingHorizontal: space.xl, paddingBottom: space.xl },
+  dialog: {
+    alignSelf: 'center',
+    width: '88%',
+    maxWidth: size.panel,
+    padding: space.xl,
+    gap: space.md,
+    borderRadius: radius.xl,
+  },
   words: { gap: space.md },
   actions: { marginTop: space.sm },
 });

@@ -11,7 +11,8 @@ import { Portal } from 'react-native-paper';
 import { create } from 'zustand';
 import { focusDialog, makeRoomForDialog, onDismissKey } from '@/device/dialogKeys';
 import { beforeScreenChange } from '@/lib/tapGuard';
-import { InReach } from './Tappable';
+import { makeStyles } from '@/theme';
+import { InReach, Tappable } from './Tappable';
 
 /** The open sheets and dialogs, lowest first. */
 const useOverlays = create<string[]>(() => []);
@@ -38,6 +39,7 @@ interface OverlayProps {
 
 /** A modal layer above the screens. Back and Escape dismiss the topmost one. */
 export function Overlay({ label, onDismiss, children }: OverlayProps): ReactElement {
+  const styles = useStyles();
   const id = useId();
   const dismissIfOnTop = useEffectEvent(() => {
     if (useOverlays.getState().at(-1) !== id) return false;
@@ -69,6 +71,14 @@ export function Overlay({ label, onDismiss, children }: OverlayProps): ReactElem
           onAccessibilityEscape={onDismiss}
           style={styles.layer}
         >
+          <Tappable
+            aria-hidden
+            role="none"
+            tabIndex={-1}
+            onPress={onDismiss}
+            style={styles.scrim}
+            pressedStyle={styles.scrim}
+          />
           {children}
         </View>
       </Coverable>
@@ -76,4 +86,7 @@ export function Overlay({ label, onDismiss, children }: OverlayProps): ReactElem
   );
 }
 
-const styles = StyleSheet.create({ layer: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 } });
+const useStyles = makeStyles((colors) => ({
+  layer: { flex: 1, justifyContent: 'center', outlineStyle: 'solid', outlineWidth: 0 },
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
+}));

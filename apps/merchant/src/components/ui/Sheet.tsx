@@ -2,7 +2,7 @@ import { useIsMutating } from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import X from 'lucide-react-native/icons/x';
 import { use, useState, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { revealFocusedField } from '@/device/focusedField';
 import { queryClient } from '@/sync/queryClient';
@@ -15,7 +15,7 @@ import { NoticeSlot } from './Notices';
 import { Overlay } from './Overlay';
 import { SheetDrawer } from './SheetDrawer';
 import { useStripHeight } from './stripEntries';
-import { Locked, Tappable, TapSubject } from './Tappable';
+import { Locked, TapSubject } from './Tappable';
 import { Text } from './Text';
 import { useDelayedFlag } from './useDelayedFlag';
 
@@ -114,14 +114,6 @@ function OpenSheet({
 
   return (
     <Overlay label={title} onDismiss={dismiss}>
-      <Tappable
-        aria-hidden
-        role="none"
-        tabIndex={-1}
-        onPress={dismiss}
-        style={styles.scrim}
-        pressedStyle={styles.scrim}
-      />
       <TapSubject value={title}>
         {compact ? (
           <SheetDrawer
@@ -158,7 +150,6 @@ function OpenSheet({
 }
 
 const useStyles = makeStyles((colors) => ({
-  scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
   notices: { position: 'absolute', left: 0, right: 0 },
   header: { paddingTop: space.md, paddingLeft: space.lg, paddingRight: space.xs },
   body: { paddingHorizontal: space.lg, paddingVertical: space.xs },
