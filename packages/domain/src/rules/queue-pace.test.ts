@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { isoOf, MINUTE } from './time';
-import { queuePace } from './wait-estimate';
+import { queuePace } from './queue-pace';
 
 test('a slow line has a pace, which is forgotten between sittings', () => {
   const calls = [0, 40, 80, 120].map((minute) => ({
