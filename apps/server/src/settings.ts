@@ -15,6 +15,8 @@ export interface Settings {
   mailFrom: string;
   pushRelay?: { url: string; secret: string };
   rateLimit: boolean;
+  /** The addresses and `@domains` that may create a store. Without it, anyone may. */
+  storeCreators?: string[];
   /** The reverse proxies whose X-Forwarded-For is believed, as Fastify's `trustProxy` takes them. */
   trustProxy: false | string;
   logLevel: string;
@@ -74,6 +76,16 @@ const variables = z.object({
     .optional(),
   PUSH_RELAY_SECRET: z.string().optional(),
   RATE_LIMIT: word.pipe(z.stringbool('must be on or off')).default(true),
+  STORE_CREATORS: list
+    .pipe(
+      z.array(
+        word.regex(
+          /^[^@;*]*@[^@;*]+\.[^@;*]+$/,
+          'must list addresses or domains, such as ana@example.com,@example.org',
+        ),
+      ),
+    )
+    .optional(),
   TRUST_PROXY: list
     .refine(
       (entries) => entries.every(isProxyAddress),
@@ -127,6 +139,7 @@ export function readSettings(env: Record<string, string | undefined>): Settings 
     mailFrom: data.MAIL_FROM,
     pushRelay: url && secret ? { url, secret } : undefined,
     rateLimit: data.RATE_LIMIT,
+    storeCreators: data.STORE_CREATORS,
     trustProxy: data.TRUST_PROXY.join(',') || false,
     logLevel: data.LOG_LEVEL,
     iosAppId: data.IOS_APP_ID,

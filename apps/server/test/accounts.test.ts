@@ -2,7 +2,7 @@ import { DAY, MINUTE } from '@roq/domain';
 import { describe, expect, test } from 'vitest';
 import { authenticator } from './support/authenticator';
 import { furnish } from './support/furnish';
-import { query, rowsOf } from './support/raw';
+import { query, rowsOf, send } from './support/raw';
 import { openShop } from './support/shop';
 import { outcomeOf, outcomesOf, useWorld } from './support/suite';
 
@@ -17,8 +17,9 @@ describe('a sign-in code', () => {
     expect(await world.anonymous.auth.requestCode({ body: { email } })).toEqual({
       delivery: 'mail',
     });
-    return world.mails.at(-1).subject.slice(0, 6);
+    return world.mails.at(-1).subject.split(' ')[0];
   }
+  const longCode = () => /\d{4}(-\d{4}){3}/.exec(world.mails.at(-1).text)[0];
 
   test('reaches one account however it and the address are typed', async () => {
     const inScript = (zero: number) => (code: string) =>
@@ -70,9 +71,39 @@ describe('a sign-in code', () => {
         round < 6 ? '401 wrong_code' : '429 rate_limited',
       );
     }
-    expect(await outcomeOf(verify(email, await codeFor(email)))).toBe('429 rate_limited');
+    world.clock.advance(MINUTE);
+    const refused = await send(world.url, 'POST /auth/otp/verify', {
+      body: { email, code: '123456' },
+    });
+    expect(refused.headers.get('Retry-After')).toBe(String((DAY - MINUTE) / 1000));
+
+    const forTheOwner = await codeFor(email);
+    expect(forTheOwner).toBe(longCode());
+    expect(await outcomeOf(verify(email, forTheOwner))).toBe('ok');
+    expect(await outcomeOf(verify(email, '123456'))).toBe('429 rate_limited');
     world.clock.advance(DAY);
-    expect(await outcomeOf(verify(email, await codeFor(email)))).toBe('ok');
+    expect(await codeFor(email)).toMatch(/^\d{6}$/);
+  });
+
+  test('has a long twin, which no guesses and no newer mail can spoil, and which works once', async () => {
+    const email = newAddress();
+    const code = await codeFor(email);
+    const long = longCode();
+    for (let tries = 0; tries < 6; tries++) {
+      expect(await outcomesOf(verify(email, another(code)), verify(email, '0'.repeat(16)))).toEqual(
+        ['401 wrong_code', '401 wrong_code'],
+      );
+    }
+    const newer = await codeFor(email);
+    expect(await outcomeOf(verify(newAddress(), long))).toBe('401 wrong_code');
+    expect(await outcomesOf(verify(email, long), verify(email, long))).toEqual([
+      '401 wrong_code',
+      'ok',
+    ]);
+    expect(await outcomeOf(verify(email, newer))).toBe('401 wrong_code');
+    await codeFor(email);
+    world.clock.advance(10 * MINUTE);
+    expect(await outcomeOf(verify(email, longCode()))).toBe('401 wrong_code');
   });
 
   test('is never stored as it is, and nor is any token', async () => {
@@ -184,7 +215,10 @@ describe('an invite', () => {
       '409 already_member',
     );
     world.clock.advance(7 * DAY);
-    expect((await late.api.auth.me()).invites).toEqual([]);
+    expect(await late.api.auth.me()).toMatchObject({
+      invites: [],
+      expiredInvites: [{ storeName: 'Juniper Noodle Bar' }],
+    });
     expect(await outcomeOf(accept(late, expired))).toBe('422 invite_expired');
   });
 });
@@ -210,4 +244,18 @@ test('a store keeps an owner', async () => {
       api.members.update({ params, body: { role: 'staff' } }),
     ),
   ).toEqual(['422 last_owner', '422 last_owner']);
+});
+
+test('an account is told that it was removed, or that its store was deleted, until it has another', async () => {
+  const shop = await openShop(world);
+  const { name } = shop.store;
+  const [cook, waiter] = [await shop.addStaff(), await shop.addStaff()];
+  await shop.api.members.remove({ params: cook.member });
+  await shop.api.stores.remove({ params: shop.store, body: { name } });
+  const told = async ({ api }) => (await api.auth.me()).formerStore;
+  expect(await told(await world.signIn(cook.email))).toEqual({ name, reason: 'removed' });
+  expect(await told(waiter)).toEqual({ name, reason: 'deleted' });
+  expect(await told(shop.owner)).toBeNull();
+  await waiter.api.stores.create({ body: shop.store });
+  expect(await told(waiter)).toBeNull();
 });

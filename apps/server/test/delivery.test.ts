@@ -38,6 +38,24 @@ describe('mail', () => {
     expect(await outcomeOf(world.anonymous.auth.verifyCode({ body: { email, code } }))).toBe('ok');
   });
 
+  test('that is refused or held up shows on its invite, until it has gone out', async () => {
+    const { mail, world } = await setUp();
+    const { api } = await openShop(world);
+    async function failedAfterRetry() {
+      await world.runJobs();
+      world.clock.advance(MINUTE);
+      await world.runJobs();
+      return (await api.invites.list()).items.map(({ mailFailed }) => mailFailed);
+    }
+    await api.invites.create({ body: { email: 'unknown@example.com' } });
+    expect(await failedAfterRetry()).toEqual([true]);
+    mail.state = 'down';
+    await api.invites.create({ body: { email: 'cook@example.com' } });
+    expect(await failedAfterRetry()).toEqual([true, true]);
+    mail.state = 'up';
+    expect(await failedAfterRetry()).toEqual([true, false]);
+  });
+
   test("keeps users' text as text", async () => {
     const { mail, world, requestCode } = await setUp();
     const { api } = await openShop(world, { name: '<b>=1+1</b>\r\nBcc: spy@example.com\r\n.\r\n' });

@@ -1,3 +1,4 @@
+import type { Customer } from '@roq/stand-in';
 import { describe, expect, test } from 'vitest';
 import { everyDay, openShop, type Shop } from './support/shop';
 import { outcomeOf, outcomesOf, refusal, useWorld } from './support/suite';
@@ -67,3 +68,49 @@ describe('another currency', () => {
     expect(await prices(shop)).toEqual(['USD', 1250, 900, 350, 2_000_000, 275]);
   });
 });
+
+test('a store with a curly apostrophe is deleted by typing a straight one', async () => {
+  const { api, store } = await openShop(world, { name: 'Joe’s – Grill' });
+  expect(
+    await outcomeOf(api.stores.remove({ params: store, body: { name: "joe's - grill" } })),
+  ).toBe('ok');
+});
+
+test("future bookings are counted by the store's day, without the cancelled ones", async () => {
+  const shop = await openShop(world, { timeZone: 'America/New_York' });
+  const reserve = async (at: string, by?: Customer) =>
+    (by ?? (await shop.customer())).reserve(shop.id, { name: 'Mina', partySize: 2, at });
+  for (const at of ['2027-01-08T18:00:00Z', '2027-01-09T01:00:00Z', '2027-01-09T18:00:00Z'])
+    await reserve(at);
+  const guest = await shop.customer();
+  await guest.api.customer.cancelReservation({
+    params: await reserve('2027-01-10T18:00:00Z', guest),
+  });
+  expect((await shop.api.stores.bookedDays({ params: shop })).days).toEqual([
+    { date: '2027-01-08', bookings: 2 },
+    { date: '2027-01-09', bookings: 1 },
+  ]);
+});
+
+test.each([
+  ['when the store opens', everyDay('11:30', '22:00'), '2027-01-07T11:30+09:00'],
+  ['at 09:00 on a closed day', everyDay('11:30', '22:00').slice(0, 2), '2027-01-07T09:00+09:00'],
+])(
+  'a scheduled announcement is pushed %s, though it was edited that night',
+  async (_, hours, due) => {
+    const shop = await openShop(world, { timeZone: 'Asia/Tokyo', hours });
+    const fan = await shop.customer();
+    await fan.api.customer.subscribe({ params: shop });
+    const params = await shop.api.announcements.create({
+      body: { title: 'Soup', startsOn: '2027-01-07', published: true },
+    });
+    world.clock.set(due);
+    world.clock.advance(-1);
+    await shop.api.announcements.update({ params, body: { title: 'Stew' } });
+    await world.runJobs();
+    expect(await fan.pushTitles()).toEqual([]);
+    world.clock.advance(1);
+    await world.runJobs();
+    expect(await fan.pushTitles()).toEqual(['Stew']);
+  },
+);

@@ -6,6 +6,7 @@ import {
   LIMITS,
   localDate,
   Refusal,
+  scheduledPushAt,
   type Announcement,
   type announcementChangeSchema,
   type newAnnouncementSchema,
@@ -75,7 +76,9 @@ export async function changeAnnouncement(
 ): Promise<Announcement> {
   const announcement = await writer.find('announcement', id);
   await check(writer, { ...announcement, ...change });
-  return sendIfOwed(writer, writer.update('announcement', announcement, change));
+  const changed = writer.update('announcement', announcement, change);
+  // One that was owed already is waiting for today's opening, and an edit does not hurry it.
+  return isOwed(announcement, writer.today) ? changed : sendIfOwed(writer, changed);
 }
 
 export async function sendStartedAnnouncements({ database, clock }: Services): Promise<void> {
@@ -84,13 +87,15 @@ export async function sendStartedAnnouncements({ database, clock }: Services): P
     .selectFrom('announcements')
     .innerJoin('stores', 'stores.id', 'announcements.storeId')
     .selectAll('announcements')
-    .select('timeZone')
+    .select(['timeZone', 'hours'])
     .where(sql<SqlBool>`published AND "sentAt" IS NULL`)
     // No zone is more than a day ahead of UTC.
     .where('startsOn', '<=', addDays(isoOf(now).slice(0, 10), 1))
     .execute();
-  for (const { timeZone, ...announcement } of unsent) {
-    if (!isOwed(announcement, localDate(now, zoneNamed(timeZone)))) continue;
+  for (const { timeZone, hours, ...announcement } of unsent) {
+    const zone = zoneNamed(timeZone);
+    if (!isOwed(announcement, localDate(now, zone))) continue;
+    if (now < scheduledPushAt(announcement.startsOn, { hours, zone })) continue;
     await database.writeStore(announcement.storeId, async (writer) =>
       sendIfOwed(writer, await writer.find('announcement', announcement.id)),
     );

@@ -1,4 +1,4 @@
-import type { Member, Passkey, Push, Records, Store } from '@roq/domain';
+import type { Me, Member, Passkey, Push, Records, Store } from '@roq/domain';
 import type { Generated, Kysely } from 'kysely';
 
 export interface StoreRow extends Store {
@@ -56,12 +56,16 @@ export type PrivateColumns = Record<RowType, unknown>;
 export type Tables = {
   [Type in RowType as TableOf<Type>]: Records[Type] & PrivateColumns[Type];
 } & {
-  users: { id: string; email: string; createdAt: string };
+  users: { id: string; email: string; createdAt: string; formerStore: Me['formerStore'] };
+  capped_acts: { id: string; counterHash: string; createdAt: string };
   sign_in_codes: {
     id: string;
     email: string;
     codeHash: string;
+    longCodeHash: string;
     wrongTries: number;
+    /** A newer code was asked for. */
+    replaced: boolean;
     used: boolean;
     createdAt: string;
   };

@@ -9,6 +9,7 @@ const RETENTION: [table: keyof Tables, column: string, keptFor: number][] = [
   ['sessions', 'lastUsedAt', SESSION_LASTS],
   ['customers', 'lastUsedAt', CUSTOMER_LASTS],
   ['sign_in_codes', 'createdAt', DAY],
+  ['capped_acts', 'createdAt', DAY],
   ['passkey_challenges', 'createdAt', DAY],
   ['idempotency_keys', 'createdAt', 2 * DAY],
   ['outbox', 'createdAt', 3 * DAY],

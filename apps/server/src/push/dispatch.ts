@@ -19,11 +19,11 @@ export class Dispatch {
   private sendingLocally: Promise<void> = Promise.resolve();
 
   constructor(private readonly services: Services) {
-    const { database, mailer, settings } = services;
+    const { database, settings } = services;
     const relay = settings.pushRelay && new RelayPushGateway(settings.pushRelay);
     this.pushes = pushCarrier(database.everyStore, relay ?? this.localGateway);
     // The local gateway cannot be down, so its pushes need no courier to retry them.
-    const carriers = [mailCarrier(mailer), ...(relay ? [this.pushes] : [])];
+    const carriers = [mailCarrier(services), ...(relay ? [this.pushes] : [])];
     this.couriers = carriers.map((carrier) => new Courier(services, carrier));
   }
 

@@ -1,4 +1,5 @@
 import { DAY, isoOf, LIMITS, notFound, Refusal, type Invite, type Member } from '@roq/domain';
+import { countTowardsCap, requireWithinCap } from '../accounts/daily-caps';
 import type { AccountCaller } from '../http/callers';
 import type { StoreWriter } from '../db/store-writer';
 import type { Transaction } from '../db/transaction';
@@ -10,8 +11,9 @@ const INVITE_DAYS = 7;
 
 /** An address has one open invite: inviting it again renews that one, and mails it again. */
 export async function sendInvite(
-  { publicUrl }: Services,
+  services: Services,
   writer: StoreWriter,
+  { user }: AccountCaller,
   email: string,
   replacing?: Invite,
 ): Promise<Invite> {
@@ -27,18 +29,28 @@ export async function sendInvite(
   const renewed = replacing ?? open;
   if (!renewed) await writer.requireRoom('invite', LIMITS.invites, 'invites');
 
+  const { transaction } = writer;
+  await requireWithinCap(services, transaction, 'invites to this address', `${user.id} ${email}`);
+  await requireWithinCap(services, transaction, 'invites from this account', user.id);
+  // Strangers can use this one up, so it holds back only the mail, and not the invite.
+  const mailFailed =
+    (await countTowardsCap(services, transaction, 'invite mails from this server')) > 0;
+
   const { name } = writer.store;
-  mailTo(
-    writer,
-    email,
-    `Join ${name}`,
-    `You are invited to the staff of ${name}.\n\nSign in with this e-mail address, in the app or at ${publicUrl()}/app/\nIf you already belong to a store, the invite is under More, Account.\nThe invite lasts ${INVITE_DAYS} days.`,
-  );
+  if (!mailFailed) {
+    mailTo(
+      writer,
+      email,
+      `Join ${name}`,
+      `You are invited to the staff of ${name}.\n\nSign in with this e-mail address, in the app or at ${services.publicUrl()}/app/\nIf you already belong to a store, the invite is under More, Account.\nThe invite lasts ${INVITE_DAYS} days.`,
+    );
+  }
   const fields = {
     email,
     role: 'staff',
     expiresAt: isoOf(writer.now + INVITE_DAYS * DAY),
     used: false,
+    mailFailed,
   } as const;
   return renewed ? writer.update('invite', renewed, fields) : writer.insert('invite', fields);
 }

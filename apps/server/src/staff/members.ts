@@ -1,7 +1,8 @@
-import { notFound, Refusal, SOCKET_CLOSE, type Member, type Role } from '@roq/domain';
+import { notFound, Refusal, SOCKET_CLOSE, type Me, type Member, type Role } from '@roq/domain';
 import type { SelectQueryBuilder } from 'kysely';
 import { endSessions } from '../accounts/sessions';
 import type { Db, Tables } from '../db/schema';
+import { anyOf, asColumns } from '../db/sql';
 import type { StoreReader } from '../db/store-reader';
 import type { StoreWriter } from '../db/store-writer';
 import { TRY_AGAIN } from '../realtime/hub';
@@ -41,6 +42,17 @@ export function memberIn(members: Member[], id: string): Member {
   return member;
 }
 
+/** What these accounts are told in place of their store. Null clears it. */
+export function noteFormerStore(
+  { transaction, db }: StoreWriter,
+  userIds: string[],
+  formerStore: Me['formerStore'],
+): void {
+  transaction.write(
+    db.updateTable('users').set(asColumns({ formerStore })).where('id', '=', anyOf(userIds)),
+  );
+}
+
 /** Call it under the account's lock, in a transaction that sees every store. */
 export async function addMember(writer: StoreWriter, userId: string, role: Role): Promise<Member> {
   const membership = selectMembers(writer.db).where('members.userId', '=', userId);
@@ -55,6 +67,7 @@ export async function addMember(writer: StoreWriter, userId: string, role: Role)
     active: true,
     version: 1,
   });
+  noteFormerStore(writer, [userId], null);
   const member = await membership.executeTakeFirstOrThrow();
   writer.emit({ type: 'member', data: member });
   return member;
@@ -94,8 +107,10 @@ export async function changeMember(
   change: MemberChange,
 ): Promise<Member> {
   const { member, changed } = await saveMember(writer, id, change);
-  if (!changed.active) await endSessions(writer.transaction, 'userId', member.userId);
-  else if (changed.role !== member.role) {
+  if (!changed.active) {
+    noteFormerStore(writer, [member.userId], { name: writer.store.name, reason: 'removed' });
+    await endSessions(writer.transaction, 'userId', member.userId);
+  } else if (changed.role !== member.role) {
     writer.transaction.notices.push({ kind: 'close', topic: `member:${id}`, code: TRY_AGAIN });
   }
   return changed;

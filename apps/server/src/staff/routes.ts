@@ -13,10 +13,12 @@ export function staffRoutes(api: Endpoints, services: Services): void {
   api.on(auth.me, ({ caller }) => describeAccount(services, caller));
 
   api.list(invites.list, 'invite');
-  api.write(invites.create, (writer, { body }) => sendInvite(services, writer, body.email));
-  api.write(invites.update, async (writer, { params, body }) => {
+  api.write(invites.create, (writer, { caller, body }) =>
+    sendInvite(services, writer, caller, body.email),
+  );
+  api.write(invites.update, async (writer, { caller, params, body }) => {
     const invite = await writer.find('invite', params.id);
-    return sendInvite(services, writer, body.email ?? invite.email, invite);
+    return sendInvite(services, writer, caller, body.email ?? invite.email, invite);
   });
   api.write(invites.remove, async (writer, { params }) =>
     writer.remove('invite', await writer.find('invite', params.id)),

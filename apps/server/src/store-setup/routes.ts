@@ -14,8 +14,10 @@ import type { Endpoints } from '../http/endpoints';
 import { newCode } from '../secrets';
 import type { Services } from '../services';
 import { statusOf } from '../stores/opening';
+import { admitNewStore } from './admission';
+import { countBookingsByDay, countShiftedBookings } from './future-bookings';
 import { purgeIfSmall } from './purge';
-import { changeStore, countShiftedBookings, createStore, deleteStore } from './settings';
+import { changeStore, createStore, deleteStore } from './settings';
 
 export function storeRoutes(api: Endpoints, services: Services): void {
   const { stores, holidays } = routes;
@@ -24,7 +26,13 @@ export function storeRoutes(api: Endpoints, services: Services): void {
     writeAccount(
       services,
       call,
-      (transaction, at) => createStore(services, transaction, call.caller, call.body, at),
+      async (transaction, at) => {
+        await admitNewStore(services, transaction, {
+          email: call.caller.user.email,
+          ip: call.request.ip,
+        });
+        return createStore(services, transaction, call.caller, call.body, at);
+      },
       (store) => store.id,
     ),
   );
@@ -42,12 +50,13 @@ export function storeRoutes(api: Endpoints, services: Services): void {
   api.on(stores.remove, async ({ caller, body }) => {
     const { database } = services;
     const store = await database.writeStore(caller.store.id, (writer) =>
-      deleteStore(writer, body.name),
+      deleteStore(writer, caller, body.name),
     );
     await purgeIfSmall(database.everyStore, store.id);
     return store;
   });
 
+  api.read(stores.bookedDays, async (reader) => ({ days: await countBookingsByDay(reader) }));
   api.list(holidays.list, 'holiday', byStartDate);
   api.write(holidays.create, async (writer, { body }) => {
     await writer.requireRoom('holiday', LIMITS.holidays, 'holidays');

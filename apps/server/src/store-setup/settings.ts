@@ -1,5 +1,4 @@
 import {
-  BOOKED_STATES,
   nameKey,
   narrow,
   Refusal,
@@ -12,14 +11,13 @@ import {
 import type { z } from 'zod';
 import type { AccountCaller } from '../http/callers';
 import { newId } from '../db/ids';
-import { anyOf, withoutUndefined } from '../db/sql';
-import type { StoreReader } from '../db/store-reader';
+import { withoutUndefined } from '../db/sql';
 import type { StoreWriter } from '../db/store-writer';
 import type { Transaction } from '../db/transaction';
 import { newCode } from '../secrets';
 import type { Services } from '../services';
-import { addMember } from '../staff/members';
-import { checkedZoneName, zoneNamed } from '../zones';
+import { addMember, membersOf, noteFormerStore } from '../staff/members';
+import { checkedZoneName } from '../zones';
 import { reprice } from './currency';
 
 export async function createStore(
@@ -60,27 +58,20 @@ export async function changeStore(
   });
 }
 
-/** The future bookings that another time zone would show at another hour. */
-export async function countShiftedBookings(reader: StoreReader, timeZone: string): Promise<number> {
-  const other = zoneNamed(checkedZoneName(timeZone));
-  const bookings = await reader
-    .from('reservation')
-    .select('at')
-    .where('at', '>', reader.at)
-    .where('state', '=', anyOf(['pending' as const, ...BOOKED_STATES]))
-    .execute();
-  return bookings.map(({ at }) => Date.parse(at)).filter((at) => other(at) !== reader.zone(at))
-    .length;
-}
-
 /** Ends every way into the store, and leaves its records to `purge.ts`. The accounts stay. */
 export async function deleteStore(
-  { transaction, db, store, at }: StoreWriter,
+  writer: StoreWriter,
+  { user }: AccountCaller,
   typedName: string,
 ): Promise<Store> {
+  const { transaction, db, store, at } = writer;
   if (nameKey(typedName) !== nameKey(store.name)) {
     throw new Refusal('name_mismatch', "That is not the store's name, so nothing was deleted.");
   }
+  const others = (await membersOf(writer))
+    .map(({ userId }) => userId)
+    .filter((id) => id !== user.id);
+  noteFormerStore(writer, others, { name: store.name, reason: 'deleted' });
   transaction.write(
     db.updateTable('stores').set({ name: '', deletedAt: at }).where('id', '=', store.id),
   );

@@ -51,6 +51,7 @@ export function routeRules(shop: Furnished): Record<string, [Rule, RawRequest?]>
       'owner',
       { ...at(store), query: { timeZone: 'Asia/Tokyo' } },
     ],
+    'GET /stores/{id}/booked-days': ['owner', at(store)],
     'PUT /stores/{id}/pause': ['owner', at(store, { minutes: 15 })],
     'DELETE /stores/{id}/pause': ['owner', at(store)],
     'POST /stores/{id}/rotate-queue-code': ['owner', at(store)],

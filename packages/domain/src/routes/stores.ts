@@ -4,7 +4,7 @@ import {
   announcementSchema,
   newAnnouncementSchema,
 } from '../schemas/announcement';
-import { byId, name, photoUrl } from '../schemas/common';
+import { byId, date, name, photoUrl } from '../schemas/common';
 import {
   holidayChangeSchema,
   holidaySchema,
@@ -61,6 +61,14 @@ export const stores = {
     params: byId,
     query: z.object({ timeZone }),
     response: z.object({ bookings: z.int() }),
+  },
+  bookedDays: {
+    method: 'GET',
+    path: '/stores/:id/booked-days',
+    access: 'owner',
+    summary: 'How many future bookings and requests each day has, for planning a holiday',
+    params: byId,
+    response: z.object({ days: z.array(z.object({ date, bookings: z.int() })) }),
   },
   pause: {
     method: 'PUT',

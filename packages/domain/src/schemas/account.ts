@@ -17,7 +17,7 @@ export const email = text(254)
 
 export const signInCode = text(32)
   .overwrite((typed) => plainText(typed).replace(/[\s-]/g, ''))
-  .regex(/^\d{6}$/, 'The code has six digits.');
+  .regex(/^(\d{6}|\d{16})$/, 'The code has six digits, and the long code sixteen.');
 
 export const roleSchema = z.enum(['owner', 'staff']);
 export type Role = z.infer<typeof roleSchema>;
@@ -34,7 +34,13 @@ export const memberSchema = storeRecord
 export type Member = z.infer<typeof memberSchema>;
 
 export const inviteSchema = storeRecord
-  .extend({ email, role: z.literal('staff'), expiresAt: instant, used: z.boolean() })
+  .extend({
+    email,
+    role: z.literal('staff'),
+    expiresAt: instant,
+    used: z.boolean(),
+    mailFailed: z.boolean().describe('Its mail has not gone out. The invite works all the same.'),
+  })
   .meta({ id: 'Invite' });
 export type Invite = z.infer<typeof inviteSchema>;
 
@@ -43,6 +49,12 @@ export const meSchema = z.object({
   member: memberSchema.nullable(),
   store: storeSchema.nullable(),
   invites: z.array(inviteSchema.extend({ storeName: name })),
+  expiredInvites: z.array(z.object({ id, storeName: name })),
+  formerStore: z
+    .object({ name, reason: z.enum(['removed', 'deleted']) })
+    .nullable()
+    .describe('Why the account has no store, when that was not its own doing.'),
+  mayCreateStore: z.boolean().describe("False when the operator's list leaves this address out."),
 });
 export type Me = z.infer<typeof meSchema>;
 
