@@ -1,10 +1,10 @@
 import { routes } from '@roq/domain';
 import type { FastifyInstance } from 'fastify';
-import { sql } from 'kysely';
 import { serveAppAssociations } from './accounts/app-associations';
 import { accountRoutes } from './accounts/routes';
 import { announcementRoutes } from './announcements/routes';
 import { customerRoutes } from './customers/routes';
+import { wholeList } from './db/paging';
 import { historyRoutes } from './history/routes';
 import type { Endpoints } from './http/endpoints';
 import { mediaRoutes } from './media/routes';
@@ -38,7 +38,8 @@ export function addAreas(app: FastifyInstance, api: Endpoints, services: Service
   for (const addRoutes of AREAS) addRoutes(api, services);
   serveAppAssociations(app, services.settings);
   api.on(routes.system.health, async () => {
-    await sql`SELECT`.execute(services.database.everyStore);
+    await services.health.check();
     return { status: 'ok' as const };
   });
+  api.on(routes.system.warnings, async () => wholeList(await services.health.warnings()));
 }

@@ -2,3 +2,6 @@
 export class OperatorError extends Error {
   override name = 'OperatorError';
 }
+
+/** One that may pass with no change of settings, such as a full disk. The supervisor tries again. */
+export class ShortageError extends OperatorError {}

@@ -4,10 +4,11 @@ import { Callers } from './http/callers';
 import { addAreas } from './areas';
 import { systemClock, type Clock } from './clock';
 import { Database } from './db/database';
+import { Health } from './db/health';
 import type { Transaction } from './db/transaction';
 import { createApp } from './http/app';
 import { Endpoints } from './http/endpoints';
-import { createRateLimits } from './http/rate-limits';
+import { RateLimits } from './http/rate-limits';
 import { Scheduler } from './jobs/scheduler';
 import { createMailer, type Mailer } from './mail/mailer';
 import { consoleDir } from './paths';
@@ -62,7 +63,8 @@ export async function startServer(
     committed,
   });
   const publicUrl = (): string => settings.publicUrl ?? localUrl;
-  const services: Services = { settings, clock, log, database, mailer, publicUrl };
+  const health = new Health(settings, database);
+  const services: Services = { settings, clock, log, database, health, mailer, publicUrl };
 
   const hub = new Hub();
   const lines = new LineWatch(services, hub);
@@ -87,7 +89,7 @@ export async function startServer(
   const app = await createApp(services, options.consoleDir ?? consoleDir);
   const callers = new Callers(services);
   await serveSocket(app, hub, callers);
-  const limits = await createRateLimits(app, settings.rateLimit);
+  const limits = await RateLimits.create(app, settings.rateLimit);
   addAreas(app, new Endpoints(app, services, callers, limits), services);
 
   async function close(): Promise<void> {

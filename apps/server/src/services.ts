@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 import type { Clock } from './clock';
 import type { Database } from './db/database';
+import type { Health } from './db/health';
 import type { Mailer } from './mail/mailer';
 import type { Settings } from './settings';
 
@@ -10,6 +11,7 @@ export interface Services {
   clock: Clock;
   log: Logger;
   database: Database;
+  health: Health;
   mailer: Mailer;
   /** The origin that links and passkeys use. */
   publicUrl(): string;

@@ -8,6 +8,9 @@ export interface Settings {
   port: number;
   host: string;
   dataDir: string;
+  backupDir: string;
+  /** Always for the embedded database. For PostgreSQL, once a folder for them is named. */
+  dailyBackups: boolean;
   databaseUrl?: string;
   /** An origin, with no slash at its end. */
   publicUrl?: string;
@@ -53,6 +56,7 @@ const variables = z.object({
     )
     .default('127.0.0.1'),
   DATA_DIR: z.string().default(envPaths('restaurant-ordering-queue', { suffix: '' }).data),
+  BACKUP_DIR: z.string().optional(),
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must look like postgres://user:password@host:5432/database')
@@ -133,6 +137,8 @@ export function readSettings(env: Record<string, string | undefined>): Settings 
     port: data.PORT,
     host: data.HOST,
     dataDir: resolve(data.DATA_DIR),
+    backupDir: data.BACKUP_DIR ? resolve(data.BACKUP_DIR) : resolve(data.DATA_DIR, 'backups'),
+    dailyBackups: !data.DATABASE_URL || Boolean(data.BACKUP_DIR),
     databaseUrl: data.DATABASE_URL,
     publicUrl: data.PUBLIC_URL,
     smtpUrl: data.SMTP_URL,

@@ -96,8 +96,27 @@ describe('rate limits', () => {
     };
     expect(await repeat(200, () => outcomeOf(dine()))).toEqual({ ok: 200 });
     // A new session for each order ends at the address's own limit of 400.
-    expect(await repeat(180, () => outcomeOf(shop.order()))).toEqual({ ok: 170, [refused]: 10 });
-    expect(await outcomeOf(shop.api.orders.list())).toBe('ok');
+    expect(await repeat(170, () => outcomeOf(shop.order()))).toEqual({ ok: 170 });
+    expect(await outcomeOf(shop.order())).toBe(refused);
+    const table = await shop.api.tables.create({ body: { name: '1' } });
+    expect(await outcomeOf(shop.order({ channel: 'dine_in', tableCode: table.code }))).toBe('ok');
+  });
+
+  test("count no refused request against the room's share", async () => {
+    const world = await serve({ env: { RATE_LIMIT: 'on' } });
+    const shop = await openShop(world);
+    const strangers = await Promise.all(Array.from({ length: 14 }, () => shop.customer()));
+    const flood = (path: string, body: object) =>
+      repeat(420, async (n) => {
+        const request = { token: strangers[n % 14].session.token, params: { id: shop.id }, body };
+        return (await send(world.url, `POST /customer/stores/{id}/${path}`, request)).status;
+      });
+    expect(await flood('orders', {})).toEqual({ 400: 420 });
+    expect(await flood('queue-tickets', { code: 'guess', partySize: 2 })).toEqual({ 422: 420 });
+    expect([await outcomeOf(shop.order()), await outcomeOf(shop.takeNumber())]).toEqual([
+      'ok',
+      'ok',
+    ]);
   });
 });
 

@@ -117,7 +117,7 @@ test("no route or timed job reads through a store's past", async () => {
   }
   await world.close();
   const statements = new Map<string, unknown[]>(
-    sent.mock.calls.map(([call]: any) => [call.text ?? call, call.values ?? []]),
+    sent.mock.calls.map(([call, values]: any) => [call.text ?? call, call.values ?? values ?? []]),
   );
   sent.mockRestore();
 

@@ -33,6 +33,7 @@ export * from './schemas/push';
 export * from './schemas/queue';
 export * from './schemas/report';
 export * from './schemas/reservation';
+export * from './schemas/server';
 export * from './schemas/store';
 export * from './schemas/table';
 export type { Page } from './schemas/common';

@@ -5,11 +5,11 @@ import { createGzip } from 'node:zlib';
 import type pg from 'pg';
 import { OperatorError } from '../operator-error';
 import { version } from '../paths';
+import type { Settings } from '../settings';
 import { moveIntoPlace } from '../storage/embedded/folder';
 import { snapshotEngine } from '../storage/embedded/snapshot';
 import { asLogin } from '../storage/login';
 import { appliedMigrations } from '../storage/migrate';
-import type { StorageSettings } from '../storage/open';
 import { postgresEngine } from '../storage/postgres';
 import { listTables, quote, type Table } from './catalog';
 import { backupFile, FORMAT, type Line } from './format';
@@ -69,14 +69,14 @@ export async function writeBackup(client: pg.ClientBase, file: string): Promise<
   return { file, rows };
 }
 
-export function timestampedFile(dataDir: string, label: string): string {
-  return backupFile(dataDir, `${label}-${new Date().toISOString().replace(/[:.]/g, '-')}`);
+export function timestampedFile(backupDir: string, label: string): string {
+  return backupFile(backupDir, `${label}-${new Date().toISOString().replace(/[:.]/g, '-')}`);
 }
 
 /** Saves one moment of the database, whether or not a server is using it. */
 export async function backUp(
-  { dataDir, databaseUrl }: StorageSettings,
-  file: string = timestampedFile(dataDir, 'manual'),
+  { dataDir, backupDir, databaseUrl }: Settings,
+  file: string = timestampedFile(backupDir, 'manual'),
 ): Promise<Saved> {
   if (existsSync(file)) throw new OperatorError(`${file} exists already. Name a new file.`);
 

@@ -1,7 +1,6 @@
 import { existsSync, readdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
-import type { Logger } from 'pino';
-import { backupFile, backupsDir } from './format';
+import { backupFile } from './format';
 
 const KEPT = 7;
 const FIRST_CHECK_MS = 120_000;
@@ -10,24 +9,31 @@ const CHECK_INTERVAL_MS = 3_600_000;
 type Save = (file: string) => Promise<unknown>;
 
 /** Makes the day's backup if it is missing. Old ones go only once the new one is on disk. */
-export async function backUpDaily(dataDir: string, now: Date, save: Save): Promise<void> {
-  const today = backupFile(dataDir, `daily-${now.toISOString().slice(0, 10)}`);
+export async function backUpDaily(backupDir: string, now: Date, save: Save): Promise<void> {
+  const today = backupFile(backupDir, `daily-${now.toISOString().slice(0, 10)}`);
   if (existsSync(today)) return;
   await save(today);
 
   // Today's stays even if the clock is wrong, and its name sorts first.
-  const others = readdirSync(backupsDir(dataDir))
+  const others = readdirSync(backupDir)
     .filter((name) => /^daily-[\d-]+\.jsonl\.gz$/.test(name))
-    .map((name) => join(backupsDir(dataDir), name))
+    .map((name) => join(backupDir, name))
     .filter((file) => file !== today);
   for (const file of others.sort().slice(0, 1 - KEPT)) rmSync(file);
 }
 
 /** Checks every hour, and not at a set time, since a shop's computer is often off at night. */
-export function scheduleDailyBackups(dataDir: string, save: Save, log: Logger): void {
+export function scheduleDailyBackups(
+  backupDir: string,
+  save: Save,
+  report: (failure: string | null) => void,
+): void {
   function check(): void {
-    void backUpDaily(dataDir, new Date(), save)
-      .catch((error: Error) => log.error(`The daily backup failed: ${error.message}`))
+    void backUpDaily(backupDir, new Date(), save)
+      .then(
+        () => report(null),
+        (error: Error) => report(error.message),
+      )
       .finally(() => setTimeout(check, CHECK_INTERVAL_MS).unref());
   }
   setTimeout(check, FIRST_CHECK_MS).unref();

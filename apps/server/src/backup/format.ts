@@ -20,12 +20,8 @@ const line = z.union([
 
 export type Line = z.infer<typeof line>;
 
-export function backupsDir(dataDir: string): string {
-  return join(dataDir, 'backups');
-}
-
-export function backupFile(dataDir: string, name: string): string {
-  return join(backupsDir(dataDir), `${name}.jsonl.gz`);
+export function backupFile(backupDir: string, name: string): string {
+  return join(backupDir, `${name}.jsonl.gz`);
 }
 
 export function damaged(file: string): OperatorError {

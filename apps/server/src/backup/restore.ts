@@ -1,5 +1,6 @@
 import type pg from 'pg';
 import { OperatorError } from '../operator-error';
+import type { Settings } from '../settings';
 import { asLogin } from '../storage/login';
 import {
   appliedMigrations,
@@ -8,7 +9,7 @@ import {
   migrate,
   refuseNewerData,
 } from '../storage/migrate';
-import { openEngine, type StorageSettings } from '../storage/open';
+import { openEngine } from '../storage/open';
 import { timestampedFile, writeBackup } from './back-up';
 import { listTables, quote, type Table } from './catalog';
 import { damaged, readLines } from './format';
@@ -58,7 +59,7 @@ async function dropSchema(client: pg.ClientBase): Promise<void> {
  * into the schema of its own release, and then migrated like any other data.
  */
 export async function restore(
-  settings: StorageSettings,
+  settings: Settings,
   file: string,
   replace = false,
 ): Promise<Restored> {
@@ -80,7 +81,7 @@ export async function restore(
           'The database holds data already, so nothing was changed. Add --replace to replace it.',
         );
       }
-      replaced = timestampedFile(settings.dataDir, 'replaced');
+      replaced = timestampedFile(settings.backupDir, 'replaced');
       await writeBackup(client, replaced);
     }
 

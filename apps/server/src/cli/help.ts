@@ -11,7 +11,8 @@ Usage
 
 Settings are environment variables
   PORT, HOST                    Where to listen (4000, 127.0.0.1). HOST=0.0.0.0 lets other devices in
-  DATA_DIR                      The embedded database and its backups (your user's data folder)
+  DATA_DIR                      The embedded database (your user's data folder)
+  BACKUP_DIR                    Where backups go (DATA_DIR/backups). Best on another disk
   DATABASE_URL                  Use PostgreSQL 15 or later in place of the embedded database
   PUBLIC_URL                    The address that people open, for links and passkeys
   SMTP_URL, MAIL_FROM           How mail is sent. Without them it is printed here

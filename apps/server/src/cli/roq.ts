@@ -2,11 +2,11 @@
 // The `roq` command. Each command loads its own code, which keeps the supervisor small.
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import { OperatorError } from '../operator-error';
+import { OperatorError, ShortageError } from '../operator-error';
 import { version } from '../paths';
 import type { Settings } from '../settings';
 import { HELP } from './help';
-import { supervise } from './supervise';
+import { MISCONFIGURED, supervise } from './supervise';
 
 const OPTIONS = {
   help: { type: 'boolean', short: 'h' },
@@ -66,5 +66,6 @@ main().catch((error: unknown) => {
   // A system error, such as a missing file or a full disk, also explains itself in one line.
   const plain = error instanceof OperatorError || (error instanceof Error && 'syscall' in error);
   console.error(plain ? `roq: ${error.message}` : error);
-  process.exit(1);
+  const misconfigured = error instanceof OperatorError && !(error instanceof ShortageError);
+  process.exit(misconfigured && process.connected ? MISCONFIGURED : 1);
 });

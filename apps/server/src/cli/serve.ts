@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { networkInterfaces } from 'node:os';
+import { constants, networkInterfaces, setPriority } from 'node:os';
 import { promisify } from 'node:util';
 import { pino } from 'pino';
 import { scheduleDailyBackups } from '../backup/daily';
@@ -54,7 +54,13 @@ function stopRequested(): Promise<void> {
 /** In a process of its own, so that the server neither pauses nor grows. */
 async function runBackupCommand(file: string): Promise<void> {
   const command = [...process.execArgv, process.argv[1]!, 'backup', file];
-  await promisify(execFile)(process.execPath, command);
+  const backup = promisify(execFile)(process.execPath, command);
+  if (backup.child.pid) setPriority(backup.child.pid, constants.priority.PRIORITY_LOW);
+  await backup.catch(({ stderr = '' }: { stderr?: string }) => {
+    throw new Error(
+      /^roq: (.*)/m.exec(stderr)?.[1] ?? 'It stopped early. Run "roq backup" to see why.',
+    );
+  });
 }
 
 export async function serve(settings: Settings): Promise<void> {
@@ -67,7 +73,12 @@ export async function serve(settings: Settings): Promise<void> {
   const port = new URL(server.url).port || '80';
   announce(settings, port);
   if (process.connected) process.send?.({ port });
-  if (!settings.databaseUrl) scheduleDailyBackups(settings.dataDir, runBackupCommand, log);
+  if (settings.dailyBackups) {
+    scheduleDailyBackups(settings.backupDir, runBackupCommand, (failure) => {
+      if (failure) log.error(`The daily backup failed: ${failure}`);
+      server.services.health.backupFailure = failure;
+    });
+  }
 
   await stop;
   setTimeout(() => process.exit(1), STOP_DEADLINE_MS).unref();

@@ -4,6 +4,9 @@ import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 
+/** The exit code by which a server tells its supervisor that a setting is wrong. */
+export const MISCONFIGURED = 78;
+
 const FIRST_DELAY_MS = 100;
 const LONGEST_DELAY_MS = 5_000;
 /** A server that lived this long was healthy, and the delay starts over. */
@@ -38,9 +41,9 @@ export async function supervise(): Promise<void> {
     server.on('message', (ready: { port: string }) => (port = ready.port));
     const [code, signal] = (await once(server, 'exit')) as [number | null, string | null];
 
-    // One that never came up has said why, and trying again would not help.
-    if (stopping || code === 0 || !port) {
-      process.exitCode = code ?? 1;
+    // A first start with a wrong setting has said so, and trying again would not help.
+    if (stopping || code === 0 || (code === MISCONFIGURED && !port)) {
+      process.exitCode = code === 0 ? 0 : 1;
       return;
     }
     if (Date.now() - started > HEALTHY_MS) delay = FIRST_DELAY_MS;

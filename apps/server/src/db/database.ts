@@ -8,6 +8,8 @@ import { StoreReader } from './store-reader';
 import { StoreWriter } from './store-writer';
 import { Transaction } from './transaction';
 
+const CANNOT_WRITE = /^(53|58|25006)/;
+
 /**
  * The only way to the data. Never call it from inside one of its own transactions: the embedded
  * database has one connection, so that would wait for ever.
@@ -15,6 +17,8 @@ import { Transaction } from './transaction';
 export class Database {
   /** For accounts, jobs, and finding the store that a customer's record belongs to. */
   readonly everyStore: Db = this.within('all');
+  /** The database has turned down a write for want of space or the like, or has not been tried. */
+  writesInDoubt = true;
 
   constructor(
     private readonly pool: pg.Pool,
@@ -61,7 +65,9 @@ export class Database {
       result = await work(transaction);
       await transaction.commit();
     } catch (error) {
-      throw await transaction.rollBack(error);
+      const cause = await transaction.rollBack(error);
+      if (CANNOT_WRITE.test((cause as pg.DatabaseError).code ?? '')) this.writesInDoubt = true;
+      throw cause;
     } finally {
       client.release();
     }

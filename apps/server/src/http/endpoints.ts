@@ -74,7 +74,7 @@ export class Endpoints {
       schema: schemaOf(route),
       onRequest: async (request, reply) => {
         this.callerOf.set(request, await this.identify(route, request));
-        await this.limits.check(route, request, reply);
+        await this.limits.countAttempt(route, reply);
       },
       preValidation: (request, _reply, done) => {
         if (request.isMultipart() && !route.upload) {
@@ -89,7 +89,7 @@ export class Endpoints {
         const attempt = attemptOf(route, request, caller);
         reply.code(route.creates ? 201 : 200);
         const call: unknown = { params, query, body, caller, attempt, request, reply };
-        return handle(call as Call<R>);
+        return this.limits.withinRoomShare(route, reply, () => handle(call as Call<R>));
       },
     });
   }

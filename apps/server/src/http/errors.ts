@@ -1,12 +1,14 @@
 import { ERROR_STATUS, LIMITS, notFound, Refusal, type ErrorBody } from '@roq/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { diskFull } from '../db/health';
 
 const MOST_ISSUES = 10;
 const MEGABYTE = 1024 * 1024;
 
-// SQLSTATE classes for a lost connection, exhausted resources and a shutdown; then the network's.
+// SQLSTATEs for a lost connection, exhausted resources, a shutdown, a failing disk and a read-only
+// database; then the network's codes.
 const OUTAGE_CODE =
-  /^(08|53|57|25P03|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E\w+UNREACH|ENOENT)/;
+  /^(08|53|57|58|25P03|25006|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E\w+UNREACH|ENOENT)/;
 const OUTAGE_MESSAGE = /^Connection terminated|timeout exceeded|Query read timeout|not queryable/;
 const DISK_FULL = '53100';
 
@@ -31,12 +33,7 @@ function refusalFor(error: FastifyError): Refusal {
   if (error.statusCode === 415) return new Refusal('unsupported_media', 'Send the body as JSON.');
   if (error.statusCode && error.statusCode < 500)
     return new Refusal('invalid_request', error.message);
-  if (error.code === DISK_FULL) {
-    return new Refusal(
-      'database_unavailable',
-      "The server's disk is full. Free some space, then try again.",
-    );
-  }
+  if (error.code === DISK_FULL) return diskFull();
   if (OUTAGE_CODE.test(error.code ?? '') || OUTAGE_MESSAGE.test(error.message)) {
     return new Refusal('database_unavailable', 'The database is not answering. Try again shortly.');
   }

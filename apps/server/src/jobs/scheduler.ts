@@ -1,4 +1,4 @@
-import { HOUR } from '@roq/domain';
+import { HOUR, MINUTE } from '@roq/domain';
 import { sendStartedAnnouncements } from '../announcements/publishing';
 import { letOthersIn, type Steps } from '../db/steps';
 import { sweepPhotos } from '../media/photos';
@@ -10,6 +10,7 @@ import type { Services } from '../services';
 import type { Storage } from '../storage/open';
 import { emptyDeletedStores } from '../store-setup/purge';
 import { prune } from './prune';
+import { ownerWarner } from './warn-owners';
 
 const TICK = 2_000;
 
@@ -22,18 +23,20 @@ const EVERY_TICK = [
   sendStartedAnnouncements,
 ];
 
-// These run beside the others, so that however long they take, no reminder is late.
-const LONG_JOBS: [job: (services: Services) => Steps, every: number][] = [
-  [emptyDeletedStores, 0],
-  [prune, HOUR],
-  [sweepPhotos, HOUR],
-];
+type LongJob = [job: (services: Services) => Steps, every: number];
 
 export class Scheduler {
   private timer?: NodeJS.Timeout;
   private short?: Promise<void>;
   private long?: Promise<void>;
   private stopped = false;
+  // These run beside the others, so that however long they take, no reminder is late.
+  private readonly longJobs: LongJob[] = [
+    [ownerWarner(), MINUTE],
+    [emptyDeletedStores, 0],
+    [prune, HOUR],
+    [sweepPhotos, HOUR],
+  ];
   private readonly lastRuns = new Map<object, number>();
 
   constructor(
@@ -71,7 +74,7 @@ export class Scheduler {
   }
 
   private async runLongJobs(): Promise<void> {
-    for (const [job, every] of LONG_JOBS) {
+    for (const [job, every] of this.longJobs) {
       const now = this.services.clock.now();
       if (Math.abs(now - (this.lastRuns.get(job) ?? -Infinity)) < every) continue;
       this.lastRuns.set(job, now);

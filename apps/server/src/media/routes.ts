@@ -16,9 +16,10 @@ async function uploadedBytes(request: FastifyRequest): Promise<Buffer> {
   throw new Refusal('invalid_request', 'Send the photo as the multipart field "file".');
 }
 
-export function mediaRoutes(api: Endpoints, { database }: Services): void {
+export function mediaRoutes(api: Endpoints, { database, health }: Services): void {
   api.on(routes.media.upload, async ({ request, caller, attempt }) => {
     const upload = await uploadedBytes(request);
+    await health.requireRoomForUploads();
     const images = await preparePhoto(upload);
     const ofThisFile = attempt && { ...attempt, bodyHash: digest(upload) };
     return api.writeOnce(caller.store.id, ofThisFile, (writer) => storePhoto(writer, images));

@@ -1,38 +1,34 @@
 // Carries notices between servers that share a PostgreSQL. They go out after the commit, on a
 // connection of their own, because a NOTIFY inside a transaction would serialise all commits.
-import { randomUUID } from 'node:crypto';
+//
+// Each connection speaks at least once a second. When one falls silent, or ours is lost, notices may
+// be missing, and the listener is told so.
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { postgresEngine } from '../storage/postgres';
 import type { Notice } from '../db/notices';
+import { postgresEngine } from '../storage/postgres';
 
 const CHANNEL = 'roq_notices';
 // A payload must be under 8,000 bytes.
-const PART_LENGTH = 7_800;
-const CHECK_EVERY = 1_000;
+const PARTS = /.{1,7900}/g;
+const BEAT_EVERY = 1_000;
 const ANSWER_WITHIN = 5_000;
-const DEAD_AFTER_CHECKS = 3;
-
-/** `hello`: I have just connected. `lost`: and notices of mine did not reach you. */
-type Message = Notice[] | 'hello' | 'lost' | 'goodbye';
+const GONE_AFTER_BEATS = 3;
 
 interface Listener {
   notices(notices: Notice[]): void;
-  /** Some notices never arrived. */
+  /** Some notices may never have arrived. */
   missed(): void;
 }
 
 export class Peers {
-  private readonly id = randomUUID();
-  /** For each running peer, the checks since it was last heard. */
-  private readonly silences = new Map<string, number>();
+  /** The beat at which each peer's connection was last heard. */
+  private readonly lastHeard = new Map<number, number>();
+  private beats = 0;
   private client?: pg.Client;
   private unsent: Notice[] = [];
-  private sending = false;
-  private checking?: Promise<void>;
-  /** A server that is alone pays nothing for this class. */
-  private heardOfPeer = false;
-  private wasCutOff = false;
+  private sending: Promise<void> = Promise.resolve();
+  private beating?: Promise<void>;
   private timer?: NodeJS.Timeout;
 
   constructor(
@@ -42,104 +38,90 @@ export class Peers {
   ) {}
 
   async start(): Promise<void> {
-    await this.check();
+    await this.connect();
     this.timer = setInterval(() => {
-      this.checking ??= this.check().finally(() => (this.checking = undefined));
-    }, CHECK_EVERY);
+      this.beating ??= this.beat().finally(() => (this.beating = undefined));
+    }, BEAT_EVERY);
   }
 
   async stop(): Promise<void> {
     clearInterval(this.timer);
-    await this.checking;
-    if (this.unsent.length > 0) await this.notify(this.unsent.splice(0));
-    await this.notify('goodbye');
+    await Promise.all([this.beating, this.sending]);
     await this.client?.end();
   }
 
   publish(notices: Notice[]): void {
-    if (!this.heardOfPeer || notices.length === 0) return;
+    const alone = this.lastHeard.size === 0 && this.beats > GONE_AFTER_BEATS;
+    if (alone || notices.length === 0) return;
+    if (this.unsent.length === 0) {
+      this.sending = this.sending.then(() => this.notify(this.unsent.splice(0)));
+    }
     this.unsent = this.unsent.concat(notices);
-    if (!this.sending) void this.drain();
   }
 
-  private async drain(): Promise<void> {
-    this.sending = true;
-    while (this.unsent.length > 0) await this.notify(this.unsent.splice(0));
-    this.sending = false;
-  }
-
-  /** The parts of one statement arrive together and in order. */
-  private async notify(message: Message): Promise<void> {
+  /** The parts of one statement arrive together and in order. Each says how many follow it. */
+  private async notify(notices: Notice[]): Promise<void> {
     const { client } = this;
-    const encoded = Buffer.from(JSON.stringify(message)).toString('base64');
-    const count = Math.ceil(encoded.length / PART_LENGTH);
-    const parts = Array.from({ length: count }, (_, index) => {
-      const part = encoded.slice(index * PART_LENGTH, (index + 1) * PART_LENGTH);
-      return `${this.id} ${count - index - 1} ${part}`;
-    });
+    const parts = Buffer.from(JSON.stringify(notices)).toString('base64').match(PARTS) ?? [];
+    const payloads = parts.map((part, index) => `${parts.length - index - 1} ${part}`);
     await client
-      ?.query(`SELECT pg_notify('${CHANNEL}', part) FROM unnest($1::text[]) part`, [parts])
+      ?.query(`SELECT pg_notify('${CHANNEL}', part) FROM unnest($1::text[]) part`, [payloads])
       .catch((error: Error) => this.drop(client, error));
   }
 
-  private receive(payload: string, partsFrom: Map<string, string>): void {
-    const [from = '', partsLeft, part] = payload.split(' ');
-    if (from === this.id) return;
-    const encoded = (partsFrom.get(from) ?? '') + part;
-    if (partsLeft !== '0') return void partsFrom.set(from, encoded);
-    partsFrom.delete(from);
-    this.heardOfPeer = true;
-    const message = JSON.parse(Buffer.from(encoded, 'base64').toString()) as Message;
-    if (message === 'goodbye') return void this.silences.delete(from);
-    this.silences.set(from, 0);
-    if (Array.isArray(message)) return this.listener.notices(message);
-    if (message === 'lost') this.listener.missed();
-    // Answered, so that the newcomer learns that it is not alone.
-    void this.notify([]);
-  }
-
-  private async check(): Promise<void> {
-    const client = this.client ?? this.newClient();
-    try {
-      if (this.client) return await this.beat(client);
-      await client.connect();
-      await client.query(`LISTEN ${CHANNEL}`);
-      this.client = client;
-      await this.notify(this.wasCutOff ? 'lost' : 'hello');
-      if (this.wasCutOff) this.listener.missed();
-    } catch (error) {
-      this.drop(client, error as Error);
-    }
-  }
-
-  /** A peer that dies between a commit and its notice leaves a gap that only its silence shows. */
-  private async beat(client: pg.Client): Promise<void> {
-    await (this.silences.size > 0 ? this.notify([]) : client.query('SELECT'));
-    for (const [peer, checks] of this.silences) {
-      this.silences.set(peer, checks + 1);
-      if (checks < DEAD_AFTER_CHECKS) continue;
-      this.silences.delete(peer);
+  private async beat(): Promise<void> {
+    if (!this.client)
+      return this.connect().then(
+        () => this.listener.missed(),
+        () => undefined,
+      );
+    await this.notify([]);
+    this.beats++;
+    for (const [peer, beat] of this.lastHeard) {
+      if (this.beats - beat <= GONE_AFTER_BEATS) continue;
+      this.lastHeard.delete(peer);
       this.listener.missed();
     }
   }
 
-  private newClient(): pg.Client {
+  private async connect(): Promise<void> {
     const { connection } = postgresEngine(this.databaseUrl);
     const client = new pg.Client({ ...connection, pipeline: true, query_timeout: ANSWER_WITHIN });
     client.on('error', (error) => this.drop(client, error));
-    // Kept with the connection, so that half a message is dropped with it.
-    const partsFrom = new Map<string, string>();
-    client.on('notification', ({ payload }) => this.receive(payload ?? '', partsFrom));
-    return client;
+    try {
+      await client.connect();
+      const { rows } = await client.query('SELECT pg_backend_pid() AS id');
+      client.on('notification', this.receiver(rows[0].id));
+      await client.query(`LISTEN ${CHANNEL}`);
+    } catch (error) {
+      this.drop(client, error as Error);
+      throw error;
+    }
+    this.client = client;
+    this.beats = 0;
+    this.lastHeard.clear();
+    await this.notify([]);
+  }
+
+  private receiver(ownId: number): (notification: pg.Notification) => void {
+    let encoded = '';
+    return ({ processId, payload = '' }) => {
+      if (processId === ownId) return;
+      this.lastHeard.set(processId, this.beats);
+      const [partsLeft, part] = payload.split(' ');
+      encoded += part;
+      if (partsLeft !== '0') return;
+      const json = Buffer.from(encoded, 'base64').toString();
+      encoded = '';
+      this.listener.notices(JSON.parse(json) as Notice[]);
+    };
   }
 
   private drop(client: pg.Client, error: Error): void {
     if (this.client === client) {
       this.log.warn(`Lost the link to other servers, and will reconnect: ${error.message}`);
       this.client = undefined;
-      this.silences.clear();
     }
-    this.wasCutOff = true;
     client.end().catch(() => undefined);
   }
 }

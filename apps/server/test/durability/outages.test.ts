@@ -47,11 +47,20 @@ test.skipIf(onPostgres)(
       const fail = () => writeFileSync(DISK_FAULT, fault);
       await orderThrough(shop, fail, async (refusal) => {
         expect(refusal).toMatchObject(fault === 'full' ? { status: 503 } : { code: 'unreachable' });
+        await expect(shop.api.system.health()).rejects.toThrow();
         await server.printed(message);
         rmSync(DISK_FAULT);
       });
     }
     expect(await recorded(shop.api, before)).toEqual(whole(before));
+    expect(await shop.api.system.health()).toEqual({ status: 'ok' });
+
+    await server.stop();
+    writeFileSync(DISK_FAULT, 'no-writes');
+    const cold = run([], { DISK_FAULT, NODE_OPTIONS: `--require "${FAULTY_DISK}"` });
+    await cold.printed(/Starting it again/);
+    rmSync(DISK_FAULT);
+    expect((await fetch(`${await cold.url()}/health`)).status).toBe(200);
   },
 );
 

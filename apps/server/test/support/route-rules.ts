@@ -26,6 +26,7 @@ export function routeRules(shop: Furnished): Record<string, [Rule, RawRequest?]>
 
   return {
     'GET /health': ['public'],
+    'GET /health/warnings': ['owner'],
     'POST /auth/otp/request': ['public', body({ email })],
     'POST /auth/otp/verify': ['public', body({ email: 'unasked@example.com', code: '123456' })],
     'POST /auth/passkey/sign-in/options': ['public'],

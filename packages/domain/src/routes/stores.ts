@@ -4,7 +4,8 @@ import {
   announcementSchema,
   newAnnouncementSchema,
 } from '../schemas/announcement';
-import { byId, date, name, photoUrl } from '../schemas/common';
+import { byId, date, listOf, name, photoUrl } from '../schemas/common';
+import { serverWarningSchema } from '../schemas/server';
 import {
   holidayChangeSchema,
   holidaySchema,
@@ -146,6 +147,13 @@ export const media = {
 } as const satisfies Record<string, Route>;
 
 export const system = {
+  warnings: {
+    method: 'GET',
+    path: '/health/warnings',
+    access: 'owner',
+    summary: 'What whoever runs the server must see to: a nearly full disk, or a failed backup',
+    response: listOf(serverWarningSchema),
+  },
   health: {
     method: 'GET',
     path: '/health',

@@ -5,7 +5,7 @@ import { closeSync, mkdirSync, openSync, readdirSync, renameSync, statSync } fro
 import { dirname, join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { tryLock } from 'fs-native-extensions';
-import { OperatorError } from '../../operator-error';
+import { OperatorError, ShortageError } from '../../operator-error';
 import { syncToDisk } from './synced-fs';
 
 export function databaseDir(dataDir: string): string {
@@ -17,8 +17,10 @@ function openLockFile(dataDir: string): number {
     mkdirSync(dataDir, { recursive: true, mode: 0o700 });
     return openSync(join(dataDir, 'lock'), 'a');
   } catch (cause) {
+    const { code } = cause as NodeJS.ErrnoException;
+    if (code === 'ENOSPC') throw new ShortageError(`The disk that holds ${dataDir} is full.`);
     throw new OperatorError(
-      `Cannot write to the data folder ${dataDir} (${(cause as NodeJS.ErrnoException).code}). Set DATA_DIR to a folder of your own.`,
+      `Cannot write to the data folder ${dataDir} (${code}). Set DATA_DIR to a folder of your own.`,
     );
   }
 }
