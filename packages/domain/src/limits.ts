@@ -2,6 +2,7 @@
 export const LIMITS = {
   name: 120,
   note: 500,
+  notesPerOrder: 5_000,
   announcement: 5_000,
   /** These two count whole units where nobody uses the minor one: see `maxPriceCents`. */
   priceCents: 10_000_000,

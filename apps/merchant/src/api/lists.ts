@@ -52,6 +52,8 @@ type ListHook<Type extends RecordType> = <Selected = Records[Type][]>(
 ) => UseQueryResult<NoInfer<Selected>>;
 
 export const useOpenOrders: ListHook<'order'> = (select) => useLiveList('order', select);
+export const useOpenBills: ListHook<'bill'> = (select) => useLiveList('bill', select);
+export const useSittings: ListHook<'sitting'> = (select) => useLiveList('sitting', select);
 export const useTickets: ListHook<'ticket'> = (select) => useLiveList('ticket', select);
 export const useTables: ListHook<'table'> = (select) => useLiveList('table', select);
 export const useMenuItems: ListHook<'menuItem'> = (select) => useLiveList('menuItem', select);

@@ -28,6 +28,10 @@ function byName(a: { name: string }, b: { name: string }): number {
   return collator.compare(a.name, b.name);
 }
 
+function byId(a: { id: string }, b: { id: string }): number {
+  return a.id < b.id ? -1 : 1;
+}
+
 function isListedNow(ticket: QueueTicket): boolean {
   const now = serverNow();
   return isListed(ticket, localDate(now, zoneOf(useClock.getState())), now);
@@ -40,6 +44,13 @@ export const listSources: { [Type in RecordType]: ListSource<Records[Type]> } = 
     holds: ({ archivedAt }) => archivedAt === null,
     order: oldestFirst,
     polled: true,
+  },
+  bill: { readPage: api.bills.list, holds: ({ state }) => state === 'open', order: byId },
+  sitting: {
+    readPage: ({ query, signal }) =>
+      api.sittings.list({ query: { ...query, bills: 'none' }, signal }),
+    holds: ({ endedAt }) => endedAt === null,
+    order: byId,
   },
   ticket: { readPage: api.tickets.list, holds: isListedNow, order: lineOrder, polled: true },
   table: { readPage: api.tables.list, order: byTableName },

@@ -1,4 +1,4 @@
-import type { Me, Member, Passkey, Push, Records, Store } from '@roq/domain';
+import type { BillLine, Me, Member, Passkey, Push, Records, Store } from '@roq/domain';
 import type { Generated, Kysely } from 'kysely';
 
 export interface StoreRow extends Store {
@@ -36,6 +36,8 @@ export interface Customer {
 /** The records that have a column for each field of their schema. */
 export const RECORD_TABLES = {
   order: 'orders',
+  bill: 'bills',
+  sitting: 'sittings',
   ticket: 'queue_tickets',
   table: 'dining_tables',
   menuItem: 'menu_items',
@@ -51,7 +53,10 @@ export type RowType = keyof typeof RECORD_TABLES;
 export type TableOf<Type extends RowType> = (typeof RECORD_TABLES)[Type];
 
 /** Columns that only the server sees. Each needs a default, or must allow NULL. */
-export type PrivateColumns = Record<RowType, unknown>;
+export type PrivateColumns = Record<RowType, unknown> & {
+  /** Kept as they stood when it closed. An open bill's lines are read from its orders. */
+  bill: { lines: BillLine[] | null };
+};
 
 export type Tables = {
   [Type in RowType as TableOf<Type>]: Records[Type] & PrivateColumns[Type];

@@ -1,4 +1,4 @@
-import { isoOf, localDate, notFound, type Records, type Zone } from '@roq/domain';
+import { isoOf, localDate, notFound, serviceDateAt, type Records, type Zone } from '@roq/domain';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { zoneNamed } from '../zones';
 import { withFieldsOf } from './records';
@@ -32,6 +32,15 @@ export class StoreReader {
 
   get today(): string {
     return localDate(this.now, this.zone);
+  }
+
+  /** The date of the service that is running, which can be yesterday's after midnight. */
+  get serviceDate(): string {
+    return this.serviceDateAt(this.now);
+  }
+
+  serviceDateAt(instant: number): string {
+    return serviceDateAt({ hours: this.store.hours, zone: this.zone }, instant);
   }
 
   /** The store's rows of one type, with no columns chosen yet. */

@@ -1,4 +1,13 @@
-import { narrow, storeSchema, type MerchantEvent, type Records, type Store } from '@roq/domain';
+import {
+  narrow,
+  storeSchema,
+  type MerchantEvent,
+  type Records,
+  type Role,
+  type Step,
+  type StepKind,
+  type Store,
+} from '@roq/domain';
 import { idAt } from './ids';
 import { requireWithin } from './limits';
 import { recordOf } from './records';
@@ -9,9 +18,17 @@ import type { Transaction } from './transaction';
 
 export type Fields<Type extends RowType> = Omit<Records[Type], 'id' | 'storeId' | 'version'>;
 
+export interface Actor {
+  member: { id: string; role: Role };
+  user: { email: string };
+  sessionId: string;
+}
+
 /** A store under its lock. Each change raises the record's version and tells the devices. */
 export class StoreWriter extends StoreReader {
   private idsMade = 0;
+  /** The member whose request this is. Null for a customer's, and for timed work. */
+  actor: Actor | null = null;
 
   constructor(
     readonly transaction: Transaction,
@@ -25,6 +42,13 @@ export class StoreWriter extends StoreReader {
   /** Sorts after every id that the store has had, on any server and whatever the clock says. */
   nextId(): string {
     return idAt(this.store.idClock, this.idsMade++);
+  }
+
+  /** An entry for a record's history, signed and dated. */
+  step(kind: StepKind, text: string, details?: Pick<Step, 'cents' | 'reason'>): Step {
+    const { member, user } = this.actor ?? {};
+    const by = { byMemberId: member?.id ?? null, byEmail: user?.email ?? null };
+    return { kind, at: this.at, ...by, text, ...details };
   }
 
   insert<Type extends RowType>(

@@ -126,6 +126,7 @@ export class Endpoints {
     const find = route.method === 'PATCH' && (findSubject ?? subjectAt(route.path));
     this.bind(route, (call) =>
       this.writeOnce(call.caller.store.id, call.attempt, async (writer) => {
+        writer.actor = call.caller;
         if (!find) return handle(writer, call);
         const { expected, ...body } = call.request.body as { expected?: object };
         if (expected) requireAsSeen(await find(writer, call.request.params as never), expected);

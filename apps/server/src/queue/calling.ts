@@ -9,6 +9,7 @@ import {
   Refusal,
   TICKET_LASTS,
   waitingLine,
+  type OccupiedChoice,
   type QueueTicket,
   type TicketState,
 } from '@roq/domain';
@@ -16,9 +17,9 @@ import type { StoreWriter } from '../db/store-writer';
 import { pushToCustomer } from '../outbox/enqueue';
 import type { Services } from '../services';
 import { seatParty } from '../tables/seating';
+import { saveTicket } from '../tickets/save';
 import { zoneNamed } from '../zones';
 import { heldBy, ticketsInLine } from './line';
-import { saveTicket } from './tickets';
 
 export function skip(
   writer: StoreWriter,
@@ -95,16 +96,18 @@ export async function callAgain(
 async function serve(
   writer: StoreWriter,
   ticket: QueueTicket,
-  tableId?: string | null,
+  tableId: string | null | undefined,
+  occupied: OccupiedChoice,
 ): Promise<QueueTicket> {
-  const table = tableId ? await writer.find('table', tableId) : undefined;
-  if (table) await seatParty(writer, table, ticket);
-  return saveTicket(writer, ticket, {
-    state: 'served',
-    closedAt: writer.at,
-    tableId: table?.id,
-    table: table?.name,
+  const served = await saveTicket(writer, ticket, { state: 'served', closedAt: writer.at });
+  if (!tableId) return served;
+  await seatParty(writer, {
+    tableIds: [tableId],
+    guests: served.partySize,
+    ticket: served,
+    occupied,
   });
+  return writer.find('ticket', ticket.id);
 }
 
 async function restore(writer: StoreWriter, ticket: QueueTicket): Promise<QueueTicket> {
@@ -131,7 +134,13 @@ export async function moveTicket(
     expectedState,
     next,
     tableId,
-  }: { expectedState: TicketState; next: TicketState; tableId?: string | null },
+    occupied,
+  }: {
+    expectedState: TicketState;
+    next: TicketState;
+    tableId?: string | null;
+    occupied?: OccupiedChoice;
+  },
 ): Promise<QueueTicket> {
   const line = next === 'called' ? await currentLine(writer) : [];
   const ticket = await writer.find('ticket', id);
@@ -146,7 +155,7 @@ export async function moveTicket(
     case 'called':
       return call(writer, ticket, line);
     case 'served':
-      return serve(writer, ticket, tableId);
+      return serve(writer, ticket, tableId, occupied);
     case 'skipped':
       return skip(writer, ticket, 'no_show');
     case 'waiting':

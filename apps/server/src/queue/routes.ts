@@ -1,4 +1,5 @@
 import { alreadyUpdated, isInLine, routes } from '@roq/domain';
+import { billOfTicket, recordSpend } from '../bills/spend';
 import { changeOwnRecord, ownRecord } from '../db/own-record';
 import { bearerToken } from '../http/bearer';
 import type { Endpoints } from '../http/endpoints';
@@ -6,7 +7,7 @@ import type { Services } from '../services';
 import { callAgain, callNext, moveTicket, skip } from './calling';
 import { addDisplay, revokeDisplay } from './displays';
 import { customerTicketOf, listTickets, readBoard, readLine } from './line';
-import { billOfTicket, correctParty, recordSpend, requireQueueCode, takeTicket } from './tickets';
+import { correctParty, requireQueueCode, takeTicket } from './tickets';
 
 const OUT_OF_LINE = { waiting: [], pace: null };
 
@@ -23,9 +24,7 @@ export function queueRoutes(api: Endpoints, { database }: Services): void {
     callAgain(writer, params.id, body.expectedCalls),
   );
   api.write(tickets.transition, (writer, { params, body }) => moveTicket(writer, params.id, body));
-  api.write(tickets.setSpend, (writer, { caller, params, body }) =>
-    recordSpend(writer, params.id, body, caller),
-  );
+  api.write(tickets.setSpend, (writer, { params, body }) => recordSpend(writer, params.id, body));
 
   api.list(displays.list, 'display');
   api.on(displays.create, ({ caller, body, request, attempt }) =>

@@ -8,7 +8,7 @@ import {
 } from '@roq/domain';
 import { sql } from 'kysely';
 import type { StoreReader } from '../db/store-reader';
-import { addTally, seriesOf, type Tally } from './tally';
+import { addTally, seriesOf, type Tally } from '../tickets/tally';
 
 const USUAL_SAMPLE = 100;
 const FEWEST_FOR_USUAL = 3;

@@ -65,6 +65,9 @@ export async function requestReservation(
     note: request.note ?? '',
     customerId: customer.id,
     state: 'pending',
+    phone: null,
+    junk: false,
+    sittingId: null,
   });
   pushToStaff(writer, {
     title: 'Reservation request',

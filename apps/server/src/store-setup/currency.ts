@@ -24,7 +24,10 @@ export async function reprice(writer: StoreWriter, currency: string): Promise<vo
     sameAmountIn(priceCents, former, currency);
   const [dishes, groups] = await Promise.all([writer.all('menuItem'), writer.all('optionGroup')]);
 
-  const [misfit, ...others] = [...dishes, ...groups.flatMap(({ choices }) => choices)].filter(
+  const { charges } = writer.store;
+  const fee = { name: 'Delivery', priceCents: charges.deliveryFeeCents };
+
+  const [misfit, ...others] = [...dishes, ...groups.flatMap(({ choices }) => choices), fee].filter(
     (each) => !Number.isInteger(priceOf(each)) || priceOf(each) > maxPriceCents(currency),
   );
   if (misfit) {
@@ -36,6 +39,7 @@ export async function reprice(writer: StoreWriter, currency: string): Promise<vo
   }
 
   const moves = (each: { priceCents: number }): boolean => priceOf(each) !== each.priceCents;
+  if (moves(fee)) writer.updateStore({ charges: { ...charges, deliveryFeeCents: priceOf(fee) } });
   for (const dish of dishes.filter(moves)) saveDish(writer, dish, { priceCents: priceOf(dish) });
   for (const group of groups.filter(({ choices }) => choices.some(moves))) {
     const choices = group.choices.map((choice) => ({ ...choice, priceCents: priceOf(choice) }));

@@ -1,7 +1,9 @@
 import {
+  maxPriceCents,
   nameKey,
   narrow,
   Refusal,
+  requireAmountWithin,
   SOCKET_CLOSE,
   storeSchema,
   type newStoreSchema,
@@ -34,6 +36,8 @@ export async function createStore(
     currency,
     queueNotifyAhead,
     services: { dineIn: false, takeout: false, delivery: false, reservations: false, queue: false },
+    charges: { taxPercent: 0, servicePercent: 0, deliveryFeeCents: 0 },
+    prepMinutes: 15,
     queueCode: newCode(),
     pausedUntil: null,
     createdAt: at,
@@ -46,15 +50,18 @@ export async function createStore(
 
 export async function changeStore(
   writer: StoreWriter,
-  { services, timeZone, ...changes }: z.infer<typeof storeChangeSchema>,
+  { services, charges, timeZone, ...changes }: z.infer<typeof storeChangeSchema>,
 ): Promise<Store> {
   const { store } = writer;
   if (changes.currency && changes.currency !== store.currency)
     await reprice(writer, changes.currency);
+  const mostFee = maxPriceCents(changes.currency ?? store.currency);
+  requireAmountWithin('deliveryFeeCents', charges?.deliveryFeeCents, mostFee);
   return writer.updateStore({
     ...changes,
     timeZone: timeZone && checkedZoneName(timeZone),
     services: services && { ...store.services, ...withoutUndefined(services) },
+    charges: charges && { ...writer.store.charges, ...withoutUndefined(charges) },
   });
 }
 

@@ -60,7 +60,7 @@ export function requireOpen(...request: Parameters<typeof closureOf>): void {
 }
 
 export function openStatus(
-  { now, at, today }: StoreReader,
+  { now, at, today, serviceDate }: StoreReader,
   calendar: Calendar,
 ): Omit<StoreStatus, 'offsets'> {
   const reason = closedReason(calendar, now);
@@ -69,6 +69,7 @@ export function openStatus(
   return {
     now: at,
     today,
+    serviceDate,
     open: reason === null,
     closedReason: reason,
     closesAt: reason ? null : changesAt,

@@ -11,6 +11,7 @@ import {
   text,
 } from '../schemas/common';
 import {
+  customerBillSchema,
   customerOrderSchema,
   customerTicketSchema,
   publicAnnouncementSchema,
@@ -98,6 +99,14 @@ export const customer = {
     summary: "One of the customer's orders",
     params: byId,
     response: customerOrderSchema,
+  },
+  bill: {
+    method: 'GET',
+    path: '/customer/orders/:id/bill',
+    access: 'customer',
+    summary: "The bill that one of the customer's orders is on",
+    params: byId,
+    response: customerBillSchema,
   },
   cancelOrder: {
     method: 'POST',

@@ -1,7 +1,9 @@
 import * as accounts from './accounts';
+import { bills } from './bills';
 import { customer } from './customer';
+import * as floor from './floor';
 import * as menu from './menu';
-import * as orders from './orders';
+import { orders } from './orders';
 import * as queue from './queue';
 import { reservations } from './reservations';
 import * as stores from './stores';
@@ -11,7 +13,9 @@ export const routes = {
   ...accounts,
   ...stores,
   ...menu,
-  ...orders,
+  orders,
+  bills,
+  ...floor,
   ...queue,
   reservations,
   customer,

@@ -1,27 +1,33 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
+import { itemizedBillSchema } from '../schemas/bill';
 import {
   arrayUpTo,
   byId,
   id,
+  instant,
+  lineNo,
   listOf,
-  name,
   paged,
-  reason,
+  phone,
   scannedCode,
   text,
-  totalCents,
 } from '../schemas/common';
+import { lineStateSchema } from '../schemas/line';
 import {
+  addLinesSchema,
+  lineChangeSchema,
+  lineRemovalSchema,
   orderCheckoutSchema,
   orderSchema,
+  orderStateSchema,
   orderTransitionSchema,
   staffOrderRequestSchema,
 } from '../schemas/order';
-import { queueTicketSchema } from '../schemas/queue';
-import { tableRangeSchema, tableSchema } from '../schemas/table';
-import { resource } from './resource';
+import { stepNo } from '../schemas/step';
 import { CREATES, type Route } from './route';
+
+const change = { method: 'POST', access: 'staff', params: byId, response: orderSchema } as const;
 
 export const orders = {
   list: {
@@ -78,10 +84,74 @@ export const orders = {
     method: 'POST',
     path: '/orders/:id/remove-line',
     access: 'staff',
-    summary: 'Remove a line before the order is ready',
+    summary: 'Remove some or all of a line, until it is paid',
     params: byId,
-    body: z.object({ lineNo: z.int().min(1).max(LIMITS.linesPerOrder), reason }),
+    body: lineRemovalSchema,
     response: orderSchema,
+  },
+  update: {
+    ...change,
+    method: 'PATCH',
+    path: '/orders/:id',
+    summary: "Change an order's promised time or phone number",
+    body: z.object({ dueAt: instant, phone: phone.nullable() }).partial(),
+  },
+  addLines: {
+    ...change,
+    path: '/orders/:id/add-lines',
+    summary: 'Add lines to an open order, even after closing time',
+    body: addLinesSchema,
+  },
+  changeLine: {
+    ...change,
+    method: 'PATCH',
+    path: '/orders/:id/lines/:lineNo',
+    summary: "Change a line's quantity, note or options. A lower quantity is kept as a removal",
+    params: byId.extend({ lineNo: z.coerce.number<number>().pipe(lineNo) }),
+    body: lineChangeSchema,
+  },
+  markLines: {
+    ...change,
+    path: '/orders/:id/mark-lines',
+    summary: "Hold, fire, tick or serve lines. The order's state follows them",
+    body: z.object({
+      lineNos: arrayUpTo(lineNo, LIMITS.linesPerOrder, 'lines', 1),
+      state: lineStateSchema,
+      expectedStates: arrayUpTo(lineStateSchema, 4, 'states')
+        .optional()
+        .describe('409 if a line is in neither one of these nor the new state.'),
+    }),
+  },
+  acknowledge: {
+    ...change,
+    path: '/orders/:id/seen',
+    summary: 'Say that a station has seen these changes',
+    body: z.object({ changeIds: arrayUpTo(id, 1000, 'changes', 1) }),
+  },
+  move: {
+    ...change,
+    path: '/orders/:id/move',
+    summary: 'Move one round to another table, and to its party',
+    body: z.object({ toTableId: id }),
+  },
+  newParty: {
+    ...change,
+    path: '/orders/:id/new-party',
+    summary: "Start a new sitting with a newcomer's round, and set the old one aside",
+  },
+  undo: {
+    ...change,
+    path: '/orders/:id/undo',
+    summary: 'Take back the last step. For a checkout, that reopens the bill',
+    body: z.object({ expectedState: orderStateSchema, stepNo }),
+  },
+  bill: {
+    method: 'GET',
+    path: '/orders/:id/bill',
+    access: 'staff',
+    summary: 'The first bill that an order is on. A cancelled order has none',
+    params: byId,
+    response: itemizedBillSchema,
   },
   scan: {
     method: 'POST',
@@ -90,69 +160,5 @@ export const orders = {
     summary: 'Find an order by its pickup code',
     body: z.object({ code: scannedCode }),
     response: orderSchema,
-  },
-} as const satisfies Record<string, Route>;
-
-export const tables = {
-  ...resource({
-    path: '/tables',
-    noun: 'a table',
-    item: tableSchema,
-    create: z.object({ name }),
-    change: z.object({ name }),
-    readers: 'staff',
-  }),
-  createRange: {
-    ...CREATES,
-    path: '/tables/range',
-    access: 'owner',
-    summary: 'Add a run of numbered tables. Names that exist are passed over',
-    body: tableRangeSchema,
-    response: listOf(tableSchema),
-  },
-  rotateCode: {
-    method: 'POST',
-    path: '/tables/:id/rotate-code',
-    access: 'owner',
-    summary: "Replace a table's code",
-    params: byId,
-    response: tableSchema,
-  },
-  move: {
-    method: 'POST',
-    path: '/tables/:id/move',
-    access: 'staff',
-    summary: 'Move a party and its open orders to a free table',
-    params: byId,
-    body: z.object({ toTableId: id }),
-    response: z.object({ from: tableSchema, to: tableSchema, orders: z.array(orderSchema) }),
-  },
-  checkout: {
-    method: 'POST',
-    path: '/tables/:id/checkout',
-    access: 'staff',
-    summary: 'Check out every round at a table',
-    params: byId,
-    body: z.object({
-      orderIds: arrayUpTo(id, 1000, 'rounds', 1).describe('The rounds on the bill that was shown.'),
-      expectedTotalCents: totalCents.optional(),
-    }),
-    response: z.object({
-      table: tableSchema,
-      orders: z.array(orderSchema),
-      totalCents,
-      ticket: queueTicketSchema.nullable().describe('The queue party, whose spend can follow.'),
-      ticketBillCents: totalCents.describe(
-        "All of that party's orders, which its spend stands in for. 0 with no party.",
-      ),
-    }),
-  },
-  free: {
-    method: 'POST',
-    path: '/tables/:id/free',
-    access: 'staff',
-    summary: "End a queue party's link to a table",
-    params: byId,
-    response: tableSchema,
   },
 } as const satisfies Record<string, Route>;

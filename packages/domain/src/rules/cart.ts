@@ -1,7 +1,7 @@
 // Pricing a cart against the menu: the server's check, and the running total of a draft.
 import { Refusal } from '../errors';
 import type { Channel, MenuItem, OptionGroup } from '../schemas/menu';
-import type { CartLine, OrderLine } from '../schemas/order';
+import type { PricedLine, StaffLine } from '../schemas/line';
 
 export interface MenuIndex {
   items: ReadonlyMap<string, MenuItem>;
@@ -17,13 +17,15 @@ export function isOrderable(
   return item.onSale && item.channels.includes(channel);
 }
 
-export function portionsOf(lines: Pick<CartLine, 'qty'>[]): number {
+export function portionsOf(lines: { qty: number }[]): number {
   return lines.reduce((sum, line) => sum + line.qty, 0);
 }
 
-export function portionsByItem(lines: Pick<CartLine, 'itemId' | 'qty'>[]): Map<string, number> {
+export function portionsByItem(lines: Pick<StaffLine, 'itemId' | 'qty'>[]): Map<string, number> {
   const portions = new Map<string, number>();
-  for (const { itemId, qty } of lines) portions.set(itemId, (portions.get(itemId) ?? 0) + qty);
+  for (const { itemId, qty } of lines) {
+    if (itemId) portions.set(itemId, (portions.get(itemId) ?? 0) + qty);
+  }
   return portions;
 }
 
@@ -34,7 +36,7 @@ export function choiceRule({ minChoices, maxChoices }: OptionGroup): string {
 }
 
 /** The cart's lines at today's prices. Throws a `Refusal` that names what cannot be had. */
-export function priceCart(cart: CartLine[], channel: Channel, menu: MenuIndex): OrderLine[] {
+export function priceCart(cart: StaffLine[], channel: Channel, menu: MenuIndex): PricedLine[] {
   const unavailable = [...portionsByItem(cart)].flatMap(([itemId, portions]) => {
     const item = menu.items.get(itemId);
     const orderable = item !== undefined && isOrderable(item, channel);
@@ -52,13 +54,14 @@ export function priceCart(cart: CartLine[], channel: Channel, menu: MenuIndex): 
     });
   }
   return cart.map((line, index) => {
-    const item = menu.items.get(line.itemId) as MenuItem;
-    const options = chosenOptions(item, line.optionIds ?? [], menu);
+    const item = menu.items.get(line.itemId ?? '');
+    const options = item ? chosenOptions(item, line.optionIds ?? [], menu) : [];
+    const { name = '', priceCents = 0 } = item ?? line;
     return {
       lineNo: index + 1,
-      itemId: item.id,
-      name: item.name,
-      priceCents: options.reduce((sum, option) => sum + option.priceCents, item.priceCents),
+      itemId: item?.id ?? null,
+      name,
+      priceCents: options.reduce((sum, option) => sum + option.priceCents, priceCents),
       qty: line.qty,
       note: line.note ?? '',
       options,
@@ -66,12 +69,18 @@ export function priceCart(cart: CartLine[], channel: Channel, menu: MenuIndex): 
   });
 }
 
-function chosenOptions(item: MenuItem, optionIds: string[], menu: MenuIndex): OrderLine['options'] {
+/** A line keeps the choices in `kept`, even if they have sold out since. */
+export function chosenOptions(
+  item: MenuItem,
+  optionIds: string[],
+  menu: MenuIndex,
+  kept: string[] = [],
+): PricedLine['options'] {
   const details = { items: [{ itemId: item.id, name: item.name }] };
   const groups = item.optionGroupIds.flatMap((id) => menu.optionGroups.get(id) ?? []);
   const chosen = groups.flatMap((group) => {
     const choices = group.choices.filter((choice) => optionIds.includes(choice.id));
-    const soldOut = choices.find((choice) => !choice.onSale);
+    const soldOut = choices.find((choice) => !choice.onSale && !kept.includes(choice.id));
     if (soldOut) {
       const message = `${soldOut.name} is sold out for ${item.name}.`;
       throw new Refusal('item_unavailable', message, { ...details, optionId: soldOut.id });

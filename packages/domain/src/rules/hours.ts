@@ -119,14 +119,27 @@ export function nextOpening(calendar: Calendar, now: number): number | null {
   return firstOpening(calendar, localDate(now, calendar.zone), now);
 }
 
-/** The first opening of a later service day: this evening's second sitting does not count. */
+/**
+ * The date on which the latest span began, until three hours after it closes; otherwise the local
+ * date. Holidays play no part: nothing is ordered in a span that they close.
+ */
+export function serviceDateAt(
+  { hours, zone }: Omit<Calendar, 'holidays'>,
+  instant: number,
+): string {
+  const today = localDate(instant, zone);
+  for (const days of [0, -1, -2]) {
+    const latest = openingsOn({ hours, zone, holidays: [] }, addDays(today, days)).findLast(
+      ({ start }) => start <= instant,
+    );
+    if (latest) return instant < latest.end + CLEARING_UP ? latest.date : today;
+  }
+  return today;
+}
+
+/** The first opening of a later service day: this evening's second span does not count. */
 export function nextOpeningDay(calendar: Calendar, now: number): number | null {
-  const today = localDate(now, calendar.zone);
-  const latest = [addDays(today, -1), today]
-    .flatMap((date) => openingsOn(calendar, date))
-    .findLast(({ start }) => start <= now);
-  const serviceDay = latest && now < latest.end + CLEARING_UP ? latest.date : today;
-  return firstOpening(calendar, addDays(serviceDay, 1), now);
+  return firstOpening(calendar, addDays(serviceDateAt(calendar, now), 1), now);
 }
 
 export function isBookable(calendar: Calendar, instant: number): boolean {

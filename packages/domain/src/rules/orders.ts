@@ -1,5 +1,6 @@
 import type { Channel } from '../schemas/menu';
-import type { Order, OrderLine, OrderState } from '../schemas/order';
+import type { PricedLine } from '../schemas/line';
+import type { Order, OrderState } from '../schemas/order';
 import type { Service } from '../schemas/store';
 import { tableLabel } from './text';
 import { MINUTE } from './time';
@@ -58,7 +59,7 @@ export function nextStep({ channel, state }: Progress): OrderStep | undefined {
   return (channel === 'delivery' ? DELIVERY_STEPS : COLLECTED_STEPS)[state];
 }
 
-/** Not yet ready. Until then an order can be cancelled, or lose a line. */
+/** Not yet ready. Until then an order can be cancelled. */
 export function isCooking({ state }: Pick<Order, 'state'>): boolean {
   return state === 'new' || state === 'accepted' || state === 'preparing';
 }
@@ -75,7 +76,7 @@ export function canWriteOff(order: Progress): boolean {
   return nextStep(order)?.next === 'completed';
 }
 
-export function totalOf(lines: Pick<OrderLine, 'priceCents' | 'qty'>[]): number {
+export function totalOf(lines: Pick<PricedLine, 'priceCents' | 'qty'>[]): number {
   return lines.reduce((sum, line) => sum + line.priceCents * line.qty, 0);
 }
 

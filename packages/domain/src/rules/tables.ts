@@ -1,42 +1,24 @@
-import type { Order } from '../schemas/order';
+import type { Sitting } from '../schemas/sitting';
 import type { Table, TableRange } from '../schemas/table';
-import { canCheckOut, oldestFirst } from './orders';
 import { HOUR } from './time';
 
-export const SEATING_LASTS = 4 * HOUR;
+/** A sitting that owes nothing ends by itself after this long. */
+export const SITTING_IDLES_FOR = 4 * HOUR;
+const LEFT_OVER_AFTER = 3 * HOUR;
 
-/** The queue party that the table's next order belongs to. */
-export function partyAt(table: Table, now: number): Table['party'] {
-  const { party } = table;
-  return party && now - Date.parse(party.seatedAt) < SEATING_LASTS ? party : null;
+/** Whether an order at its table must be from another party. */
+export function isLeftOver(
+  sitting: Sitting,
+  owes: boolean,
+  { now, serviceDate }: { now: number; serviceDate: string },
+): boolean {
+  const idle = now - Date.parse(sitting.lastActiveAt);
+  if (!owes && idle >= SITTING_IDLES_FOR) return true;
+  return sitting.serviceDate < serviceDate && idle >= LEFT_OVER_AFTER;
 }
 
-export interface TableBill {
-  /** The open orders, oldest first. */
-  rounds: Order[];
-  /** The rounds that hold up a checkout. */
-  cooking: Order[];
-  totalCents: number;
-  party: Table['party'];
-  /** Null for a free table. */
-  occupiedSince: string | null;
-}
-
-export function sumOfTotals(bills: { totalCents: number }[]): number {
-  return bills.reduce((sum, { totalCents }) => sum + totalCents, 0);
-}
-
-export function billOf(table: Table, openOrders: Order[], now: number): TableBill {
-  const rounds = openOrders.filter((order) => order.tableId === table.id).sort(oldestFirst);
-  const party = partyAt(table, now);
-  const starts = [party?.seatedAt, rounds[0]?.createdAt].filter((start) => start !== undefined);
-  return {
-    rounds,
-    cooking: rounds.filter((order) => !canCheckOut(order)),
-    totalCents: sumOfTotals(rounds),
-    party,
-    occupiedSince: starts.sort()[0] ?? null,
-  };
+export function isSetAside({ endedAt, tableIds }: Sitting): boolean {
+  return endedAt === null && tableIds.length === 0;
 }
 
 /** "Patio" gives "Patio 1"; a single letter gives "A1". */

@@ -34,6 +34,7 @@ export function text(maxLength: number): z.ZodString {
 export const name = text(LIMITS.name).min(1, 'Enter a name.');
 export const note = text(LIMITS.note);
 export const reason = note.min(1, 'Give a reason.');
+export const phone = text(40).describe('As it was typed.');
 export const pushToken = text(1024).min(1);
 export const scannedCode = text(2048);
 
@@ -54,6 +55,15 @@ export const priceCents = amountUpTo(LIMITS.priceCents);
 export const spentCents = amountUpTo(LIMITS.spendCents);
 export const totalCents = z.int().min(0);
 export const partySize = wholeNumber(1, LIMITS.guestsPerParty);
+export const qty = wholeNumber(1, LIMITS.qty);
+export const lineNo = wholeNumber(1, 1_000_000);
+
+const PERCENT_RANGE = 'Enter a percentage from 0 to 100.';
+export const percent = z
+  .number(PERCENT_RANGE)
+  .min(0, PERCENT_RANGE)
+  .max(100, PERCENT_RANGE)
+  .refine((value) => Number(value.toFixed(3)) === value, 'Use at most three decimals.');
 export const sort = wholeNumber(0, 1_000_000);
 
 export const photoUrl = z

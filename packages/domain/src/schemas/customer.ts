@@ -1,7 +1,9 @@
 // What a customer may see. Each view picks its fields, so a new field stays private by default.
 import { z } from 'zod';
 import { announcementSchema } from './announcement';
+import { billLineSchema, billSchema } from './bill';
 import { instant } from './common';
+import { lineStateSchema, pricedLineSchema } from './line';
 import { categorySchema, menuItemSchema, optionGroupSchema } from './menu';
 import { orderSchema, orderStateSchema } from './order';
 import { queueTicketSchema } from './queue';
@@ -15,6 +17,8 @@ export const publicStoreSchema = storeSchema
     currency: true,
     hours: true,
     services: true,
+    charges: true,
+    prepMinutes: true,
     pausedUntil: true,
     version: true,
   })
@@ -61,6 +65,9 @@ export const publicAnnouncementSchema = announcementSchema.pick({
   endsOn: true,
 });
 
+export const customerLineSchema = pricedLineSchema.extend({ state: lineStateSchema });
+export const customerRemovalSchema = pricedLineSchema.extend({ reason: z.string(), at: instant });
+
 export const customerOrderSchema = orderSchema
   .pick({
     id: true,
@@ -71,21 +78,41 @@ export const customerOrderSchema = orderSchema
     customerId: true,
     deliveryAddress: true,
     note: true,
-    lines: true,
     totalCents: true,
     state: true,
     pickupCode: true,
     cancelReason: true,
+    paid: true,
+    dueAt: true,
     createdAt: true,
     archivedAt: true,
     version: true,
   })
   .extend({
-    removedLines: z.array(orderSchema.shape.removedLines.element.omit({ byMemberId: true })),
+    lines: z.array(customerLineSchema),
+    removedLines: z.array(customerRemovalSchema),
     history: z.array(z.object({ state: orderStateSchema, at: instant })),
   })
   .meta({ id: 'CustomerOrder' });
 export type CustomerOrder = z.infer<typeof customerOrderSchema>;
+
+export const customerBillSchema = billSchema
+  .pick({
+    id: true,
+    state: true,
+    serviceDate: true,
+    charges: true,
+    subtotalCents: true,
+    discountCents: true,
+    serviceCents: true,
+    deliveryFeeCents: true,
+    taxCents: true,
+    totalCents: true,
+    payments: true,
+    tipCents: true,
+  })
+  .extend({ lines: z.array(billLineSchema.omit({ compReason: true })) })
+  .meta({ id: 'CustomerBill' });
 
 export const customerTicketSchema = queueTicketSchema
   .pick({

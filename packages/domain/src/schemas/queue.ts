@@ -1,20 +1,23 @@
 import { z } from 'zod';
-import { date, id, instant, name, partySize, spentCents, storeRecord } from './common';
+import { date, id, instant, name, partySize, spentCents, storeRecord, totalCents } from './common';
+import { occupiedChoice } from './sitting';
 
 export const ticketStateSchema = z.enum(['waiting', 'called', 'served', 'skipped']);
 export type TicketState = z.infer<typeof ticketStateSchema>;
 
-const spendCents = spentCents.nullable();
+const spendCents = totalCents.nullable();
 
 export const queueTicketSchema = storeRecord
   .extend({
-    date,
+    date: date.describe('The local date that `number` belongs to.'),
+    serviceDate: date.describe('The day on which it and its spend count.'),
     hour: z.int().describe('The local hour in which it was taken.'),
     number: z.int(),
     partySize,
     name: z.string().nullable(),
     customerId: id.nullable().describe('Null for a walk-in added by staff.'),
-    customerPushToken: z.string().nullable(),
+    phone: z.string().nullable(),
+    junk: z.boolean().describe('Dismissed as no real party. It counts in no report.'),
     state: ticketStateSchema,
     skipReason: z.enum(['no_show', 'left', 'expired']).nullable(),
     notifiedNear: z.boolean(),
@@ -22,12 +25,14 @@ export const queueTicketSchema = storeRecord
     quotedWaitMinutes: z.int().nullable(),
     tableId: id.nullable(),
     table: z.string().nullable(),
+    sittingId: id.nullable(),
     spendCents: spendCents.describe('Null when not recorded, which differs from 0.'),
+    spendSource: z.enum(['bill', 'typed']).nullable(),
     spendHistory: z.array(
       z.object({
         at: instant,
-        byMemberId: id,
-        byEmail: z.string(),
+        byMemberId: id.nullable().describe('Null for a change that followed the bills.'),
+        byEmail: z.string().nullable(),
         fromCents: spendCents,
         toCents: spendCents,
       }),
@@ -44,9 +49,13 @@ export const ticketTransitionSchema = z.object({
   expectedState: ticketStateSchema,
   next: ticketStateSchema,
   tableId: id.nullish().describe('Where a served party sits.'),
+  occupied: occupiedChoice,
 });
 
-export const spendChangeSchema = z.object({ spendCents, expectedSpendCents: spendCents });
+export const spendChangeSchema = z.object({
+  spendCents: spentCents.nullable(),
+  expectedSpendCents: spendCents,
+});
 
 export const displaySchema = storeRecord
   .extend({ name, createdAt: instant })

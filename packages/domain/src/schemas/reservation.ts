@@ -12,7 +12,17 @@ export const reservationStateSchema = z.enum([
 export type ReservationState = z.infer<typeof reservationStateSchema>;
 
 export const reservationSchema = storeRecord
-  .extend({ customerId: id, name, partySize, at: instant, state: reservationStateSchema, note })
+  .extend({
+    customerId: id,
+    name,
+    partySize,
+    at: instant,
+    state: reservationStateSchema,
+    note,
+    phone: z.string().nullable(),
+    junk: z.boolean().describe('Dismissed as no real request.'),
+    sittingId: id.nullable(),
+  })
   .meta({ id: 'Reservation' });
 export type Reservation = z.infer<typeof reservationSchema>;
 

@@ -2,7 +2,19 @@ import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { CURRENCIES } from '../rules/currency';
 import { overlappingWeekday, WEEKDAYS } from '../rules/hours';
-import { arrayUpTo, date, id, instant, name, note, storeRecord, text, wholeNumber } from './common';
+import {
+  arrayUpTo,
+  date,
+  id,
+  instant,
+  name,
+  note,
+  percent,
+  priceCents,
+  storeRecord,
+  text,
+  wholeNumber,
+} from './common';
 
 const timeOfDay = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Use a time such as 09:30.');
 
@@ -41,6 +53,15 @@ const currency = z
   .refine((code) => CURRENCIES.includes(code), 'Use an ISO 4217 code, such as USD.')
   .meta({ pattern: '^[A-Z]{3}$' });
 
+export const chargesSchema = z.object({
+  taxPercent: percent.describe('Added to all the rest. 0 suits prices that include tax.'),
+  servicePercent: percent.describe('For dine-in.'),
+  deliveryFeeCents: priceCents,
+});
+export type Charges = z.infer<typeof chargesSchema>;
+
+const prepMinutes = wholeNumber(1, 600).describe('From accepting an order to its `dueAt`.');
+
 const storeSettings = z.object({
   name,
   timeZone,
@@ -54,6 +75,8 @@ export const storeSchema = storeSettings
   .extend({
     id,
     services: servicesSchema,
+    charges: chargesSchema,
+    prepMinutes,
     queueCode: z.string(),
     pausedUntil: instant.nullable().describe("Customers' orders are paused while this is ahead."),
     createdAt: instant,
@@ -64,7 +87,7 @@ export type Store = z.infer<typeof storeSchema>;
 
 export const newStoreSchema = storeSettings.partial({ currency: true, queueNotifyAhead: true });
 export const storeChangeSchema = storeSettings
-  .extend({ services: servicesSchema.partial() })
+  .extend({ services: servicesSchema.partial(), charges: chargesSchema.partial(), prepMinutes })
   .partial();
 
 export const PAUSE_MINUTES = [15, 30, 60] as const;
@@ -73,6 +96,7 @@ export const storeStatusSchema = z
   .object({
     now: instant,
     today: date,
+    serviceDate: date.describe('Stays on the date of an evening that runs past midnight.'),
     open: z.boolean().describe('By hours and holidays alone; see also services and pausedUntil.'),
     closedReason: z.enum(['holiday', 'outside_hours']).nullable(),
     closesAt: instant.nullable().describe('Null while closed, or with no closing within a week.'),

@@ -57,7 +57,7 @@ export async function retally(
   after: QueueTicket,
 ): Promise<void> {
   const { db, transaction } = writer;
-  const { storeId, date } = after;
+  const { storeId, serviceDate: date } = after;
   const day = await db
     .selectFrom('queue_days')
     .select('tally')
