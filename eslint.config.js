@@ -39,8 +39,9 @@ const SERVER_ORDER = [
   'sittings',
   'bills',
   'orders',
-  'kitchen',
   'tables',
+  'intake',
+  'kitchen',
   'queue',
   'reservations',
   // What spans several areas

@@ -3,10 +3,15 @@ import type { FastifyInstance } from 'fastify';
 import { serveAppAssociations } from './accounts/app-associations';
 import { accountRoutes } from './accounts/routes';
 import { announcementRoutes } from './announcements/routes';
+import { billRoutes } from './bills/routes';
+import { checkoutRoutes } from './checkout/routes';
 import { customerRoutes } from './customers/routes';
 import { wholeList } from './db/paging';
+import { floorRoutes } from './floor/routes';
 import { historyRoutes } from './history/routes';
 import type { Endpoints } from './http/endpoints';
+import { intakeRoutes } from './intake/routes';
+import { kitchenRoutes } from './kitchen/routes';
 import { mediaRoutes } from './media/routes';
 import { menuRoutes } from './menu/routes';
 import { orderRoutes } from './orders/routes';
@@ -25,7 +30,12 @@ const AREAS: ((api: Endpoints, services: Services) => void)[] = [
   menuRoutes,
   mediaRoutes,
   orderRoutes,
+  intakeRoutes,
+  kitchenRoutes,
+  billRoutes,
+  checkoutRoutes,
   tableRoutes,
+  floorRoutes,
   queueRoutes,
   reportRoutes,
   historyRoutes,

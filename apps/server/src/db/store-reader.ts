@@ -10,6 +10,7 @@ import {
   type TableOf,
   type Tables,
 } from './schema';
+import { anyOf } from './sql';
 
 const NOUNS: Partial<Record<RowType, string>> = { menuItem: 'dish', optionGroup: 'option group' };
 
@@ -69,6 +70,16 @@ export class StoreReader {
     return (await this.select(type)
       .where(sql`id`, '=', id)
       .executeTakeFirstOrThrow(() => notFound(NOUNS[type] ?? type))) as Records[Type];
+  }
+
+  /** Those of the ids that exist, in the order given. */
+  async findAll<Type extends RowType>(type: Type, ids: string[]): Promise<Records[Type][]> {
+    if (ids.length === 0) return [];
+    const found = (await this.select(type)
+      .where(sql`id`, '=', anyOf(ids))
+      .execute()) as Records[Type][];
+    const byId = new Map(found.map((record) => [record.id, record]));
+    return ids.flatMap((id) => byId.get(id) ?? []);
   }
 
   async count(type: RowType): Promise<number> {

@@ -11,8 +11,8 @@ import {
 import { idAt } from './ids';
 import { requireWithin } from './limits';
 import { recordOf } from './records';
-import { RECORD_TABLES, type PrivateColumns, type RowType, type StoreRow } from './schema';
-import { asColumns, withoutUndefined } from './sql';
+import { RECORD_TABLES, type PrivateColumns, type RowType, type StoreRow, type Tables } from './schema';
+import { withoutUndefined } from './sql';
 import { StoreReader } from './store-reader';
 import type { Transaction } from './transaction';
 
@@ -27,6 +27,7 @@ export interface Actor {
 /** A store under its lock. Each change raises the record's version and tells the devices. */
 export class StoreWriter extends StoreReader {
   private idsMade = 0;
+  private readonly saved = new Map<string, { version: number }>();
   /** The member whose request this is. Null for a customer's, and for timed work. */
   actor: Actor | null = null;
 
@@ -54,12 +55,19 @@ export class StoreWriter extends StoreReader {
   insert<Type extends RowType>(
     type: Type,
     fields: Fields<Type> & Partial<PrivateColumns[Type]>,
+    id = this.nextId(),
   ): Records[Type] {
-    const identity = { id: this.nextId(), storeId: this.store.id, version: 1 };
+    const identity = { id, storeId: this.store.id, version: 1 };
     // V8 is several times slower at adding fields after a spread.
     const row = Object.assign({}, fields, identity);
     this.transaction.insert(RECORD_TABLES[type], row as never);
     return this.publish(type, row);
+  }
+
+  /** A record with the changes that this writer has made to it since it was read. */
+  latest<Row extends { id: string; version: number }>(record: Row): Row {
+    const saved = this.saved.get(record.id);
+    return saved && saved.version > record.version ? (saved as Row) : record;
   }
 
   /** `record` must have been read under this lock. */
@@ -101,17 +109,15 @@ export class StoreWriter extends StoreReader {
   }
 
   private save<Row extends { id: string; version: number }>(
-    table: string,
-    row: Row,
+    table: keyof Tables,
+    given: Row,
     changes: object,
   ): Row {
+    const row = this.latest(given);
     const changed = { ...withoutUndefined(changes), version: row.version + 1 };
-    this.transaction.write(
-      this.db
-        .updateTable(table as 'orders')
-        .set(asColumns(changed))
-        .where('id', '=', row.id),
-    );
-    return { ...row, ...changed };
+    this.transaction.update(table, row.id, changed);
+    const saved = { ...row, ...changed };
+    this.saved.set(row.id, saved);
+    return saved;
   }
 }

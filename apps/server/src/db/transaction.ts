@@ -4,13 +4,36 @@ import type { Notice } from './notices';
 import { enterScope, kyselyOver, send, type Scope, type Statement } from './connection';
 import type { Db, OutboxRow, Tables } from './schema';
 
+interface Pending {
+  table: string;
+  row: Record<string, unknown>;
+}
+
+interface Shape {
+  table: string;
+  columns: string[];
+  rows: Pending['row'][];
+}
+
+function byShape(pending: Iterable<Pending>): Iterable<Shape> {
+  const shapes = new Map<string, Shape>();
+  for (const { table, row } of pending) {
+    const fields = Object.keys(row).filter((field) => row[field] !== undefined);
+    const key = `${table} ${fields}`;
+    const shape = shapes.get(key);
+    if (shape) shape.rows.push(row);
+    else shapes.set(key, { table, columns: fields.map(pg.escapeIdentifier), rows: [row] });
+  }
+  return shapes.values();
+}
+
 /**
  * A transaction that waits for the database as rarely as it can: only a read costs a round trip.
  * Writes are sent ahead, in order, and their failure surfaces at the commit.
  */
 export class Transaction {
   readonly db: Db = kyselyOver((statement) => {
-    this.flushInserts();
+    this.flushRows();
     return send(this.client, statement);
   });
   /** Both are handed on once the commit has succeeded. */
@@ -18,10 +41,8 @@ export class Transaction {
   readonly messages: OutboxRow[] = [];
 
   private readonly unawaited: Promise<unknown>[] = [];
-  private readonly inserts = new Map<
-    string,
-    { table: string; columns: string[]; rows: object[] }
-  >();
+  private inserts: Pending[] = [];
+  private readonly updates = new Map<string, Pending>();
   private failure: unknown;
   private ending = 'COMMIT';
 
@@ -39,17 +60,18 @@ export class Transaction {
    * the shapes first came.
    */
   insert<Table extends keyof Tables>(table: Table, row: Insertable<Tables[Table]>): void {
-    const columns = Object.keys(row).filter(
-      (field) => row[field as keyof typeof row] !== undefined,
-    );
-    const shape = `${table} ${columns}`;
-    const pending = this.inserts.get(shape);
-    if (pending) pending.rows.push(row);
-    else this.inserts.set(shape, { table, columns, rows: [row] });
+    this.inserts.push({ table, row });
+  }
+
+  /** Changes to one row merge, and travel together like inserts, after them. */
+  update(table: keyof Tables, id: string, changes: object): void {
+    const pending = this.updates.get(id);
+    if (pending) Object.assign(pending.row, changes);
+    else this.updates.set(id, { table, row: { id, ...changes } });
   }
 
   write(query: Compilable): void {
-    this.flushInserts();
+    this.flushRows();
     this.sendAhead(query.compile());
   }
 
@@ -59,7 +81,7 @@ export class Transaction {
   }
 
   async commit(): Promise<void> {
-    this.flushInserts();
+    this.flushRows();
     this.sendAhead({ sql: this.ending, parameters: [] });
     await Promise.all(this.unawaited);
     if (this.failure) throw this.failure;
@@ -73,15 +95,24 @@ export class Transaction {
     return cause;
   }
 
-  private flushInserts(): void {
-    for (const { table, columns, rows } of this.inserts.values()) {
-      const named = columns.map(pg.escapeIdentifier);
+  private flushRows(): void {
+    for (const { table, columns, rows } of byShape(this.inserts)) {
       this.sendAhead({
-        sql: `INSERT INTO ${table} (${named}) SELECT ${named} FROM json_populate_recordset(null::${table}, $1)`,
+        sql: `INSERT INTO ${table} (${columns}) SELECT ${columns} FROM json_populate_recordset(null::${table}, $1)`,
         parameters: [JSON.stringify(rows)],
       });
     }
-    this.inserts.clear();
+    for (const { table, columns, rows } of byShape(this.updates.values())) {
+      const changes = columns.slice(1).map((column) => `${column} = changed.${column}`);
+      // The ids are given twice, since the planner cannot see how few rows the JSON holds.
+      this.sendAhead({
+        sql: `UPDATE ${table} SET ${changes} FROM json_populate_recordset(null::${table}, $1) changed
+          WHERE ${table}.id = changed.id AND ${table}.id = ANY($2)`,
+        parameters: [JSON.stringify(rows), rows.map(({ id }) => id)],
+      });
+    }
+    this.inserts = [];
+    this.updates.clear();
   }
 
   private sendAhead(statement: Statement): void {

@@ -9,6 +9,7 @@ import { expireOldTickets } from '../queue/calling';
 import type { Services } from '../services';
 import type { Storage } from '../storage/open';
 import { emptyDeletedStores } from '../store-setup/purge';
+import { endIdleSittings } from '../tables/leaving';
 import { prune } from './prune';
 import { ownerWarner } from './warn-owners';
 
@@ -20,6 +21,7 @@ const EVERY_TICK = [
   remindOfNewOrders,
   putDishesBackOnSale,
   expireOldTickets,
+  endIdleSittings,
   sendStartedAnnouncements,
 ];
 

@@ -1,9 +1,17 @@
-import { customerOrderSchema, narrow, type CustomerOrder, type Order } from '@roq/domain';
+import {
+  customerLineSchema,
+  customerOrderSchema,
+  customerRemovalSchema,
+  narrow,
+  type CustomerOrder,
+  type Order,
+} from '@roq/domain';
 
 export function customerOrderOf(order: Order): CustomerOrder {
   return {
     ...narrow(customerOrderSchema, order),
     history: order.history.map(({ state, at }) => ({ state, at })),
-    removedLines: order.removedLines.map(({ byMemberId, ...line }) => line),
+    lines: order.lines.map((line) => narrow(customerLineSchema, line)),
+    removedLines: order.removedLines.map((line) => narrow(customerRemovalSchema, line)),
   };
 }

@@ -1,26 +1,23 @@
-// What happens to an order after it is placed.
+// What an order's own buttons do before its checkout.
 import {
   alreadyUpdated,
-  canCheckOut,
   canMoveOrder,
-  canWriteOff,
-  isCooking,
+  isoOf,
+  localTime,
+  MINUTE,
   ORDER_STATE_LABELS,
-  portionsByItem,
   Refusal,
-  totalOf,
   type Order,
-  type OrderLine,
   type OrderState,
 } from '@roq/domain';
-import type { MemberCaller } from '../http/callers';
-import { anyOf } from '../db/sql';
+import { Billing } from '../bills/billing';
 import type { StoreReader } from '../db/store-reader';
-import type { Fields, StoreWriter } from '../db/store-writer';
-import { takePortions } from '../menu/dishes';
-import { freeIfSettled } from '../tables/seating';
-import { alertStaff, pushRemovedLine, pushStage } from './pushes';
-import { noteAnswered } from './reminders';
+import type { StoreWriter } from '../db/store-writer';
+import { alertStaff } from './pushes';
+import { cannot, promisedTime, takeStep } from './steps';
+import { meansSoldOut, returnPortions } from './stock';
+
+const SLOW_TYPING = 5 * MINUTE;
 
 export async function orderInState(
   reader: StoreReader,
@@ -32,123 +29,68 @@ export async function orderInState(
   return order;
 }
 
-function cannot(order: Order, action: string): Refusal {
-  const state = ORDER_STATE_LABELS[order.state].toLowerCase();
-  return new Refusal(
-    'invalid_transition',
-    `Order #${order.number} is ${state}, so it cannot ${action}.`,
-  );
+export function requireMove(order: Order, next: OrderState): void {
+  if (canMoveOrder(order, next)) return;
+  throw cannot(order, `become ${ORDER_STATE_LABELS[next].toLowerCase()}`);
 }
 
-/** Takes the order through `states`, noting each and telling the customer. */
-function advance(
-  writer: StoreWriter,
-  order: Order,
-  states: OrderState[],
-  staff: MemberCaller | undefined,
-  changes?: Partial<Fields<'order'>>,
-): Order {
-  const state = states.at(-1);
-  const steps = states.map((each) => ({
-    state: each,
-    at: writer.at,
-    byMemberId: staff?.member.id ?? null,
-  }));
-  const advanced = writer.update('order', order, {
-    ...changes,
-    state,
-    history: [...order.history, ...steps],
-    archivedAt: state === 'archived' || state === 'cancelled' ? writer.at : null,
-  });
-  for (const each of states) pushStage(writer, advanced, each);
-  if (order.state === 'new') noteAnswered(writer);
-  return advanced;
-}
-
-async function returnPortions(writer: StoreWriter, lines: OrderLine[]): Promise<void> {
-  const portions = portionsByItem(lines);
-  const dishes = await writer
-    .select('menuItem')
-    .where('id', '=', anyOf([...portions.keys()]))
-    .execute();
-  for (const dish of dishes) takePortions(writer, dish, -(portions.get(dish.id) ?? 0));
-}
-
-/** Without `staff`, it is the customer who cancels. */
+/** With no `writer.actor`, it is the customer who cancels. Nobody is told of junk. */
 export async function cancelOrder(
   writer: StoreWriter,
   order: Order,
   cancelReason: string,
-  staff?: MemberCaller,
+  junk = false,
 ): Promise<Order> {
-  const cancelled = advance(writer, order, ['cancelled'], staff, { cancelReason });
-  alertStaff(writer, 'order_cancelled', cancelled, staff?.sessionId);
-  await returnPortions(writer, order.lines);
-  return cancelled;
+  const billing = await Billing.ofOrder(writer, order);
+  billing.requireUnpaid(order.lines);
+  const step = writer.step('advanced', 'Cancelled', { cents: order.totalCents, reason: cancelReason });
+  const cancelled = takeStep(writer, order, step, {
+    states: ['cancelled'],
+    before: null,
+    cancelReason,
+    junk,
+    lines: order.lines.map((line) => ({ ...line, shares: [] })),
+  });
+  if (!junk) alertStaff(writer, 'order_cancelled', cancelled, writer.actor?.sessionId);
+  if (!meansSoldOut(cancelReason)) await returnPortions(writer, order.lines);
+  await billing.settle();
+  return writer.latest(cancelled);
 }
 
-export async function moveOrder(
-  writer: StoreWriter,
-  order: Order,
-  { next, reason }: { next: OrderState; reason?: string | null },
-  staff: MemberCaller,
-): Promise<Order> {
-  if (!canMoveOrder(order, next))
-    throw cannot(order, `become ${ORDER_STATE_LABELS[next].toLowerCase()}`);
-  if (next === 'cancelled') return cancelOrder(writer, order, reason ?? '', staff);
-  if (next === 'archived') return checkOut(writer, order, staff);
-  return advance(writer, order, [next], staff);
-}
-
-/** A write-off skips "completed", and with it the customer's push. */
-export function archive(
-  writer: StoreWriter,
-  order: Order,
-  staff: MemberCaller,
-  writeOffReason?: string,
-): Order {
-  if (!canCheckOut(order)) throw cannot(order, 'be checked out');
-  if (writeOffReason && !canWriteOff(order)) throw cannot(order, 'be written off');
-  const completes = !writeOffReason && order.state !== 'completed';
-  return advance(writer, order, completes ? ['completed', 'archived'] : ['archived'], staff, {
-    writeOffReason,
+/** An accepted order never becomes new again, so that step cannot be taken back. */
+export function advanceOrder(writer: StoreWriter, order: Order, next: OrderState): Order {
+  return takeStep(writer, order, writer.step('advanced', ORDER_STATE_LABELS[next]), {
+    states: [next],
+    ...(next === 'accepted' && { before: null, dueAt: order.dueAt ?? promisedTime(writer) }),
   });
 }
 
-export async function checkOut(
-  writer: StoreWriter,
-  order: Order,
-  staff: MemberCaller,
-  writeOffReason?: string,
-): Promise<Order> {
-  const archived = archive(writer, order, staff, writeOffReason);
-  if (order.tableId) await freeIfSettled(writer, order.tableId);
-  return archived;
+export function checkedDueTime({ now }: Pick<StoreReader, 'now'>, dueAt: string): string {
+  const due = Date.parse(dueAt);
+  if (due < now - SLOW_TYPING) throw new Refusal('invalid_request', 'dueAt: That time has passed.');
+  return isoOf(due);
 }
 
-export async function removeLine(
+/** An order with no sitting counts, with its bills, on the day that it is due. */
+export async function countOnDay(
   writer: StoreWriter,
   order: Order,
-  { lineNo, reason }: { lineNo: number; reason: string },
-  staff: MemberCaller,
+  serviceDate: string,
 ): Promise<Order> {
-  if (order.removedLines.some((each) => each.lineNo === lineNo)) throw alreadyUpdated(order);
-  if (!isCooking(order)) throw cannot(order, 'lose a line');
-  const line = order.lines.find((each) => each.lineNo === lineNo);
-  if (!line) throw new Refusal('not_found', 'The order has no such line.');
-  const lines = order.lines.filter((each) => each !== line);
-  if (lines.length === 0)
-    throw new Refusal('last_line', 'This is the only line. Cancel the order instead.');
+  if (order.sittingId || order.serviceDate === serviceDate) return order;
+  for (const bill of (await Billing.ofOrder(writer, order)).bills) {
+    writer.update('bill', bill, { serviceDate });
+  }
+  return writer.update('order', order, { serviceDate });
+}
 
-  const changed = writer.update('order', order, {
-    lines,
-    totalCents: totalOf(lines),
-    removedLines: [
-      ...order.removedLines,
-      { ...line, reason, at: writer.at, byMemberId: staff.member.id },
-    ],
+export function reschedule(writer: StoreWriter, order: Order, asked: string): Promise<Order> {
+  if (order.archivedAt) throw cannot(order, 'get another time');
+  const dueAt = checkedDueTime(writer, asked);
+  const text = `Due ${localTime(dueAt, writer.zone).format('ddd HH:mm')}`;
+  const changed = takeStep(writer, order, writer.step('rescheduled', text), {
+    dueAt,
+    before: { serviceDate: order.serviceDate },
   });
-  pushRemovedLine(writer, changed, line, reason);
-  await returnPortions(writer, [line]);
-  return changed;
+  return countOnDay(writer, changed, writer.serviceDateAt(Date.parse(dueAt)));
 }

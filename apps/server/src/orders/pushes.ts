@@ -2,18 +2,23 @@
 import {
   countOf,
   formatMoney,
+  localTime,
   orderHeading,
   portionsOf,
   type Order,
-  type OrderLine,
   type OrderState,
   type PushKind,
+  type Zone,
 } from '@roq/domain';
 import type { StoreWriter } from '../db/store-writer';
 import { pushToCustomer, pushToStaff } from '../outbox/enqueue';
 
-const STAGES: Partial<Record<OrderState, { title: string; news: (order: Order) => string }>> = {
-  accepted: { title: 'Order received', news: () => 'has been accepted.' },
+const STAGES: Partial<Record<OrderState, { title: string; news: (order: Order, zone: Zone) => string }>> = {
+  accepted: {
+    title: 'Order received',
+    news: ({ dueAt }, zone) =>
+      `has been accepted${dueAt ? `, and should be ready at ${localTime(dueAt, zone).format('HH:mm')}` : ''}.`,
+  },
   preparing: { title: 'Being prepared', news: () => 'is being prepared.' },
   ready: {
     title: 'Ready for pickup',
@@ -43,23 +48,12 @@ function tellCustomer(
 
 export function pushStage(writer: StoreWriter, order: Order, state: OrderState): void {
   const stage = STAGES[state];
-  if (stage) tellCustomer(writer, order, state, stage.title, stage.news(order));
+  if (stage) tellCustomer(writer, order, state, stage.title, stage.news(order, writer.zone));
 }
 
-export function pushRemovedLine(
-  writer: StoreWriter,
-  order: Order,
-  line: OrderLine,
-  reason: string,
-): void {
+export function pushChange(writer: StoreWriter, order: Order, change: string): void {
   const total = formatMoney(order.totalCents, writer.store.currency);
-  tellCustomer(
-    writer,
-    order,
-    order.state,
-    'Order changed',
-    `now comes to ${total}. ${line.name} was removed: ${reason}`,
-  );
+  tellCustomer(writer, order, order.state, 'Order changed', `now comes to ${total}. ${change}`);
 }
 
 const STAFF_TITLES = {

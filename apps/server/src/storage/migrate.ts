@@ -3,6 +3,12 @@ import { join } from 'node:path';
 import type pg from 'pg';
 import { OperatorError } from '../operator-error';
 import { migrationsDir, version } from '../paths';
+import { listOrderDays } from './order-days';
+
+/** What a migration needs that SQL cannot work out. */
+const PREPARATIONS: Record<string, (client: pg.ClientBase) => Promise<void>> = {
+  '0005_sittings_and_bills.sql': listOrderDays,
+};
 
 export const CREATE_MIGRATIONS_TABLE =
   'CREATE TABLE IF NOT EXISTS schema_migrations (name text PRIMARY KEY)';
@@ -46,6 +52,7 @@ export async function migrate(client: pg.ClientBase, wanted = knownMigrations())
   const applied = await appliedMigrations(client);
   refuseNewerData(applied);
   for (const name of wanted.filter((name) => !applied.includes(name))) {
+    await PREPARATIONS[name]?.(client);
     await client.query(readFileSync(join(migrationsDir, name), 'utf8'));
     await client.query('INSERT INTO schema_migrations VALUES ($1)', [name]);
   }

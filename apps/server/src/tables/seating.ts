@@ -1,88 +1,69 @@
-// The link between a queue party and its table, and moving a party.
+// Seating a party, so that it never inherits another's bill unasked.
 import {
-  billOf,
+  MINUTE,
   Refusal,
   tableLabel,
-  type Order,
+  type OccupiedChoice,
   type QueueTicket,
-  type Table,
-  type TableBill,
+  type Sitting,
 } from '@roq/domain';
-import type { StoreReader } from '../db/store-reader';
+import { Billing, type SittingBilling } from '../bills/billing';
 import type { StoreWriter } from '../db/store-writer';
+import { openSitting } from '../sittings/place';
+import { stillOwes, vacate } from './leaving';
+import { findTables, relocate } from './relocate';
 
-export function roundsAt(reader: StoreReader, tableId: string): Promise<Order[]> {
-  return reader
-    .select('order')
-    .where('tableId', '=', tableId)
-    .where('archivedAt', 'is', null)
-    .orderBy('id')
-    .execute();
+/** Long enough that two hosts cannot give one table away twice. */
+const JUST_SEATED = 10 * MINUTE;
+const ASK = 'Is this the same party, or a new one?';
+
+interface Seating {
+  tableIds: string[];
+  guests?: number | null;
+  /** It must be served already. */
+  ticket?: QueueTicket;
+  occupied?: OccupiedChoice;
 }
 
-export async function billAt(reader: StoreReader, table: Table): Promise<TableBill> {
-  return billOf(table, await roundsAt(reader, table.id), reader.now);
+function requireUncontested(present: SittingBilling): void {
+  const { writer, sitting } = present;
+  if (present.owedCents > 0) throw stillOwes(present, ASK);
+  if (present.hasClosedBill || writer.now - Date.parse(sitting.seatedAt) >= JUST_SEATED) return;
+  throw new Refusal('table_occupied', `${tableLabel(sitting.table)} has just been taken. ${ASK}`, {
+    sittingId: sitting.id,
+    owedCents: 0,
+  });
 }
 
-/** A party may have ordered before it was marked served, so it takes on the unclaimed rounds. */
-export async function seatParty(
-  writer: StoreWriter,
-  table: Table,
-  { id: ticketId, number, partySize }: QueueTicket,
-): Promise<void> {
-  writer.update('table', table, { party: { ticketId, number, partySize, seatedAt: writer.at } });
-  for (const order of await roundsAt(writer, table.id)) {
-    if (order.ticketId === null) writer.update('order', order, { ticketId });
+/** A second ticket brings guests of its own. Otherwise these are the people who were there. */
+function guestsAfter({ guests, ticketIds }: Sitting, seating: Seating): number | null {
+  if (!seating.guests) return guests;
+  const more = seating.ticket && ticketIds.length > 0;
+  return more ? (guests ?? 0) + seating.guests : Math.max(guests ?? 0, seating.guests);
+}
+
+export async function seatParty(writer: StoreWriter, seating: Seating): Promise<Sitting> {
+  const { tableIds, ticket, occupied } = seating;
+  const tables = await findTables(writer, tableIds);
+  const presentIds = new Set(tables.flatMap(({ sittingId }) => sittingId ?? []));
+  const present = await Promise.all([...presentIds].map((id) => Billing.ofSitting(writer, id)));
+  const joined = occupied === 'join' ? present[0] : undefined;
+  if (joined && present.length > 1) {
+    throw new Refusal('table_occupied', 'Two parties sit at those tables. Join them first.');
   }
-}
+  if (!occupied) present.forEach(requireUncontested);
+  if (!joined) for (const billing of present) await vacate(billing);
 
-export function freeTable(writer: StoreWriter, table: Table): Table {
-  return table.party ? writer.update('table', table, { party: null }) : table;
-}
-
-export async function freeIfSettled(writer: StoreWriter, tableId: string): Promise<void> {
-  const [table, rounds] = await Promise.all([
-    writer.find('table', tableId),
-    roundsAt(writer, tableId),
-  ]);
-  if (rounds.length === 0) freeTable(writer, table);
-}
-
-/** Keeps the size on a table's tile true when the ticket is corrected. */
-export async function resizeParty(
-  writer: StoreWriter,
-  { id, tableId, partySize }: QueueTicket,
-): Promise<void> {
-  if (!tableId) return;
-  const table = await writer.select('table').where('id', '=', tableId).executeTakeFirst();
-  if (table?.party?.ticketId === id)
-    writer.update('table', table, { party: { ...table.party, partySize } });
-}
-
-export async function moveParty(
-  writer: StoreWriter,
-  fromId: string,
-  toId: string,
-): Promise<{ from: Table; to: Table; orders: Order[] }> {
-  const [from, to] = [await writer.find('table', fromId), await writer.find('table', toId)];
-  const [{ rounds, party, occupiedSince }, there] = await Promise.all([
-    billAt(writer, from),
-    billAt(writer, to),
-  ]);
-  if (there.occupiedSince) {
-    throw new Refusal('table_occupied', `${tableLabel(to.name)} is occupied. Choose a free table.`);
-  }
-  if (!occupiedSince) {
-    throw new Refusal('already_updated', `Nobody is at ${tableLabel(from.name)} any more.`, {
-      current: from,
-    });
-  }
-
-  const place = { tableId: to.id, table: to.name };
-  if (party) writer.update('ticket', await writer.find('ticket', party.ticketId), place);
-  return {
-    orders: rounds.map((order) => writer.update('order', order, place)),
-    from: freeTable(writer, from),
-    to: writer.update('table', to, { party }),
-  };
+  const billing = joined ?? (await Billing.ofSitting(writer, openSitting(writer, tables, {}).id));
+  const { sitting } = billing;
+  const all = await findTables(writer, [...new Set([...sitting.tableIds, ...tableIds])]);
+  await relocate(billing, all, {
+    ticketIds: ticket ? [...sitting.ticketIds, ticket.id] : sitting.ticketIds,
+    guests: guestsAfter(sitting, seating),
+    openedByOrder: false,
+    stillSeated: billing.hasClosedBill && billing.openBills.length === 0,
+    lastActiveAt: writer.at,
+  });
+  if (joined) await joined.settle();
+  return writer.latest(sitting);
 }

@@ -80,9 +80,9 @@ export function totalOf(lines: Pick<PricedLine, 'priceCents' | 'qty'>[]): number
   return lines.reduce((sum, line) => sum + line.priceCents * line.qty, 0);
 }
 
+/** By id, which keeps rising when the clock is set back. */
 export function oldestFirst(a: Order, b: Order): number {
-  if (a.createdAt !== b.createdAt) return a.createdAt < b.createdAt ? -1 : 1;
-  return Number(a.number) - Number(b.number);
+  return a.id < b.id ? -1 : Number(a.id > b.id);
 }
 
 export function paceAt(ageMilliseconds: number): 'onTime' | 'slow' | 'late' {

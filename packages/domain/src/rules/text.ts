@@ -73,9 +73,9 @@ export function countOf(count: number, one: string, many = `${one}s`): string {
   return `${count} ${count === 1 ? one : many}`;
 }
 
-/** "7" reads as "Table 7"; "Patio 2" stays as it is. */
+/** "7" reads as "Table 7", and "7+8" likewise; "Patio 2" stays as it is. */
 export function tableLabel(name: string): string {
-  return /^[a-z]?\d+[a-z]?$/i.test(name) ? `Table ${name}` : name;
+  return /^[a-z]?\d+[a-z]?(\+[a-z]?\d+[a-z]?)*$/i.test(name) ? `Table ${name}` : name;
 }
 
 /** Equal for tables that would be labelled alike, such as "1" and "Table 1". */

@@ -48,6 +48,8 @@ const orderStepSchema = stepSchema.extend({
       line: orderLineSchema.optional().describe('The line that was changed or removed.'),
       returnedPortions: z.int().optional(),
       addedLineNos: z.array(z.int()).optional(),
+      serviceDate: date.optional(),
+      paidBillId: id.optional().describe('The bill whose checkout archived it.'),
       sittingId: id.optional().describe('The party that it was moved from.'),
     })
     .optional()

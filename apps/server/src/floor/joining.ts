@@ -1,0 +1,123 @@
+// Two parties becoming one, and taking that back.
+import {
+  billIdsOf,
+  billTotals,
+  Refusal,
+  tableLabel,
+  type Bill,
+  type Discount,
+  type Order,
+  type Sitting,
+  type SittingStep,
+} from '@roq/domain';
+import { Billing, type SittingBilling } from '../bills/billing';
+import { reshare, sharesOn } from '../bills/portions';
+import { openBill, receivingBillOf } from '../bills/records';
+import { mergeBills } from '../bills/splitting';
+import type { Fields, StoreWriter } from '../db/store-writer';
+import { holdTables, withStep } from '../sittings/place';
+import { relocate } from '../tables/relocate';
+import { saveTicket } from '../tickets/save';
+
+type Joined = NonNullable<NonNullable<SittingStep['before']>['joined']>;
+
+/** What is closed stays on the day that it was counted on. */
+function adopt(writer: StoreWriter, sitting: Sitting, orders: Order[], bills: Bill[], afterRound: number): void {
+  const { id: sittingId, serviceDate } = sitting;
+  orders.forEach((order, index) => {
+    const round = afterRound + index + 1;
+    writer.update('order', order, { sittingId, round, ...(!order.paid && !order.archivedAt && { serviceDate }) });
+  });
+  for (const bill of bills) {
+    writer.update('bill', bill, { sittingId, ...(bill.state === 'open' && { serviceDate }) });
+  }
+}
+
+/** Writes a sitting's changes once its orders and bills are its own, and works out what follows. */
+async function regroup(
+  before: SittingBilling,
+  tableIds: string[],
+  changes: Partial<Fields<'sitting'>>,
+): Promise<void> {
+  const { writer } = before;
+  const tables = await writer.findAll('table', tableIds);
+  const sitting = await relocate(await Billing.ofSitting(writer, before.sitting.id), tables, changes);
+  for (const ticket of await writer.findAll('ticket', sitting.ticketIds)) {
+    if (ticket.sittingId !== sitting.id) await saveTicket(writer, ticket, { sittingId: sitting.id });
+  }
+}
+
+export async function joinParties(from: SittingBilling, into: SittingBilling): Promise<void> {
+  const { writer } = into;
+  const [other, sitting] = [from.sitting, into.sitting];
+  if (other.id === sitting.id) throw new Refusal('invalid_request', 'Choose another party to join.');
+
+  const [theirs, ours] = [receivingBillOf(from.openBills), receivingBillOf(into.openBills)];
+  if (theirs && ours) mergeBills(from, theirs, ours);
+  const bills = from.bills.filter(({ id }) => !ours || id !== theirs?.id);
+  adopt(writer, sitting, from.orders, bills, sitting.rounds);
+  await holdTables(writer, other, [], { endedAt: writer.at, joinedIntoId: sitting.id });
+
+  const joined: Joined = {
+    sittingId: other.id,
+    tableIds: other.tableIds,
+    orderIds: from.orders.map(({ id }) => id),
+    discounts: [ours?.discount ?? null, theirs?.discount ?? null],
+  };
+  const step = writer.step('joined', `Joined by ${tableLabel(other.table)}`);
+  await regroup(into, [...sitting.tableIds, ...other.tableIds], {
+    ticketIds: [...sitting.ticketIds, ...other.ticketIds],
+    formerTableIds: [...new Set([...sitting.formerTableIds, ...other.formerTableIds])],
+    guests: (sitting.guests ?? 0) + (other.guests ?? 0) || null,
+    rounds: sitting.rounds + from.orders.length,
+    openedByOrder: sitting.openedByOrder && other.openedByOrder,
+    stillSeated: sitting.stillSeated || other.stillSeated,
+    lastActiveAt: writer.at,
+    steps: withStep(sitting, { ...step, before: { tableIds: sitting.tableIds, joined } }),
+  });
+  await into.settle();
+}
+
+function restoreDiscount(writer: StoreWriter, bill: Bill, discount: Discount | null): void {
+  const totals = billTotals({ ...bill, discount }, writer.store.currency);
+  writer.update('bill', bill, { ...totals, discount });
+}
+
+export async function partAgain(
+  billing: SittingBilling,
+  tableIds: string[],
+  joined: Joined,
+  steps: SittingStep[],
+): Promise<void> {
+  const { writer, sitting } = billing;
+  const other = await Billing.ofSitting(writer, joined.sittingId);
+  const isTheirs = ({ id }: Order): boolean => joined.orderIds.includes(id);
+  const orders = billing.orders.filter(isTheirs);
+  const billIds = orders.flatMap(billIdsOf);
+  const bills = billing.bills.filter(({ id }) => billIds.includes(id));
+  const shared = bills.filter((bill) => !billing.ordersOn(bill).every(isTheirs));
+  if (shared.some(({ state }) => state !== 'open')) {
+    throw new Refusal('cannot_undo', 'The parties have paid a bill together. Reopen it first.');
+  }
+
+  const [ourDiscount = null, theirDiscount = null] = joined.discounts;
+  const [first] = orders;
+  if (first && shared.length > 0) {
+    const bill = openBill(writer, first, other.sitting);
+    restoreDiscount(writer, bill, theirDiscount);
+    const isShared = ({ billId }: { billId: string }): boolean => shared.some(({ id }) => id === billId);
+    for (const order of orders) reshare(writer, order, ({ shares }) => sharesOn(bill.id, shares, isShared));
+    const ours = receivingBillOf(shared);
+    if (ours) restoreDiscount(writer, ours, ourDiscount);
+  }
+  adopt(writer, other.sitting, orders, bills.filter((bill) => !shared.includes(bill)), 0);
+
+  await regroup(billing, tableIds, {
+    ticketIds: sitting.ticketIds.filter((id) => !other.sitting.ticketIds.includes(id)),
+    guests: Math.max(0, (sitting.guests ?? 0) - (other.sitting.guests ?? 0)) || null,
+    steps,
+  });
+  await regroup(other, joined.tableIds, { endedAt: null, joinedIntoId: null, lastActiveAt: writer.at });
+  await billing.settle();
+  await other.settle();
+}
