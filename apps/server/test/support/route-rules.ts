@@ -96,7 +96,7 @@ export function routeRules(shop: Furnished): Record<string, [Rule, RawRequest?]>
     'PATCH /option-groups/{id}': ['owner', at(group, name)],
     'DELETE /option-groups/{id}': ['owner', at(group)],
     'PATCH /option-groups/{id}/choices/{choiceId}': [
-      'owner',
+      'staff',
       { params: { id: group.id, choiceId: group.choices[0].id }, body: { onSale: false } },
     ],
     'POST /media': ['owner', body(smallPhoto)],

@@ -98,7 +98,7 @@ export const optionGroups = {
   setChoiceOnSale: {
     method: 'PATCH',
     path: '/option-groups/:id/choices/:choiceId',
-    access: 'owner',
+    access: 'staff',
     summary: 'Mark a choice sold out, or back on sale',
     params: byId.extend({ choiceId: id }),
     body: z.object({ onSale: z.boolean() }),
