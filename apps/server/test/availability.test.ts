@@ -1,6 +1,6 @@
-import { expect, test } from 'vitest';
-import { line, openShop, type Shop } from './support/shop';
-import { useWorld } from './support/suite';
+import { describe, expect, test } from 'vitest';
+import { everyDay, line, openShop, type Shop } from './support/shop';
+import { outcomeOf, refusal, useWorld } from './support/suite';
 
 const world = useWorld();
 
@@ -57,4 +57,107 @@ test('customers see no copy of a dish until it is first on sale', async () => {
   await shop.api.menuItems.update({ params, body: { onSale: true } });
   await shop.api.menuItems.update({ params, body: { onSale: false } });
   expect(await listed()).toBe(true);
+});
+
+describe('a dish that is off until the next opening day', () => {
+  async function restingSoup(stock: number | null = null) {
+    const shop = await openShop(world, { hours: everyDay('10:00', '20:00') });
+    const params = await shop.addDish('Wontons', 850, { stock });
+    await shop.api.menuItems.update({ params, body: { untilNextOpeningDay: true } });
+    async function at(instant: string) {
+      world.clock.set(instant);
+      await world.runJobs();
+      return shop.api.menuItems.get({ params });
+    }
+    const backAt = async () => (await shop.api.menuItems.get({ params })).backOnSaleAt;
+    return { ...shop, params, at, backAt };
+  }
+
+  test('follows the hours, the time zone and the holidays', async () => {
+    const { api, store, backAt, at } = await restingSoup();
+    await api.stores.update({ params: store, body: { hours: everyDay('08:00', '20:00') } });
+    expect(await backAt()).toBe('2027-01-07T08:00:00.000Z');
+    await api.stores.update({ params: store, body: { timeZone: 'Europe/Paris' } });
+    expect(await backAt()).toBe('2027-01-07T07:00:00.000Z');
+
+    const params = await api.holidays.create({
+      body: { startDate: '2027-01-07', endDate: '2027-01-08' },
+    });
+    expect(await backAt()).toBe('2027-01-09T07:00:00.000Z');
+    await api.holidays.update({ params, body: { endDate: '2027-01-12' } });
+    expect(await backAt()).toBe('2027-01-13T07:00:00.000Z');
+
+    await at('2027-01-10T05:00:00Z');
+    await api.holidays.remove({ params });
+    expect(await backAt()).toBe('2027-01-10T07:00:00.000Z');
+    expect(await at('2027-01-10T07:00:00Z')).toMatchObject({ onSale: true });
+  });
+
+  test("returns without yesterday's count, but with one that was typed meanwhile", async () => {
+    const [stale, counted] = [await restingSoup(3), await restingSoup(3)];
+    await counted.api.menuItems.update({ params: counted.params, body: { stock: 20 } });
+    expect(await stale.at('2027-01-07T10:00:00Z')).toMatchObject({ onSale: true, stock: null });
+    expect(await counted.at('2027-01-07T10:00:00Z')).toMatchObject({ onSale: true, stock: 20 });
+  });
+
+  test('stays hidden if it is a copy', async () => {
+    const { api, id, params: original, at } = await restingSoup();
+    const params = await api.menuItems.duplicate({ params: original });
+    await api.menuItems.update({ params, body: { onSale: false } });
+    await api.menuItems.update({ params, body: { untilNextOpeningDay: true } });
+    await at('2027-01-07T10:00:00Z');
+    const { items } = await api.customer.menu({ params: { id } });
+    expect(items.map(({ name }) => name)).not.toContain('Wontons (copy)');
+  });
+});
+
+test('a dish is sold out while staff have none of a required choice', async () => {
+  const shop = await openShop(world);
+  const staff = await shop.addStaff();
+  const choices = ['Thin', 'Wide'].map((name) => ({ name, priceCents: 0 }));
+  const group = await shop.api.optionGroups.create({
+    body: { name: 'Noodle', minChoices: 1, maxChoices: 1, choices },
+  });
+  const optionGroupIds = [group.id];
+  const params = await shop.addDish('Dan dan', 900, { optionGroupIds, stock: 1 });
+  const takenOff = await shop.addDish('Laksa', 900, { optionGroupIds, onSale: false });
+  const order = await shop.order({
+    lines: [line(params, 1, { optionIds: [group.choices[0].id] })],
+  });
+  const offer = (index: number, onSale: boolean) =>
+    staff.api.optionGroups.setChoiceOnSale({
+      params: { id: group.id, choiceId: group.choices[index].id },
+      body: { onSale },
+    });
+  const onSale = async ({ id }) =>
+    (await shop.api.customer.menu({ params: shop })).items.find((dish) => dish.id === id).onSale;
+
+  await offer(0, false);
+  await offer(1, false);
+  await cancel(shop, order);
+  await shop.api.categories.setOnSale({ params: shop.category, body: { onSale: false } });
+  await shop.api.categories.setOnSale({ params: shop.category, body: { onSale: true } });
+  const added = await shop.addDish('Pad see ew', 900, { optionGroupIds });
+  expect([await onSale(params), added.offSaleReason]).toEqual([false, 'no_choice']);
+  expect(
+    (await refusal(staff.api.menuItems.update({ params, body: { onSale: true } }))).message,
+  ).toBe('Noodle is sold out. Put one of its choices back on sale first.');
+
+  await offer(1, true);
+  expect([await onSale(added), await onSale(takenOff)]).toEqual([true, false]);
+  await offer(1, false);
+  expect(await onSale(added)).toBe(false);
+  await shop.api.optionGroups.remove({ params: group });
+  expect(await onSale(added)).toBe(true);
+});
+
+test('two tables, or two option groups, cannot look the same', async () => {
+  const { api } = await openShop(world);
+  const group = { minChoices: 0, maxChoices: 1, choices: [{ name: 'Egg', priceCents: 0 }] };
+  await api.tables.create({ body: { name: '1' } });
+  await api.optionGroups.create({ body: { ...group, name: 'Extras' } });
+  expect([
+    await outcomeOf(api.tables.create({ body: { name: 'table 1' } })),
+    await outcomeOf(api.optionGroups.create({ body: { ...group, name: ' EXTRAS' } })),
+  ]).toEqual(['422 name_taken', '422 name_taken']);
 });

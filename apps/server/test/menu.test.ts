@@ -152,7 +152,9 @@ test('options are checked, priced into the line and frozen with it', async () =>
     params: size,
     body: { choices: [{ id: large, name: 'Huge', priceCents: 300 }] },
   });
-  expect(edited.choices).toEqual([{ id: large, name: 'Huge', priceCents: 300, onSale: false }]);
+  expect(edited.choices).toEqual([
+    { id: large, name: 'Huge', priceCents: 300, onSale: false, isDefault: false },
+  ]);
 
   await optionGroups.remove({ params: size });
   expect((await menuItems.get({ params: noodles })).optionGroupIds).toEqual([]);

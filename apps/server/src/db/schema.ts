@@ -51,7 +51,9 @@ export type RowType = keyof typeof RECORD_TABLES;
 export type TableOf<Type extends RowType> = (typeof RECORD_TABLES)[Type];
 
 /** Columns that only the server sees. Each needs a default, or must allow NULL. */
-export type PrivateColumns = Record<RowType, unknown>;
+export type PrivateColumns = Record<RowType, unknown> & {
+  menuItem: { restingSince: string | null; countedForReturn: boolean };
+};
 
 export type Tables = {
   [Type in RowType as TableOf<Type>]: Records[Type] & PrivateColumns[Type];

@@ -2,7 +2,7 @@ import { HOUR, MINUTE } from '@roq/domain';
 import { sendStartedAnnouncements } from '../announcements/publishing';
 import { letOthersIn, type Steps } from '../db/steps';
 import { sweepPhotos } from '../media/photos';
-import { putDishesBackOnSale } from '../menu/dishes';
+import { putDishesBackOnSale } from '../menu/resting';
 import { remindOfNewOrders } from '../orders/reminders';
 import type { Dispatch } from '../push/dispatch';
 import { expireOldTickets } from '../queue/calling';

@@ -15,6 +15,7 @@ import { requireFreeName } from '../db/names';
 import type { StoreReader } from '../db/store-reader';
 import type { StoreWriter } from '../db/store-writer';
 import { saveDish } from './dishes';
+import { UsedUpGroups } from './used-up';
 
 async function dishesIn(reader: StoreReader, categoryId: string): Promise<MenuItem[]> {
   await reader.find('category', categoryId);
@@ -103,8 +104,10 @@ export async function setCategoryOnSale(
   id: string,
   onSale: boolean,
 ): Promise<MenuItem[]> {
-  return (await dishesIn(writer, id)).map((dish) => {
+  const dishes = await dishesIn(writer, id);
+  const usedUp = await UsedUpGroups.among(writer, dishes);
+  return dishes.map((dish) => {
     const availability = afterCategorySwitch(dish, onSale);
-    return availability ? saveDish(writer, dish, availability) : dish;
+    return availability ? saveDish(writer, dish, usedUp.allow(dish, availability)) : dish;
   });
 }

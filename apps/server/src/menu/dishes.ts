@@ -17,19 +17,20 @@ import {
 } from '@roq/domain';
 import { sql } from 'kysely';
 import type { z } from 'zod';
+import type { PrivateColumns } from '../db/schema';
 import { anyOf } from '../db/sql';
 import type { StoreReader } from '../db/store-reader';
 import type { Fields, StoreWriter } from '../db/store-writer';
 import { claimPhoto } from '../media/photos';
-import type { Services } from '../services';
 import { calendarOf } from '../stores/opening';
+import { UsedUpGroups } from './used-up';
 
 type NewDish = z.infer<typeof newMenuItemSchema>;
 
 export function saveDish(
   writer: StoreWriter,
   dish: MenuItem,
-  changes: Partial<Fields<'menuItem'>>,
+  changes: Partial<Fields<'menuItem'> & PrivateColumns['menuItem']>,
 ): MenuItem {
   return writer.update('menuItem', dish, { ...changes, updatedAt: writer.at });
 }
@@ -61,7 +62,7 @@ async function endOfCategory(reader: StoreReader, categoryId: string): Promise<n
   return sort;
 }
 
-const ON_SALE: Availability = {
+export const ON_SALE: Availability = {
   onSale: true,
   offSaleReason: null,
   stock: null,
@@ -75,12 +76,13 @@ export async function addDish(
 ): Promise<MenuItem> {
   await writer.requireRoom('menuItem', LIMITS.dishes, 'dishes');
   await checkAgainstStore(writer, dish);
+  const usedUp = await UsedUpGroups.among(writer, [dish]);
   return writer.insert('menuItem', {
     description: '',
     photoUrl: null,
     optionGroupIds: [],
     ...dish,
-    ...availability,
+    ...usedUp.allow(dish, availability),
     sort: dish.sort ?? (await endOfCategory(writer, dish.categoryId)),
     updatedAt: writer.at,
   });
@@ -120,7 +122,22 @@ export async function changeDish(
     stock,
     backOnSaleAt: back === null ? null : isoOf(back),
   });
-  return saveDish(writer, dish, { ...fields, ...availability });
+  const optioned = { optionGroupIds: fields.optionGroupIds ?? dish.optionGroupIds };
+  const usedUp = await UsedUpGroups.among(writer, [optioned]);
+  const lacking = onSale && dish.offSaleReason === 'no_choice' && usedUp.of(optioned);
+  if (lacking) {
+    throw new Refusal(
+      'item_unavailable',
+      `${lacking.name} is sold out. Put one of its choices back on sale first.`,
+    );
+  }
+  const counted = stock !== undefined;
+  return saveDish(writer, dish, {
+    ...fields,
+    ...usedUp.allow(optioned, availability),
+    restingSince: untilNextOpeningDay && writer.at,
+    countedForReturn: untilNextOpeningDay || counted ? counted : undefined,
+  });
 }
 
 export async function deleteDish(writer: StoreWriter, id: string): Promise<MenuItem> {
@@ -138,23 +155,4 @@ export async function deleteDish(writer: StoreWriter, id: string): Promise<MenuI
 export function takePortions(writer: StoreWriter, dish: MenuItem, portions: number): MenuItem {
   const availability = afterPortions(dish, portions);
   return availability ? saveDish(writer, dish, availability) : dish;
-}
-
-export async function putDishesBackOnSale({ database, clock }: Services): Promise<void> {
-  const stores = await database.everyStore
-    .selectFrom('menu_items')
-    .select('storeId')
-    .distinct()
-    .where('backOnSaleAt', '<=', isoOf(clock.now()))
-    .execute();
-  for (const { storeId } of stores) {
-    await database.writeStore(storeId, async (writer) => {
-      for (const dish of await writer
-        .select('menuItem')
-        .where('backOnSaleAt', '<=', writer.at)
-        .execute()) {
-        saveDish(writer, dish, changeAvailability(dish, { onSale: true }));
-      }
-    });
-  }
 }

@@ -1,11 +1,13 @@
 import {
   alreadyUpdated,
+  isUsedUp,
   LIMITS,
   maxPriceCents,
   newOptionGroupSchema,
   notFound,
   Refusal,
   requireAmountWithin,
+  type MenuItem,
   type OptionChoice,
   type OptionGroup,
   type optionGroupChangeSchema,
@@ -16,11 +18,12 @@ import { newId } from '../db/ids';
 import { requireFreeName } from '../db/names';
 import type { StoreWriter } from '../db/store-writer';
 import { saveDish } from './dishes';
+import { UsedUpGroups } from './used-up';
 
 type NewGroup = z.infer<typeof newOptionGroupSchema>;
 
 /** A choice keeps its id, so that carts stay valid. Any id that is not the group's own is new. */
-function identified(choices: NewGroup['choices'], existing: OptionChoice[]): OptionChoice[] {
+export function identified(choices: NewGroup['choices'], existing: OptionChoice[]): OptionChoice[] {
   const unclaimed = new Map(existing.map((choice) => [choice.id, choice]));
   return choices.map(({ id = '', name, priceCents, onSale, isDefault }) => {
     const before = unclaimed.get(id);
@@ -47,6 +50,30 @@ async function checkAgainstStore(
   requireFreeName(await writer.from('optionGroup').select(['id', 'name']).execute(), name, ownId);
 }
 
+function dishesWith(writer: StoreWriter, groupId: string): Promise<MenuItem[]> {
+  return writer
+    .select('menuItem')
+    .where(sql<SqlBool>`"optionGroupIds"::jsonb ? ${groupId}`)
+    .execute();
+}
+
+/** Its dishes sell out with its last required choice, and come back with the first. */
+async function saveGroup(
+  writer: StoreWriter,
+  group: OptionGroup,
+  changes: Partial<OptionGroup>,
+): Promise<OptionGroup> {
+  const saved = writer.update('optionGroup', group, changes);
+  if (isUsedUp(saved) === isUsedUp(group)) return saved;
+  const dishes = await dishesWith(writer, group.id);
+  const usedUp = await UsedUpGroups.among(writer, dishes);
+  for (const dish of dishes) {
+    const availability = usedUp.allow(dish, dish);
+    if (availability.offSaleReason !== dish.offSaleReason) saveDish(writer, dish, availability);
+  }
+  return saved;
+}
+
 export async function addOptionGroup(writer: StoreWriter, group: NewGroup): Promise<OptionGroup> {
   await writer.requireRoom('optionGroup', LIMITS.optionGroups, 'option groups');
   await checkAgainstStore(writer, group);
@@ -66,7 +93,7 @@ export async function changeOptionGroup(
   if (error)
     throw new Refusal('invalid_request', error.issues.map(({ message }) => message).join(' '));
   await checkAgainstStore(writer, data, id);
-  return writer.update('optionGroup', group, { ...data, choices });
+  return saveGroup(writer, group, { ...data, choices });
 }
 
 export async function setChoiceOnSale(
@@ -79,17 +106,16 @@ export async function setChoiceOnSale(
   const choices = group.choices.map((choice) =>
     choice.id === choiceId ? { ...choice, onSale } : choice,
   );
-  return writer.update('optionGroup', group, { choices });
+  return saveGroup(writer, group, { choices });
 }
 
 export async function deleteOptionGroup(writer: StoreWriter, id: string): Promise<OptionGroup> {
   const group = await writer.find('optionGroup', id);
-  const dishes = await writer
-    .select('menuItem')
-    .where(sql<SqlBool>`"optionGroupIds"::jsonb ? ${id}`)
-    .execute();
+  const dishes = await dishesWith(writer, id);
+  const usedUp = await UsedUpGroups.among(writer, dishes);
   for (const dish of dishes) {
-    saveDish(writer, dish, { optionGroupIds: dish.optionGroupIds.filter((each) => each !== id) });
+    const optionGroupIds = dish.optionGroupIds.filter((each) => each !== id);
+    saveDish(writer, dish, { optionGroupIds, ...usedUp.allow({ optionGroupIds }, dish) });
   }
   return writer.remove('optionGroup', group);
 }

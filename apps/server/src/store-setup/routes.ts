@@ -8,9 +8,12 @@ import {
   Refusal,
   routes,
   storeSchema,
+  type Holiday,
 } from '@roq/domain';
 import { writeAccount } from '../accounts/sessions';
+import type { StoreWriter } from '../db/store-writer';
 import type { Endpoints } from '../http/endpoints';
+import { rescheduleReturns } from '../menu/resting';
 import { newCode } from '../secrets';
 import type { Services } from '../services';
 import { statusOf } from '../stores/opening';
@@ -18,6 +21,12 @@ import { admitNewStore } from './admission';
 import { countBookingsByDay, countShiftedBookings } from './future-bookings';
 import { purgeIfSmall } from './purge';
 import { changeStore, createStore, deleteStore } from './settings';
+
+/** Answers with a changed holiday, once the dishes that wait for an opening have followed it. */
+async function withReturns(writer: StoreWriter, holiday: Holiday): Promise<Holiday> {
+  await rescheduleReturns(writer);
+  return holiday;
+}
 
 export function storeRoutes(api: Endpoints, services: Services): void {
   const { stores, holidays } = routes;
@@ -38,7 +47,11 @@ export function storeRoutes(api: Endpoints, services: Services): void {
   );
   api.read(stores.get, ({ store }) => narrow(storeSchema, store));
   api.read(stores.status, statusOf);
-  api.write(stores.update, (writer, { body }) => changeStore(writer, body));
+  api.write(stores.update, async (writer, { body }) => {
+    const store = await changeStore(writer, body);
+    if (body.hours || body.timeZone) await rescheduleReturns(writer);
+    return store;
+  });
   api.read(stores.timeZoneImpact, async (reader, { query }) => ({
     bookings: await countShiftedBookings(reader, query.timeZone),
   }));
@@ -60,15 +73,15 @@ export function storeRoutes(api: Endpoints, services: Services): void {
   api.list(holidays.list, 'holiday', byStartDate);
   api.write(holidays.create, async (writer, { body }) => {
     await writer.requireRoom('holiday', LIMITS.holidays, 'holidays');
-    return writer.insert('holiday', { note: '', ...body });
+    return withReturns(writer, writer.insert('holiday', { note: '', ...body }));
   });
   api.write(holidays.update, async (writer, { params, body }) => {
     const holiday = await writer.find('holiday', params.id);
     const { startDate, endDate } = { ...holiday, ...body };
     if (endDate < startDate) throw new Refusal('invalid_request', ENDS_TOO_EARLY);
-    return writer.update('holiday', holiday, body);
+    return withReturns(writer, writer.update('holiday', holiday, body));
   });
   api.write(holidays.remove, async (writer, { params }) =>
-    writer.remove('holiday', await writer.find('holiday', params.id)),
+    withReturns(writer, writer.remove('holiday', await writer.find('holiday', params.id))),
   );
 }

@@ -10,9 +10,18 @@ export const AVAILABILITY_FIELDS: (keyof MenuItemChange)[] = [
   'untilNextOpeningDay',
 ];
 
-/** Off sale by a decision, which no count undoes. */
+/** Off sale for a reason that no count undoes. */
 function isHeldBack({ offSaleReason: reason }: Availability): boolean {
-  return reason === 'taken_off' || reason === 'category_off' || reason === 'draft';
+  return reason !== null && reason !== 'sold_out' && reason !== 'ran_out';
+}
+
+/** Whether it would be on sale but for its portions, or its choices. */
+function isOffered({ offSaleReason: reason }: Availability): boolean {
+  return reason === null || reason === 'sold_out' || reason === 'no_choice';
+}
+
+export function isSoldOut({ offSaleReason: reason }: Availability): boolean {
+  return reason === 'sold_out' || reason === 'ran_out' || reason === 'no_choice';
 }
 
 function byCount(stock: number | null, atZero: 'sold_out' | 'ran_out'): Availability {
@@ -38,10 +47,13 @@ export function changeAvailability(
   const { onSale, backOnSaleAt = null } = change;
   const keptStock = onSale && item.stock === 0 ? null : item.stock;
   const stock = change.stock === undefined ? keptStock : change.stock;
+  if (onSale === false && !isPublic(item)) return keptOff(item, stock);
   if (onSale === false) return { onSale, offSaleReason: 'taken_off', stock, backOnSaleAt };
   if (onSale || item.onSale) return byCount(stock, 'ran_out');
-  // A dish that runs out while its category is off must not come back with it.
-  const ranOut = change.stock === 0 && item.offSaleReason === 'category_off';
+  // A dish that runs out while its category or its choices are off must not come back with them.
+  const ranOut =
+    change.stock === 0 &&
+    (item.offSaleReason === 'category_off' || item.offSaleReason === 'no_choice');
   const staysOff = change.stock === undefined || (isHeldBack(item) && !ranOut);
   return staysOff ? keptOff(item, stock) : byCount(stock, 'ran_out');
 }
@@ -58,8 +70,20 @@ export function afterPortions(item: Availability, portions: number): Availabilit
 export function afterCategorySwitch(item: Availability, onSale: boolean): Availability | null {
   const { offSaleReason, stock } = item;
   if (onSale) return offSaleReason === 'category_off' ? byCount(stock, 'sold_out') : null;
-  if (offSaleReason !== null && offSaleReason !== 'sold_out') return null;
+  if (!isOffered(item)) return null;
   return { onSale, offSaleReason: 'category_off', stock, backOnSaleAt: null };
+}
+
+/** Too few of its choices are on sale for an order to be made with it. */
+export function isUsedUp({ minChoices, choices }: OptionGroup): boolean {
+  return choices.filter(({ onSale }) => onSale).length < minChoices;
+}
+
+/** A dish is sold out for as long as one of its option groups is used up. */
+export function afterChoices(item: Availability, anyUsedUp: boolean): Availability {
+  if (!isOffered(item)) return keptOff(item, item.stock);
+  if (!anyUsedUp) return byCount(item.stock, 'sold_out');
+  return { onSale: false, offSaleReason: 'no_choice', stock: item.stock, backOnSaleAt: null };
 }
 
 /** Customers see a dish that is off sale, but not a copy that is still being edited. */

@@ -62,10 +62,10 @@ export const menuItemSchema = storeRecord
   .extend({
     ...dishFields.shape,
     offSaleReason: z
-      .enum(['taken_off', 'category_off', 'sold_out', 'ran_out', 'draft'])
+      .enum(['taken_off', 'category_off', 'sold_out', 'ran_out', 'no_choice', 'draft'])
       .nullable()
       .describe(
-        '`taken_off` by a person, `category_off` with its category, `sold_out` by orders, `ran_out` by a typed count of 0, or `draft` for a new copy.',
+        '`taken_off` by a person, `category_off` with its category, `sold_out` by orders, `ran_out` by a typed count of 0, `no_choice` while a required option group is sold out, or `draft` for a new copy.',
       ),
     backOnSaleAt: instant.nullable(),
     updatedAt: instant,

@@ -1,4 +1,4 @@
-import { daysBetween, localTime, type Availability } from '@roq/domain';
+import { daysBetween, isSoldOut, localTime, type Availability } from '@roq/domain';
 import type { ReactElement } from 'react';
 import { useStoreTime, useToday } from '@/api/time';
 import { StateLabel } from '@/components/ui';
@@ -6,8 +6,7 @@ import { StateLabel } from '@/components/ui';
 /** Draws nothing for a dish that is on sale with no count. */
 export function AvailabilityLabel({ dish }: { dish: Availability }): ReactElement | null {
   if (dish.backOnSaleAt) return <BackLabel at={dish.backOnSaleAt} />;
-  const noneLeft = dish.offSaleReason === 'sold_out' || dish.offSaleReason === 'ran_out';
-  if (noneLeft) return <StateLabel label="Sold out" tone="late" />;
+  if (isSoldOut(dish)) return <StateLabel label="Sold out" tone="late" />;
   if (!dish.onSale) return <StateLabel label="Off sale" tone="late" />;
   return dish.stock === null ? null : <StateLabel label={`${dish.stock} left`} tone="accent" />;
 }
