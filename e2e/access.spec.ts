@@ -86,7 +86,7 @@ test('orders and tables are accessible', async ({ shop, openConsole }) => {
   const page = await openConsole();
   await scan(page, 'Dashboard');
   await visit(page, '/orders', 'Orders');
-  await scanSheet(page, button(page, 'Pause orders'));
+  await scanSheet(page, button(page, /^Pause /));
   await showTables(page);
   await scan(page, 'tables');
   await page.getByRole('tab', { name: 'To cook' }).click();

@@ -15,7 +15,8 @@ test('acceptance 10: a holiday that covers today closes the store to orders', as
   await expect(shop.order()).rejects.toMatchObject({ status: 422, code: 'store_closed' });
   expect((await shop.api.orders.list()).items).toEqual([]);
 
-  await button(page, /^Delete the holiday/).click();
+  await button(page, /Stocktaking/).click();
+  await button(page, 'Delete this holiday').click();
   await button(page, 'Delete').click();
   await expect(words(page, 'No holidays')).toBeVisible();
   expect((await shop.order()).state).toBe('new');

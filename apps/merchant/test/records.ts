@@ -14,6 +14,7 @@ export function aStore(changes: Partial<Store> = {}): Store {
     queueNotifyAhead: 3,
     queueCode: 'code',
     pausedUntil: null,
+    pauseCovers: ['orders'],
     createdAt,
     version: 1,
     ...changes,

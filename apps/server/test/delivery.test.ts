@@ -1,5 +1,5 @@
 import { createHmac } from 'node:crypto';
-import { MINUTE } from '@roq/domain';
+import { HOUR, MINUTE } from '@roq/domain';
 import { Customer } from '@roq/stand-in';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { query } from './support/raw';
@@ -54,6 +54,24 @@ describe('mail', () => {
     expect(await failedAfterRetry()).toEqual([true, true]);
     mail.state = 'up';
     expect(await failedAfterRetry()).toEqual([true, false]);
+  });
+
+  test('for an invite that is withdrawn or readdressed while it waits is never sent', async () => {
+    const { mail, world } = await setUp();
+    const { api } = await openShop(world);
+    mail.state = 'down';
+    const invite = (email: string) => api.invites.create({ body: { email } });
+    const [withdrawn, mistyped] = [await invite('a@example.com'), await invite('b@example.com')];
+    await invite('b@example.com');
+    await world.runJobs();
+    await api.invites.remove({ params: withdrawn });
+    await api.invites.update({ params: mistyped, body: { email: 'c@example.com' } });
+    await world.runJobs();
+
+    mail.state = 'up';
+    world.clock.advance(MINUTE);
+    await world.runJobs();
+    expect(mail.received.flatMap(({ to }) => to)).toEqual(['c@example.com']);
   });
 
   test("keeps users' text as text", async () => {
@@ -192,6 +210,28 @@ describe('the push relay', () => {
     await world.runJobs();
     expect(relay.titlesFor('renewed')).toEqual(['Order received']);
     expect(relay.titlesFor('guest')).toEqual([]);
+  });
+
+  test('never gets an announcement that was hidden or deleted while it was down', async () => {
+    const { relay, world, shop, later } = await setUp();
+    const { announcements } = shop.api;
+    relay.answer = () => 503;
+    const publish = (title: string) => announcements.create({ body: { title, published: true } });
+    const [hidden, deleted] = [await publish('Hidden'), await publish('Deleted')];
+    await publish('Kept');
+    await world.runJobs();
+    await announcements.update({ params: hidden, body: { published: false } });
+    await announcements.remove({ params: deleted });
+    await later();
+    expect(relay.titlesFor('guest')).toEqual(['Kept']);
+  });
+
+  test('gets what was owed before the clock was set back', async () => {
+    const { relay, shop, later } = await setUp();
+    relay.answer = () => 503;
+    await shop.order();
+    await later(-HOUR);
+    expect(relay.titlesFor('owner')).toEqual(['New order #1']);
   });
 
   test('never gets a push that has expired', async () => {

@@ -14,6 +14,7 @@ export * from './rules/hours';
 export * from './rules/menu';
 export * from './rules/money';
 export * from './rules/orders';
+export * from './rules/pause';
 export * from './rules/queue';
 export * from './rules/queue-pace';
 export * from './rules/reports';

@@ -6,9 +6,8 @@ import { endSession, useSession } from '@/state/session';
 import { api } from '@/sync/client';
 import { queryClient } from '@/sync/queryClient';
 import { keys } from '@/sync/queryKeys';
+import { revokeWhenOnline } from '@/sync/revocations';
 import { readStatus } from './storeStatus';
-
-const SIGN_OUT_TIMEOUT = 3_000;
 
 async function readMe(signal: AbortSignal): Promise<Me> {
   const atStart = useAccount.getState().me?.store;
@@ -46,7 +45,8 @@ export function useMeQuery(): UseQueryResult<Me> {
 }
 
 /** Works offline too, or a phone could never leave a server that is gone. */
-export async function signOut(): Promise<void> {
-  await api.auth.signOut({ timeout: SIGN_OUT_TIMEOUT }).catch(() => undefined);
+export function signOut(): void {
+  const { serverUrl, token } = useSession.getState();
+  if (token) revokeWhenOnline({ serverUrl, token });
   endSession();
 }

@@ -3,6 +3,8 @@ import type { Order, QueueTicket, Records, RecordType } from '@roq/domain';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useConnection } from '@/state/connection';
 import { api } from '@/sync/client';
+import { addEarlyOrders, useEarlyOrders } from '@/sync/earlyOrders';
+import { useFailedLists } from '@/sync/failedLists';
 import { listSources } from '@/sync/listSources';
 import { queryClient } from '@/sync/queryClient';
 import { keys } from '@/sync/queryKeys';
@@ -22,7 +24,13 @@ async function readList<Type extends RecordType>(
   const log = changeLogOf(type);
   const mark = log.mark();
   const { readPage } = listSources[type];
-  const { items } = await readAllPages((cursor) => readPage({ query: { cursor }, signal }));
+  const { items } = await readAllPages(async (cursor) => {
+    const page = await readPage({ query: { cursor }, signal });
+    if (type === 'order' && page.nextCursor) {
+      addEarlyOrders(changeLogOf('order'), page.items as Order[]);
+    }
+    return page;
+  });
   return log.reconcile(items, mark, shownList(type));
 }
 
@@ -35,11 +43,12 @@ export function useLiveList<Type extends RecordType, Selected = Records[Type][]>
   select?: (records: Records[Type][]) => Selected,
 ): UseQueryResult<NoInfer<Selected>> {
   const socketLive = useConnection((connection) => connection.socketLive);
+  const failed = useFailedLists((types) => types.includes(type));
   return useQuery({
     queryKey: keys.list(type),
     queryFn: ({ signal }) => readList(type, signal),
     select,
-    refetchInterval: (listSources[type].polled || !socketLive) && POLL_EVERY,
+    refetchInterval: (listSources[type].polled || !socketLive || failed) && POLL_EVERY,
     // The alarm comes from the orders, and must ring in a hidden browser tab too.
     refetchIntervalInBackground: type === 'order',
     // Rows that mount as a list scrolls must not each ask again for what the socket keeps fresh.
@@ -60,6 +69,12 @@ export const useOptionGroups: ListHook<'optionGroup'> = (select) =>
   useLiveList('optionGroup', select);
 export const usePendingReservations: ListHook<'reservation'> = (select) =>
   useLiveList('reservation', select);
+
+/** For the alarm: it has what has come so far, while the list is loading or failing. */
+export function useOrdersSoFar<Selected>(select: (orders: Order[]) => Selected): Selected {
+  const early = useEarlyOrders();
+  return useOpenOrders(select).data ?? select(early);
+}
 
 /** One record, also after it has left its list. It starts from the list's copy, if there is one. */
 function useLiveRecord<Type extends RecordType>(

@@ -1,35 +1,25 @@
-import {
-  MINUTE,
-  type Holiday,
-  type InputOf,
-  type Invite,
-  type Member,
-  type Routes,
-  type Store,
-} from '@roq/domain';
+import { MINUTE, type Holiday, type Invite, type Member, type Store } from '@roq/domain';
+import { useQuery } from '@tanstack/react-query';
 import { api } from '@/sync/client';
 import { refreshMe } from '@/sync/queryClient';
+import { keys } from '@/sync/queryKeys';
 import { useStore } from './store';
 import { useAction, type Action } from './useAction';
 
-type NewHoliday = InputOf<Routes['holidays']['create']>['body'];
-
-export function useAddHoliday(): Action<NewHoliday, Holiday> {
-  return useAction({
-    send: (body, once) => api.holidays.create({ body, ...once }),
-    saves: 'holiday',
+/** How many future bookings and requests fall on those days. Undefined until that is known. */
+export function useBookingsDuring({
+  startDate,
+  endDate,
+}: Pick<Holiday, 'startDate' | 'endDate'>): number | undefined {
+  const { id } = useStore();
+  const { data } = useQuery({
+    queryKey: keys.bookedDays,
+    queryFn: ({ signal }) => api.stores.bookedDays({ params: { id }, signal }),
+    meta: { refreshOn: ['reservation', 'store'] },
   });
-}
-
-export function useDeleteHoliday(): Action<string, Holiday> {
-  return useAction({ send: (id) => api.holidays.remove({ params: { id } }), removes: 'holiday' });
-}
-
-export function useInvite(): Action<string, Invite> {
-  return useAction({
-    send: (email, once) => api.invites.create({ body: { email }, ...once }),
-    saves: 'invite',
-  });
+  return data?.days
+    .filter(({ date }) => startDate <= date && date <= endDate)
+    .reduce((sum, { bookings }) => sum + bookings, 0);
 }
 
 export function useRenewInvite(): Action<string, Invite> {

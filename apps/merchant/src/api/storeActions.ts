@@ -1,4 +1,4 @@
-import type { InputOf, Member, PAUSE_MINUTES, Routes, Store } from '@roq/domain';
+import type { InputOf, Member, Routes, Store } from '@roq/domain';
 import { useMembership } from '@/state/account';
 import { api } from '@/sync/client';
 import { refreshMe } from '@/sync/queryClient';
@@ -6,11 +6,14 @@ import { useAction, type Action } from './useAction';
 
 type NewStore = InputOf<Routes['stores']['create']>['body'];
 type StoreChange = InputOf<Routes['stores']['update']>['body'];
+type Pause = InputOf<Routes['stores']['pause']>['body'];
 
 export function useCreateStore(): Action<NewStore, Store> {
   return useAction({
     send: (body, once) => api.stores.create({ body, ...once }),
     onSuccess: refreshMe,
+    // The store of a try whose answer was lost.
+    onError: ({ code }) => void (code === 'already_member' && refreshMe()),
   });
 }
 
@@ -34,12 +37,11 @@ export function useUpdateStore(): Action<StoreChange, Store> {
   });
 }
 
-/** Takes the minutes to pause customers' orders for, or null to resume. */
-export function useSetPause(): Action<(typeof PAUSE_MINUTES)[number] | null, Store> {
+/** Takes null to resume. */
+export function useSetPause(): Action<Pause | null, Store> {
   const params = { id: useMembership(({ store }) => store.id) };
   return useAction({
-    send: (minutes) =>
-      minutes ? api.stores.pause({ params, body: { minutes } }) : api.stores.resume({ params }),
+    send: (body) => (body ? api.stores.pause({ params, body }) : api.stores.resume({ params })),
     saves: 'store',
   });
 }

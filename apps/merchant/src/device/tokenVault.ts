@@ -3,7 +3,7 @@ import * as SecureStore from 'expo-secure-store';
 // Readable while the phone is locked, for alerts, and never restored onto another phone.
 const options = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
-type Slot = 'session' | 'display';
+type Slot = 'session' | 'display' | 'signedOut';
 
 export const tokenVault = {
   read: (slot: Slot): string | null => SecureStore.getItem(slot, options),

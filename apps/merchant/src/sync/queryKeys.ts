@@ -4,6 +4,8 @@ import type { RecordType } from '@roq/domain';
 export const keys = {
   me: ['me'],
   status: ['status'],
+  serverWarnings: ['serverWarnings'],
+  bookedDays: ['bookedDays'],
   passkeys: ['passkeys'],
   list: (type: RecordType) => ['list', type],
   record: (type: RecordType, id: string) => ['record', type, id],

@@ -1,8 +1,9 @@
 // The one way in for a changed record, whether it came by socket or as a write's answer.
-import type { Records, RecordType, Store } from '@roq/domain';
+import type { Order, Records, RecordType, Store } from '@roq/domain';
 import { setMe, useAccount } from '@/state/account';
 import { onSessionEnd } from '@/state/session';
 import { ChangeLog } from './changeLog';
+import { addEarlyOrders } from './earlyOrders';
 import { listSources } from './listSources';
 import { queryClient } from './queryClient';
 import { keys } from './queryKeys';
@@ -38,6 +39,9 @@ export function putRecords<Type extends RecordType>(type: Type, records: Records
     keys.list(type),
     (list) => list && news.reduce((result, record) => log.apply(result, record), list),
   );
+  if (type === 'order' && !queryClient.getQueryData(keys.list(type))) {
+    addEarlyOrders(changeLogOf('order'), news as Order[]);
+  }
   for (const record of news) {
     queryClient.setQueryData<Records[Type]>(keys.record(type, record.id), (shown) =>
       shown && shown.version < record.version ? record : undefined,

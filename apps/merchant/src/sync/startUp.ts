@@ -1,21 +1,30 @@
 import { focusManager } from '@tanstack/react-query';
+import { Image } from 'expo-image';
 import { AppState } from 'react-native';
 import { onNetworkChange } from '@/device/network';
 import { accountStorage } from '@/device/storage';
 import { setMe } from '@/state/account';
 import { onSessionEnd, useSession } from '@/state/session';
+import { watchFailedLists } from './failedLists';
 import { guardTapsOnChanges } from './guardTaps';
 import { keepOfflineCopy, restoreOfflineCopy } from './offlineCopy';
 import { stopPushesIfSignedOut } from './pushGateway';
 import { queryClient } from './queryClient';
 import { checkServer, stopCheckingServer } from './reachability';
+import { revokeSignedOutSessions, stopRevoking } from './revocations';
 import { watchResponses } from './watchResponses';
+
+function forgetPhotos(): void {
+  void Promise.allSettled([Image.clearMemoryCache(), Image.clearDiskCache()]);
+}
 
 /** Runs once, before the first render, so that the first frame already has the last data. */
 export function prepareData(): void {
   watchResponses();
+  watchFailedLists();
   onSessionEnd(() => queryClient.clear());
   onSessionEnd(stopPushesIfSignedOut);
+  onSessionEnd(forgetPhotos);
   if (useSession.getState().token) return restoreOfflineCopy();
   setMe(null);
   accountStorage.clearAll();
@@ -23,6 +32,7 @@ export function prepareData(): void {
 
 function catchUp(): void {
   void checkServer();
+  void revokeSignedOutSessions();
   stopPushesIfSignedOut();
 }
 
@@ -42,5 +52,6 @@ export function keepDataCurrent(): () => void {
     stopListening();
     appState.remove();
     stopCheckingServer();
+    stopRevoking();
   };
 }

@@ -58,7 +58,7 @@ export function accountRoutes(api: Endpoints, services: Services): void {
   );
 
   api.on(devices.register, async ({ caller, body }) => {
-    await registerDevice(services, caller.sessionId, body.pushToken);
+    await registerDevice(services, caller, body.pushToken);
     return body;
   });
   api.write(devices.testAlert, (writer, { caller }) =>

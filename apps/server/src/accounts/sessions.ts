@@ -1,6 +1,6 @@
 import { isoOf, SOCKET_CLOSE } from '@roq/domain';
 import { once, type Attempt } from '../db/idempotency';
-import { newId } from '../db/ids';
+import { idAfter, newId } from '../db/ids';
 import type { Transaction } from '../db/transaction';
 import { digest, newToken } from '../secrets';
 import type { Services } from '../services';
@@ -49,8 +49,8 @@ export async function endSessions(
 
 /** A token belongs to the session that registered it last, as when a phone changes hands. */
 export async function registerDevice(
-  { database }: Services,
-  sessionId: string,
+  { database, clock }: Services,
+  { sessionId, user }: AccountCaller,
   pushToken: string,
 ): Promise<void> {
   await database.transact([], async (transaction) => {
@@ -61,7 +61,15 @@ export async function registerDevice(
       .where('id', '=', sessionId)
       .forKeyShare()
       .executeTakeFirstOrThrow(unauthorized);
-    const device = { id: newId(), sessionId };
+    const latest = await db
+      .selectFrom('devices')
+      .innerJoin('sessions', 'sessions.id', 'devices.sessionId')
+      .select('devices.id')
+      .where('userId', '=', user.id)
+      .orderBy('devices.id', 'desc')
+      .limit(1)
+      .executeTakeFirst();
+    const device = { id: idAfter(latest?.id, clock.now()), sessionId };
     transaction.write(
       db
         .insertInto('devices')

@@ -17,6 +17,7 @@ import type { StoreWriter } from '../db/store-writer';
 import { claimPhoto } from '../media/photos';
 import { pushToCustomer } from '../outbox/enqueue';
 import { fitPush } from '../outbox/fit-push';
+import { withdrawUnsent } from '../outbox/withdraw';
 import type { Services } from '../services';
 import { zoneNamed } from '../zones';
 
@@ -41,6 +42,10 @@ async function sendIfOwed(writer: StoreWriter, announcement: Announcement): Prom
     .execute();
   for (const { customerId } of subscribers) pushToCustomer(writer, customerId, push);
   return writer.update('announcement', announcement, { sentAt: writer.at });
+}
+
+function withdrawPushes(writer: StoreWriter, { id }: Announcement): void {
+  withdrawUnsent(writer, sql`data->>'announcementId' = ${id}`);
 }
 
 async function check(
@@ -77,8 +82,15 @@ export async function changeAnnouncement(
   const announcement = await writer.find('announcement', id);
   await check(writer, { ...announcement, ...change });
   const changed = writer.update('announcement', announcement, change);
+  if (announcementStatus(changed, writer.today) !== 'visible') withdrawPushes(writer, changed);
   // One that was owed already is waiting for today's opening, and an edit does not hurry it.
   return isOwed(announcement, writer.today) ? changed : sendIfOwed(writer, changed);
+}
+
+export async function removeAnnouncement(writer: StoreWriter, id: string): Promise<Announcement> {
+  const announcement = await writer.find('announcement', id);
+  withdrawPushes(writer, announcement);
+  return writer.remove('announcement', announcement);
 }
 
 export async function sendStartedAnnouncements({ database, clock }: Services): Promise<void> {

@@ -8,7 +8,7 @@ import {
 import { wholeList } from '../db/paging';
 import type { Endpoints } from '../http/endpoints';
 import type { Services } from '../services';
-import { addAnnouncement, changeAnnouncement } from './publishing';
+import { addAnnouncement, changeAnnouncement, removeAnnouncement } from './publishing';
 
 export function announcementRoutes(api: Endpoints, { database }: Services): void {
   const { announcements, customer } = routes;
@@ -18,9 +18,7 @@ export function announcementRoutes(api: Endpoints, { database }: Services): void
   api.write(announcements.update, (writer, { params, body }) =>
     changeAnnouncement(writer, params.id, body),
   );
-  api.write(announcements.remove, async (writer, { params }) =>
-    writer.remove('announcement', await writer.find('announcement', params.id)),
-  );
+  api.write(announcements.remove, (writer, { params }) => removeAnnouncement(writer, params.id));
 
   api.on(customer.announcements, async ({ params }) => {
     const reader = await database.readStore(params.id);

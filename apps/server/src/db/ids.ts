@@ -12,7 +12,7 @@ export function idAt(time: number, turn: number): string {
   return v7({ msecs: time, seq: turn });
 }
 
-/** Sorts after `latest`, which must have been read under a lock. */
+/** Sorts after `latest`, whatever the clock says. */
 export function idAfter(latest: string | undefined, now: number): string {
   const timeOfLatest = latest ? parseInt(latest.replace('-', '').slice(0, 12), 16) : 0;
   return idAt(Math.max(Math.floor(now), timeOfLatest + 1), 0);

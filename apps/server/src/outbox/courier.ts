@@ -99,7 +99,11 @@ export class Courier {
             .selectFrom('outbox')
             .select('id')
             .where('medium', '=', this.carrier.medium)
-            .where('dueAt', '<=', isoOf(now))
+            .where('dueAt', 'is not', null)
+            // Nothing is put off for longer than this, unless the clock has been set back since.
+            .where((eb) =>
+              eb('dueAt', '<=', isoOf(now)).or('dueAt', '>', isoOf(now + 2 * REJECTED_RETRY)),
+            )
             .orderBy('urgent', 'desc')
             .orderBy('id')
             .limit(this.carrier.batchSize)

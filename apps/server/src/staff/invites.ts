@@ -1,13 +1,26 @@
 import { DAY, isoOf, LIMITS, notFound, Refusal, type Invite, type Member } from '@roq/domain';
+import { sql } from 'kysely';
 import { countTowardsCap, requireWithinCap } from '../accounts/daily-caps';
 import type { AccountCaller } from '../http/callers';
 import type { StoreWriter } from '../db/store-writer';
 import type { Transaction } from '../db/transaction';
 import { mailTo } from '../outbox/enqueue';
+import { withdrawUnsent } from '../outbox/withdraw';
 import type { Services } from '../services';
 import { addMember, membersOf } from './members';
 
 const INVITE_DAYS = 7;
+
+function withdrawMail(writer: StoreWriter, { email, used }: Invite): void {
+  // What goes to a member's address is no invite.
+  if (!used) withdrawUnsent(writer, sql`medium = 'mail' AND address = ${email}`);
+}
+
+export async function withdrawInvite(writer: StoreWriter, id: string): Promise<Invite> {
+  const invite = await writer.find('invite', id);
+  withdrawMail(writer, invite);
+  return writer.remove('invite', invite);
+}
 
 /** An address has one open invite: inviting it again renews that one, and mails it again. */
 export async function sendInvite(
@@ -36,6 +49,7 @@ export async function sendInvite(
   const mailFailed =
     (await countTowardsCap(services, transaction, 'invite mails from this server')) > 0;
 
+  for (const outdated of [open, replacing]) if (outdated) withdrawMail(writer, outdated);
   const { name } = writer.store;
   if (!mailFailed) {
     mailTo(
@@ -72,6 +86,7 @@ export async function acceptInvite(
   if (invite.used || invite.expiresAt <= writer.at) {
     throw new Refusal('invite_expired', 'This invite has expired or was used. Ask for a new one.');
   }
+  withdrawMail(writer, invite);
   writer.update('invite', invite, { used: true });
   return addMember(writer, user.id, invite.role);
 }

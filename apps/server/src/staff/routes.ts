@@ -3,7 +3,7 @@ import { writeAccount } from '../accounts/sessions';
 import { wholeList } from '../db/paging';
 import type { Endpoints } from '../http/endpoints';
 import type { Services } from '../services';
-import { acceptInvite, sendInvite } from './invites';
+import { acceptInvite, sendInvite, withdrawInvite } from './invites';
 import { describeAccount } from './me';
 import { changeMember, leaveStore, memberIn, membersOf } from './members';
 
@@ -20,9 +20,7 @@ export function staffRoutes(api: Endpoints, services: Services): void {
     const invite = await writer.find('invite', params.id);
     return sendInvite(services, writer, caller, body.email ?? invite.email, invite);
   });
-  api.write(invites.remove, async (writer, { params }) =>
-    writer.remove('invite', await writer.find('invite', params.id)),
-  );
+  api.write(invites.remove, (writer, { params }) => withdrawInvite(writer, params.id));
   for (const route of [invites.accept, members.create]) {
     api.on(route, (call) =>
       writeAccount(

@@ -5,6 +5,7 @@ import {
   LIMITS,
   MINUTE,
   narrow,
+  PAUSABLE,
   Refusal,
   routes,
   storeSchema,
@@ -56,7 +57,10 @@ export function storeRoutes(api: Endpoints, services: Services): void {
     bookings: await countShiftedBookings(reader, query.timeZone),
   }));
   api.write(stores.pause, (writer, { body }) =>
-    writer.updateStore({ pausedUntil: isoOf(writer.now + body.minutes * MINUTE) }),
+    writer.updateStore({
+      pausedUntil: isoOf(writer.now + body.minutes * MINUTE),
+      pauseCovers: body.covers ?? [...PAUSABLE],
+    }),
   );
   api.write(stores.resume, (writer) => writer.updateStore({ pausedUntil: null }));
   api.write(stores.rotateQueueCode, (writer) => writer.updateStore({ queueCode: newCode() }));

@@ -1,6 +1,7 @@
 import {
   nameKey,
   narrow,
+  PAUSABLE,
   Refusal,
   SOCKET_CLOSE,
   storeSchema,
@@ -14,6 +15,7 @@ import { newId } from '../db/ids';
 import { withoutUndefined } from '../db/sql';
 import type { StoreWriter } from '../db/store-writer';
 import type { Transaction } from '../db/transaction';
+import { withdrawUnsent } from '../outbox/withdraw';
 import { newCode } from '../secrets';
 import type { Services } from '../services';
 import { addMember, membersOf, noteFormerStore } from '../staff/members';
@@ -36,6 +38,7 @@ export async function createStore(
     services: { dineIn: false, takeout: false, delivery: false, reservations: false, queue: false },
     queueCode: newCode(),
     pausedUntil: null,
+    pauseCovers: [...PAUSABLE],
     createdAt: at,
     version: 1,
   };
@@ -75,6 +78,7 @@ export async function deleteStore(
   transaction.write(
     db.updateTable('stores').set({ name: '', deletedAt: at }).where('id', '=', store.id),
   );
+  withdrawUnsent(writer);
   for (const table of ['members', 'invites', 'displays'] as const) {
     transaction.write(db.deleteFrom(table).where('storeId', '=', store.id));
   }

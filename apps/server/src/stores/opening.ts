@@ -4,8 +4,10 @@ import {
   closedReason,
   DAY,
   isoOf,
+  isPaused,
   nextClosing,
   nextOpening,
+  pausableOf,
   Refusal,
   type Calendar,
   type Holiday,
@@ -19,7 +21,7 @@ const CLOSED_MESSAGES = {
   service_off: 'This service is turned off.',
   holiday: 'The store is closed for a holiday.',
   outside_hours: 'The store is closed now (outside hours).',
-  paused: 'The store has paused orders for a short while.',
+  paused: 'The store has paused this for a short while.',
   closed_day: 'The store is closed on that day.',
 };
 type Closure = keyof typeof CLOSED_MESSAGES;
@@ -41,17 +43,17 @@ export async function calendarOf(reader: StoreReader): Promise<Calendar> {
   return calendarWith(reader, holidays);
 }
 
-/** Why a service takes nothing now, or null if it does. A pause holds only customers' orders. */
+/** Why a service takes nothing now, or null if it does. A pause holds only customers. */
 export function closureOf(
-  { store, now, at }: Pick<StoreReader, 'store' | 'now' | 'at'>,
+  { store, now }: Pick<StoreReader, 'store' | 'now'>,
   calendar: Calendar,
   service: Service,
   by: 'customer' | 'staff',
 ): Closure | null {
   if (!store.services[service]) return 'service_off';
-  if (service === 'reservations') return null;
-  const paused = by === 'customer' && service !== 'queue' && (store.pausedUntil ?? '') > at;
-  return closedReason(calendar, now) ?? (paused ? 'paused' : null);
+  const closed = service === 'reservations' ? null : closedReason(calendar, now);
+  const paused = by === 'customer' && isPaused(store, pausableOf(service), now);
+  return closed ?? (paused ? 'paused' : null);
 }
 
 export function requireOpen(...request: Parameters<typeof closureOf>): void {

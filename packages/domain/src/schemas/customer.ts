@@ -16,6 +16,7 @@ export const publicStoreSchema = storeSchema
     hours: true,
     services: true,
     pausedUntil: true,
+    pauseCovers: true,
     version: true,
   })
   .meta({ id: 'PublicStore' });

@@ -50,12 +50,22 @@ const storeSettings = z.object({
   queueNotifyAhead: wholeNumber(0, 50),
 });
 
+export const PAUSE_MINUTES = [15, 30, 60] as const;
+export const PAUSABLE = ['orders', 'queue', 'reservations'] as const;
+export type Pausable = (typeof PAUSABLE)[number];
+const pauseCovers = z.array(z.enum(PAUSABLE)).min(1).max(PAUSABLE.length);
+export const pauseSchema = z.object({
+  minutes: z.literal(PAUSE_MINUTES),
+  covers: pauseCovers.optional().describe('All three when it is left out.'),
+});
+
 export const storeSchema = storeSettings
   .extend({
     id,
     services: servicesSchema,
     queueCode: z.string(),
-    pausedUntil: instant.nullable().describe("Customers' orders are paused while this is ahead."),
+    pausedUntil: instant.nullable().describe('A pause lasts while this is ahead.'),
+    pauseCovers: pauseCovers.describe('What customers cannot ask for during the pause.'),
     createdAt: instant,
     version: z.int(),
   })
@@ -66,8 +76,6 @@ export const newStoreSchema = storeSettings.partial({ currency: true, queueNotif
 export const storeChangeSchema = storeSettings
   .extend({ services: servicesSchema.partial() })
   .partial();
-
-export const PAUSE_MINUTES = [15, 30, 60] as const;
 
 export const storeStatusSchema = z
   .object({

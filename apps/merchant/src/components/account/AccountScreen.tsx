@@ -17,7 +17,7 @@ async function askAndSignOut(): Promise<void> {
     confirmLabel: 'Sign out',
     destructive: true,
   });
-  if (agreed) await signOut();
+  if (agreed) signOut();
 }
 
 export function AccountScreen(): ReactElement {

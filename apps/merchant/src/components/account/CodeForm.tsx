@@ -7,7 +7,18 @@ import { EntryPage } from './EntryPage';
 
 export interface SentCode {
   email: string;
-  delivery: 'mail' | 'terminal';
+  /** Unknown for a code that was asked for earlier. */
+  delivery?: 'mail' | 'terminal';
+}
+
+// The long code comes in groups of four, and its first six digits are no code.
+const LONG_CODE_BEGUN = /^\s*\d{4}[\s-]\d{2}\s*$/;
+
+function leadFor({ email, delivery }: SentCode): string {
+  if (!delivery) return `Use the newest mail to ${email}.`;
+  return delivery === 'mail'
+    ? `A code is on its way to ${email}.`
+    : `This server sends no mail yet, so the code for ${email} is printed in its terminal.`;
 }
 
 export function CodeForm({
@@ -31,7 +42,7 @@ export function CodeForm({
     setProblem(undefined);
     verify.reset();
     requestCode.reset();
-    if (signInCode.safeParse(text).success) submit(text);
+    if (signInCode.safeParse(text).success && !LONG_CODE_BEGUN.test(text)) submit(text);
   }
 
   async function sendAgain(): Promise<void> {
@@ -40,14 +51,7 @@ export function CodeForm({
   }
 
   return (
-    <EntryPage
-      title="Enter your code"
-      lead={
-        delivery === 'mail'
-          ? `Six digits are on their way to ${email}.`
-          : `This server sends no mail yet, so the code for ${email} is printed in its terminal.`
-      }
-    >
+    <EntryPage title="Enter your code" lead={leadFor({ email, delivery })}>
       <TextField
         mono
         autoFocus

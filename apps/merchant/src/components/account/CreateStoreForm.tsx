@@ -12,13 +12,15 @@ import { Button } from '@/components/ui';
 import { guessCurrency, guessTimeZone } from '@/device/region';
 import { toast } from '@/lib/toast';
 import { EntryPage } from './EntryPage';
+import { NoStoreNotices } from './NoStoreNotices';
 import { SignedInAs } from './SignedInAs';
 
 const schema = newStoreSchema.required({ currency: true }).extend({
   capacity: typedCount(newStoreSchema.shape.capacity),
 });
 
-export function CreateStoreForm(): ReactElement {
+/** `onBack` leads to the invites that were passed over. */
+export function CreateStoreForm({ onBack }: { onBack?: () => void }): ReactElement {
   const createStore = useCreateStore();
   const [timeZone] = useState(guessTimeZone);
   const { control, handleSubmit, getValues, setValue } = useForm({
@@ -47,7 +49,11 @@ export function CreateStoreForm(): ReactElement {
   return (
     <EntryPage
       title="Create your store"
-      lead="Joining a team instead? Ask its owner to invite you, and the invite will show here."
+      lead={
+        onBack
+          ? undefined
+          : 'Joining a team instead? Ask its owner to invite you, and the invite will show here.'
+      }
       footer={
         <Button
           large
@@ -58,6 +64,8 @@ export function CreateStoreForm(): ReactElement {
         />
       }
     >
+      <NoStoreNotices />
+      {onBack && <Button variant="outline" label="Back to my invite" onPress={onBack} />}
       <NameAndSeats control={control} seatsHint="How many guests you can book for a day." />
       <Controller
         control={control}

@@ -30,6 +30,7 @@ export function EmailForm({ lastEmail, onSent, onChangeServer }: EmailFormProps)
     const answer = await requestCode.run(email);
     if (answer) onSent({ email, delivery: answer.delivery });
   });
+  const enterCode = handleSubmit(({ email }) => onSent({ email }));
 
   return (
     <EntryPage title="Sign in" lead="New here? The same code creates your account.">
@@ -63,6 +64,7 @@ export function EmailForm({ lastEmail, onSent, onChangeServer }: EmailFormProps)
             onPress={passkeySignIn.run}
           />
         )}
+        <Button variant="text" label="I have a code" onPress={enterCode} />
       </Column>
       <InsecureNotice />
       {host.ownServer === null && (

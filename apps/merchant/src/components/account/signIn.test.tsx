@@ -1,10 +1,13 @@
 import { Refusal, routes } from '@roq/domain';
 import { pressBack, testOnAndroid } from '@test/backButton';
 import { server } from '@test/fakeServer';
+import { aMe } from '@test/records';
 import { pass, renderApp } from '@test/renderApp';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import * as SecureStore from 'expo-secure-store';
 import * as Passkeys from 'react-native-passkeys';
+import { signOut } from '@/api/account';
 import { accountStorage, deviceStorage } from '@/device/storage';
 import { chooseServer, useSession } from '@/state/session';
 
@@ -31,7 +34,7 @@ test('a new phone finds its server, signs in by code, and keeps the token in the
 
   await type('E-mail', '  Ana@Example.COM ');
   await press('Send code');
-  await screen.findByText(/on their way to ana@example.com/);
+  await screen.findByText(/on its way to ana@example.com/);
   await type('Code', '000000');
   await screen.findByText('That code is not right.');
   await type('Code', '123 456');
@@ -109,9 +112,12 @@ test('a member who is removed is sent away when the socket is refused', async ()
     member: null,
     store: null,
     invites: [],
+    expiredInvites: [],
+    formerStore: { name: 'Harbour Grill', reason: 'removed' },
   }));
   await act(() => server.sockets[0].onclose({ code: 4403 }));
   await screen.findByRole('heading', { name: 'Create your store' });
+  expect(screen.getByText('You were removed from Harbour Grill')).toBeOnTheScreen();
   await pass(1000);
   expect(
     accountStorage
@@ -119,4 +125,59 @@ test('a member who is removed is sent away when the socket is refused', async ()
       .map((key) => accountStorage.getString(key))
       .join(),
   ).not.toContain('Juniper');
+});
+
+test('a code that came earlier is entered without asking for another', async () => {
+  chooseServer('http://10.0.0.2:4000');
+  server.on(routes.auth.verifyCode, () => ({ token: 'token' }));
+  await renderApp('/', { signedIn: false });
+  await type('E-mail', 'ana@example.com');
+  await press('I have a code');
+  await screen.findByLabelText('Code');
+  await type('Code', '1234-56');
+  await type('Code', '1234-5678-9012-3456');
+  await dashboard();
+  expect(server.sentTo(routes.auth.requestCode)).toEqual([]);
+  expect(server.sentTo(routes.auth.verifyCode).map(({ body }) => body)).toEqual([
+    { email: 'ana@example.com', code: '1234567890123456' },
+  ]);
+});
+
+test('a sign-out while offline drops the photos at once, and revokes the session later', async () => {
+  const clearDisk = jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
+  server.on(routes.auth.signOut, () => ({}));
+  await renderApp();
+  server.down = true;
+  await act(async () => signOut());
+  await screen.findByRole('heading', { name: 'Sign in' });
+  expect(clearDisk).toHaveBeenCalled();
+  await pass(30_000);
+
+  Object.assign(server, { down: false, requests: [] });
+  await pass(30_000);
+  expect(server.sentTo(routes.auth.signOut).map(({ headers }) => headers.Authorization)).toEqual([
+    'Bearer token',
+  ]);
+  expect(SecureStore.getItem('signedOut')).toBeNull();
+});
+
+describe('an account with no store', () => {
+  const storeless = (more) =>
+    server.on(routes.auth.me, () => ({ ...aMe(), member: null, store: null, ...more }));
+
+  test('finds its way back to an invite that it passed over', async () => {
+    storeless({ invites: [{ id: 'invite', storeName: 'Harbour Grill' }] });
+    await renderApp();
+    await press('Create my own store instead');
+    await press('Back to my invite');
+    expect(screen.getByRole('button', { name: 'Join Harbour Grill' })).toBeOnTheScreen();
+  });
+
+  test('is told of an expired invite, and offered no store that it may not make', async () => {
+    const expiredInvites = [{ id: 'invite', storeName: 'Harbour Grill' }];
+    storeless({ expiredInvites, mayCreateStore: false });
+    await renderApp();
+    expect(screen.getByText('Your invite to Harbour Grill has expired')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Create store' })).toBeNull();
+  });
 });

@@ -24,6 +24,6 @@ export async function followSignInLink(): Promise<void> {
       confirmLabel: 'Switch',
     }));
   if (!agreed) return;
-  await signOut();
+  signOut();
   beginSession(linked);
 }

@@ -2,6 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useStore } from '@/api/store';
 import { useStoreStatus } from '@/api/storeStatus';
 import { useScreenAwake } from '@/device/keepAwake';
+import { FailedListEntry } from './FailedListEntry';
 import { startNotifications } from './notifications';
 import { AlarmEntry, CancellationEntry, DeviceEntries } from './StripEntries';
 import { useDeviceRegistration } from './useDeviceRegistration';
@@ -19,6 +20,7 @@ export function StoreAlerts(): ReactElement {
       <DeviceEntries />
       <AlarmEntry />
       <CancellationEntry />
+      <FailedListEntry />
     </>
   );
 }

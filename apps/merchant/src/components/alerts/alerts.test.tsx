@@ -98,7 +98,7 @@ test('signing out offline stops the alarm, clears the notices and gives up the p
   const unregister = Notifications.unregisterForNotificationsAsync;
   unregister.mockRejectedValueOnce(new Error('No internet'));
   server.down = true;
-  await act(signOut);
+  await act(async () => signOut());
   expect(ringing()).toBe(false);
   expectBadge(0);
   expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();

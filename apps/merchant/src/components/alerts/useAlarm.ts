@@ -1,7 +1,7 @@
 // The alarm follows from one fact, that some order is new. So there is no event to miss.
 import { MINUTE, type Order } from '@roq/domain';
 import { useEffect, useState } from 'react';
-import { useOpenOrders } from '@/api/lists';
+import { useOrdersSoFar } from '@/api/lists';
 import { isNew } from '@/components/orders/board';
 import { haptics } from '@/device/haptics';
 import { speaker } from '@/device/sound';
@@ -20,7 +20,7 @@ interface Alarm {
 }
 
 export function useAlarm(): Alarm {
-  const waiting = useOpenOrders(newOrdersOf).data ?? NONE;
+  const waiting = useOrdersSoFar(newOrdersOf);
   const volume = usePreferences(({ alarmVolume }) => alarmVolume);
   const [quietFor, setQuietFor] = useState(NONE);
   const ringing = waiting.some(({ id }) => !quietFor.some((known) => known.id === id));

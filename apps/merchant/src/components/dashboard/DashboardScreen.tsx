@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useIsOwner, useStore } from '@/api/store';
 import { NotificationsBanner } from '@/components/alerts/NotificationsBanner';
 import { PauseControl, PausedBanner } from '@/components/store/PauseControl';
+import { ServerWarnings } from '@/components/store/ServerWarnings';
 import { ServiceSwitches } from '@/components/store/ServiceSwitches';
 import { Column, Row, Screen, SectionHeading, Text } from '@/components/ui';
 import { useWidthClass } from '@/theme';
@@ -30,7 +31,7 @@ export function DashboardScreen(): ReactElement {
     <Column key="switches" grow={twoColumns}>
       <SectionHeading title="Services" />
       <ServiceSwitches />
-      {(services.dineIn || services.takeout || services.delivery) && <PauseControl />}
+      <PauseControl />
       {!isOwner && (
         <Text variant="caption" tone="quiet">
           Only the owner can turn a service on or off.
@@ -42,6 +43,7 @@ export function DashboardScreen(): ReactElement {
   return (
     <Screen title="Dashboard" wide={twoColumns}>
       <OpeningStatus />
+      {isOwner && <ServerWarnings />}
       <NotificationsBanner />
       <PausedBanner />
       <MissingSpendBanner />

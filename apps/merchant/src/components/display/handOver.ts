@@ -5,7 +5,7 @@ import { becomeDisplay, stopBeingDisplay } from '@/state/display';
 
 /** A device at the door is in anyone's reach, so it gives up its session first. */
 export async function handOverToDisplay(token: string): Promise<void> {
-  await signOut();
+  signOut();
   becomeDisplay(token);
   router.replace('/display');
 }

@@ -42,7 +42,7 @@ function Toolbar(): ReactElement {
   return (
     <>
       <NotificationsBanner />
-      <PausedBanner />
+      <PausedBanner of="orders" />
       <BoardToolbar orders={useOpenOrders().data ?? []} />
     </>
   );

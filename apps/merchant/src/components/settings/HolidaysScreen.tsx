@@ -1,35 +1,46 @@
-import { formatDate, type Holiday } from '@roq/domain';
+import { countOf, type Holiday } from '@roq/domain';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
-import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 import { useLiveList } from '@/api/lists';
-import { useDeleteHoliday } from '@/api/settings';
+import { useBookingsDuring } from '@/api/settings';
 import { useToday } from '@/api/time';
 import {
   Button,
-  confirm,
   EmptyState,
-  IconButton,
   ListRow,
   Loaded,
-  Row,
   RowGroup,
   Screen,
   SectionHeading,
   StateLabel,
 } from '@/components/ui';
 import { HolidaySheet } from './HolidaySheet';
+import { datesOf } from './holidayWords';
 
 export function HolidaysScreen(): ReactElement {
   const today = useToday();
-  const [adding, setAdding] = useState(false);
+  const list = useLiveList('holiday');
+  const [editing, setEditing] = useState<{ id: string | null }>();
+
+  const section = (title: string, holidays: Holiday[]): ReactElement | false =>
+    holidays.length > 0 && (
+      <>
+        <SectionHeading title={title} count={holidays.length} />
+        <RowGroup>
+          {holidays.map((holiday) => (
+            <HolidayRow key={holiday.id} holiday={holiday} onPress={() => setEditing(holiday)} />
+          ))}
+        </RowGroup>
+      </>
+    );
+
   return (
     <Screen
       title="Holidays"
       back="/settings"
-      footer={<Button large label="Add a holiday" onPress={() => setAdding(true)} />}
+      footer={<Button large label="Add a holiday" onPress={() => setEditing({ id: null })} />}
     >
-      <Loaded query={useLiveList('holiday')}>
+      <Loaded query={list}>
         {(holidays) =>
           holidays.length === 0 ? (
             <EmptyState
@@ -39,78 +50,36 @@ export function HolidaysScreen(): ReactElement {
             />
           ) : (
             <>
-              <HolidayList
-                title="Coming up"
-                holidays={holidays.filter(({ endDate }) => endDate >= today)}
-              />
-              <HolidayList
-                title="Past"
-                holidays={holidays.filter(({ endDate }) => endDate < today).reverse()}
-              />
+              {section(
+                'Coming up',
+                holidays.filter(({ endDate }) => endDate >= today),
+              )}
+              {section('Past', holidays.filter(({ endDate }) => endDate < today).reverse())}
             </>
           )
         }
       </Loaded>
-      {adding && <HolidaySheet onClose={() => setAdding(false)} />}
+      {editing && (
+        <HolidaySheet
+          id={editing.id}
+          holidays={list.data ?? []}
+          onClose={() => setEditing(undefined)}
+        />
+      )}
     </Screen>
   );
 }
 
-function datesOf({ startDate, endDate }: Holiday): string {
-  const end = formatDate(endDate, 'ddd D MMM YYYY');
-  if (startDate === endDate) return end;
-  const sameYear = startDate.slice(0, 4) === endDate.slice(0, 4);
-  return `${formatDate(startDate, sameYear ? 'ddd D MMM' : 'ddd D MMM YYYY')} – ${end}`;
-}
-
-function HolidayList({
-  title,
-  holidays,
-}: {
-  title: string;
-  holidays: Holiday[];
-}): ReactElement | null {
+function HolidayRow({ holiday, onPress }: { holiday: Holiday; onPress: () => void }): ReactElement {
   const today = useToday();
-  const remove = useDeleteHoliday();
-  if (holidays.length === 0) return null;
-
-  async function deleteHoliday(holiday: Holiday): Promise<void> {
-    const agreed = await confirm({
-      title: 'Delete this holiday?',
-      message: `The usual hours then apply to ${datesOf(holiday)}.`,
-      confirmLabel: 'Delete',
-      destructive: true,
-    });
-    if (agreed) await remove.run(holiday.id);
-  }
-
+  const bookings = useBookingsDuring(holiday);
+  const isOn = holiday.startDate <= today && today <= holiday.endDate;
   return (
-    <>
-      <SectionHeading title={title} count={holidays.length} />
-      <RowGroup>
-        {holidays.map((holiday) => (
-          <ListRow
-            key={holiday.id}
-            title={datesOf(holiday)}
-            detail={holiday.note}
-            trailing={
-              <Row gap="xs">
-                {holiday.startDate <= today && today <= holiday.endDate && (
-                  <StateLabel label="Today" tone="late" />
-                )}
-                <IconButton
-                  plain
-                  icon={Trash}
-                  tone="quiet"
-                  label={`Delete the holiday of ${datesOf(holiday)}`}
-                  disabled={remove.disabled}
-                  onPress={() => deleteHoliday(holiday)}
-                />
-              </Row>
-            }
-          />
-        ))}
-      </RowGroup>
-    </>
+    <ListRow
+      title={datesOf(holiday)}
+      detail={[holiday.note, bookings && countOf(bookings, 'booking')].filter(Boolean).join(' · ')}
+      trailing={isOn ? <StateLabel label="Today" tone="late" /> : undefined}
+      onPress={onPress}
+    />
   );
 }

@@ -1,51 +1,42 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { routes } from '@roq/domain';
+import { routes, type Invite } from '@roq/domain';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
-import { useInvite } from '@/api/settings';
-import { Button, FormField, Sheet, Text } from '@/components/ui';
+import { EditorSheet } from '@/components/forms/EditorSheet';
+import { useEditor } from '@/components/forms/useEditor';
+import { FormField, Text } from '@/components/ui';
 import { toast } from '@/lib/toast';
+import { api } from '@/sync/client';
 
 export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const invite = useInvite();
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(routes.invites.create.body),
-    defaultValues: { email: '' },
-  });
-  const send = handleSubmit(async ({ email }) => {
-    if (!(await invite.run(email))) return;
-    // Not "sent": a server without mail only prints the invite.
-    toast.success(`Invited ${email}`, { detail: 'They can sign in now.' });
-    onClose();
+  const editor = useEditor({
+    create: api.invites.create,
+    update: api.invites.update,
+    saves: 'invite',
+    schema: routes.invites.create.body,
+    valuesOf: (invite?: Invite) => ({ email: invite?.email ?? '' }),
+    refusals: { already_member: 'email' },
+    // Not "sent": the mail leaves later, and the invite's row says if it could not.
+    onSaved: ({ email }) => toast.success(`${email} can sign in now`),
   });
   return (
-    <Sheet
+    <EditorSheet
+      editor={editor}
       title="Invite someone"
+      action={{ label: 'Send invite' }}
       onClose={onClose}
-      dirty={formState.isDirty}
-      footer={
-        <Button
-          large
-          label="Send invite"
-          loading={invite.pending}
-          disabled={invite.disabled}
-          onPress={send}
-        />
-      }
     >
       <Text tone="quiet">
         They sign in with this address to join. Staff run orders, the queue and reservations, and
         cannot change settings.
       </Text>
       <FormField
-        control={control}
+        control={editor.control}
         name="email"
         label="E-mail"
         inputMode="email"
         autoCapitalize="none"
         autoCorrect={false}
-        onSubmitEditing={send}
+        onSubmitEditing={editor.save}
       />
-    </Sheet>
+    </EditorSheet>
   );
 }

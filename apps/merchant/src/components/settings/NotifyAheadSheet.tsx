@@ -1,9 +1,13 @@
-import { storeSchema } from '@roq/domain';
-import { useState, type ReactElement } from 'react';
+import { storeSchema, type Store } from '@roq/domain';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from '@/api/store';
-import { useUpdateStore } from '@/api/storeActions';
-import { Button, Row, Sheet, Stepper, Text } from '@/components/ui';
+import { EditorSheet } from '@/components/forms/EditorSheet';
+import { useEditor } from '@/components/forms/useEditor';
+import { Row, Stepper, Text } from '@/components/ui';
+import { api } from '@/sync/client';
+
+const schema = storeSchema.pick({ queueNotifyAhead: true });
 
 export function notifyTitle(ahead: number): string {
   return `Notify customer when ${ahead} ahead`;
@@ -16,33 +20,28 @@ export function notifyWords(ahead: number): string {
 }
 
 export function NotifyAheadSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const saved = useStore().queueNotifyAhead;
-  const update = useUpdateStore();
-  const [ahead, setAhead] = useState(saved);
+  const store = useStore();
+  const editor = useEditor({
+    update: api.stores.update,
+    saves: 'store',
+    record: store,
+    schema,
+    valuesOf: ({ queueNotifyAhead }: Store = store) => ({ queueNotifyAhead }),
+    describe: () => ({ queueNotifyAhead: 'The number of parties' }),
+  });
+  const ahead = editor.values.queueNotifyAhead;
   return (
-    <Sheet
-      title={notifyTitle(ahead)}
-      onClose={onClose}
-      footer={
-        <Button
-          large
-          label="Save"
-          loading={update.pending}
-          disabled={update.disabled}
-          onPress={async () => (await update.run({ queueNotifyAhead: ahead })) && onClose()}
-        />
-      }
-    >
+    <EditorSheet editor={editor} title={notifyTitle(ahead)} onClose={onClose}>
       <Row wrap gap="lg">
         <Text grow style={styles.words}>{`${notifyWords(ahead)}.`}</Text>
         <Stepper
           label="parties"
           value={ahead}
           max={storeSchema.shape.queueNotifyAhead.maxValue ?? undefined}
-          onChange={setAhead}
+          onChange={(parties) => editor.form.setValue('queueNotifyAhead', parties)}
         />
       </Row>
-    </Sheet>
+    </EditorSheet>
   );
 }
 

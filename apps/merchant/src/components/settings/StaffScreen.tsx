@@ -21,6 +21,8 @@ import {
 import { toast } from '@/lib/toast';
 import { InviteSheet } from './InviteSheet';
 
+const MAIL_FAILED = 'The mail was not sent. Check the address, or tell them to sign in with it.';
+
 export function StaffScreen(): ReactElement {
   const [inviting, setInviting] = useState(false);
   const invites = useLiveList('invite').data ?? [];
@@ -44,7 +46,7 @@ export function StaffScreen(): ReactElement {
       </Loaded>
       {invites.length > 0 && (
         <>
-          <SectionHeading title="Invited" count={invites.length} />
+          <SectionHeading title="Invites" count={invites.length} />
           <RowGroup>
             {invites.map((invite) => (
               <InviteRow key={invite.id} invite={invite} />
@@ -91,7 +93,8 @@ function MemberRow({ member: { id, email, role } }: { member: Member }): ReactEl
   );
 }
 
-function InviteRow({ invite: { id, email, expiresAt } }: { invite: Invite }): ReactElement {
+function InviteRow({ invite }: { invite: Invite }): ReactElement {
+  const { id, email, expiresAt, mailFailed } = invite;
   const { dateTime } = useStoreTime();
   const expired = useFromNow((now) => Date.parse(expiresAt) <= now);
   const renew = useRenewInvite();
@@ -99,7 +102,8 @@ function InviteRow({ invite: { id, email, expiresAt } }: { invite: Invite }): Re
   return (
     <ListRow
       title={email}
-      detail={expired ? 'Expired' : `Valid until ${dateTime(expiresAt)}`}
+      tone={mailFailed && !expired ? 'late' : undefined}
+      detail={expired ? 'Expired' : mailFailed ? MAIL_FAILED : `Valid until ${dateTime(expiresAt)}`}
       trailing={
         <Row gap="none">
           <IconButton

@@ -9,7 +9,8 @@ test('hours that another device saved first are shown before they can be replace
     [0, 1, 2, 3, 4, 5, 6].map((weekday) => ({ open: '10:00', close, weekday }));
   let store = aStore({ hours: everyDay('20:00') });
   server.on(routes.auth.me, () => ({ ...aMe(), store }));
-  server.on(routes.stores.update, () => {
+  server.on(routes.stores.update, ({ body: { hours } }) => {
+    if (store.version === 2) return aStore({ hours, version: 3 });
     store = aStore({ hours: everyDay('22:00'), version: 2 });
     throw alreadyUpdated(store);
   });
@@ -23,6 +24,23 @@ test('hours that another device saved first are shown before they can be replace
     { hours: everyDay('20:00') },
     { hours: everyDay('22:00') },
   ]);
+});
+
+test('a holiday counts its bookings, and its save names the note that it replaces', async () => {
+  const dates = { startDate: '2099-03-10', endDate: '2099-03-11' };
+  server.on(routes.holidays.list, () => page([{ ...dates, id: 'h', version: 1, note: 'Spring' }]));
+  server.on(routes.stores.bookedDays, () => ({
+    days: ['10', '11', '12'].map((day) => ({ date: `2099-03-${day}`, bookings: 2 })),
+  }));
+  await renderApp('/settings/holidays');
+  await screen.findByText('Spring · 4 bookings');
+  await tap(/Spring/);
+  await fireEvent.changeText(screen.getByLabelText('Note (optional)'), 'Repairs');
+  await tap('Save');
+  expect(server.sentTo(routes.holidays.update)[0].body).toEqual({
+    note: 'Repairs',
+    expected: { note: 'Spring' },
+  });
 });
 
 test("an announcement's save names the text that it replaces", async () => {

@@ -1,50 +1,82 @@
-import { PAUSE_MINUTES } from '@roq/domain';
+import { PAUSE_MINUTES, type Pausable } from '@roq/domain';
 import Pause from 'lucide-react-native/icons/pause';
 import { useState, type ReactElement } from 'react';
-import { useIsOwner, useStore } from '@/api/store';
+import { useStore } from '@/api/store';
 import { useSetPause } from '@/api/storeActions';
-import { useFromNow, useStoreTime } from '@/api/time';
-import { Banner, Button, Icon, Row, Sheet, Tappable, Text } from '@/components/ui';
+import { useStoreTime } from '@/api/time';
+import { Banner, Button, Choice, Icon, Row, Sheet, Tappable, Text } from '@/components/ui';
 import { useLargeText } from '@/theme';
+import { PAUSABLE_LABELS, pausableWords, usePause } from './pause';
 
-/** When the pause ends, or null while there is none. */
-function usePausedUntil(): string | null {
+/** With `of`, it shows only while that is paused. */
+export function PausedBanner({ of }: { of?: Pausable }): ReactElement | null {
   const { pausedUntil } = useStore();
-  return useFromNow((now) => (pausedUntil && Date.parse(pausedUntil) > now ? pausedUntil : null));
-}
-
-export function PausedBanner(): ReactElement | null {
-  const until = usePausedUntil();
-  const isOwner = useIsOwner();
+  const { paused } = usePause();
   const { time } = useStoreTime();
   const setPause = useSetPause();
-  if (!until) return null;
-  const resume = {
-    label: 'Resume',
-    disabled: setPause.disabled,
-    onPress: () => setPause.run(null),
-  };
+  if (!pausedUntil || !(of ? paused.includes(of) : paused.length > 0)) return null;
   return (
     <Banner
       icon={Pause}
       tone="accent"
-      title={`Orders paused until ${time(until)}`}
-      detail="Staff can still enter orders."
-      action={isOwner ? resume : undefined}
+      title={`${pausableWords(paused)} paused until ${time(pausedUntil)}`}
+      detail="Staff can still enter them."
+      action={{ label: 'Resume', disabled: setPause.disabled, onPress: () => setPause.run(null) }}
     />
   );
 }
 
-/** Lets the owner stop customers' orders while the kitchen catches up. */
+function PauseSheet({ first, onClose }: { first: Pausable[]; onClose: () => void }): ReactElement {
+  const { offered } = usePause();
+  const [chosen, setChosen] = useState(first);
+  const covers = offered.filter((what) => chosen.includes(what));
+  const setPause = useSetPause();
+  const flip = (what: Pausable): void =>
+    setChosen(covers.includes(what) ? covers.filter((each) => each !== what) : [...covers, what]);
+  return (
+    <Sheet title="Pause" onClose={onClose}>
+      <Text tone="quiet">
+        {covers.length === 0
+          ? 'Choose what to pause.'
+          : `${pausableWords(covers)} from customers stop for this long, and then resume by themselves.`}
+      </Text>
+      {offered.length > 1 && (
+        <Row wrap>
+          {offered.map((what) => (
+            <Choice
+              key={what}
+              label={PAUSABLE_LABELS[what]}
+              selected={covers.includes(what)}
+              onPress={() => flip(what)}
+            />
+          ))}
+        </Row>
+      )}
+      {PAUSE_MINUTES.map((minutes) => (
+        <Button
+          key={minutes}
+          large
+          variant="outline"
+          label={`${minutes} minutes`}
+          disabled={setPause.disabled || covers.length === 0}
+          onPress={async () => (await setPause.run({ minutes, covers })) && onClose()}
+        />
+      ))}
+    </Sheet>
+  );
+}
+
+/** Lets any member hold customers off for a while. The `compact` one starts with orders alone. */
 export function PauseControl({ compact }: { compact?: boolean }): ReactElement | null {
   const [open, setOpen] = useState(false);
-  const until = usePausedUntil();
-  const isOwner = useIsOwner();
-  const setPause = useSetPause();
+  const { offered, paused } = usePause();
+  const { disabled } = useSetPause();
   const largeText = useLargeText();
-  if (!isOwner) return null;
-  const label = until ? 'Change the pause' : 'Pause orders';
-  const opener = { disabled: setPause.disabled, onPress: () => setOpen(true) };
+  if (offered.length === 0) return null;
+  const suggested = compact ? offered.slice(0, 1) : offered;
+  const what = suggested.length > 1 ? 'services' : pausableWords(suggested).toLowerCase();
+  const label = paused.length > 0 ? 'Change the pause' : `Pause ${what}`;
+  const opener = { disabled, onPress: () => setOpen(true) };
   return (
     <>
       {compact ? (
@@ -57,21 +89,9 @@ export function PauseControl({ compact }: { compact?: boolean }): ReactElement |
       ) : (
         <Button variant="outline" icon={Pause} label={label} {...opener} />
       )}
-      <Sheet open={open} title="Pause orders" onClose={() => setOpen(false)}>
-        <Text tone="quiet">
-          Customers cannot order for this long. Ordering then resumes by itself.
-        </Text>
-        {PAUSE_MINUTES.map((minutes) => (
-          <Button
-            key={minutes}
-            large
-            variant="outline"
-            label={`${minutes} minutes`}
-            disabled={setPause.disabled}
-            onPress={async () => (await setPause.run(minutes)) && setOpen(false)}
-          />
-        ))}
-      </Sheet>
+      {open && (
+        <PauseSheet first={paused.length > 0 ? paused : suggested} onClose={() => setOpen(false)} />
+      )}
     </>
   );
 }

@@ -1,4 +1,3 @@
-import { matchesSearch } from '@roq/domain';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
@@ -13,12 +12,7 @@ import {
   Text,
 } from '@/components/ui';
 import { makeStyles, radius, size, space } from '@/theme';
-
-export interface Option {
-  value: string;
-  title: string;
-  detail?: string;
-}
+import { searchOptions, type Option } from './optionSearch';
 
 export interface PickOneProps {
   value: string;
@@ -44,9 +38,7 @@ function Matches({
 }: ListProps & PickOneProps): ReactElement {
   const [options] = useState(listOptions);
   const [query, setQuery] = useState('');
-  const matches = options
-    .filter((option) => matchesSearch(query, option.value, option.title, option.detail ?? ''))
-    .sort((a, b) => Number(b.value === value) - Number(a.value === value));
+  const matches = searchOptions(options, query, value);
   return (
     <>
       <SearchField autoFocus label={searchLabel} value={query} onChangeText={setQuery} />

@@ -1,18 +1,26 @@
 import { CURRENCIES, formatMoney } from '@roq/domain';
-import { getAllCountries, getAllTimezones } from 'countries-and-timezones';
+import { getAllCountries, getAllTimezones, type Timezone } from 'countries-and-timezones';
 import countryToCurrency from 'country-to-currency';
 import type { ReactElement } from 'react';
-import { PickOneField, type Option, type PickOneProps } from './PickOneField';
+import { aliasesOf, type Option } from './optionSearch';
+import { PickOneField, type PickOneProps } from './PickOneField';
 
-function timeZones(): Option[] {
+/** A country's main zones come before its old names, and before those of single counties. */
+function obscurityOf({ name, aliasOf }: Timezone): number {
+  return name.split('/').length + (aliasOf ? 1 : 0);
+}
+
+export function timeZones(): Option[] {
   const countries = getAllCountries();
   // Many capitals, such as Oslo, are only aliases of another country's zone, but people look for them.
   return Object.values(getAllTimezones({ deprecated: true }))
     .filter((zone) => zone.name === 'UTC' || (zone.countries[0] && zone.name.includes('/')))
+    .sort((a, b) => obscurityOf(a) - obscurityOf(b))
     .map((zone) => ({
       value: zone.name,
       title: zone.name.replaceAll('_', ' '),
       detail: zone.countries.map((id) => countries[id].name).join(', '),
+      aliases: zone.countries.map((id) => aliasesOf(countries[id])).join(' '),
     }));
 }
 

@@ -8,6 +8,7 @@ export const STRIP_TOPICS = [
   'offline',
   'cancellations',
   'alarm',
+  'failedList',
   'ready',
   'sound',
   'build',
