@@ -35,6 +35,7 @@ const SERVER_ORDER = [
   'media',
   'announcements',
   'menu',
+  'menu-import',
   'sittings',
   'bills',
   'orders',

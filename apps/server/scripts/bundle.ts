@@ -8,7 +8,8 @@ import manifest from '../../../package.json';
 rmSync('dist', { recursive: true, force: true });
 
 const { metafile } = await build({
-  entryPoints: ['src/cli/roq.ts'],
+  entryPoints: ['src/cli/roq.ts', 'src/menu-import/workbook-reader.js'],
+  entryNames: '[name]',
   outdir: 'dist',
   bundle: true,
   // The supervisor then loads none of the server.

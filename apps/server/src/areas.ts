@@ -8,6 +8,7 @@ import { wholeList } from './db/paging';
 import { historyRoutes } from './history/routes';
 import type { Endpoints } from './http/endpoints';
 import { mediaRoutes } from './media/routes';
+import { menuImportRoutes } from './menu-import/routes';
 import { menuRoutes } from './menu/routes';
 import { orderRoutes } from './orders/routes';
 import { queueRoutes } from './queue/routes';
@@ -23,6 +24,7 @@ const AREAS: ((api: Endpoints, services: Services) => void)[] = [
   storeRoutes,
   staffRoutes,
   menuRoutes,
+  menuImportRoutes,
   mediaRoutes,
   orderRoutes,
   tableRoutes,

@@ -72,6 +72,7 @@ export class Endpoints {
       method: route.method,
       url: route.path,
       schema: schemaOf(route),
+      bodyLimit: route.bodyBytes,
       onRequest: async (request, reply) => {
         this.callerOf.set(request, await this.identify(route, request));
         await this.limits.countAttempt(route, reply);

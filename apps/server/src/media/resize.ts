@@ -1,31 +1,14 @@
 import { LIMITS, Refusal } from '@roq/domain';
 
 const THUMBNAIL_EDGE = 192;
-const MOST_WAITING_BYTES = 8 * LIMITS.photoBytes;
 const SIGNATURES = ['ffd8ff', '89504e470d0a1a0a'];
 
 function notAPhoto(): Refusal {
   return new Refusal('unsupported_media', 'That file is not a readable JPEG or PNG photo.');
 }
 
-// One at a time: a photo at the limit takes over 100 MB to decode.
-let previous: Promise<unknown> = Promise.resolve();
-let waitingBytes = 0;
-
 /** Upright JPEGs with no metadata, never enlarged. */
-export function preparePhoto(upload: Buffer): Promise<{ photo: Buffer; thumbnail: Buffer }> {
-  if (waitingBytes + upload.length > MOST_WAITING_BYTES) {
-    throw new Refusal('rate_limited', 'Too many photos are being prepared. Try again shortly.');
-  }
-  waitingBytes += upload.length;
-  const prepared = previous
-    .then(() => resize(upload))
-    .finally(() => (waitingBytes -= upload.length));
-  previous = prepared.catch(() => undefined);
-  return prepared;
-}
-
-async function resize(upload: Buffer): Promise<{ photo: Buffer; thumbnail: Buffer }> {
+export async function preparePhoto(upload: Buffer): Promise<{ photo: Buffer; thumbnail: Buffer }> {
   // Checked first, so that no other decoder ever sees an upload.
   const start = upload.toString('hex', 0, 8);
   if (!SIGNATURES.some((signature) => start.startsWith(signature))) throw notAPhoto();

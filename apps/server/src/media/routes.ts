@@ -1,26 +1,16 @@
-import { notFound, Refusal, routes } from '@roq/domain';
-import type { FastifyError, FastifyRequest } from 'fastify';
+import { LIMITS, notFound, routes } from '@roq/domain';
 import type { Endpoints } from '../http/endpoints';
 import { digest } from '../secrets';
 import type { Services } from '../services';
 import { storePhoto } from './photos';
 import { preparePhoto } from './resize';
-
-async function uploadedBytes(request: FastifyRequest): Promise<Buffer> {
-  try {
-    const part = await request.file();
-    if (part?.fieldname === 'file') return await part.toBuffer();
-  } catch (error) {
-    if ((error as FastifyError).statusCode === 413) throw error;
-  }
-  throw new Refusal('invalid_request', 'Send the photo as the multipart field "file".');
-}
+import { openInTurn, uploadedBytes } from './uploads';
 
 export function mediaRoutes(api: Endpoints, { database, health }: Services): void {
   api.on(routes.media.upload, async ({ request, caller, attempt }) => {
-    const upload = await uploadedBytes(request);
+    const upload = await uploadedBytes(request, 'photo', LIMITS.photoBytes);
     await health.requireRoomForUploads();
-    const images = await preparePhoto(upload);
+    const images = await openInTurn(upload, () => preparePhoto(upload));
     const ofThisFile = attempt && { ...attempt, bodyHash: digest(upload) };
     return api.writeOnce(caller.store.id, ofThisFile, (writer) => storePhoto(writer, images));
   });

@@ -23,7 +23,7 @@ import { UsedUpGroups } from './used-up';
 type NewGroup = z.infer<typeof newOptionGroupSchema>;
 
 /** A choice keeps its id, so that carts stay valid. Any id that is not the group's own is new. */
-export function identified(choices: NewGroup['choices'], existing: OptionChoice[]): OptionChoice[] {
+function identified(choices: NewGroup['choices'], existing: OptionChoice[]): OptionChoice[] {
   const unclaimed = new Map(existing.map((choice) => [choice.id, choice]));
   return choices.map(({ id = '', name, priceCents, onSale, isDefault }) => {
     const before = unclaimed.get(id);

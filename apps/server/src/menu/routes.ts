@@ -26,22 +26,15 @@ import {
   deleteOptionGroup,
   setChoiceOnSale,
 } from './option-groups';
+import { wholeMenu } from './whole-menu';
 
 async function publicMenu(reader: StoreReader): Promise<PublicMenu> {
-  const [categories, dishes, optionGroups] = await Promise.all([
-    reader.all('category'),
-    reader.all('menuItem'),
-    reader.all('optionGroup'),
-  ]);
-  const items = dishes
-    .filter(isPublic)
-    .sort(bySort)
-    .map((dish) => narrow(publicMenuItemSchema, dish));
+  const { categories, dishes, groups } = await wholeMenu(reader);
   return {
     currency: reader.store.currency,
-    categories: categories.sort(bySort),
-    items,
-    optionGroups,
+    categories,
+    items: dishes.filter(isPublic).map((dish) => narrow(publicMenuItemSchema, dish)),
+    optionGroups: groups,
   };
 }
 

@@ -1,6 +1,7 @@
 // Who may call each route, stated apart from the routes' own table so that a slip there shows.
 import { formatCode } from '@roq/domain';
 import type { Furnished } from './furnish';
+import { menuForm } from './menus';
 import { smallPhoto } from './photos';
 import type { RawRequest } from './raw';
 import { line } from './shop';
@@ -88,6 +89,12 @@ export function routeRules(shop: Furnished): Record<string, [Rule, RawRequest?]>
     'PATCH /menu-items/{id}': ['staff', at(dish, { stock: 50 })],
     'DELETE /menu-items/{id}': ['owner', at(dish)],
     'POST /menu-items/{id}/duplicate': ['owner', at(dish)],
+    'GET /menu-items.csv': ['owner'],
+    'POST /menu-imports/preview': ['owner', body(menuForm('Dish,Price\nCongee,5'))],
+    'POST /menu-imports': [
+      'owner',
+      body({ dishes: [{ ...name, category: 'Sides', priceCents: 1 }] }),
+    ],
     'GET /option-groups': ['staff'],
     'POST /option-groups': [
       'owner',

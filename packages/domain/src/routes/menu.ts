@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { LIMITS } from '../limits';
 import { byId, id, listOf } from '../schemas/common';
 import {
   categoryChangeSchema,
@@ -12,6 +13,12 @@ import {
   optionGroupSchema,
   sequenceSchema,
 } from '../schemas/menu';
+import {
+  importOutcomeSchema,
+  menuImportSchema,
+  menuPreviewSchema,
+  previewQuerySchema,
+} from '../schemas/menu-import';
 import { resource } from './resource';
 import { CREATES, type Route } from './route';
 
@@ -76,6 +83,14 @@ export const menuItems = {
     params: byId,
     response: menuItemSchema,
   },
+  csv: {
+    method: 'GET',
+    path: '/menu-items.csv',
+    access: 'owner',
+    summary: 'The menu as a spreadsheet, in a form that the import reads',
+    produces: 'text/csv',
+    response: z.string(),
+  },
   duplicate: {
     ...CREATES,
     path: '/menu-items/:id/duplicate',
@@ -103,5 +118,26 @@ export const optionGroups = {
     params: byId.extend({ choiceId: id }),
     body: z.object({ onSale: z.boolean() }),
     response: optionGroupSchema,
+  },
+} as const satisfies Record<string, Route>;
+
+export const menuImports = {
+  preview: {
+    method: 'POST',
+    path: '/menu-imports/preview',
+    access: 'owner',
+    summary: 'Read a CSV, tab-separated or .xlsx menu, and change nothing',
+    upload: true,
+    query: previewQuerySchema,
+    response: menuPreviewSchema,
+  },
+  create: {
+    ...CREATES,
+    path: '/menu-imports',
+    access: 'owner',
+    summary: 'Add and update dishes, matched by category and name: all or nothing',
+    body: menuImportSchema,
+    bodyBytes: LIMITS.menuFileBytes,
+    response: importOutcomeSchema,
   },
 } as const satisfies Record<string, Route>;

@@ -15,6 +15,8 @@ export interface Route {
   body?: z.ZodObject;
   /** The body is a multipart form with the field `file`. */
   upload?: true;
+  /** In place of the usual limit on a JSON body. */
+  bodyBytes?: number;
   response: z.ZodType;
   /** The answer's media type, when it is not JSON. */
   produces?: string;
