@@ -1,6 +1,6 @@
 import { routes, type InputOf, type ResponseOf, type Route, type Routes } from '@roq/domain';
 import axios, { isAxiosError, isCancel, type AxiosInstance } from 'axios';
-import { explainFailure } from './errors';
+import { readFailure } from './errors';
 
 const TIMEOUT = 10_000;
 const TRANSFER_TIMEOUT = 60_000;
@@ -72,6 +72,6 @@ async function send(http: AxiosInstance, route: Route, request: AnyRequest): Pro
     return response.data;
   } catch (error) {
     const failed: boolean = !isCancel(error);
-    throw failed && isAxiosError(error) ? explainFailure(error) : error;
+    throw failed && isAxiosError(error) ? readFailure(error) : error;
   }
 }

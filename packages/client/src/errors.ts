@@ -13,7 +13,7 @@ export class ApiError extends Error {
   }
 }
 
-export function explainFailure({ response }: AxiosError): ApiError {
+export function readFailure({ response }: AxiosError): ApiError {
   const body = errorBodySchema.safeParse(response?.data);
   if (response && body.success) {
     return new ApiError(response.status, body.data.code, body.data.message, body.data.details);

@@ -1,4 +1,4 @@
-import { explainFailure } from '@roq/client';
+import { readFailure } from '@roq/client';
 import { routes } from '@roq/domain';
 import { isCancel, type AxiosError, type InternalAxiosRequestConfig } from 'axios';
 import { toast } from '@/lib/toast';
@@ -31,7 +31,7 @@ function timeRequest(config: InternalAxiosRequestConfig): InternalAxiosRequestCo
 }
 
 function actOnFailure(error: AxiosError): void {
-  const { code } = explainFailure(error);
+  const { code } = readFailure(error);
   if (code === 'unreachable' || code === 'database_unavailable') recheckIfOnline();
   // A late refusal of an earlier session's token must not end the current one.
   if (error.config?.headers.Authorization !== `Bearer ${useSession.getState().token}`) return;
