@@ -27,6 +27,19 @@ test('case, spaces and a last slash make no difference', () => {
   });
 });
 
+test('BACKUP_DIR moves the backups, and turns the daily one on for PostgreSQL', () => {
+  const DATABASE_URL = 'postgres://roq@localhost/roq';
+  expect(readSettings({ DATA_DIR: '/data' })).toMatchObject({
+    backupDir: '/data/backups',
+    dailyBackups: true,
+  });
+  expect(readSettings({ DATABASE_URL }).dailyBackups).toBe(false);
+  expect(readSettings({ DATABASE_URL, BACKUP_DIR: '/mnt/usb' })).toMatchObject({
+    backupDir: '/mnt/usb',
+    dailyBackups: true,
+  });
+});
+
 test.each([
   ['PORT', '70000'],
   ['PORT', '80a'],

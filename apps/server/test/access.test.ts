@@ -213,7 +213,7 @@ describe('sockets', () => {
 
 describe('row-level security', () => {
   const ACCOUNT_TABLES =
-    'customers devices passkey_challenges passkeys schema_migrations sessions sign_in_codes users';
+    'capped_acts customers devices passkey_challenges passkeys schema_migrations sessions sign_in_codes users';
 
   test('is forced on every table but those of accounts, for a role that it binds', async () => {
     const open = await query(

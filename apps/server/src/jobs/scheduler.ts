@@ -13,6 +13,7 @@ import { prune } from './prune';
 import { ownerWarner } from './warn-owners';
 
 const TICK = 2_000;
+const STEPS_WORTH_LOGGING = 50;
 
 // Each finds what is due in the database and checks again under the store's lock, so a restart
 // loses nothing, and several servers can run them at once.
@@ -78,18 +79,21 @@ export class Scheduler {
       const now = this.services.clock.now();
       if (Math.abs(now - (this.lastRuns.get(job) ?? -Infinity)) < every) continue;
       this.lastRuns.set(job, now);
-      await this.logFailure(job.name, this.step(job(this.services)));
+      await this.logFailure(job.name, this.step(job.name, job(this.services)));
     }
   }
 
-  private async step(steps: Steps): Promise<void> {
+  private async step(name: string, steps: Steps): Promise<void> {
+    let taken = 0;
     while (!this.stopped && !(await steps.next()).done) {
+      taken++;
       // `runDue` has nobody to make way for.
       if (!this.timer) continue;
       await letOthersIn();
       await this.storage.settle();
       await letOthersIn();
     }
+    if (taken >= STEPS_WORTH_LOGGING) this.services.log.info(`${name} ended after ${taken} steps.`);
   }
 
   private logFailure(name: string, work: Promise<void>): Promise<void> {

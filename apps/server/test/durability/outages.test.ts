@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { readAllPages } from '@roq/client';
@@ -35,7 +35,12 @@ test.skipIf(onPostgres)(
   'a failing disk is reported, and loses nothing',
   async ({ run, database }) => {
     const DISK_FAULT = join(database.env.DATA_DIR!, 'fault');
+    // A cold start on a full disk is tried again, like any later one.
+    mkdirSync(database.env.DATA_DIR!, { recursive: true });
+    writeFileSync(DISK_FAULT, 'no-writes');
     const server = run([], { DISK_FAULT, NODE_OPTIONS: `--require "${FAULTY_DISK}"` });
+    await server.printed(/Starting it again/);
+    rmSync(DISK_FAULT);
     const shop = await shopOn(server);
     const before = await visit(shop, 100);
 

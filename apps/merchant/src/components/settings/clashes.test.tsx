@@ -1,4 +1,4 @@
-import { alreadyUpdated, routes } from '@roq/domain';
+import { alreadyUpdated, Refusal, routes } from '@roq/domain';
 import { page, server } from '@test/fakeServer';
 import { aMe, aStore } from '@test/records';
 import { pass, renderApp, tap } from '@test/renderApp';
@@ -61,4 +61,38 @@ test("an announcement's save names the text that it replaces", async () => {
     body: 'Stew',
     expected: { body: 'Soup' },
   });
+});
+
+test('a lost answer and a touched text make one announcement, with the later text', async () => {
+  let first;
+  server.on(routes.announcements.create, ({ body }) => {
+    if (first) throw new Refusal('idempotency_mismatch', 'Used before.', { first });
+    first = { ...body, id: 'news', version: 1, sentAt: null };
+    throw new Error('The answer is lost');
+  });
+  server.on(routes.announcements.update, ({ body }) => ({ ...first, ...body, version: 2 }));
+  await renderApp('/announcements/new');
+  for (const title of ['Soup', 'Soup today']) {
+    await fireEvent.changeText(screen.getByLabelText('Title'), title);
+    await tap('Save');
+    await pass(1000);
+  }
+  const keys = server
+    .sentTo(routes.announcements.create)
+    .map((sent) => sent.headers['Idempotency-Key']);
+  expect(keys).toEqual([expect.any(String), keys[0]]);
+  expect(server.sentTo(routes.announcements.update).map(({ body }) => body)).toEqual([
+    { title: 'Soup today', expected: { title: 'Soup' } },
+  ]);
+});
+
+test('"Same hours every day", turned on and off again, gives each day its own hours back', async () => {
+  const hours = [{ weekday: 5, open: '18:00', close: '02:00' }];
+  server.on(routes.auth.me, () => ({ ...aMe(), store: aStore({ hours }) }));
+  await renderApp('/settings/hours');
+  await tap('Same hours every day', 'switch');
+  await pass(1000);
+  await tap('Same hours every day', 'switch');
+  expect(screen.getByRole('switch', { name: 'Friday' })).toBeChecked();
+  expect(screen.getByRole('switch', { name: 'Monday' })).not.toBeChecked();
 });
