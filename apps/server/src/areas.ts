@@ -13,6 +13,7 @@ import type { Endpoints } from './http/endpoints';
 import { intakeRoutes } from './intake/routes';
 import { kitchenRoutes } from './kitchen/routes';
 import { mediaRoutes } from './media/routes';
+import { menuImportRoutes } from './menu-import/routes';
 import { menuRoutes } from './menu/routes';
 import { orderRoutes } from './orders/routes';
 import { queueRoutes } from './queue/routes';
@@ -28,6 +29,7 @@ const AREAS: ((api: Endpoints, services: Services) => void)[] = [
   storeRoutes,
   staffRoutes,
   menuRoutes,
+  menuImportRoutes,
   mediaRoutes,
   orderRoutes,
   intakeRoutes,

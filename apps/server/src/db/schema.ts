@@ -56,6 +56,7 @@ export type TableOf<Type extends RowType> = (typeof RECORD_TABLES)[Type];
 export type PrivateColumns = Record<RowType, unknown> & {
   /** Kept as they stood when it closed. An open bill's lines are read from its orders. */
   bill: { lines: BillLine[] | null };
+  menuItem: { restingSince: string | null; countedForReturn: boolean };
 };
 
 export type Tables = {

@@ -2,6 +2,7 @@ import {
   maxPriceCents,
   nameKey,
   narrow,
+  PAUSABLE,
   Refusal,
   requireAmountWithin,
   SOCKET_CLOSE,
@@ -16,6 +17,7 @@ import { newId } from '../db/ids';
 import { withoutUndefined } from '../db/sql';
 import type { StoreWriter } from '../db/store-writer';
 import type { Transaction } from '../db/transaction';
+import { withdrawUnsent } from '../outbox/withdraw';
 import { newCode } from '../secrets';
 import type { Services } from '../services';
 import { addMember, membersOf, noteFormerStore } from '../staff/members';
@@ -40,6 +42,7 @@ export async function createStore(
     prepMinutes: 15,
     queueCode: newCode(),
     pausedUntil: null,
+    pauseCovers: [...PAUSABLE],
     createdAt: at,
     version: 1,
   };
@@ -82,6 +85,7 @@ export async function deleteStore(
   transaction.write(
     db.updateTable('stores').set({ name: '', deletedAt: at }).where('id', '=', store.id),
   );
+  withdrawUnsent(writer);
   for (const table of ['members', 'invites', 'displays'] as const) {
     transaction.write(db.deleteFrom(table).where('storeId', '=', store.id));
   }

@@ -59,7 +59,7 @@ export async function furnish(world: World, opened?: Shop) {
   };
   // So that no mail is still on its way when a test reads the database.
   await world.runJobs();
-  return furnished;
+  return { ...furnished, bill: await api.orders.bill({ params: furnished.round }) };
 }
 
 export type Furnished = Awaited<ReturnType<typeof furnish>>;

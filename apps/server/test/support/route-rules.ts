@@ -1,6 +1,7 @@
 // Who may call each route, stated apart from the routes' own table so that a slip there shows.
 import { formatCode } from '@roq/domain';
 import type { Furnished } from './furnish';
+import { menuForm } from './menus';
 import { smallPhoto } from './photos';
 import type { RawRequest } from './raw';
 import { line } from './shop';
@@ -13,6 +14,9 @@ export type Rule =
 export function routeRules(shop: Furnished): Record<string, [Rule, RawRequest?]> {
   const { store, category, group, table, round, ticket, reservation, invite, holiday } = shop;
   const dish = shop.dishes.noodles;
+  const { bill } = shop;
+  const sitting = { id: bill.sittingId! };
+  const portion = { orderId: round.id, lineNo: 1, qty: 1 };
   const at = ({ id }: { id: string }, body?: object) => ({ params: { id }, body });
   const body = (fields: object) => ({ body: fields });
   const name = { name: 'Terrace' };
@@ -53,8 +57,8 @@ export function routeRules(shop: Furnished): Record<string, [Rule, RawRequest?]>
       { ...at(store), query: { timeZone: 'Asia/Tokyo' } },
     ],
     'GET /stores/{id}/booked-days': ['owner', at(store)],
-    'PUT /stores/{id}/pause': ['owner', at(store, { minutes: 15 })],
-    'DELETE /stores/{id}/pause': ['owner', at(store)],
+    'PUT /stores/{id}/pause': ['staff', at(store, { minutes: 15 })],
+    'DELETE /stores/{id}/pause': ['staff', at(store)],
     'POST /stores/{id}/rotate-queue-code': ['owner', at(store)],
     'GET /holidays': ['staff'],
     'POST /holidays': ['owner', body({ startDate: '2027-06-01', endDate: '2027-06-01' })],
@@ -88,6 +92,12 @@ export function routeRules(shop: Furnished): Record<string, [Rule, RawRequest?]>
     'PATCH /menu-items/{id}': ['staff', at(dish, { stock: 50 })],
     'DELETE /menu-items/{id}': ['owner', at(dish)],
     'POST /menu-items/{id}/duplicate': ['owner', at(dish)],
+    'GET /menu-items.csv': ['owner'],
+    'POST /menu-imports/preview': ['owner', body(menuForm('Dish,Price\nCongee,5'))],
+    'POST /menu-imports': [
+      'owner',
+      body({ dishes: [{ ...name, category: 'Sides', priceCents: 1 }] }),
+    ],
     'GET /option-groups': ['staff'],
     'POST /option-groups': [
       'owner',
@@ -96,7 +106,7 @@ export function routeRules(shop: Furnished): Record<string, [Rule, RawRequest?]>
     'PATCH /option-groups/{id}': ['owner', at(group, name)],
     'DELETE /option-groups/{id}': ['owner', at(group)],
     'PATCH /option-groups/{id}/choices/{choiceId}': [
-      'owner',
+      'staff',
       { params: { id: group.id, choiceId: group.choices[0].id }, body: { onSale: false } },
     ],
     'POST /media': ['owner', body(smallPhoto)],
@@ -117,6 +127,34 @@ export function routeRules(shop: Furnished): Record<string, [Rule, RawRequest?]>
     ],
     'POST /orders/{id}/checkout': ['staff', at(round, { expectedState: 'ready' })],
     'POST /orders/{id}/remove-line': ['staff', at(round, { lineNo: 2, reason: 'Spilled' })],
+    'PATCH /orders/{id}': ['staff', at(round, { phone: '555 0100' })],
+    'POST /orders/{id}/add-lines': ['staff', at(round, { lines: [line(dish)] })],
+    'PATCH /orders/{id}/lines/{lineNo}': [
+      'staff',
+      { params: { id: round.id, lineNo: 1 }, body: { note: 'Mild' } },
+    ],
+    'POST /orders/{id}/mark-lines': ['staff', at(round, { lineNos: [1], state: 'held' })],
+    'POST /orders/{id}/seen': ['staff', at(round, { changeIds: [round.id] })],
+    'POST /orders/{id}/move': ['staff', at(round, { toTableId: shop.freeTable.id })],
+    'POST /orders/{id}/new-party': ['staff', at(round)],
+    'POST /orders/{id}/undo': ['staff', at(round, { expectedState: 'accepted' })],
+    'GET /orders/{id}/bill': ['staff', at(round)],
+    'GET /bills': ['staff'],
+    'GET /bills/{id}': ['staff', at(bill)],
+    'POST /bills/{id}/discount': ['staff', at(bill, { percent: 10, reason: 'Regular' })],
+    'POST /bills/{id}/comp': ['staff', at(bill, { ...portion, reason: 'Came cold' })],
+    'POST /bills/{id}/split': ['staff', at(bill, { lines: [portion] })],
+    'POST /bills/{id}/merge': ['staff', at(bill, { intoBillId: bill.id })],
+    'POST /bills/{id}/checkout': ['staff', at(bill, { expectedTotalCents: 1 })],
+    'POST /bills/{id}/reopen': ['staff', at(bill, { reason: 'Wrong table' })],
+    'GET /sittings': ['staff'],
+    'GET /sittings/{id}': ['staff', at(sitting)],
+    'POST /sittings': ['staff', body({ tableIds: [table.id] })],
+    'PATCH /sittings/{id}': ['staff', at(sitting, { guests: 3 })],
+    'POST /sittings/{id}/move': ['staff', at(sitting, { tableIds: [table.id] })],
+    'POST /sittings/{id}/merge': ['staff', at(sitting, { intoSittingId: sitting.id })],
+    'POST /sittings/{id}/leave': ['staff', at(sitting, {})],
+    'POST /sittings/{id}/undo': ['staff', at(sitting, {})],
     'GET /tables': ['staff'],
     'POST /tables': ['owner', body(name)],
     'POST /tables/range': ['owner', body({ from: 3, to: 4 })],
@@ -175,6 +213,7 @@ export function routeRules(shop: Furnished): Record<string, [Rule, RawRequest?]>
     ],
     'GET /customer/pushes': ['customer'],
     'GET /customer/orders/{id}': ['own record', at(round)],
+    'GET /customer/orders/{id}/bill': ['own record', at(round)],
     'POST /customer/orders/{id}/cancel': ['own record', at(round)],
     'GET /customer/queue-tickets/{id}': ['own record', at(ticket)],
     'POST /customer/queue-tickets/{id}/cancel': ['own record', at(ticket)],

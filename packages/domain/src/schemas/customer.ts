@@ -20,6 +20,7 @@ export const publicStoreSchema = storeSchema
     charges: true,
     prepMinutes: true,
     pausedUntil: true,
+    pauseCovers: true,
     version: true,
   })
   .meta({ id: 'PublicStore' });
