@@ -77,11 +77,11 @@ ALTER TABLE dining_tables ADD seats int, ADD "sittingId" uuid;
 
 -- Who was one party. A queue party's sitting takes its ticket's id, and any other its table's.
 
-CREATE TEMPORARY TABLE placed ON COMMIT DROP AS
+CREATE TEMPORARY TABLE placed AS
 SELECT orders.id, day, coalesce("ticketId", CASE WHEN "archivedAt" IS NULL THEN "tableId" END) AS sitting
 FROM orders JOIN order_days USING (id);
 
-CREATE TEMPORARY TABLE parties ON COMMIT DROP AS
+CREATE TEMPORARY TABLE parties AS
 SELECT
   sitting AS id,
   "storeId",
@@ -131,7 +131,7 @@ ALTER TABLE queue_tickets ALTER "serviceDate" SET NOT NULL;
 
 -- A party's open rounds share a bill. Every other order has one of its own, with the order's id.
 
-CREATE TEMPORARY TABLE billed ON COMMIT DROP AS
+CREATE TEMPORARY TABLE billed AS
 SELECT
   placed.id, sitting,
   CASE WHEN running THEN sittings."serviceDate" ELSE day END AS day,
@@ -157,7 +157,7 @@ SELECT
   total, 0, 0, 0, 0, 0, total, '[]', 0,
   CASE WHEN "archivedAt" IS NOT NULL AND "writeOffReason" IS NULL AND tickets."spendCents" IS NOT NULL
     THEN total ELSE 0 END,
-  "writeOffReason", "createdAt", "archivedAt", CASE WHEN "archivedAt" IS NOT NULL THEN day END,
+  "writeOffReason", orders."createdAt", "archivedAt", CASE WHEN "archivedAt" IS NOT NULL THEN day END,
   CASE WHEN "archivedAt" IS NULL THEN '[]' ELSE json_build_array(
     jsonb_build_object('at', history->-1->'at', 'byMemberId', history->-1->'byMemberId', 'byEmail', email, 'cents', total)
     || CASE WHEN "writeOffReason" IS NULL THEN '{"kind":"paid","text":"Paid"}'
@@ -234,6 +234,8 @@ UPDATE orders SET
   )) END
 FROM billed WHERE billed.id = orders.id;
 ALTER TABLE orders ALTER "serviceDate" SET NOT NULL;
+
+DROP TABLE order_days, placed, parties, billed;
 
 CREATE INDEX orders_archived ON orders ("storeId", "serviceDate", "archivedAt", id)
   WHERE "archivedAt" IS NOT NULL;

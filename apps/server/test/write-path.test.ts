@@ -6,7 +6,7 @@ import { GroupCommit } from '../src/db/group-commit';
 import { RECORD_TABLES } from '../src/db/schema';
 import type { StoreWriter } from '../src/db/store-writer';
 import { serializerFor } from '../src/http/serializer';
-import { orderIntake } from '../src/orders/place';
+import { orderIntake } from '../src/intake/place';
 import { readSettings } from '../src/settings';
 import { asLogin } from '../src/storage/login';
 import { openEngine } from '../src/storage/open';

@@ -13,7 +13,7 @@ interface DatedOrder {
 }
 
 export async function listOrderDays(client: pg.ClientBase): Promise<void> {
-  await client.query('CREATE TEMPORARY TABLE order_days (id uuid, day date) ON COMMIT DROP');
+  await client.query('CREATE TEMPORARY TABLE order_days (id uuid, day date)');
   const stores = await client.query<{ id: string; timeZone: string; hours: string }>(
     'SELECT id, "timeZone", hours::text FROM stores',
   );
