@@ -1,8 +1,13 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 import { version } from './package.json';
 
-const { APP_ID, PASSKEY_DOMAIN, SENTRY_AUTH_TOKEN, SENTRY_ORG, SENTRY_PROJECT, SENTRY_URL } =
-  process.env;
+const { APP_ID, PASSKEY_DOMAIN, GOOGLE_SERVICES_FILE, IOS_PUSH } = process.env;
+const { SENTRY_AUTH_TOKEN, SENTRY_ORG, SENTRY_PROJECT, SENTRY_URL } = process.env;
+
+if (IOS_PUSH && IOS_PUSH !== 'on' && IOS_PUSH !== 'off') {
+  throw new Error(`IOS_PUSH must be on or off, not "${IOS_PUSH}".`);
+}
 
 const appId = APP_ID ?? 'org.example.orderingqueue';
 const AMBER = '#ffa826';
@@ -38,6 +43,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: appId,
+    googleServicesFile: GOOGLE_SERVICES_FILE || undefined,
     // The offline copy of orders holds customers' names and addresses.
     allowBackup: false,
     adaptiveIcon: {
@@ -82,11 +88,29 @@ const config: ExpoConfig = {
         sounds: ['./assets/sounds/alarm.wav', './assets/sounds/chime.wav'],
       },
     ],
-    // Android cannot allow plain HTTP by address range, so the sign-in screen draws that line.
-    ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
+    [
+      'expo-build-properties',
+      {
+        // Android cannot allow plain HTTP by address range, so the sign-in screen draws that line.
+        android: { usesCleartextTraffic: true },
+        // Built with Xcode 27, an app without scenes does not launch.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     ...sourceMapUpload,
   ],
   experiments: { typedRoutes: true, reactCompiler: true, baseUrl: '/app' },
 };
 
-export default config;
+/**
+ * expo-notifications always asks for push, which a free Apple account cannot sign. Mods run in the
+ * reverse of the order in which they are added, so this one comes after every plugin's.
+ */
+function withoutApplePush(app: ExpoConfig): ExpoConfig {
+  return withEntitlementsPlist(app, (entitlements) => {
+    delete entitlements.modResults['aps-environment'];
+    return entitlements;
+  });
+}
+
+export default IOS_PUSH === 'on' ? config : withoutApplePush(config);

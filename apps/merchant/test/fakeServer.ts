@@ -1,5 +1,5 @@
 // Stands in for the server at the transport, so the app's own client and socket code still run.
-// It knows no rules: the browser tests cover the app against the real one.
+// It knows no rules: the browser tests and `flows/` cover the app against the real one.
 import { ERROR_STATUS, Refusal, routes, type Route } from '@roq/domain';
 import axios, { AxiosError } from 'axios';
 import { aMe, aStatus } from './records';
@@ -55,7 +55,7 @@ export const server = {
     answers.clear();
     server.on(routes.system.health, () => ({ status: 'ok' }));
     server.on(routes.auth.me, () => aMe());
-    server.on(routes.devices.register, ({ body }) => body);
+    server.on(routes.devices.register, ({ body }) => ({ ...body, relay: false }));
     server.on(routes.stores.status, () => aStatus());
   },
 };

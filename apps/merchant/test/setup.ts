@@ -1,5 +1,11 @@
 // Stand-ins for the native modules, which do not exist under Node.
+import { readdirSync } from 'node:fs';
 import 'react-native-gesture-handler/jestSetup';
+import NativeFormData from 'react-native/Libraries/Network/FormData';
+import './native/linking';
+import { resetPhone } from './native/phone';
+
+Object.assign(globalThis, { FormData: NativeFormData });
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
@@ -12,11 +18,6 @@ jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
-jest.mock('react-native-passkeys', () => ({
-  isSupported: jest.fn(() => true),
-  create: jest.fn(),
-  get: jest.fn(),
-}));
 jest.mock('expo-crypto', () => ({
   getRandomValues: (bytes) => require('node:crypto').getRandomValues(bytes),
 }));
@@ -31,43 +32,25 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
-jest.mock('expo-audio', () => {
-  const player = {
-    play: jest.fn(),
-    pause: jest.fn(),
-    seekTo: jest.fn(async () => undefined),
-    remove: jest.fn(),
-    addListener: jest.fn(() => ({ remove: jest.fn() })),
-  };
-  return {
-    createAudioPlayer: jest.fn(() => player),
-    useAudioPlayer: jest.fn(() => player),
-    setAudioModeAsync: jest.fn(async () => undefined),
-  };
-});
+for (const name of [
+  'expo-application',
+  'expo-audio',
+  'expo-document-picker',
+  'expo-image-manipulator',
+  'expo-image-picker',
+  'expo-notifications',
+  'expo-print',
+  'expo-sharing',
+  'react-native-passkeys',
+]) {
+  jest.doMock(name, () => require(`./native/${name}`));
+}
+beforeEach(resetPhone);
 
-jest.mock('expo-notifications', () => {
-  const listen = () => jest.fn(() => ({ remove: jest.fn() }));
-  const allowed = async () => ({ granted: true, status: 'granted' });
-  return {
-    AndroidImportance: { MAX: 7 },
-    AndroidAudioUsage: { ALARM: 4 },
-    setNotificationHandler: jest.fn(),
-    setNotificationChannelAsync: jest.fn(async () => null),
-    getPermissionsAsync: jest.fn(allowed),
-    requestPermissionsAsync: jest.fn(allowed),
-    getDevicePushTokenAsync: jest.fn(async () => ({ type: 'system', data: 'token' })),
-    scheduleNotificationAsync: jest.fn(async () => 'id'),
-    dismissNotificationAsync: jest.fn(async () => undefined),
-    dismissAllNotificationsAsync: jest.fn(async () => undefined),
-    unregisterForNotificationsAsync: jest.fn(async () => undefined),
-    setBadgeCountAsync: jest.fn(async () => true),
-    getLastNotificationResponse: jest.fn(() => null),
-    clearLastNotificationResponse: jest.fn(),
-    addNotificationReceivedListener: listen(),
-    addNotificationResponseReceivedListener: listen(),
-  };
-});
+// Jest would give every sound the same number.
+for (const sound of readdirSync(`${__dirname}/../assets/sounds`)) {
+  jest.doMock(`../assets/sounds/${sound}`, () => sound);
+}
 
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => undefined),

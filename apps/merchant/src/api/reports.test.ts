@@ -1,17 +1,6 @@
-import { shareAsync } from 'expo-sharing';
+import { phone } from '@test/native/phone';
 import { api } from '@/sync/client';
 import { exportSpendCsv } from './reports';
-
-const mockFiles = new Map();
-
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-file-system', () => ({
-  Paths: { cache: 'file:///cache' },
-  File: function File(folder, name) {
-    const uri = `${folder}/${name}`;
-    return { uri, create: jest.fn(), write: (content) => mockFiles.set(uri, content) };
-  },
-}));
 
 const CSV = 'number,name\r\n1,牛肉麵🍜\r\n';
 
@@ -22,7 +11,6 @@ test.each([
   jest.spyOn(api.reports, 'queueSpendCsv').mockResolvedValue(answer);
   await exportSpendCsv({ from: '2027-01-01', to: '2027-01-06' });
 
-  const uri = 'file:///cache/queue-spend-2027-01-01-to-2027-01-06.csv';
-  expect(mockFiles.get(uri)).toBe(`\ufeff${CSV}`);
-  expect(shareAsync).toHaveBeenCalledWith(uri, expect.objectContaining({ mimeType: 'text/csv' }));
+  const name = 'queue-spend-2027-01-01-to-2027-01-06.csv';
+  expect(phone.shared).toEqual([{ name, mimeType: 'text/csv', text: `\ufeff${CSV}` }]);
 });

@@ -3,6 +3,12 @@ import type { Push } from '@roq/domain';
 /** `unavailable` is a browser with no notifications to offer, such as one on plain HTTP. */
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined' | 'unavailable';
 
+/** The address that a push relay can wake, or why the system gives none. */
+export type SystemAddress =
+  | { token: string }
+  | { lacking: 'browser' | 'credentials' }
+  | { lacking: 'answer'; error?: string };
+
 export interface Notice {
   /** A notice replaces an earlier one with the same id. */
   id: string;
@@ -17,8 +23,7 @@ export interface Notifier {
   asksUnprompted: boolean;
   permission: () => Promise<NotificationPermission>;
   ask: () => Promise<NotificationPermission>;
-  /** The address that a push relay can wake, or null when the system gives none. */
-  systemToken: () => Promise<string | null>;
+  systemAddress: () => Promise<SystemAddress>;
   /** Has the system stop delivering to that address. */
   dropSystemToken: () => Promise<void>;
   show: (notice: Notice) => Promise<void>;

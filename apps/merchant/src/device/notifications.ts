@@ -1,6 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import type { Notice, NotificationPermission, Notifier } from './notificationTypes';
+import { systemAddress } from './pushAddress';
 import { deviceStorage } from './storage';
 
 // Android fixes a channel's sound when the channel is made, so a new sound needs a new id.
@@ -37,8 +38,19 @@ async function createChannels(): Promise<void> {
   }
 }
 
-function permissionOf(answer: Notifications.NotificationPermissionsStatus): NotificationPermission {
-  if (answer.status !== 'denied') return answer.granted ? 'granted' : 'undetermined';
+/** Android's settings can switch off one channel, and leave the app's permission on. */
+async function isAlarmChannelOff(): Promise<boolean> {
+  if (Platform.OS !== 'android') return false;
+  const channel = await Notifications.getNotificationChannelAsync(ALARM.channelId);
+  return channel?.importance === Notifications.AndroidImportance.NONE;
+}
+
+async function permissionOf(
+  answer: Notifications.NotificationPermissionsStatus,
+): Promise<NotificationPermission> {
+  // Not `granted`, which Android leaves true while its settings have notifications off.
+  if (answer.status === 'granted') return (await isAlarmChannelOff()) ? 'denied' : 'granted';
+  if (answer.status !== 'denied') return 'undetermined';
   // Android 13 and later give the same answer before their first question as after one refusal.
   return answer.canAskAgain && !deviceStorage.getBoolean(ASKED) ? 'undetermined' : 'denied';
 }
@@ -59,12 +71,7 @@ export const notifier: Notifier = {
     deviceStorage.set(ASKED, true);
     return permissionOf(await Notifications.requestPermissionsAsync());
   },
-  systemToken: () =>
-    Notifications.getDevicePushTokenAsync().then(
-      ({ type, data }) => `${type}:${data}`,
-      // A build without the platform's push credentials has no such token.
-      () => null,
-    ),
+  systemAddress,
   dropSystemToken: () => Notifications.unregisterForNotificationsAsync(),
   async show({ id, title, body, data }) {
     const { channelId, sound } = ALARMING.includes(data.kind) ? ALARM : CHIME;

@@ -20,7 +20,7 @@ export const notifier: Notifier = {
     if (permission() === 'undetermined') await Notification.requestPermission();
     return permission();
   },
-  systemToken: async () => null,
+  systemAddress: async () => ({ lacking: 'browser' }),
   dropSystemToken: async () => undefined,
   async show({ id, title, body, data }) {
     if (permission() !== 'granted') return;

@@ -1,4 +1,4 @@
-import { pageSource, type PrintedPage } from '@/lib/html';
+import { pageSource, withCssMargin, type PrintedPage } from '@/lib/html';
 
 const FRAME_ID = 'print-frame';
 
@@ -10,7 +10,7 @@ export async function printPage(page: PrintedPage): Promise<void> {
   frame.title = page.title;
   frame.sandbox.add('allow-same-origin', 'allow-modals');
   frame.style.cssText = 'position:fixed;width:0;height:0;border:0;visibility:hidden';
-  frame.srcdoc = pageSource(page);
+  frame.srcdoc = pageSource(withCssMargin(page));
   await new Promise((resolve) => {
     frame.onload = resolve;
     document.body.append(frame);

@@ -10,7 +10,8 @@ export interface SharedFile {
 
 /** Hands a file to the system's share sheet. */
 export async function shareFile({ name, mimeType, content }: SharedFile): Promise<void> {
-  const file = new File(Paths.cache, name);
+  // A name can hold a table's, such as "7/8", which must not be read as a path or an address.
+  const file = new File(Paths.cache, name.replace(/[\\/:*?"<>|#%]/g, '-'));
   file.create({ overwrite: true });
   file.write(content);
   await shareAsync(file.uri, { mimeType, dialogTitle: name });

@@ -25,9 +25,19 @@ export async function qrMarkup(text: string): Promise<Markup> {
 
 export interface PrintedPage {
   title: string;
-  /** Our own style sheet, never users' text. */
+  /** Our own style sheet, never users' text. It sets no `@page` margin, which iOS would ignore. */
   css: string;
+  marginMm?: number;
   body: Markup;
+}
+
+export function marginMmOf(page: PrintedPage): number {
+  return page.marginMm ?? 10;
+}
+
+/** For the printers that take their margins from the style sheet: a browser's and Android's. */
+export function withCssMargin(page: PrintedPage): PrintedPage {
+  return { ...page, css: `@page { margin: ${marginMmOf(page)}mm }${page.css}` };
 }
 
 export function pageSource({ title, css, body }: PrintedPage): string {

@@ -2,16 +2,20 @@
 import { pushSchema, type PushGateway } from '@roq/domain';
 import { create } from 'zustand';
 import { notifier } from '@/device/notifications';
-import type { NotificationPermission } from '@/device/notificationTypes';
+import type { NotificationPermission, SystemAddress } from '@/device/notificationTypes';
 import { deviceStorage } from '@/device/storage';
 import { randomKey } from '@/lib/randomKey';
 import { useConnection } from '@/state/connection';
-import { useSession } from '@/state/session';
+import { onSessionEnd, useSession } from '@/state/session';
 import { api } from './client';
 import { onPush } from './events';
 
 /** Null until the system has been asked. */
 export const useNotificationPermission = create<NotificationPermission | null>(() => null);
+
+/** What waking this device depends on. Each is undefined until the system or the server has said. */
+export const useWakePath = create<{ address?: SystemAddress; relay?: boolean }>(() => ({}));
+onSessionEnd(() => useWakePath.setState({}, true));
 
 /** For a device that only its socket can reach. */
 function localToken(): string {
@@ -20,14 +24,16 @@ function localToken(): string {
   return token;
 }
 
-const HAS_SYSTEM_TOKEN = 'hasSystemToken';
+const SYSTEM_TOKEN = 'systemToken';
 let dropping: Promise<unknown> | undefined;
 
-async function systemToken(): Promise<string | null> {
+async function systemAddress(): Promise<SystemAddress> {
   await dropping;
-  const token = await notifier.systemToken();
-  if (token) deviceStorage.set(HAS_SYSTEM_TOKEN, true);
-  return token;
+  const address = await notifier.systemAddress();
+  if ('token' in address) deviceStorage.set(SYSTEM_TOKEN, address.token);
+  // A moment without the internet must not cost the phone the address that it has.
+  const token = deviceStorage.getString(SYSTEM_TOKEN);
+  return token && 'lacking' in address && address.lacking === 'answer' ? { token } : address;
 }
 
 /**
@@ -35,10 +41,10 @@ async function systemToken(): Promise<string | null> {
  * That can need the internet: after a failure, the next call tries again.
  */
 export function stopPushesIfSignedOut(): void {
-  if (dropping || useSession.getState().token || !deviceStorage.contains(HAS_SYSTEM_TOKEN)) return;
+  if (dropping || useSession.getState().token || !deviceStorage.contains(SYSTEM_TOKEN)) return;
   dropping = notifier
     .dropSystemToken()
-    .then(() => deviceStorage.remove(HAS_SYSTEM_TOKEN))
+    .then(() => deviceStorage.remove(SYSTEM_TOKEN))
     .catch(() => undefined)
     .finally(() => (dropping = undefined));
 }
@@ -49,7 +55,9 @@ export const pushGateway: Pick<PushGateway, 'register' | 'onReceive'> = {
     if (permission === 'undetermined' && notifier.asksUnprompted) permission = await notifier.ask();
     useNotificationPermission.setState(permission, true);
     if (permission === 'denied') return null;
-    return (await systemToken()) ?? localToken();
+    const address = await systemAddress();
+    useWakePath.setState({ address });
+    return 'token' in address ? address.token : localToken();
   },
 
   onReceive(handler) {
@@ -70,7 +78,14 @@ export const pushGateway: Pick<PushGateway, 'register' | 'onReceive'> = {
 /** Tells the server where this device's pushes go. */
 export async function registerDevice(): Promise<void> {
   const pushToken = await pushGateway.register();
-  if (pushToken) await api.devices.register({ body: { pushToken } });
+  if (!pushToken || !useSession.getState().token) return;
+  try {
+    const { relay } = await api.devices.register({ body: { pushToken } });
+    useWakePath.setState({ relay });
+  } catch {
+    // It is made up for at the next return to the app, or when the server is back in reach.
+    useWakePath.setState({ relay: undefined });
+  }
 }
 
 export async function allowNotifications(): Promise<void> {

@@ -59,7 +59,7 @@ export function accountRoutes(api: Endpoints, services: Services): void {
 
   api.on(devices.register, async ({ caller, body }) => {
     await registerDevice(services, caller, body.pushToken);
-    return body;
+    return { ...body, relay: Boolean(services.settings.pushRelay) };
   });
   api.write(devices.testAlert, (writer, { caller }) =>
     asPush(

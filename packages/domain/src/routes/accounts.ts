@@ -104,7 +104,10 @@ export const devices = {
     access: 'account',
     summary: "Register this device's push token",
     body: z.object({ pushToken }),
-    response: z.object({ pushToken }),
+    response: z.object({
+      pushToken,
+      relay: z.boolean().describe('Whether this server hands its pushes to a relay.'),
+    }),
   },
   testAlert: {
     method: 'POST',

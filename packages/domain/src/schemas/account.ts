@@ -81,9 +81,10 @@ export const passkeyAnswerSchema = z.object({
       type: encoded,
       response: z.object({
         clientDataJSON: encoded,
-        attestationObject: encoded.optional(),
-        authenticatorData: encoded.optional(),
-        signature: encoded.optional(),
+        // A phone sends the fields of the other ceremony as null.
+        attestationObject: encoded.nullish(),
+        authenticatorData: encoded.nullish(),
+        signature: encoded.nullish(),
         userHandle: encoded.nullish(),
       }),
     })

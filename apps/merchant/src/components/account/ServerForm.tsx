@@ -3,16 +3,20 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { Button, FormField } from '@/components/ui';
+import { asksForLocalNetwork, pastLocalNetworkPrompt } from '@/device/localNetwork';
+import { openPermissionSettings } from '@/device/systemSettings';
 import { serverAddress } from '@/lib/serverAddress';
 import { chooseServer, useSession } from '@/state/session';
 import { checkServer, isServerAt } from '@/sync/reachability';
 import { EntryPage } from './EntryPage';
 
+const NO_ANSWER = [
+  'No server answered there. Check the address, and that this device is on its network.',
+  ...(asksForLocalNetwork ? ['In Settings, Local Network must be on for this app.'] : []),
+].join(' ');
+
 const schema = z.object({
-  address: serverAddress.refine(
-    isServerAt,
-    'No server answered there. Check the address, and that this device is on its network.',
-  ),
+  address: serverAddress.refine((url) => pastLocalNetworkPrompt(() => isServerAt(url)), NO_ANSWER),
 });
 
 /** On a phone: where the restaurant's own server is. */
@@ -46,6 +50,9 @@ export function ServerForm({ onDone }: { onDone: () => void }): ReactElement {
         onSubmitEditing={() => connect()}
       />
       <Button large label="Connect" loading={formState.isSubmitting} onPress={connect} />
+      {asksForLocalNetwork && formState.errors.address?.message === NO_ANSWER && (
+        <Button variant="outline" label="Open settings" onPress={openPermissionSettings} />
+      )}
       {current !== '' && <Button variant="text" label="Cancel" onPress={onDone} />}
     </EntryPage>
   );

@@ -2,11 +2,11 @@ import { Refusal, routes } from '@roq/domain';
 import { pressBack, testOnAndroid } from '@test/backButton';
 import { server } from '@test/fakeServer';
 import { aMe } from '@test/records';
+import { phone } from '@test/native/phone';
 import { pass, renderApp } from '@test/renderApp';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import * as SecureStore from 'expo-secure-store';
-import * as Passkeys from 'react-native-passkeys';
 import { signOut } from '@/api/account';
 import { accountStorage, deviceStorage } from '@/device/storage';
 import { chooseServer, useSession } from '@/state/session';
@@ -90,10 +90,8 @@ test('backing out of the passkey prompt is no error, and answering it signs in',
   chooseServer('https://orders.example.com');
   server.on(routes.passkeys.signInOptions, () => ({ challengeId: 'c', options: {} }));
   server.on(routes.passkeys.signIn, () => ({ token: 'token' }));
-  jest
-    .mocked(Passkeys.get)
-    .mockRejectedValueOnce(new Error('UserCancelled'))
-    .mockResolvedValueOnce({ id: 'key' } as any);
+  phone.passkey = { get: async () => ({ id: 'key', response: {} }) };
+  phone.backsOut = true;
   await renderApp('/', { signedIn: false });
 
   await press('Use a passkey');

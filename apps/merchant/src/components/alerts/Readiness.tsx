@@ -1,4 +1,5 @@
 import Bell from 'lucide-react-native/icons/bell';
+import Lock from 'lucide-react-native/icons/lock';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactElement } from 'react';
@@ -7,7 +8,8 @@ import { CONNECTION_LOOKS } from '@/components/ui/ConnectionLabel';
 import { useSoundBlocked } from '@/device/sound';
 import { openPermissionSettings } from '@/device/systemSettings';
 import { useConnectionStatus } from '@/state/connection';
-import { allowNotifications, useNotificationPermission } from '@/sync/pushGateway';
+import { allowNotifications, registerDevice, useNotificationPermission } from '@/sync/pushGateway';
+import { useWaking } from './useWaking';
 
 const SOUND = {
   on: { label: 'On', tone: 'good', detail: 'It rings until every new order is accepted.' },
@@ -35,13 +37,15 @@ const CONNECTION = {
   offline: { ...CONNECTION_LOOKS.offline, detail: 'No order can arrive. Check the network.' },
 } as const;
 
-/** The three things that an alert depends on, as they are on this device now. */
+/** What an alert depends on, as they are on this device now. */
 export function Readiness(): ReactElement {
   const permission = useNotificationPermission() ?? 'undetermined';
+  const waking = useWaking();
   const checks = [
     { title: 'Sound', icon: Volume2, ...SOUND[useSoundBlocked() ? 'off' : 'on'] },
     { title: 'Notifications', icon: Bell, ...PERMISSION[permission] },
     { title: 'Connection', icon: Wifi, ...CONNECTION[useConnectionStatus()] },
+    { title: 'When locked', icon: Lock, ...waking.row },
   ];
   return (
     <>
@@ -50,7 +54,7 @@ export function Readiness(): ReactElement {
           <ListRow
             key={words.title}
             {...words}
-            testID={`check-${words.title.toLowerCase()}`}
+            testID={`check-${words.title.toLowerCase().replace(' ', '-')}`}
             trailing={<StateLabel label={label} tone={tone} />}
           />
         ))}
@@ -60,6 +64,9 @@ export function Readiness(): ReactElement {
       )}
       {permission === 'denied' && (
         <Button variant="outline" label="Open settings" onPress={openPermissionSettings} />
+      )}
+      {waking.mayChange && (
+        <Button variant="outline" label="Check again" onPress={registerDevice} />
       )}
     </>
   );

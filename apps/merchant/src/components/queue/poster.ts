@@ -2,7 +2,6 @@ import { printPage } from '@/device/print';
 import { html, qrMarkup } from '@/lib/html';
 
 const POSTER_CSS = `
-  @page { margin: 16mm; }
   body { margin: 0; font-family: system-ui, sans-serif; color: #000; text-align: center; }
   h1 { margin: 0 0 4mm; font-size: 46pt; letter-spacing: -0.02em; }
   p { margin: 0; font-size: 18pt; overflow-wrap: anywhere; }
@@ -14,6 +13,7 @@ export async function printPoster(storeName: string, code: string): Promise<void
   await printPage({
     title: `Queue code for ${storeName}`,
     css: POSTER_CSS,
+    marginMm: 16,
     body: html`
       <p class="store" dir="auto">${storeName}</p>
       <h1>Take a number</h1>

@@ -24,11 +24,14 @@ export function timeZones(): Option[] {
     }));
 }
 
-/** "euros", cut from a formatted amount, since a phone's engine has no `Intl.DisplayNames`. */
-function currencyName(currency: string): string {
+/**
+ * Cut from a formatted amount, since a phone's engine has no `Intl.DisplayNames`. That is
+ * "0.00 euros", or "Euro 0.00" on Android.
+ */
+export function currencyName(currency: string): string {
   return (0)
     .toLocaleString('en', { style: 'currency', currency, currencyDisplay: 'name' })
-    .replace(/^[0.\s]+/, '');
+    .replace(/^[0.\s]+|[0.\s]+$/g, '');
 }
 
 function currencies(): Option[] {

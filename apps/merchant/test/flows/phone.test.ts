@@ -1,0 +1,106 @@
+// Each flow runs as iOS and as Android. A file costs a server's start, so they share this one.
+import { deliverPush } from '@test/native/expo-notifications';
+import { onIos, phone } from '@test/native/phone';
+import { askWorld, openApp, openShop, press, see, type, until, world } from '@test/realServer';
+import { act, screen } from '@testing-library/react-native';
+import axios from 'axios';
+import { router } from 'expo-router';
+import { Platform } from 'react-native';
+
+const dashboard = () => screen.findByRole('heading', { name: 'Dashboard' });
+
+test('a code by mail signs in, a passkey is added, and that signs in the next time', async () => {
+  const { owner } = await openShop();
+  await openApp('/');
+  await type('E-mail', owner.email);
+  await press('Send code');
+  const mail = await until(async () =>
+    (await askWorld('mails')).find(({ to }) => to.includes(owner.email)),
+  );
+  await type('Code', /^Subject: (\d{6}) /m.exec(mail.raw)[1]);
+  await dashboard();
+
+  phone.passkey = {
+    create: (options) => askWorld('passkey', 'create', options, Platform.OS),
+    get: (options) => askWorld('passkey', 'get', options, Platform.OS),
+  };
+  await act(() => router.push('/account'));
+  await press('Add a passkey');
+  await see(onIos ? 'iPhone or iPad' : 'Android device');
+
+  await openApp('/');
+  await press('Use a passkey');
+  await dashboard();
+  expect((await owner.api.passkeys.list()).items[0].lastUsedAt).not.toBeNull();
+});
+
+test('a takeout order rings on a silenced phone, and goes from its card to its checkout', async () => {
+  const shop = await openShop();
+  phone.onSilent = true;
+  await openApp('/orders', shop.owner);
+  await see('Live');
+  const { id } = await shop.order();
+  await until(() => phone.heard.includes('alarm.wav'));
+
+  await press(/new order.*View/);
+  for (const step of [/^Accept/, /^Start preparing/, /^Ready/, /^Check out/]) await press(step);
+  await until(async () => (await shop.api.orders.get({ params: { id } })).archivedAt !== null);
+});
+
+test('a photo from the camera is resized, uploaded and served', async () => {
+  const shop = await openShop();
+  const { id } = shop.dishes.tea;
+  phone.photo.bytes = await askWorld('jpeg');
+  await openApp(`/dishes/${id}`, shop.owner);
+  await press('Take photo');
+  await screen.findByLabelText('The photo');
+  await press('Save');
+
+  const url = await until(
+    async () => (await shop.api.menuItems.get({ params: { id } })).photoUrl ?? undefined,
+  );
+  expect(phone.savedPhotos).toEqual([{ width: 1600, height: 1200, format: 'jpeg' }]);
+  expect((await axios.get(world.url + url)).headers['content-type']).toMatch(/^image\//);
+});
+
+test("the queue's spend is shared as a CSV, and its poster is printed", async () => {
+  const shop = await openShop();
+  await shop.servedParty(3);
+  await openApp('/reports/queue-spend', shop.owner);
+  await press('Export CSV');
+  expect(await until(() => phone.shared[0])).toEqual({
+    name: expect.stringMatching(/^queue-spend-[\d-]+\.csv$/),
+    mimeType: 'text/csv',
+    text: expect.stringMatching(/^\ufeff[^\ufeff]+served/),
+  });
+
+  await openApp('/queue', shop.owner);
+  await press('Enlarge or print the queue code');
+  await press('Print a poster');
+  expect((await until(() => phone.printed[0])).html).toContain('Juniper Noodle Bar');
+});
+
+test("the relay gets this phone's token, and the test alert tells its way from the socket's", async () => {
+  const shop = await openShop();
+  phone.push = 'development';
+  const relayed = (kind) =>
+    until(async () =>
+      (await askWorld('pushes')).find(({ data }) => data.storeId === shop.id && data.kind === kind),
+    );
+  await openApp('/alerts', shop.owner);
+  await see('Orders arrive as they are placed.');
+  await see('Set up');
+
+  await press('Send a test alert');
+  await see('It came over the live connection.');
+  await see('It has not come through the push relay yet.');
+  const message = await relayed('test');
+  await act(() => deliverPush(message));
+  await see('It came through the push relay.');
+
+  await shop.order();
+  expect(await relayed('new_order')).toMatchObject({
+    token: onIos ? 'ios-sandbox:token' : 'android:token',
+    priority: 'high',
+  });
+});
