@@ -23,7 +23,8 @@ export function discount(
     const most = formatMoney(bill.subtotalCents, currency);
     throw new Refusal('invalid_request', `A discount can be at most the subtotal, ${most}.`);
   }
-  const given = percent || cents ? { percent: percent ?? null, cents: cents ?? null, reason } : null;
+  const given =
+    percent || cents ? { percent: percent ?? null, cents: cents ?? null, reason } : null;
   const totals = billTotals({ ...bill, discount: given }, currency);
   const text = given ? `Discount${percent ? ` of ${percent}%` : ''}` : 'Discount taken off';
   const step = writer.step('discounted', text, {

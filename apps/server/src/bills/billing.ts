@@ -69,7 +69,9 @@ export class Billing {
   }
 
   get openBills(): Bill[] {
-    return this.bills.map((bill) => this.writer.latest(bill)).filter(({ state }) => state === 'open');
+    return this.bills
+      .map((bill) => this.writer.latest(bill))
+      .filter(({ state }) => state === 'open');
   }
 
   get openOrders(): Order[] {
@@ -83,7 +85,8 @@ export class Billing {
   /** Whether a real checkout has happened, as against a bill that was emptied. */
   get hasClosedBill(): boolean {
     return this.bills.some(
-      ({ state, totalCents }) => state === COUNTED_BILL_STATE || (state !== 'open' && totalCents > 0),
+      ({ state, totalCents }) =>
+        state === COUNTED_BILL_STATE || (state !== 'open' && totalCents > 0),
     );
   }
 
@@ -129,7 +132,9 @@ export class Billing {
     }
     if (!now.sitting) return now;
 
-    const reopened = this.bills.some(({ id, state }) => state !== 'open' && now.isOpen({ billId: id }));
+    const reopened = this.bills.some(
+      ({ id, state }) => state !== 'open' && now.isOpen({ billId: id }),
+    );
     const changed =
       reopened ||
       chargedTotal(bills) !== chargedTotal(this.bills) ||

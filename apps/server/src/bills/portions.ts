@@ -28,7 +28,10 @@ export function lineOn(
 
 export function tooMany({ name }: OrderLine, available: Share[]): Refusal {
   const most = sumOf(available, ({ qty }) => qty);
-  return new Refusal('invalid_request', `qty: That is more than the ${most}× ${name} left to take.`);
+  return new Refusal(
+    'invalid_request',
+    `qty: That is more than the ${most}× ${name} left to take.`,
+  );
 }
 
 /** Portions that are charged for come first, unless those on the house are asked for. */

@@ -91,7 +91,10 @@ export async function readBill(reader: StoreReader, id: string): Promise<Itemize
   return { ...bill, lines: billLinesOf(id, await own.execute()) };
 }
 
-export async function withBills(reader: StoreReader, sittings: Sitting[]): Promise<BilledSitting[]> {
+export async function withBills(
+  reader: StoreReader,
+  sittings: Sitting[],
+): Promise<BilledSitting[]> {
   const ids = anyOf(sittings.map(({ id }) => id));
   const [bills, orders] = await Promise.all([
     reader.select('bill').where('sittingId', '=', ids).orderBy('id').execute(),
@@ -100,7 +103,10 @@ export async function withBills(reader: StoreReader, sittings: Sitting[]): Promi
   return sittings.map((sitting) => {
     const isOwn = ({ sittingId }: Bill | Order): boolean => sittingId === sitting.id;
     const rounds = orders.filter(isOwn);
-    const itemize = (bill: Bill): ItemizedBill => ({ ...bill, lines: billLinesOf(bill.id, rounds) });
+    const itemize = (bill: Bill): ItemizedBill => ({
+      ...bill,
+      lines: billLinesOf(bill.id, rounds),
+    });
     return { ...sitting, bills: bills.filter(isOwn).map(itemize) };
   });
 }

@@ -1,11 +1,4 @@
-import {
-  billIdsOf,
-  Refusal,
-  routes,
-  type Bill,
-  type ItemizedBill,
-  type Order,
-} from '@roq/domain';
+import { billIdsOf, Refusal, routes, type Bill, type ItemizedBill, type Order } from '@roq/domain';
 import { ownRecord } from '../db/own-record';
 import { readPage } from '../db/paging';
 import type { StoreReader } from '../db/store-reader';

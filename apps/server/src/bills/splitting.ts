@@ -18,7 +18,10 @@ import type { Billing } from './billing';
 import { inTakingOrder, lineOn, reshare, sharesOn, tooMany } from './portions';
 
 /** A side of a split keeps its share of a fixed discount and of the fee, if it is repriced later. */
-function termsOf({ charges, discount }: Bill, totals: BillTotals): Pick<Bill, 'charges' | 'discount'> {
+function termsOf(
+  { charges, discount }: Bill,
+  totals: BillTotals,
+): Pick<Bill, 'charges' | 'discount'> {
   return {
     charges: { ...charges, deliveryFeeCents: totals.deliveryFeeCents },
     discount: discount?.cents ? { ...discount, cents: totals.discountCents } : discount,
@@ -54,7 +57,11 @@ export function split(billing: Billing, bill: Bill, wanted: Portions[]): Bill {
     steps: [...bill.steps, step],
   });
   const fields = { ...bill, ...part, ...termsOf(bill, part), compCents, steps: [step] };
-  const added = writer.insert('bill', { ...fields, splitFromId: bill.id, openedAt: writer.at }, partId);
+  const added = writer.insert(
+    'bill',
+    { ...fields, splitFromId: bill.id, openedAt: writer.at },
+    partId,
+  );
   billing.bills.push(added);
   return added;
 }
@@ -71,7 +78,9 @@ function jointDiscount(a: Bill, b: Bill): Discount | null {
 export function mergeBills(billing: Billing, bill: Bill, into: Bill): void {
   const { writer } = billing;
   for (const order of billing.ordersOn(bill)) {
-    reshare(writer, order, ({ shares }) => sharesOn(into.id, shares, ({ billId }) => billId === bill.id));
+    reshare(writer, order, ({ shares }) =>
+      sharesOn(into.id, shares, ({ billId }) => billId === bill.id),
+    );
   }
   const terms = {
     channel: into.channel,

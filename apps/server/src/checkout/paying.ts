@@ -71,7 +71,11 @@ export async function checkOutBill(
 function partFor(billing: Billing, bill: Bill, order: Order): Bill {
   if (billing.ordersOn(bill).length === 1) return bill;
   const lines = billLinesOf(bill.id, [billing.writer.latest(order)]);
-  return split(billing, bill, lines.map((line) => ({ ...line, onTheHouse: line.compReason !== null })));
+  return split(
+    billing,
+    bill,
+    lines.map((line) => ({ ...line, onTheHouse: line.compReason !== null })),
+  );
 }
 
 /** Pays what is left of this order alone, and hands it over. */
@@ -126,7 +130,12 @@ export async function checkOutTable(
 
   const unseen = rounds.filter(({ id }) => !seen.orderIds.includes(id));
   const gone = seen.orderIds.some((id) => !rounds.some((round) => round.id === id));
-  if (!billing || unseen.length > 0 || gone || (seen.expectedTotalCents ?? totalCents) !== totalCents) {
+  if (
+    !billing ||
+    unseen.length > 0 ||
+    gone ||
+    (seen.expectedTotalCents ?? totalCents) !== totalCents
+  ) {
     const numbers = unseen.map(({ number }) => `#${number}`).join(', ');
     const news = numbers ? `${numbers} has just arrived` : BILL_CHANGED;
     throw new Refusal('already_updated', `${news}. Check the bill again.`, {

@@ -9,12 +9,17 @@ import { undoOrder } from './undo';
 export function checkoutRoutes(api: Endpoints): void {
   const { orders, bills, tables } = routes;
 
-  api.write(orders.transition, async (writer, { params, body: { expectedState, next, reason } }) => {
-    const order = await orderInState(writer, params.id, expectedState);
-    requireMove(order, next);
-    if (next === 'cancelled') return cancelOrder(writer, order, reason ?? '');
-    return next === 'archived' ? checkOutOrder(writer, order, {}) : advanceOrder(writer, order, next);
-  });
+  api.write(
+    orders.transition,
+    async (writer, { params, body: { expectedState, next, reason } }) => {
+      const order = await orderInState(writer, params.id, expectedState);
+      requireMove(order, next);
+      if (next === 'cancelled') return cancelOrder(writer, order, reason ?? '');
+      return next === 'archived'
+        ? checkOutOrder(writer, order, {})
+        : advanceOrder(writer, order, next);
+    },
+  );
   api.write(orders.checkout, async (writer, { params, body }) =>
     checkOutOrder(writer, await orderInState(writer, params.id, body.expectedState), body),
   );

@@ -22,7 +22,8 @@ async function withoutAdded(billing: Billing, order: Order, lineNos: number[]): 
   billing.requireUnpaid(added);
   await returnPortions(writer, added);
   const changes = added.reduce(
-    (news, line) => newsAbout(writer, { ...order, changes: news }, [line], 'removed', describeLines([line])),
+    (news, line) =>
+      newsAbout(writer, { ...order, changes: news }, [line], 'removed', describeLines([line])),
     order.changes,
   );
   return { lines: order.lines.filter((line) => !added.includes(line)), changes };
@@ -56,7 +57,11 @@ function linesBefore(billing: Billing, order: Order, before: Before): Promise<Ch
   return before.line ? withLineBack(billing, order, before.line, before.returnedPortions) : {};
 }
 
-export async function undoOrder(writer: StoreWriter, order: Order, shownStepNo?: number): Promise<void> {
+export async function undoOrder(
+  writer: StoreWriter,
+  order: Order,
+  shownStepNo?: number,
+): Promise<void> {
   if (order.state === 'cancelled') {
     throw new Refusal('cannot_undo', 'A cancelled order stays cancelled. Enter it again.');
   }
@@ -66,8 +71,11 @@ export async function undoOrder(writer: StoreWriter, order: Order, shownStepNo?:
 
   if (before.sittingId) {
     const { id, joinedIntoId } = await writer.find('sitting', before.sittingId);
-    if (joinedIntoId) throw new Refusal('cannot_undo', 'Its party has joined another. Move it there.');
-    await handRoundTo(writer, order, id, (changes) => writer.update('order', order, { ...changes, steps }));
+    if (joinedIntoId)
+      throw new Refusal('cannot_undo', 'Its party has joined another. Move it there.');
+    await handRoundTo(writer, order, id, (changes) =>
+      writer.update('order', order, { ...changes, steps }),
+    );
     return bringBack(writer, id);
   }
 

@@ -11,7 +11,13 @@ import {
 import { idAt } from './ids';
 import { requireWithin } from './limits';
 import { recordOf } from './records';
-import { RECORD_TABLES, type PrivateColumns, type RowType, type StoreRow, type Tables } from './schema';
+import {
+  RECORD_TABLES,
+  type PrivateColumns,
+  type RowType,
+  type StoreRow,
+  type Tables,
+} from './schema';
 import { withoutUndefined } from './sql';
 import { StoreReader } from './store-reader';
 import type { Transaction } from './transaction';

@@ -22,11 +22,21 @@ import { saveTicket } from '../tickets/save';
 type Joined = NonNullable<NonNullable<SittingStep['before']>['joined']>;
 
 /** What is closed stays on the day that it was counted on. */
-function adopt(writer: StoreWriter, sitting: Sitting, orders: Order[], bills: Bill[], afterRound: number): void {
+function adopt(
+  writer: StoreWriter,
+  sitting: Sitting,
+  orders: Order[],
+  bills: Bill[],
+  afterRound: number,
+): void {
   const { id: sittingId, serviceDate } = sitting;
   orders.forEach((order, index) => {
     const round = afterRound + index + 1;
-    writer.update('order', order, { sittingId, round, ...(!order.paid && !order.archivedAt && { serviceDate }) });
+    writer.update('order', order, {
+      sittingId,
+      round,
+      ...(!order.paid && !order.archivedAt && { serviceDate }),
+    });
   });
   for (const bill of bills) {
     writer.update('bill', bill, { sittingId, ...(bill.state === 'open' && { serviceDate }) });
@@ -41,16 +51,22 @@ async function regroup(
 ): Promise<void> {
   const { writer } = before;
   const tables = await writer.findAll('table', tableIds);
-  const sitting = await relocate(await Billing.ofSitting(writer, before.sitting.id), tables, changes);
+  const sitting = await relocate(
+    await Billing.ofSitting(writer, before.sitting.id),
+    tables,
+    changes,
+  );
   for (const ticket of await writer.findAll('ticket', sitting.ticketIds)) {
-    if (ticket.sittingId !== sitting.id) await saveTicket(writer, ticket, { sittingId: sitting.id });
+    if (ticket.sittingId !== sitting.id)
+      await saveTicket(writer, ticket, { sittingId: sitting.id });
   }
 }
 
 export async function joinParties(from: SittingBilling, into: SittingBilling): Promise<void> {
   const { writer } = into;
   const [other, sitting] = [from.sitting, into.sitting];
-  if (other.id === sitting.id) throw new Refusal('invalid_request', 'Choose another party to join.');
+  if (other.id === sitting.id)
+    throw new Refusal('invalid_request', 'Choose another party to join.');
 
   const [theirs, ours] = [receivingBillOf(from.openBills), receivingBillOf(into.openBills)];
   if (theirs && ours) mergeBills(from, theirs, ours);
@@ -105,19 +121,31 @@ export async function partAgain(
   if (first && shared.length > 0) {
     const bill = openBill(writer, first, other.sitting);
     restoreDiscount(writer, bill, theirDiscount);
-    const isShared = ({ billId }: { billId: string }): boolean => shared.some(({ id }) => id === billId);
-    for (const order of orders) reshare(writer, order, ({ shares }) => sharesOn(bill.id, shares, isShared));
+    const isShared = ({ billId }: { billId: string }): boolean =>
+      shared.some(({ id }) => id === billId);
+    for (const order of orders)
+      reshare(writer, order, ({ shares }) => sharesOn(bill.id, shares, isShared));
     const ours = receivingBillOf(shared);
     if (ours) restoreDiscount(writer, ours, ourDiscount);
   }
-  adopt(writer, other.sitting, orders, bills.filter((bill) => !shared.includes(bill)), 0);
+  adopt(
+    writer,
+    other.sitting,
+    orders,
+    bills.filter((bill) => !shared.includes(bill)),
+    0,
+  );
 
   await regroup(billing, tableIds, {
     ticketIds: sitting.ticketIds.filter((id) => !other.sitting.ticketIds.includes(id)),
     guests: Math.max(0, (sitting.guests ?? 0) - (other.sitting.guests ?? 0)) || null,
     steps,
   });
-  await regroup(other, joined.tableIds, { endedAt: null, joinedIntoId: null, lastActiveAt: writer.at });
+  await regroup(other, joined.tableIds, {
+    endedAt: null,
+    joinedIntoId: null,
+    lastActiveAt: writer.at,
+  });
   await billing.settle();
   await other.settle();
 }

@@ -48,20 +48,35 @@ export async function handRoundTo(
     ...nextRound(writer, to.sitting),
     newcomer: false,
     lines: order.lines.map((line) => ({ ...line, shares: sharesOn(billId, line.shares) })),
-    changes: newsAbout(writer, order, order.table === to.sitting.table ? [] : order.lines, 'moved', was),
+    changes: newsAbout(
+      writer,
+      order,
+      order.table === to.sitting.table ? [] : order.lines,
+      'moved',
+      was,
+    ),
   });
   await from.settle();
   await to.settle();
 }
 
-function moveRoundAs(writer: StoreWriter, order: Order, sittingId: string, step: Step): Promise<void> {
+function moveRoundAs(
+  writer: StoreWriter,
+  order: Order,
+  sittingId: string,
+  step: Step,
+): Promise<void> {
   const before = order.sittingId ? { sittingId: order.sittingId } : null;
   return handRoundTo(writer, order, sittingId, (changes) =>
     takeStep(writer, order, step, { ...changes, before }),
   );
 }
 
-export async function moveRound(writer: StoreWriter, order: Order, toTableId: string): Promise<void> {
+export async function moveRound(
+  writer: StoreWriter,
+  order: Order,
+  toTableId: string,
+): Promise<void> {
   if (order.channel !== 'dine_in') {
     throw new Refusal('invalid_transition', 'Only a dine-in order is at a table.');
   }
@@ -69,7 +84,12 @@ export async function moveRound(writer: StoreWriter, order: Order, toTableId: st
   const table = await writer.find('table', toTableId);
   if (table.sittingId && table.sittingId === order.sittingId) return;
   const sittingId = table.sittingId ?? openSitting(writer, [table], { openedByOrder: true }).id;
-  await moveRoundAs(writer, order, sittingId, writer.step('moved', `Moved to ${tableLabel(table.name)}`));
+  await moveRoundAs(
+    writer,
+    order,
+    sittingId,
+    writer.step('moved', `Moved to ${tableLabel(table.name)}`),
+  );
 }
 
 /** The newcomer's round starts a sitting, with any that strangers to the old party sent after it. */
@@ -78,7 +98,9 @@ export async function startNewParty(writer: StoreWriter, order: Order): Promise<
     throw alreadyUpdated(order);
   }
   const old = await openParty(writer, order.sittingId);
-  const oldGuests = old.orders.filter(({ id }) => id < order.id).map(({ customerId }) => customerId);
+  const oldGuests = old.orders
+    .filter(({ id }) => id < order.id)
+    .map(({ customerId }) => customerId);
   const rounds = old.openOrders.filter(
     ({ id, customerId, paid }) =>
       id === order.id || (id > order.id && customerId && !oldGuests.includes(customerId) && !paid),
@@ -87,6 +109,11 @@ export async function startNewParty(writer: StoreWriter, order: Order): Promise<
   await vacate(old);
   const { id } = openSitting(writer, [table], { openedByOrder: true });
   for (const round of rounds) {
-    await moveRoundAs(writer, writer.latest(round), id, writer.step('moved', 'Moved to a new party'));
+    await moveRoundAs(
+      writer,
+      writer.latest(round),
+      id,
+      writer.step('moved', 'Moved to a new party'),
+    );
   }
 }

@@ -64,7 +64,10 @@ export function floorRoutes(api: Endpoints): void {
     const from = await writer.find('table', params.id);
     const to = await writer.find('table', body.toTableId);
     if (to.sittingId) {
-      throw new Refusal('table_occupied', `${tableLabel(to.name)} is occupied. Choose a free table.`);
+      throw new Refusal(
+        'table_occupied',
+        `${tableLabel(to.name)} is occupied. Choose a free table.`,
+      );
     }
     const billing = await Billing.ofSitting(writer, sittingAt(from));
     await moveParty(billing, [to.id]);

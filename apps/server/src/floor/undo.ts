@@ -26,7 +26,8 @@ export function stepToUndo<Kept extends Order | Sitting>(
   const step = undoableStep<Kept['steps'][number]>(record.steps);
   if (shownStepNo !== undefined && shownStepNo !== step?.stepNo) throw alreadyUpdated(record);
   if (!step) throw new Refusal('cannot_undo', 'There is no step that can be taken back.');
-  if (!isRecent(reader, step.at)) throw new Refusal('cannot_undo', 'That was too long ago to undo.');
+  if (!isRecent(reader, step.at))
+    throw new Refusal('cannot_undo', 'That was too long ago to undo.');
   return step;
 }
 

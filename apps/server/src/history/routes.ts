@@ -37,9 +37,15 @@ async function readHistory(
   const withTickets = !channel || channel === 'queue';
 
   const [orderRows, ticketRows, billSums, ticketSums] = await Promise.all([
-    withOrders ? afterCursor(orders, { cursor, by: 'archivedAt', newestFirst: true }).execute() : [],
+    withOrders
+      ? afterCursor(orders, { cursor, by: 'archivedAt', newestFirst: true }).execute()
+      : [],
     withTickets
-      ? afterCursor(withFieldsOf('ticket', tickets), { cursor, by: 'closedAt', newestFirst: true }).execute()
+      ? afterCursor(withFieldsOf('ticket', tickets), {
+          cursor,
+          by: 'closedAt',
+          newestFirst: true,
+        }).execute()
       : [],
     withOrders
       ? reader

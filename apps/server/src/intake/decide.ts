@@ -89,7 +89,9 @@ function seatFor(desk: OrderDesk, placement: Placement): Seat | undefined {
   if (!table) return undefined;
 
   const isThere = (sitting: Sitting): boolean => {
-    const owes = desk.openBills.some((bill) => bill.sittingId === sitting.id && bill.totalCents > 0);
+    const owes = desk.openBills.some(
+      (bill) => bill.sittingId === sitting.id && bill.totalCents > 0,
+    );
     return sitting.tableIds.length > 0 && !isLeftOver(sitting, owes, desk);
   };
   // A guest whose party has moved may still have the old table's code on their phone.

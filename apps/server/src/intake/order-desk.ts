@@ -14,7 +14,11 @@ import { readMenuPart } from './menu-lines';
 async function readTables(db: Db, storeId: string, dineIn: Placement[]): Promise<Table[]> {
   if (dineIn.length === 0) return [];
   const requests = dineIn.map(({ request }) => request).filter(({ sittingId }) => !sittingId);
-  const tables = withFieldsOf('table', db.selectFrom('dining_tables')).where('storeId', '=', storeId);
+  const tables = withFieldsOf('table', db.selectFrom('dining_tables')).where(
+    'storeId',
+    '=',
+    storeId,
+  );
   if (requests.some(({ tableId, tableCode }) => !tableId && !tableCode)) return tables.execute();
 
   const ids = requests.flatMap(({ tableId }) => tableId ?? []);
@@ -76,7 +80,11 @@ export async function openDesk(
       .where('endDate', '>=', utcDate(-3))
       .where('startDate', '<=', utcDate(3))
       .execute(),
-    readMenuPart(db, storeId, placements.flatMap(({ request }) => request.lines)),
+    readMenuPart(
+      db,
+      storeId,
+      placements.flatMap(({ request }) => request.lines),
+    ),
     readTables(db, storeId, dineIn),
     readLastSittings(db, dineIn),
     readLastNumbers(db, storeId, [-2, -1, 0, 1].map(utcDate)),

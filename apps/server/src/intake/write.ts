@@ -40,7 +40,8 @@ function charge(
   }
   const bill = writer.latest(running);
   const subtotalCents = bill.subtotalCents + order.totalCents;
-  return writer.update('bill', bill, billTotals({ ...bill, subtotalCents }, desk.store.currency)).id;
+  return writer.update('bill', bill, billTotals({ ...bill, subtotalCents }, desk.store.currency))
+    .id;
 }
 
 export async function writeOrder(

@@ -31,7 +31,11 @@ function withOptions(line: OrderLine, optionIds: string[], menu: MenuPart): Orde
     (option) => line.options.find(({ id }) => id === option.id) ?? option,
   );
   const priceOf = (all: OrderLine['options']): number => sumOf(all, ({ priceCents }) => priceCents);
-  return { ...line, options, priceCents: line.priceCents - priceOf(line.options) + priceOf(options) };
+  return {
+    ...line,
+    options,
+    priceCents: line.priceCents - priceOf(line.options) + priceOf(options),
+  };
 }
 
 /** What `line` had where `changed` differs, for the station. Empty if nothing does. */
@@ -54,7 +58,8 @@ export async function changeLine(
 ): Promise<void> {
   const { writer } = billing;
   const menu = await readMenuPart(writer.db, writer.store.id, [line]);
-  const chosen = optionIds && (line.itemId || optionIds.length > 0) ? withOptions(line, optionIds, menu) : line;
+  const chosen =
+    optionIds && (line.itemId || optionIds.length > 0) ? withOptions(line, optionIds, menu) : line;
   if (chosen.priceCents !== line.priceCents) billing.requireUnpaid([line]);
   const more = qty - line.qty;
   if (more > 0 && line.itemId) {
@@ -65,7 +70,8 @@ export async function changeLine(
   const was = formerly(line, changed);
   if (!was) return;
 
-  const cooksAgain = isCooked(line) && (more > 0 || formerly(line, { ...chosen, qty: line.qty }) !== '');
+  const cooksAgain =
+    isCooked(line) && (more > 0 || formerly(line, { ...chosen, qty: line.qty }) !== '');
   const lines = replacing(order, cooksAgain ? marked(changed, 'waiting', writer.at) : changed);
   requireRoomFor(order, lines);
   const isCounted = (menu.items.get(line.itemId ?? '')?.stock ?? null) !== null;
@@ -78,8 +84,16 @@ export async function changeLine(
   const saved = takeStep(writer, order, step, {
     lines,
     ...(more > 0 && { paid: false }),
-    ...(more < 0 && { removedLines: [...order.removedLines, removalOf(writer, line, -more, FEWER)] }),
-    changes: newsAbout(writer, order, [cooksAgain ? { ...line, state: 'waiting' } : line], 'changed', was),
+    ...(more < 0 && {
+      removedLines: [...order.removedLines, removalOf(writer, line, -more, FEWER)],
+    }),
+    changes: newsAbout(
+      writer,
+      order,
+      [cooksAgain ? { ...line, state: 'waiting' } : line],
+      'changed',
+      was,
+    ),
     before: { line, returnedPortions: -taken },
   });
   pushChange(writer, saved, `${text}.`);

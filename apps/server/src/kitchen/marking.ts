@@ -20,7 +20,9 @@ export function lineOf(order: Order, lineNo: number): OrderLine {
 
 export function describeLines(lines: OrderLine[]): string {
   const [only] = lines;
-  return only && lines.length === 1 ? `${only.qty}× ${only.name}` : countOf(portionsOf(lines), 'item');
+  return only && lines.length === 1
+    ? `${only.qty}× ${only.name}`
+    : countOf(portionsOf(lines), 'item');
 }
 
 function verbFor(lines: OrderLine[], state: LineState): string {
@@ -54,7 +56,9 @@ export function markLines(
   const stopped = state === 'held' ? changing.filter((line) => line.state === 'waiting') : [];
   const step = writer.step('marked', `${verbFor(changing, state)}: ${describeLines(changing)}`);
   return takeStep(writer, order, step, {
-    lines: order.lines.map((line) => (changing.includes(line) ? marked(line, state, writer.at) : line)),
+    lines: order.lines.map((line) =>
+      changing.includes(line) ? marked(line, state, writer.at) : line,
+    ),
     changes: newsAbout(writer, order, stopped, 'changed', 'not held'),
   });
 }

@@ -57,7 +57,11 @@ export function removalOf(
   return { ...narrow(pricedLineSchema, line), qty, reason, at: writer.at, byMemberId, cooked };
 }
 
-export async function removeLine(billing: Billing, order: Order, removal: LineRemoval): Promise<void> {
+export async function removeLine(
+  billing: Billing,
+  order: Order,
+  removal: LineRemoval,
+): Promise<void> {
   const { writer } = billing;
   const line = lineOf(order, removal.lineNo);
   const { reason, soldOut, qty = line.qty, expectedQty = line.qty } = removal;
@@ -75,10 +79,13 @@ export async function removeLine(billing: Billing, order: Order, removal: LineRe
   const what = `${qty}× ${line.name}`;
   const step = writer.step('removed', `Removed ${what}`, { cents: qty * line.priceCents, reason });
   // A ready order cannot be cancelled, so one that is left with nothing to pay is archived.
-  const isFinished = !isCooking(order) && lines.every(({ shares }) => !shares.some((share) => billing.isOpen(share)));
+  const isFinished =
+    !isCooking(order) &&
+    lines.every(({ shares }) => !shares.some((share) => billing.isOpen(share)));
   const changed = takeStep(writer, order, step, {
     lines,
-    states: isFinished && (lines.length === 0 || order.state !== 'out_for_delivery') ? ['archived'] : [],
+    states:
+      isFinished && (lines.length === 0 || order.state !== 'out_for_delivery') ? ['archived'] : [],
     removedLines: [...order.removedLines, removalOf(writer, line, qty, reason)],
     changes:
       qty < line.qty

@@ -43,7 +43,10 @@ export async function cancelOrder(
 ): Promise<Order> {
   const billing = await Billing.ofOrder(writer, order);
   billing.requireUnpaid(order.lines);
-  const step = writer.step('advanced', 'Cancelled', { cents: order.totalCents, reason: cancelReason });
+  const step = writer.step('advanced', 'Cancelled', {
+    cents: order.totalCents,
+    reason: cancelReason,
+  });
   const cancelled = takeStep(writer, order, step, {
     states: ['cancelled'],
     before: null,

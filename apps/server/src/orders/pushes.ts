@@ -13,7 +13,9 @@ import {
 import type { StoreWriter } from '../db/store-writer';
 import { pushToCustomer, pushToStaff } from '../outbox/enqueue';
 
-const STAGES: Partial<Record<OrderState, { title: string; news: (order: Order, zone: Zone) => string }>> = {
+const STAGES: Partial<
+  Record<OrderState, { title: string; news: (order: Order, zone: Zone) => string }>
+> = {
   accepted: {
     title: 'Order received',
     news: ({ dueAt }, zone) =>

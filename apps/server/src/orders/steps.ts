@@ -60,7 +60,10 @@ export function runStates(
     (each, state) => each.map((line) => marked(line, lineStateAfter(line, state), at)),
     order.lines,
   );
-  const states = [...asked, ...statesAfterLines({ ...order, lines, state: asked.at(-1) ?? order.state })];
+  const states = [
+    ...asked,
+    ...statesAfterLines({ ...order, lines, state: asked.at(-1) ?? order.state }),
+  ];
   const state = states.at(-1) ?? order.state;
   const handedOver = order.channel === 'dine_in' && state === 'ready' && isServed({ lines });
   if (order.paid && handedOver) states.push('completed', 'archived');
@@ -77,7 +80,11 @@ function dueAfter(writer: StoreWriter, order: Order, lines: OrderLine[]): string
   return promised > order.dueAt ? promised : order.dueAt;
 }
 
-export function historyWith(writer: StoreWriter, order: Order, states: OrderState[]): Order['history'] {
+export function historyWith(
+  writer: StoreWriter,
+  order: Order,
+  states: OrderState[],
+): Order['history'] {
   const byMemberId = writer.actor?.member.id ?? null;
   return [...order.history, ...states.map((state) => ({ state, at: writer.at, byMemberId }))];
 }
@@ -95,7 +102,9 @@ export function takeStep(
   const marks = order.lines
     .filter((line) => line.state !== (stateNow.get(line.lineNo) ?? line.state))
     .map(({ lineNo, state, since }) => ({ lineNo, state, since }));
-  const restores = before && { before: { state: order.state, dueAt: order.dueAt, marks, ...before } };
+  const restores = before && {
+    before: { state: order.state, dueAt: order.dueAt, marks, ...before },
+  };
 
   const changed = writer.update('order', order, {
     dueAt: dueAfter(writer, order, lines),
@@ -126,7 +135,14 @@ export function newsAbout(
   for (const { station, state, lineNo: ofLine } of lines) {
     if (station === null || state === 'served') continue;
     const lineNo = kind === 'moved' ? null : ofLine;
-    news.set(`${lineNo} ${station}`, { id: writer.nextId(), station, kind, at: writer.at, lineNo, was });
+    news.set(`${lineNo} ${station}`, {
+      id: writer.nextId(),
+      station,
+      kind,
+      at: writer.at,
+      lineNo,
+      was,
+    });
   }
   return [...order.changes, ...news.values()];
 }

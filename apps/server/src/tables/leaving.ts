@@ -10,10 +10,14 @@ import { relocate } from './relocate';
 
 export function stillOwes({ writer, sitting, owedCents }: SittingBilling, advice: string): Refusal {
   const owed = formatMoney(owedCents, writer.store.currency);
-  return new Refusal('table_occupied', `${tableLabel(sitting.table)} still owes ${owed}. ${advice}`, {
-    sittingId: sitting.id,
-    owedCents,
-  });
+  return new Refusal(
+    'table_occupied',
+    `${tableLabel(sitting.table)} still owes ${owed}. ${advice}`,
+    {
+      sittingId: sitting.id,
+      owedCents,
+    },
+  );
 }
 
 /** A party that owes money is set aside, with no table. Any other has left. */
