@@ -16,7 +16,7 @@ test('acceptance 4: a dine-in order appears as new, and the device receives a pu
   await expect(words(page, 'No dine-in orders')).toBeVisible();
   const order = await shop.order(dineIn);
 
-  await expect(card(page, order)).toContainText(/Table 7New.*Beef noodle soup.*\$12\.50/);
+  await expect(card(page, order)).toContainText(/Table 7.*Beef noodle soup.*New.*\$12\.50/);
   await expect(segment(page, 'Dine-in')).toHaveAccessibleName('Dine-in 1, 1 new');
   await expect(page).toHaveTitle(/^\(1\) /);
   await expect.poll(ear.alarms).toBe(1);

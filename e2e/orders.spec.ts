@@ -1,6 +1,7 @@
+import { HOUR, isoOf, MINUTE } from '@roq/domain';
 import { card, segment, tapSocket } from './support/board';
 import { button, field, words } from './support/forms';
-import { expect, line, TABLET, test } from './support/test';
+import { expect, line, PHONE, TABLET, test } from './support/test';
 
 const read = (shop, { id }) => shop.api.orders.get({ params: { id } });
 
@@ -90,9 +91,9 @@ test('a sold-out dish is pointed out and removed, and orders are cancelled and w
 
   await card(page, order).getByRole('link').click();
   const detail = page.getByTestId('order-detail');
-  await button(page, 'Remove Jasmine tea').click();
-  await page.getByRole('radio', { name: 'Sold out' }).click();
-  await button(page, 'Remove the line').click();
+  await button(detail, /Jasmine tea/).click();
+  await button(page, 'Remove').click();
+  await button(page, 'Sold out').click();
   await expect(detail).toContainText(/Removed: Sold out.*\$25\.00/);
 
   await button(page, 'Cancel').click();
@@ -113,7 +114,7 @@ test('a sold-out dish is pointed out and removed, and orders are cancelled and w
   await expect(page.getByTestId('cancellations')).toBeHidden();
 });
 
-test('a tablet has columns, search, To cook and the pause', async ({ page, shop, openConsole }) => {
+test('a tablet has columns, search and the pause', async ({ page, shop, openConsole }) => {
   const { noodles, tea } = shop.dishes;
   const fresh = await shop.order({ channel: 'dine_in', table: '7', lines: [line(noodles, 2)] });
   const cooking = await shop.order({}, await shop.customer('Zoë'));
@@ -125,9 +126,6 @@ test('a tablet has columns, search, To cook and the pause', async ({ page, shop,
   await expect(column('New')).toContainText(`#${fresh.number}`);
   await expect(column('In the kitchen')).toContainText(`#${cooking.number}`);
   await expect(column('Ready')).toContainText(`#${ready.number}`);
-
-  await page.getByRole('tab', { name: 'To cook' }).click();
-  await expect(page.getByTestId('to-cook')).toHaveText([/^3×Beef noodle soup/]);
 
   await button(page, 'Search orders').click();
   await field(page, 'Number, table or name').fill(' ZOE');
@@ -143,4 +141,72 @@ test('a tablet has columns, search, To cook and the pause', async ({ page, shop,
   await button(page, 'Resume').click();
   await expect(words(page, /^Orders paused until/)).toBeHidden();
   await expect(card(page, await shop.order())).toBeVisible();
+});
+
+test('a wrong "Ready" is taken back from its notice, and a checkout from the order', async ({
+  shop,
+  openConsole,
+}) => {
+  const mina = await shop.customer('Mina');
+  const order = await shop.advance(await shop.order({}, mina), 'preparing');
+  const page = await openConsole('/orders?channel=takeout');
+  await button(card(page, order), 'Ready').click();
+  await button(page, 'Undo').click();
+  await button(card(page, order), 'Ready').click();
+  await expect
+    .poll(async () => (await mina.pushTitles()).slice(-3))
+    .toEqual(['Ready for pickup', 'Being prepared', 'Ready for pickup']);
+
+  await card(page, order).getByRole('link').click();
+  await button(page.getByRole('main').last(), 'Check out').click();
+  await expect(page.getByTestId('order-detail')).toContainText('Archived');
+  await page.reload();
+  await button(page, /^Undo: /).click();
+  await expect(button(page, 'Check out')).toBeEnabled();
+  expect((await shop.api.reports.history()).totalCents).toBe(0);
+});
+
+test('a phone order waits under Later, owes its tax, and can be promised for another time', async ({
+  shop,
+  openConsole,
+}) => {
+  await shop.api.stores.update({ params: shop.store, body: { charges: { taxPercent: 10 } } });
+  const due = Math.floor((Date.now() + 2 * HOUR) / MINUTE) * MINUTE;
+  const order = await shop.api.orders.create({
+    body: {
+      channel: 'takeout',
+      lines: [line(shop.dishes.noodles)],
+      phone: '555 0100',
+      dueAt: isoOf(due),
+    },
+  });
+  const page = await openConsole('/orders?channel=takeout');
+  await expect(page.getByRole('heading', { name: 'Later' })).toBeVisible();
+  await expect(card(page, order)).toContainText('$13.75');
+  await card(page, order).getByRole('link').click();
+  await expect(button(page, 'Call 555 0100')).toBeVisible();
+  await button(page, 'Due time').click();
+  await button(page, '+15 min').click();
+  await button(page, /^Promise it for/).click();
+  await expect.poll(async () => (await read(shop, order)).dueAt).toBe(isoOf(due + 15 * MINUTE));
+  await button(page, 'Undo').click();
+  await expect.poll(async () => (await read(shop, order)).dueAt).toBe(isoOf(due));
+});
+
+test("a phone's board shows four two-line orders, under the alarm", async ({
+  page,
+  shop,
+  openConsole,
+}) => {
+  const { noodles, tea } = shop.dishes;
+  const orders = [];
+  for (const state of ['new', 'accepted', 'preparing', 'ready'] as const) {
+    orders.push(
+      await shop.advance(await shop.order({ lines: [line(noodles, 2), line(tea)] }), state),
+    );
+  }
+  await page.setViewportSize(PHONE);
+  await openConsole('/orders?channel=takeout');
+  await expect(page.getByTestId('alarm')).toBeVisible();
+  for (const order of orders) await expect(card(page, order)).toBeInViewport({ ratio: 1 });
 });

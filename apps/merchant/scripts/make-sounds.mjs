@@ -61,6 +61,9 @@ const sounds = {
     notes: [...run(0, 0.13, 0.13, RISING), ...run(0.75, 0.13, 0.13, RISING)],
   },
   chime: { seconds: 1.4, drive: 0.7, notes: run(0, 0.28, 0.3, [1319, 1047]) },
+  // The bell at the pass, struck twice.
+  up: { seconds: 1.3, drive: 0.9, notes: run(0, 0.16, 0.3, [2637, 2637]) },
+  changed: { seconds: 1.1, drive: 1.5, notes: run(0, 0.15, 0.1, [2093, 1568, 2093, 1568]) },
   cancelled: { seconds: 1.3, drive: 1.5, notes: run(0, 0.22, 0.15, [1760, 1245, 880]) },
 };
 

@@ -1,6 +1,19 @@
-import type { Me, Order, QueueTicket, Role, Store, StoreStatus, Table } from '@roq/domain';
+import type {
+  Bill,
+  Me,
+  Order,
+  OrderLine,
+  QueueTicket,
+  Role,
+  Sitting,
+  Store,
+  StoreStatus,
+  Table,
+} from '@roq/domain';
 
 const createdAt = '2027-01-08T12:00:00.000Z';
+const noCharges = { taxPercent: 0, servicePercent: 0, deliveryFeeCents: 0 };
+const today = () => new Date().toISOString().slice(0, 10);
 
 export function aStore(changes: Partial<Store> = {}): Store {
   return {
@@ -11,6 +24,8 @@ export function aStore(changes: Partial<Store> = {}): Store {
     capacity: 20,
     hours: [],
     services: { dineIn: true, takeout: true, delivery: true, reservations: true, queue: true },
+    charges: noCharges,
+    prepMinutes: 15,
     queueNotifyAhead: 3,
     queueCode: 'code',
     pausedUntil: null,
@@ -36,7 +51,8 @@ export function aStatus(changes: Partial<StoreStatus> = {}): StoreStatus {
   const now = new Date().toISOString();
   return {
     now,
-    today: now.slice(0, 10),
+    today: today(),
+    serviceDate: today(),
     open: true,
     closedReason: null,
     closesAt: null,
@@ -46,34 +62,122 @@ export function aStatus(changes: Partial<StoreStatus> = {}): StoreStatus {
   };
 }
 
+/** All its portions are on the bill `billId`. */
+export function aLine({
+  billId = 'bill-1',
+  ...changes
+}: Partial<OrderLine> & { billId?: string } = {}): OrderLine {
+  return {
+    lineNo: 1,
+    itemId: 'dish',
+    name: 'Dan dan noodles',
+    priceCents: 1250,
+    qty: 1,
+    note: '',
+    options: [],
+    station: 'Kitchen',
+    state: 'waiting',
+    since: createdAt,
+    counted: false,
+    shares: [{ billId, qty: changes.qty ?? 1, compReason: null }],
+    ...changes,
+  };
+}
+
 export function anOrder(changes: Partial<Order> = {}): Order {
-  const line = { lineNo: 1, itemId: 'dish', name: 'Dan dan noodles', priceCents: 1250, qty: 1 };
   return {
     id: `order-${changes.number ?? 1}`,
     storeId: 'store',
     version: 1,
     number: '1',
-    date: '2027-01-08',
+    date: today(),
+    serviceDate: today(),
     channel: 'dine_in',
     table: '7',
     tableId: null,
+    sittingId: null,
     round: null,
+    newcomer: false,
     ticketId: null,
     customerId: 'customer',
     customerName: null,
-    customerPushToken: null,
+    phone: null,
     deliveryAddress: null,
     note: '',
-    lines: [{ ...line, note: '', options: [] }],
+    lines: [aLine()],
     removedLines: [],
     totalCents: 1250,
+    paid: false,
     state: 'new',
     history: [{ state: 'new', at: createdAt, byMemberId: null }],
+    steps: [],
+    changes: [],
     pickupCode: 'pickup',
     cancelReason: null,
     writeOffReason: null,
+    junk: false,
     createdAt,
+    dueAt: null,
     archivedAt: null,
+    ...changes,
+  };
+}
+
+export function aBill(changes: Partial<Bill> = {}): Bill {
+  return {
+    id: 'bill-1',
+    storeId: 'store',
+    version: 1,
+    state: 'open',
+    serviceDate: today(),
+    channel: 'dine_in',
+    heading: 'Table 7',
+    sittingId: null,
+    orderId: null,
+    splitFromId: null,
+    charges: noCharges,
+    discount: null,
+    subtotalCents: 1250,
+    compCents: 0,
+    discountCents: 0,
+    serviceCents: 0,
+    deliveryFeeCents: 0,
+    taxCents: 0,
+    totalCents: 1250,
+    payments: [],
+    tipCents: 0,
+    coveredCents: 0,
+    writeOffReason: null,
+    openedAt: createdAt,
+    closedAt: null,
+    closedOn: null,
+    steps: [],
+    ...changes,
+  };
+}
+
+export function aSitting(changes: Partial<Sitting> = {}): Sitting {
+  const seatedAt = new Date().toISOString();
+  return {
+    id: 'sitting-1',
+    storeId: 'store',
+    version: 1,
+    tableIds: ['table-7'],
+    formerTableIds: [],
+    table: '7',
+    seats: null,
+    ticketIds: [],
+    guests: null,
+    serviceDate: today(),
+    rounds: 1,
+    openedByOrder: false,
+    stillSeated: false,
+    billShown: false,
+    seatedAt,
+    lastActiveAt: seatedAt,
+    endedAt: null,
+    joinedIntoId: null,
+    steps: [],
     ...changes,
   };
 }
@@ -84,13 +188,15 @@ export function aTicket(changes: Partial<QueueTicket> = {}): QueueTicket {
     id: `ticket-${changes.number ?? 1}`,
     storeId: 'store',
     version: 1,
-    date: takenAt.slice(0, 10),
+    date: today(),
+    serviceDate: today(),
     hour: 12,
     number: 1,
     partySize: 2,
     name: null,
     customerId: 'customer',
-    customerPushToken: null,
+    phone: null,
+    junk: false,
     state: 'waiting',
     skipReason: null,
     notifiedNear: false,
@@ -98,7 +204,9 @@ export function aTicket(changes: Partial<QueueTicket> = {}): QueueTicket {
     quotedWaitMinutes: null,
     tableId: null,
     table: null,
+    sittingId: null,
     spendCents: null,
+    spendSource: null,
     spendHistory: [],
     takenAt,
     firstCalledAt: null,
@@ -115,6 +223,8 @@ export function aTable(changes: Partial<Table> = {}): Table {
     version: 1,
     name: '7',
     code: 'CODE',
+    seats: null,
+    sittingId: null,
     party: null,
     ...changes,
   };

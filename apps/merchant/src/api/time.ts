@@ -1,6 +1,7 @@
-import { localDate, localTime, type Zone } from '@roq/domain';
+import { canStillUndo, localDate, localTime, serviceDateAt, type Zone } from '@roq/domain';
 import { useSyncExternalStore } from 'react';
 import { serverNow, useClock, zoneOf } from '@/state/clock';
+import { useStore } from './store';
 
 const listeners = new Set<() => void>();
 let ticker: ReturnType<typeof setInterval> | undefined;
@@ -42,6 +43,20 @@ export function useNow(): number {
 export function useToday(): string {
   const zone = useClock(zoneOf);
   return useFromNow((now) => localDate(now, zone));
+}
+
+/** The service day, which stays on the date of an evening that runs past midnight. */
+export function useServiceDate(): string {
+  const zone = useClock(zoneOf);
+  const { hours } = useStore();
+  return useFromNow((now) => serviceDateAt({ hours, zone }, now));
+}
+
+/** Whether a step that was taken at this time can still be taken back. */
+export function useCanStillUndo(at: string | null | undefined): boolean {
+  const zone = useClock(zoneOf);
+  const { hours } = useStore();
+  return useFromNow((now) => (at ? canStillUndo(at, { hours, zone }, now) : false));
 }
 
 type Instant = string | number;

@@ -2,6 +2,8 @@
 export const soundFiles = {
   alarm: require('../../assets/sounds/alarm.wav') as number,
   chime: require('../../assets/sounds/chime.wav') as number,
+  up: require('../../assets/sounds/up.wav') as number,
+  changed: require('../../assets/sounds/changed.wav') as number,
   cancelled: require('../../assets/sounds/cancelled.wav') as number,
 };
 

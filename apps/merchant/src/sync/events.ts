@@ -10,9 +10,20 @@ export function onPush(handler: (push: Push) => void): () => void {
   return () => void pushHandlers.delete(handler);
 }
 
+let lastTestId = '';
+
+/** A test alert can come both by socket and by poll. */
+export function receivePush(push: Push): void {
+  if (push.data.kind === 'test') {
+    if (push.id === lastTestId) return;
+    lastTestId = push.id;
+  }
+  pushHandlers.forEach((handler) => handler(push));
+}
+
 export function applyEvent(event: MerchantEvent): void {
   if (event.type === 'store') putStore(event.data);
   else if (event.type === 'removed') dropRecord(event.data.type, event.data.id);
-  else if (event.type === 'push') pushHandlers.forEach((handler) => handler(event.data));
+  else if (event.type === 'push') receivePush(event.data);
   else if (event.type in listSources) putRecords(event.type, [event.data]);
 }

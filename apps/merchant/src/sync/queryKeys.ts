@@ -6,6 +6,7 @@ export const keys = {
   status: ['status'],
   serverWarnings: ['serverWarnings'],
   bookedDays: ['bookedDays'],
+  testAlerts: ['testAlerts'],
   passkeys: ['passkeys'],
   list: (type: RecordType) => ['list', type],
   record: (type: RecordType, id: string) => ['record', type, id],

@@ -61,6 +61,17 @@ export function accountRoutes(api: Endpoints, services: Services): void {
     await registerDevice(services, caller, body.pushToken);
     return { ...body, relay: Boolean(services.settings.pushRelay) };
   });
+  api.read(devices.testAlerts, async (reader, { caller }) => {
+    const latest = await reader.db
+      .selectFrom('outbox')
+      .selectAll()
+      .where('address', '=', `member:${caller.member.id}`)
+      .where('expiresAt', '>', reader.at)
+      .orderBy('id', 'desc')
+      .limit(1)
+      .execute();
+    return { items: latest.map(asPush), nextCursor: null };
+  });
   api.write(devices.testAlert, (writer, { caller }) =>
     asPush(
       pushTo(writer, `member:${caller.member.id}`, {

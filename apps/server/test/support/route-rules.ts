@@ -43,6 +43,7 @@ export function routeRules(shop: Furnished): Record<string, [Rule, RawRequest?]>
     'GET /me': ['account'],
     'POST /devices': ['account', body({ pushToken: 'device' })],
     'POST /alerts/test': ['staff'],
+    'GET /alerts/test': ['staff'],
 
     'POST /stores': [
       'account',

@@ -116,6 +116,13 @@ export const devices = {
     summary: "Send a test alert to the caller's devices",
     response: pushSchema,
   },
+  testAlerts: {
+    method: 'GET',
+    path: '/alerts/test',
+    access: 'staff',
+    summary: "The caller's latest test alert of the last minute, for a device that polls",
+    response: listOf(pushSchema),
+  },
 } as const satisfies Record<string, Route>;
 
 export const invites = {

@@ -3,7 +3,6 @@ import type { PricedLine } from '../schemas/line';
 import type { Order, OrderState } from '../schemas/order';
 import type { Service } from '../schemas/store';
 import { tableLabel } from './text';
-import { MINUTE } from './time';
 
 export const CHANNEL_LABELS: Record<Channel, string> = {
   dine_in: 'Dine-in',
@@ -83,11 +82,6 @@ export function totalOf(lines: Pick<PricedLine, 'priceCents' | 'qty'>[]): number
 /** By id, which keeps rising when the clock is set back. */
 export function oldestFirst(a: Order, b: Order): number {
   return a.id < b.id ? -1 : Number(a.id > b.id);
-}
-
-export function paceAt(ageMilliseconds: number): 'onTime' | 'slow' | 'late' {
-  if (ageMilliseconds >= 12 * MINUTE) return 'late';
-  return ageMilliseconds >= 6 * MINUTE ? 'slow' : 'onTime';
 }
 
 /** Who an order is for: "Table 7 · round 2", "Takeout · Mina". */

@@ -12,6 +12,7 @@ import { switchToNewBuild, useNewBuildReady } from '@/device/builds';
 import { useSoundBlocked } from '@/device/sound';
 import { forgetDepartures } from '@/state/departures';
 import { useWidthClass } from '@/theme';
+import { useDuties } from './duties';
 import { sound } from './notifications';
 import { showOrder } from './showOrder';
 import { useAlarm } from './useAlarm';
@@ -43,7 +44,9 @@ export function AlarmEntry(): null {
 
 /** Tells the kitchen to stop, and stays until someone here has seen it. */
 export function CancellationEntry(): null {
-  const cancelled = useCancellations();
+  const { cooks, serves } = useDuties();
+  const all = useCancellations();
+  const cancelled = cooks || serves ? all : [];
   const heard = useRef(0);
   useEffect(() => {
     if (cancelled.length > heard.current) sound('cancelled');

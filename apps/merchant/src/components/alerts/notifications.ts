@@ -21,7 +21,7 @@ import { showOrder } from './showOrder';
 /** One notification stands for all the new orders, and leaves with the last of them. */
 const NEW_ORDERS = 'new-orders';
 
-function inBackground(): boolean {
+export function inBackground(): boolean {
   return AppState.currentState === 'background';
 }
 
@@ -44,12 +44,12 @@ function announce(waiting: Order[]): void {
   });
 }
 
+/** In front, all but a test have a sound of their own, which does not depend on the push. */
 function tell(push: Push): void {
-  const { kind } = push.data;
-  if (inBackground() || kind === 'test') void notifier.show(push);
-  // A cancellation has its own notice and sound, which do not depend on this push.
-  if (kind === 'order_cancelled') return;
-  sound(kind === 'test' ? 'alarm' : 'chime');
+  const isTest = push.data.kind === 'test';
+  if (inBackground() || isTest) void notifier.show(push);
+  if (!isTest) return;
+  sound('alarm');
   toast.info(push.title, { detail: push.body });
 }
 

@@ -4,14 +4,15 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, EmptyState, listPadding, Row, SectionHeading, useSteady } from '@/components/ui';
-import { changeLogOf } from '@/sync/records';
+import type { Segment } from '@/state/board';
 import { space, useWidthClass } from '@/theme';
-import { inSegment, arrangeCards, searchOrders, stageOf, STAGES, type Segment } from './board';
+import { inSegment, arrangeCards, searchOrders, stageOf, STAGES } from './board';
+import { latestOf, useLater } from './liveOrders';
 import { OrderList } from './OrderList';
 
 interface BoardOrdersProps {
   orders: Order[];
-  segment: Segment;
+  segment: Exclude<Segment, 'tables'>;
   /** A search covers every segment. */
   query: string;
   /** A new value starts the lists from their top. */
@@ -22,10 +23,11 @@ interface BoardOrdersProps {
 export function BoardOrders({ orders, segment, query, visit }: BoardOrdersProps): ReactElement {
   const columns = useWidthClass() === 'expanded';
 
-  // A card keeps its place under a finger, and shows the order as it is now, even once closed.
-  const places = arrangeCards(useSteady(orders), orders);
-  const open = new Map(orders.map((order) => [order.id, order]));
-  const current = (order: Order): Order => open.get(order.id) ?? changeLogOf('order').newest(order);
+  // A card keeps its place under a finger.
+  const steady = useSteady(orders);
+  const places = arrangeCards(steady, orders);
+  const later = useLater(steady);
+  const current = latestOf(orders);
   const shown = query ? searchOrders(places, query) : inSegment(places, segment);
   const listKey = [visit, segment, query].join();
 
@@ -33,7 +35,12 @@ export function BoardOrders({ orders, segment, query, visit }: BoardOrdersProps)
   if (!columns) {
     return (
       <Column grow>
-        <OrderList key={listKey} orders={shown.map(current)} contentContainerStyle={listPadding} />
+        <OrderList
+          key={listKey}
+          later={later}
+          orders={shown.map(current)}
+          contentContainerStyle={listPadding}
+        />
       </Column>
     );
   }
@@ -44,7 +51,7 @@ export function BoardOrders({ orders, segment, query, visit }: BoardOrdersProps)
         return (
           <Column key={stage} grow gap="sm" role="group" aria-label={stage}>
             <SectionHeading title={stage} count={cards.length} />
-            <OrderList key={listKey} orders={cards} />
+            <OrderList key={listKey} later={later} orders={cards} />
           </Column>
         );
       })}
@@ -52,7 +59,7 @@ export function BoardOrders({ orders, segment, query, visit }: BoardOrdersProps)
   );
 }
 
-function NoOrders({ segment, query }: { segment: Segment; query: string }): ReactElement {
+function NoOrders({ segment, query }: Pick<BoardOrdersProps, 'segment' | 'query'>): ReactElement {
   if (query) {
     return (
       <EmptyState

@@ -1,29 +1,49 @@
 import { CHANNEL_LABELS, CHANNELS, type Order } from '@roq/domain';
+import { router } from 'expo-router';
+import ChefHat from 'lucide-react-native/icons/chef-hat';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTables } from '@/api/lists';
 import { PauseControl } from '@/components/store/PauseControl';
-import { Button, Column, IconButton, Row, SearchField, Segments } from '@/components/ui';
-import { turnBoardTo, useBoard, type BoardView } from '@/state/board';
-import { useWidthClass } from '@/theme';
-import { inSegment, isNew, type Segment } from './board';
+import {
+  Button,
+  Column,
+  Icon,
+  IconButton,
+  Row,
+  SearchField,
+  Segments,
+  Tappable,
+  Text,
+} from '@/components/ui';
+import { turnBoardTo, useBoard, type Segment } from '@/state/board';
+import { usePreferences } from '@/state/preferences';
+import { space, useWidthClass } from '@/theme';
+import { inSegment, isNew } from './board';
 
-const VIEWS: { value: BoardView; label: string }[] = [
-  { value: 'orders', label: 'Orders' },
-  { value: 'tables', label: 'Tables' },
-  { value: 'cook', label: 'To cook' },
-];
+const hasAny = (tables: unknown[]): boolean => tables.length > 0;
 
-/** A phone has no room for All. */
+/** A shop with no tables never meets them, and a phone has no room for All. */
+function useSegments(): Segment[] {
+  const tables = useTables(hasAny).data ? (['tables'] as const) : [];
+  const all = useWidthClass() === 'compact' ? [] : (['all'] as const);
+  return [...tables, ...CHANNELS, ...all];
+}
+
 export function useSegment(): Segment {
-  const chosen = useBoard(({ segment }) => segment) ?? 'all';
-  return useWidthClass() === 'compact' && chosen === 'all' ? 'dine_in' : chosen;
+  const segments = useSegments();
+  const chosen = useBoard(({ segment }) => segment);
+  const onFloor = usePreferences(({ job }) => job === 'floor');
+  const wanted: (Segment | null)[] = [chosen, onFloor ? 'tables' : null, 'all'];
+  return wanted.find((segment) => segment && segments.includes(segment)) ?? 'dine_in';
 }
 
 export function BoardToolbar({ orders }: { orders: Order[] }): ReactElement {
-  const { view, query } = useBoard();
+  const query = useBoard((board) => board.query);
   const segment = useSegment();
-  const segments: readonly Segment[] =
-    useWidthClass() === 'compact' ? CHANNELS : ['all', ...CHANNELS];
+  const segments = useSegments();
+  const oneRow = useWidthClass() === 'expanded';
 
   if (query !== null) {
     return (
@@ -42,38 +62,39 @@ export function BoardToolbar({ orders }: { orders: Order[] }): ReactElement {
   }
 
   const options = segments.map((value) => {
+    if (value === 'tables') return { value, label: 'Tables' };
     const inside = inSegment(orders, value);
     const label = value === 'all' ? 'All' : CHANNEL_LABELS[value];
     return { value, label, count: inside.length, waiting: inside.filter(isNew).length };
   });
+  const Parts = oneRow ? Row : Column;
   return (
-    <Column gap="none">
-      <Segments
-        label="Channel"
-        options={options}
-        // Tables and To cook cover the whole store.
-        value={view === 'orders' ? segment : null}
-        onChange={turnBoardTo}
-      />
-      <Row justify="space-between">
-        <Column grow>
-          <Segments
-            plain
-            label="View"
-            options={VIEWS}
-            value={view}
-            onChange={(chosen) => useBoard.setState({ view: chosen })}
-          />
-        </Column>
+    <Parts gap={oneRow ? 'lg' : 'none'}>
+      <Column grow={oneRow}>
+        <Segments label="Channel" options={options} value={segment} onChange={turnBoardTo} />
+      </Column>
+      <Row gap={oneRow ? 'lg' : 'sm'} style={!oneRow && styles.tools}>
+        <Tappable onPress={() => router.navigate('/kitchen')} style={styles.kitchen}>
+          <Icon glyph={ChefHat} tone="quiet" size={16} />
+          <Text tone="quiet" maxFontSizeMultiplier={1.4}>
+            Kitchen view
+          </Text>
+        </Tappable>
         <PauseControl compact />
         <IconButton
           plain
           icon={Search}
           tone="quiet"
           label="Search orders"
-          onPress={() => useBoard.setState({ view: 'orders', query: '' })}
+          onPress={() => useBoard.setState({ query: '' })}
         />
       </Row>
-    </Column>
+    </Parts>
   );
 }
+
+const styles = StyleSheet.create({
+  // Its targets are taller than their words, and need no room of their own below.
+  tools: { marginBottom: -space.sm },
+  kitchen: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginRight: 'auto' },
+});

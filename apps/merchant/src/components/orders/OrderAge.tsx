@@ -1,30 +1,35 @@
-import { stopwatchText, isCooking, paceAt, type Order } from '@roq/domain';
+import { isForLater, stopwatchText, timelinessOf, type Order, type Timeliness } from '@roq/domain';
 import type { ReactElement } from 'react';
+import { useStore } from '@/api/store';
 import { useFromNow, useNow } from '@/api/time';
 import { Text } from '@/components/ui';
 import type { Colors } from '@/theme';
-import { isNew } from './board';
+import { isNew, stageOf, waitingSince } from './board';
 
-const tones = { onTime: 'quiet', slow: 'accent', late: 'late' } as const;
+const TONES = { onTime: 'quiet', soon: 'accent', late: 'late' } as const;
 
-/** The only part of a card that renders each second. */
-export function Age({ since }: { since: string }): ReactElement {
-  const age = useNow() - Date.parse(since);
-  const pace = paceAt(age);
+/** The only part of a card that renders each second. Its colour is doubled by its weight. */
+export function Age({ order }: { order: Order }): ReactElement {
+  const { prepMinutes } = useStore();
+  const now = useNow();
+  const timeliness = timelinessOf(order, now);
   return (
-    <Text variant={pace === 'onTime' ? 'number' : 'numberStrong'} tone={tones[pace]}>
-      {stopwatchText(age)}
+    <Text variant={timeliness === 'onTime' ? 'number' : 'numberStrong'} tone={TONES[timeliness]}>
+      {isForLater(order, prepMinutes, now)
+        ? 'Later'
+        : stopwatchText(now - Date.parse(waitingSince(order, prepMinutes)))}
     </Text>
   );
 }
 
-/** The colour of a card's edge: amber when new or slow, red when late, and green once ready. */
+function edgeOf(order: Order, timeliness: Timeliness): keyof Colors {
+  if (order.archivedAt) return 'hairline';
+  if (timeliness === 'late') return 'late';
+  if (timeliness === 'soon' || isNew(order)) return 'accentFill';
+  return stageOf(order) === 'Ready' ? 'good' : 'hairline';
+}
+
+/** The colour of a card's edge: amber when new or nearly due, red when late, green once ready. */
 export function useEdge(order: Order): keyof Colors {
-  return useFromNow((now) => {
-    if (order.archivedAt) return 'hairline';
-    if (!isCooking(order)) return 'good';
-    const pace = paceAt(now - Date.parse(order.createdAt));
-    if (pace === 'late') return 'late';
-    return pace === 'slow' || isNew(order) ? 'accentFill' : 'hairline';
-  });
+  return useFromNow((now) => edgeOf(order, timelinessOf(order, now)));
 }

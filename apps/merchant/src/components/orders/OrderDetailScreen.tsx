@@ -1,120 +1,130 @@
-import { canWriteOff, isCooking, type Order, type OrderLine } from '@roq/domain';
+import { canWriteOff, isCooking, type Order } from '@roq/domain';
 import Ban from 'lucide-react-native/icons/ban';
-import CircleMinus from 'lucide-react-native/icons/circle-minus';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useOrder } from '@/api/lists';
-import { useSpendOffer } from '@/components/spend/useSpendOffer';
-import { openBill } from '@/components/tables/links';
-import { Banner, Button, IconButton, Loaded, Row, Screen } from '@/components/ui';
+import { useAcknowledgeChanges } from '@/api/orderActions';
+import { Steps } from '@/components/bill/Steps';
+import { SentLineSheet } from '@/components/entry/SentLineSheet';
+import { Banner, Button, Loaded, Row, Screen } from '@/components/ui';
 import { useOffline } from '@/state/connection';
-import { CancelSheet, RemoveLineSheet, WriteOffSheet } from './CorrectionSheets';
+import { usePreferences } from '@/state/preferences';
+import { isNew } from './board';
+import { CancelSheet, WriteOffSheet } from './CorrectionSheets';
+import { DueTimeSheet } from './DueTimeSheet';
+import { NewcomerChoice } from './NewcomerChoice';
 import { OrderCard } from './OrderCard';
 import { OrderTimeline } from './OrderTimeline';
+import { isEditable, OrderTools, UndoButton, type OrderSheet } from './OrderTools';
 import { StepButton } from './StepButton';
+import { WrongTableSheet } from './WrongTableSheet';
 
-type Correction = 'cancel' | 'writeOff' | OrderLine;
+const SHEETS = {
+  cancel: CancelSheet,
+  writeOff: WriteOffSheet,
+  dueTime: DueTimeSheet,
+  move: WrongTableSheet,
+};
+
+/** A sheet by its name, or a line's by its number. */
+type Opened = OrderSheet | number;
+
+interface PartProps {
+  order: Order;
+  onOpen: (sheet: Opened) => void;
+}
 
 /** An order in full, open or archived. */
 export function OrderDetailScreen({ id }: { id: string }): ReactElement {
   const query = useOrder(id);
   const order = query.data;
-  const [correction, setCorrection] = useState<Correction | null>(null);
-  const spend = useSpendOffer();
+  const [opened, open] = useState<Opened | null>(null);
   return (
     <Screen
       back="/orders"
       title={order ? `Order ${order.number}` : 'Order'}
-      footer={
-        order &&
-        !order.archivedAt && (
-          <Actions order={order} onCorrect={setCorrection} onStepped={spend.afterStep} />
-        )
-      }
+      footer={order && !order.archivedAt && <Actions order={order} onOpen={open} />}
     >
-      <Loaded query={query}>
-        {(loaded) => <Details order={loaded} onCorrect={setCorrection} />}
-      </Loaded>
-      {order && (
-        <CorrectionSheet order={order} kind={correction} onClose={() => setCorrection(null)} />
+      <Loaded query={query}>{(loaded) => <Details order={loaded} onOpen={open} />}</Loaded>
+      {order && opened !== null && (
+        <OpenedSheet order={order} opened={opened} onClose={() => open(null)} />
       )}
-      {spend.sheet}
     </Screen>
   );
 }
 
-interface PartProps {
-  order: Order;
-  onCorrect: (correction: Correction) => void;
-}
-
-function Details({ order, onCorrect }: PartProps): ReactElement {
-  const offline = useOffline();
-  const { cancelReason, writeOffReason, tableId } = order;
-  const lost = cancelReason ?? writeOffReason;
-  const removeButton = (line: OrderLine): ReactElement => (
-    <IconButton
-      plain
-      icon={CircleMinus}
-      tone="quiet"
-      label={`Remove ${line.name}`}
-      disabled={offline}
-      onPress={() => onCorrect(line)}
-    />
-  );
+function Details({ order, onOpen }: PartProps): ReactElement {
+  const lost = order.cancelReason ?? order.writeOffReason;
   return (
     <>
       {lost ? <Banner tone="late" icon={Ban} title={lost} detail="It counts in no total." /> : null}
       <OrderCard
         order={order}
         testID="order-detail"
-        // Taking the last line off is cancelling.
-        lineAction={isCooking(order) && order.lines.length > 1 ? removeButton : undefined}
+        onLinePress={isEditable(order) ? ({ lineNo }) => onOpen(lineNo) : undefined}
       />
-      {tableId && !order.archivedAt ? (
-        <Button variant="outline" label="See the table's bill" onPress={() => openBill(tableId)} />
-      ) : null}
+      {order.newcomer && isNew(order) && <NewcomerChoice order={order} />}
+      <OrderTools order={order} onOpen={onOpen} />
+      <UndoButton order={order} />
+      {order.changes.length > 0 && !order.archivedAt && <UnseenChanges order={order} />}
       <OrderTimeline order={order} />
+      {order.steps.length > 0 && <Steps title="Steps" steps={order.steps} />}
     </>
   );
 }
 
-function Actions({
-  order,
-  onCorrect,
-  onStepped,
-}: PartProps & { onStepped: (order: Order) => unknown }): ReactElement {
+function UnseenChanges({ order: { id, changes } }: { order: Order }): ReactElement {
+  const acknowledge = useAcknowledgeChanges(id);
+  const cooks = usePreferences(({ job }) => job === 'everything' || job === 'kitchen');
+  const stations = [...new Set(changes.map(({ station }) => station))].join(', ');
+  const seen = {
+    label: 'Seen',
+    disabled: acknowledge.disabled,
+    onPress: () => acknowledge.run(changes),
+  };
+  return (
+    <Banner
+      tone="accent"
+      icon={Pencil}
+      title="Changed after it was sent"
+      detail={`Not yet seen by: ${stations}`}
+      action={cooks ? seen : undefined}
+    />
+  );
+}
+
+function Actions({ order, onOpen }: PartProps): ReactElement {
   const offline = useOffline();
   const cancellable = isCooking(order);
   return (
     <Row wrap>
-      {(cancellable || canWriteOff(order)) && (
+      {!order.paid && (cancellable || canWriteOff(order)) && (
         <Button
           large
           variant="danger"
           label={cancellable ? 'Cancel' : 'Write off'}
           disabled={offline}
           style={styles.correction}
-          onPress={() => onCorrect(cancellable ? 'cancel' : 'writeOff')}
+          onPress={() => onOpen(cancellable ? 'cancel' : 'writeOff')}
         />
       )}
-      <StepButton large grow order={order} onStepped={onStepped} />
+      <StepButton large grow order={order} />
     </Row>
   );
 }
 
-function CorrectionSheet({
-  kind,
+function OpenedSheet({
+  opened,
   ...props
 }: {
   order: Order;
-  kind: Correction | null;
+  opened: Opened;
   onClose: () => void;
-}): ReactElement | null {
-  if (kind === null) return null;
-  if (kind === 'writeOff') return <WriteOffSheet {...props} />;
-  if (kind === 'cancel') return <CancelSheet {...props} />;
-  return <RemoveLineSheet {...props} line={kind} />;
+}): ReactElement {
+  if (typeof opened === 'number') return <SentLineSheet {...props} lineNo={opened} />;
+  const Named = SHEETS[opened];
+  return <Named {...props} />;
 }
 
 // As wide for either label, so that the step beside it stays where it is.

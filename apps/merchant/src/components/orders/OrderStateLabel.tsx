@@ -1,4 +1,4 @@
-import { ORDER_STATE_LABELS, type Order, type OrderState } from '@roq/domain';
+import { isPacked, isServed, ORDER_STATE_LABELS, type Order, type OrderState } from '@roq/domain';
 import type { ReactElement } from 'react';
 import { StateLabel } from '@/components/ui';
 import type { Tone } from '@/theme';
@@ -16,5 +16,7 @@ const tones: Record<OrderState, Tone> = {
 
 export function OrderStateLabel({ order }: { order: Order }): ReactElement {
   if (order.writeOffReason) return <StateLabel label="Written off" tone="late" />;
+  if (isPacked(order)) return <StateLabel label="Packed" tone="good" />;
+  if (order.state === 'ready' && isServed(order)) return <StateLabel label="Served" />;
   return <StateLabel label={ORDER_STATE_LABELS[order.state]} tone={tones[order.state]} />;
 }

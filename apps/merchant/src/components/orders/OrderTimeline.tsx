@@ -10,7 +10,7 @@ interface Happening {
 }
 
 function happeningsOf(order: Order): Happening[] {
-  const steps = order.history.map(({ state, at }, index): Happening => {
+  return order.history.map(({ state, at }, index): Happening => {
     if (state === 'cancelled') return { at, what: 'Cancelled', why: order.cancelReason };
     if (state === 'archived' && order.writeOffReason) {
       return { at, what: 'Written off', why: order.writeOffReason };
@@ -18,12 +18,6 @@ function happeningsOf(order: Order): Happening[] {
     const source = order.customerId ? 'Placed by the customer' : 'Entered by staff';
     return { at, what: ORDER_STATE_LABELS[state], why: index === 0 ? source : null };
   });
-  const removals = order.removedLines.map(({ at, qty, name, reason }) => ({
-    at,
-    what: 'Line removed',
-    why: `${qty}× ${name}: ${reason}`,
-  }));
-  return [...steps, ...removals].sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
 }
 
 export function OrderTimeline({ order }: { order: Order }): ReactElement {

@@ -1,10 +1,11 @@
 import { alreadyUpdated, MINUTE, routes } from '@roq/domain';
-import { server } from '@test/fakeServer';
+import { page, server } from '@test/fakeServer';
 import { touch } from '@test/finger';
 import { openKitchen } from '@test/kitchen';
-import { anOrder } from '@test/records';
+import { aBill, aLine, anOrder } from '@test/records';
 import { pass, tap } from '@test/renderApp';
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { palettes } from '@/theme';
 
 const mockRendered = jest.fn();
@@ -15,8 +16,14 @@ jest.mock('./OrderAge', () => {
   return { ...actual, useEdge: (order) => (mockRendered(order.number), actual.useEdge(order)) };
 });
 
+const inMinutes = (minutes) => new Date(Date.now() + minutes * MINUTE).toISOString();
 const order = (number, changes = {}) =>
-  anOrder({ number: String(number), createdAt: new Date().toISOString(), ...changes });
+  anOrder({
+    number: String(number),
+    createdAt: inMinutes(0),
+    lines: [aLine({ since: inMinutes(0) })],
+    ...changes,
+  });
 const card = (number) => within(screen.getByTestId(`order-${number}`));
 
 test('an event renders only its own card, and the tick only the ages', async () => {
@@ -38,17 +45,65 @@ test('an event renders only its own card, and the tick only the ages', async () 
   expect(mockRendered).not.toHaveBeenCalled();
 });
 
-test('the age turns amber at 6 minutes and red at 12', async () => {
-  const aged = (number, minutes) =>
-    order(number, {
-      state: 'preparing',
-      createdAt: new Date(Date.now() - minutes * MINUTE).toISOString(),
-    });
-  await openKitchen('/orders', [aged(1, 12.1), aged(2, 6.1), aged(3, 5.5)]);
+test('the age turns amber five minutes before the promised time, and red after it', async () => {
+  const due = (number, minutes) => order(number, { state: 'preparing', dueAt: inMinutes(minutes) });
+  await openKitchen('/orders', [due(1, -0.1), due(2, 4.9), due(3, 5.5)]);
   const { late, accent, quiet } = palettes.light;
-  expect(card(1).getByText(/^12:/)).toHaveStyle({ color: late });
-  expect(card(2).getByText(/^6:/)).toHaveStyle({ color: accent });
-  expect(card(3).getByText(/^5:/)).toHaveStyle({ color: quiet });
+  expect(card(1).getByText(/^0:/)).toHaveStyle({ color: late });
+  expect(card(2).getByText(/^0:/)).toHaveStyle({ color: accent });
+  expect(card(3).getByText(/^0:/)).toHaveStyle({ color: quiet });
+});
+
+test('a card says Later, Paid, Packed or an earlier day, and a served round has none', async () => {
+  const cooked = (state) => ({ lines: [aLine({ state })] });
+  await openKitchen('/orders', [
+    order(1, { state: 'accepted', dueAt: inMinutes(17) }),
+    order(2, { state: 'ready', paid: true, ...cooked('served') }),
+    order(3, { date: '2020-01-02' }),
+    order(4, { state: 'ready', sittingId: 'party', ...cooked('served') }),
+    order(5, { state: 'preparing', channel: 'delivery', ...cooked('done') }),
+  ]);
+  const shown = () => screen.getAllByTestId(/^order-/).map(({ props }) => props.testID);
+  expect(shown().sort()).toEqual(['order-1', 'order-2', 'order-3']);
+  expect(screen.getByRole('heading', { name: 'Later' })).toBeOnTheScreen();
+  expect(card(2).getByText('Paid')).toBeOnTheScreen();
+  expect(card(2).getByRole('button', { name: 'Hand over' })).toBeEnabled();
+  expect(card(3).getByText(/^Thu 2 Jan/)).toBeOnTheScreen();
+  expect(screen.queryByRole('tab', { name: 'Tables' })).toBeNull();
+  await pass(MINUTE + 2000);
+  expect(screen.queryByText('Later')).toBeNull();
+
+  await tap('Delivery 1', 'tab');
+  expect(card(5).getByText('Packed')).toBeOnTheScreen();
+  expect(card(5).getByRole('button', { name: 'Out for delivery' })).toBeEnabled();
+});
+
+test("a stranger's round shows the running bill, and can start a new party", async () => {
+  const round = order(1, { sittingId: 'party', newcomer: true });
+  const bill = aBill({ sittingId: 'party', subtotalCents: 3650, totalCents: 3650 });
+  server.on(routes.bills.list, () => page([bill]));
+  const kitchen = await openKitchen('/orders', [round]);
+  server.on(routes.orders.newParty, () => kitchen.save(round, { newcomer: false }));
+  expect(card(1).getByText(/the table's bill of \$24\.00/)).toBeOnTheScreen();
+  await tap('New party');
+  expect(card(1).getAllByRole('button')).toHaveLength(1);
+});
+
+test('the phone number is dialled without its spaces and its extension', async () => {
+  const first = order(1, { phone: '+1 (555) ０10-2030 ext. 4' });
+  await openKitchen(`/orders/${first.id}`, [first]);
+  Linking.openURL = jest.fn().mockResolvedValue(true);
+  await tap(/^Call /);
+  expect(Linking.openURL).toHaveBeenCalledWith('tel:+15550102030');
+});
+
+test('the order that took the last portion gets no warning, and one that lacks its dish does', async () => {
+  const kitchen = await openKitchen('/orders', [order(1)]);
+  const dish = { id: 'dish', sort: 0, onSale: false };
+  await kitchen.emit('menuItem', { ...dish, version: 1, offSaleReason: 'sold_out' });
+  expect(screen.queryByText(/off sale/)).toBeNull();
+  await kitchen.emit('menuItem', { ...dish, version: 2, offSaleReason: 'taken_off' });
+  expect(screen.getByText('This dish is now off sale')).toBeOnTheScreen();
 });
 
 test('a second tap takes no second step, however soon the server answers', async () => {
@@ -110,11 +165,9 @@ test('a cancellation needs a reason, and a failed one keeps it', async () => {
 
 test.each([
   ['Cancel', 'Cancel the order', 'preparing', 'ready'],
-  ['Remove Tea', 'Remove the line', 'preparing', 'ready'],
   ['Write off', 'Write it off', 'ready', 'archived'],
 ])('the sheet of "%s" stays when another device is first', async (open, confirm, state, next) => {
-  const [line] = order(1).lines;
-  const first = order(1, { state, lines: [line, { ...line, lineNo: 2, name: 'Tea' }] });
+  const first = order(1, { state });
   const kitchen = await openKitchen(`/orders/${first.id}`, [first]);
   await tap(open);
   await fireEvent.changeText(screen.getByLabelText('Reason'), 'Burnt');

@@ -1,5 +1,5 @@
 import { channelSchema } from '@roq/domain';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useDeferredValue, useEffect, type ReactElement } from 'react';
@@ -11,21 +11,22 @@ import { IconButton, Loaded, Screen } from '@/components/ui';
 import { turnBoardTo, useBoard } from '@/state/board';
 import { BoardOrders } from './BoardOrders';
 import { BoardToolbar, useSegment } from './BoardToolbar';
-import { ToCookView } from './ToCookView';
 
 /** `/orders?channel=takeout` turns the board once, and then leaves it to the user. */
 function useChannelLink(): void {
   const linked = channelSchema.safeParse(useLocalSearchParams().channel).data;
+  // The router's own `setParams` throws while the app is starting.
+  const navigation = useNavigation();
   useEffect(() => {
     if (!linked) return;
     turnBoardTo(linked);
-    router.setParams({ channel: undefined });
-  }, [linked]);
+    navigation.setParams({ channel: undefined } as never);
+  }, [linked, navigation]);
 }
 
 function BoardActions(): ReactElement {
-  const segment = useSegment();
-  const params = segment === 'all' ? {} : { channel: segment };
+  const channel = channelSchema.safeParse(useSegment()).data;
+  const params = channel ? { channel } : {};
   return (
     <>
       <IconButton icon={ScanLine} label="Scan" onPress={() => router.navigate('/scan')} />
@@ -51,20 +52,20 @@ function Toolbar(): ReactElement {
 /** Follows the toolbar a moment later, so that a tap or a keystroke shows before a list is built. */
 function Board(): ReactElement {
   const orders = useOpenOrders();
-  const view = useDeferredValue(useBoard((board) => board.view));
   const query = useDeferredValue(useBoard((board) => board.query?.trim() ?? ''));
   const visit = useDeferredValue(useBoard((board) => board.visit));
   const segment = useDeferredValue(useSegment());
-  if (view === 'tables') return <TablesView />;
+  if (segment === 'tables' && !query) return <TablesView />;
   return (
     <Loaded query={orders}>
-      {(open) =>
-        view === 'cook' ? (
-          <ToCookView orders={open} />
-        ) : (
-          <BoardOrders orders={open} segment={segment} query={query} visit={visit} />
-        )
-      }
+      {(open) => (
+        <BoardOrders
+          orders={open}
+          segment={segment === 'tables' ? 'all' : segment}
+          query={query}
+          visit={visit}
+        />
+      )}
     </Loaded>
   );
 }

@@ -1,5 +1,5 @@
 import { fields } from '@roq/domain';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Button, Choice, Row, Sheet, Text, TextField } from '@/components/ui';
 import { useOffline } from '@/state/connection';
 
@@ -15,9 +15,11 @@ interface ReasonSheetProps {
   /** Resolves to nothing when it failed, and then the sheet stays with what was typed. */
   onConfirm: (reason: string) => Promise<unknown>;
   onClose: () => void;
+  /** Above the reasons. */
+  children?: ReactNode;
 }
 
-/** Asks why, before something that cannot be taken back. */
+/** Asks why, with the usual reasons one tap away. */
 export function ReasonSheet(props: ReasonSheetProps): ReactElement {
   const { title, basis, consequence, suggestions, confirmLabel, onConfirm, onClose } = props;
   const offline = useOffline();
@@ -56,6 +58,7 @@ export function ReasonSheet(props: ReasonSheetProps): ReactElement {
       }
     >
       <Text tone="quiet">{consequence}</Text>
+      {props.children}
       <Row wrap role="radiogroup" aria-label="Usual choices">
         {suggestions.map((suggestion) => (
           <Choice

@@ -1,6 +1,6 @@
-import { anOrder } from '@test/records';
+import { aBill, aLine, anOrder } from '@test/records';
 import { arrangeCards, searchOrders, typedOrderNumber, waitingSince } from './board';
-import { dishesToCook } from './toCook';
+import { amountOwed } from './useAmountOwed';
 
 const at = (minute) => `2027-01-08T12:0${minute}:00.000Z`;
 const order = (number, changes = {}) =>
@@ -15,6 +15,14 @@ test('new orders lead, and the oldest comes first otherwise', () => {
     order(1, { state: 'accepted' }),
   ];
   expect(numbers(arrangeCards(orders, orders))).toEqual([2, 4, 1, 3]);
+});
+
+test('the promised time sorts, and not the time of ordering', () => {
+  const orders = [
+    order(1, { state: 'accepted', dueAt: at(9) }),
+    order(2, { state: 'accepted', dueAt: at(5) }),
+  ];
+  expect(numbers(arrangeCards(orders, orders))).toEqual([2, 1]);
 });
 
 test('under a finger no card moves or leaves, and an arrival goes last', () => {
@@ -51,39 +59,37 @@ test('search goes by number, table or name', () => {
   expect(found('1')).toEqual([]);
 });
 
-test('a ready order has waited since it was ready', () => {
-  const history = [
-    { state: 'new', at: at(1) },
-    { state: 'ready', at: at(9) },
-  ];
-  expect(waitingSince(order(1, { state: 'preparing', history }))).toBe(at(1));
-  expect(waitingSince(order(1, { state: 'ready', history }))).toBe(at(9));
+test.each([
+  ['a new order, when it was placed', { state: 'new' }, 1],
+  [
+    'fired mains, when they were fired',
+    { lines: [aLine({ state: 'served' }), aLine({ since: at(7) })] },
+    7,
+  ],
+  ['a dish that is up, when it was done', { lines: [aLine({ state: 'done', since: at(6) })] }, 6],
+  [
+    'an order for later, when it was time to cook',
+    { dueAt: at(9), lines: [aLine({ since: at(1) })] },
+    4,
+  ],
+  [
+    'a ready takeout, when it was ready',
+    {
+      channel: 'takeout',
+      lines: [aLine({ state: 'done' })],
+      history: [{ state: 'ready', at: at(8) }],
+    },
+    8,
+  ],
+])('the clock starts for %s', (_, changes, minute) => {
+  expect(waitingSince(order(1, { state: 'preparing', ...changes }), 5)).toBe(at(minute));
 });
 
-test('To cook sums each dish, and never folds options or a note into the plain ones', () => {
-  const large = { id: 'large', name: 'Large' };
-  const hot = { id: 'hot', name: 'Hot' };
-  const line = (itemId, qty, more = {}) => ({
-    ...{ itemId, name: itemId, qty, note: '', options: [] },
-    ...more,
-  });
-  const dishes = dishesToCook([
-    order(3, { lines: [line('tea', 1), line('soup', 1, { options: [hot, large] })] }),
-    order(1, { lines: [line('soup', 2), line('soup', 51, { options: [large, hot] })] }),
-    order(2, { lines: [line('soup', 1)], note: 'No peanuts' }),
-    order(4, { lines: [line('soup', 9)], state: 'ready' }),
-  ]);
-  expect(dishes).toMatchObject([
-    {
-      name: 'soup',
-      qty: 55,
-      since: at(1),
-      variants: [
-        { qty: 2, options: '', note: '', orderNumbers: ['1'] },
-        { qty: 52, options: 'Large · Hot', orderNumbers: ['1', '3'] },
-        { qty: 1, note: 'No peanuts', orderNumbers: ['2'] },
-      ],
-    },
-    { name: 'tea', qty: 1 },
-  ]);
+test('an order owes its part of the charges, and nothing for what is on the house', () => {
+  const taxed = aBill({ subtotalCents: 1250, taxCents: 125, totalCents: 1375 });
+  const shared = aBill({ subtotalCents: 5000, taxCents: 500, totalCents: 5500 });
+  const free = aLine({ shares: [{ billId: 'bill-1', qty: 1, compReason: 'Cold' }] });
+  expect(amountOwed(order(1), [taxed], 'USD')).toBe(1375);
+  expect(amountOwed(order(1), [shared], 'USD')).toBe(1375);
+  expect(amountOwed(order(1, { lines: [free] }), [shared], 'USD')).toBe(0);
 });

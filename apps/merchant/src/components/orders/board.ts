@@ -1,15 +1,20 @@
 // What the board shows, and in which order. Pure, so that each rule can be tested without a screen.
 import {
   isCooking,
+  isForLater,
+  isOnBoard,
+  isoOf,
+  isPacked,
+  linesIn,
+  linesUp,
   matchesSearch,
+  MINUTE,
   oldestFirst,
   orderHeading,
   plainText,
-  type Channel,
   type Order,
 } from '@roq/domain';
-
-export type Segment = Channel | 'all';
+import type { Segment } from '@/state/board';
 
 export const STAGES = ['New', 'In the kitchen', 'Ready'] as const;
 export type Stage = (typeof STAGES)[number];
@@ -18,18 +23,35 @@ export function isNew(order: Order): boolean {
   return order.state === 'new';
 }
 
+/** "Table 7", "Takeout · Mina". */
+export function placeOf(order: Order): string {
+  return orderHeading({ ...order, round: null });
+}
+
 export function stageOf(order: Order): Stage {
   if (isNew(order)) return 'New';
-  return isCooking(order) ? 'In the kitchen' : 'Ready';
+  return isCooking(order) && !isPacked(order) ? 'In the kitchen' : 'Ready';
 }
 
 export function inSegment(orders: Order[], segment: Segment): Order[] {
-  return segment === 'all' ? orders : orders.filter((order) => order.channel === segment);
+  return orders.filter(
+    (order) => isOnBoard(order) && (segment === 'all' || order.channel === segment),
+  );
 }
 
-/** New orders lead, since they are what is ringing. Otherwise the oldest comes first. */
+export function soonestDue(a: Order, b: Order): number {
+  const due = ({ dueAt, createdAt }: Order): number => Date.parse(dueAt ?? createdAt);
+  return due(a) - due(b) || oldestFirst(a, b);
+}
+
+/** New orders lead, since they are what is ringing. */
 function boardOrder(a: Order, b: Order): number {
-  return Number(isNew(b)) - Number(isNew(a)) || oldestFirst(a, b);
+  return Number(isNew(b)) - Number(isNew(a)) || soonestDue(a, b);
+}
+
+/** The ids of the orders that it is not yet time to cook. */
+export function idsForLater(orders: Order[], prepMinutes: number, now: number): string[] {
+  return orders.filter((order) => isForLater(order, prepMinutes, now)).map(({ id }) => id);
 }
 
 /** "#12", " 12 " and "１２" all name order 12. Null for anything but a number. */
@@ -53,12 +75,20 @@ export function searchOrders(orders: Order[], query: string): Order[] {
  * Lays the cards out as they were in `before`, so that none moves under a finger. An order that
  * has come since goes last.
  */
-export function arrangeCards(before: Order[], now: Order[]): Order[] {
+export function arrangeCards(before: Order[], now: Order[], sequence = boardOrder): Order[] {
   const known = new Set(before.map(({ id }) => id));
-  return [...[...before].sort(boardOrder), ...now.filter(({ id }) => !known.has(id))];
+  return [...[...before].sort(sequence), ...now.filter(({ id }) => !known.has(id))];
 }
 
-/** A cooking order has waited since it was placed, and a finished one since it was finished. */
-export function waitingSince(order: Order): string {
-  return (!isCooking(order) && order.history.at(-1)?.at) || order.createdAt;
+/** When an order's clock started: for what is cooking, or else for what waits to be taken away. */
+export function waitingSince(order: Order, prepMinutes: number): string {
+  if (isNew(order)) return order.createdAt;
+  const [cooking, up] = [linesIn(order, 'waiting'), linesUp(order)];
+  const [sent] = (cooking.length > 0 ? cooking : up).map(({ since }) => since).sort();
+  if (!sent) return order.history.at(-1)?.at ?? order.createdAt;
+  if (!order.dueAt || cooking.length === 0) return sent;
+  // An order for later has waited only since it was time to cook it.
+  const begun = order.history.find(({ state }) => state === 'preparing')?.at ?? order.dueAt;
+  const start = Math.min(Date.parse(order.dueAt) - prepMinutes * MINUTE, Date.parse(begun));
+  return start > Date.parse(sent) ? isoOf(start) : sent;
 }

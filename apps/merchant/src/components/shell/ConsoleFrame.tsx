@@ -1,11 +1,14 @@
-import type { ReactElement, ReactNode } from 'react';
+import { router, usePathname } from 'expo-router';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useCategories, useMenuItems, useOptionGroups, useTables } from '@/api/lists';
 import { useStoreStatus } from '@/api/storeStatus';
 import { AccountLoading } from '@/components/account/AccountLoading';
 import { Column, Row } from '@/components/ui';
 import { useAccount } from '@/state/account';
+import { usePreferences } from '@/state/preferences';
 import { useStoreLink } from '@/sync/useStoreLink';
 import { useWidthClass } from '@/theme';
+import { JOBS } from './jobs';
 import { SideRail } from './NavigationBar';
 
 interface ConsoleFrameProps {
@@ -26,6 +29,8 @@ function StoreFrame({ alarm, children }: ConsoleFrameProps): ReactElement {
   useStoreStatus();
   return (
     <>
+      {/* First, so that a tap on a notification has the last word. */}
+      <OpeningScreen />
       {alarm}
       <Row grow gap="none" align="stretch">
         {expanded && <SideRail />}
@@ -35,6 +40,16 @@ function StoreFrame({ alarm, children }: ConsoleFrameProps): ReactElement {
       <OrderEntryLists />
     </>
   );
+}
+
+/** An app that starts with no address goes to the screen of this device's job. */
+function OpeningScreen(): null {
+  const [startedAt] = useState(usePathname());
+  useEffect(() => {
+    const { opens } = JOBS[usePreferences.getState().job];
+    if (startedAt === '/' && opens !== '/') router.navigate(opens);
+  }, [startedAt]);
+  return null;
 }
 
 /** Keeps at hand what taking an order needs, so that its screen never opens on a spinner. */

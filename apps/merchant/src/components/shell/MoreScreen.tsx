@@ -6,10 +6,13 @@ import History from 'lucide-react-native/icons/history';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Settings from 'lucide-react-native/icons/settings';
+import Tablet from 'lucide-react-native/icons/tablet';
 import type { ReactElement } from 'react';
 import { useIsOwner } from '@/api/store';
 import { ListRow, RowGroup, Screen, SectionHeading, type Glyph } from '@/components/ui';
 import { useAccount } from '@/state/account';
+import { usePreferences } from '@/state/preferences';
+import { JOBS } from './jobs';
 
 interface Place {
   href: Href;
@@ -77,13 +80,20 @@ function Places({ places }: { places: Place[] }): ReactElement {
 
 export function MoreScreen(): ReactElement {
   const invitedBy = useAccount(({ me }) => me?.invites[0]?.storeName);
+  const job = usePreferences((preferences) => preferences.job);
   const detail = invitedBy ? `An invite from ${invitedBy}` : 'Passkeys and signing out';
   return (
     <Screen title="More">
       <SectionHeading title="The store" />
       <Places places={STORE} />
       <SectionHeading title="This device" />
-      <Places places={[ALERTS, { href: '/account', icon: CircleUser, title: 'Account', detail }]} />
+      <Places
+        places={[
+          { href: '/job', icon: Tablet, title: "This device's job", detail: JOBS[job].label },
+          ALERTS,
+          { href: '/account', icon: CircleUser, title: 'Account', detail },
+        ]}
+      />
     </Screen>
   );
 }

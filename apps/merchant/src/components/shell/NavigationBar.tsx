@@ -58,8 +58,10 @@ export function TabBar(): ReactElement {
   );
 }
 
-export function SideRail(): ReactElement {
+export function SideRail(): ReactElement | null {
   const styles = useStyles();
+  // The kitchen view takes the whole window.
+  if (usePathname() === '/kitchen') return null;
   return (
     <ScrollView role="navigation" style={styles.rail}>
       <View role="tablist" aria-label="Sections" style={styles.railStops}>

@@ -1,0 +1,18 @@
+import { useShallow } from 'zustand/react/shallow';
+import { useCategories, useOpenOrders } from '@/api/lists';
+import { usePreferences } from '@/state/preferences';
+import { stationsInUse, stationsOf } from './stations';
+
+/** Every station of the store. */
+export function useAllStations(): string[] {
+  const categories = useCategories().data;
+  return useOpenOrders((orders) => stationsOf(categories ?? [], orders)).data ?? NONE;
+}
+
+const NONE: string[] = [];
+
+/** This device's stations. The list keeps its identity, so that no card renders for it. */
+export function useStations(): string[] {
+  const all = useAllStations();
+  return usePreferences(useShallow(({ stations }) => stationsInUse(stations, all)));
+}
