@@ -89,8 +89,9 @@ test('orders and tables are accessible', async ({ shop, openConsole }) => {
   await scanSheet(page, button(page, /^Pause /));
   await showTables(page);
   await scan(page, 'tables');
-  await page.getByRole('tab', { name: 'To cook' }).click();
-  await scan(page, 'to cook');
+  await visit(page, '/kitchen', 'Kitchen');
+  await scanSheet(page, button(page, 'Sold out'));
+  await visit(page, '/job', "This device's job");
   await visit(page, `/orders/${order.id}`, `Order ${order.number}`);
   await scanSheet(page, button(page, 'Cancel'));
   await visit(page, `/tables/${table.id}`, 'Table 1');

@@ -209,7 +209,7 @@ test('the page says when it is muted or denied, and a test alert comes back from
   await expect(page.getByTestId('check-sound')).toContainText(/On$/);
 
   await button(page, 'Send a test alert').click();
-  await expect(words(page, 'It came over the live connection.')).toBeVisible();
+  await expect(words(page, 'It came straight from the server.')).toBeVisible();
   await expect(page.getByTestId('check-when-locked')).toContainText(/browser.*Not woken$/);
   await expect.poll(ear.singleSounds).toBe(1);
 

@@ -92,7 +92,7 @@ test("the relay gets this phone's token, and the test alert tells its way from t
   await see('Set up');
 
   await press('Send a test alert');
-  await see('It came over the live connection.');
+  await see('It came straight from the server.');
   await see('It has not come through the push relay yet.');
   const message = await relayed('test');
   await act(() => deliverPush(message));
@@ -103,4 +103,22 @@ test("the relay gets this phone's token, and the test alert tells its way from t
     token: onIos ? 'ios-sandbox:token' : 'android:token',
     priority: 'high',
   });
+});
+
+test('a cook ticks a line and finishes the order, and the pass then rings until it is served', async () => {
+  const shop = await openShop();
+  const lines = [shop.dishes.noodles, shop.dishes.tea].map(({ id }) => ({ itemId: id, qty: 1 }));
+  const params = await shop.api.orders.create({ body: { channel: 'dine_in', table: '4', lines } });
+  const states = async () => (await shop.api.orders.get({ params })).lines.map(({ state }) => state).join();
+  await openApp('/kitchen', shop.owner);
+  await press(/Jasmine tea/, 'checkbox');
+  await until(async () => (await states()) === 'waiting,done');
+  await press('Done');
+  await until(async () => (await states()) === 'done,done');
+  expect(phone.heard).toEqual([]);
+
+  await openApp('/more', shop.owner);
+  await until(() => phone.heard.includes('up.wav'));
+  await press('Served');
+  await until(async () => (await states()) === 'served,served');
 });

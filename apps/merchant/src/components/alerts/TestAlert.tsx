@@ -7,7 +7,7 @@ import type { Notice } from '@/device/notificationTypes';
 import { onPush } from '@/sync/events';
 import { useWaking } from './useWaking';
 
-const WAYS = { socket: 'over the live connection', relay: 'through the push relay' };
+const WAYS = { server: 'straight from the server', relay: 'through the push relay' };
 type Way = keyof typeof WAYS;
 
 function Arrival({ way, arrived }: { way: Way; arrived: boolean }): ReactElement {
@@ -21,14 +21,14 @@ function Arrival({ way, arrived }: { way: Way; arrived: boolean }): ReactElement
 /** Tells the two ways apart, since only the relay's can wake a locked phone. */
 export function TestAlert(): ReactElement {
   const send = useSendTestAlert();
-  const ways: Way[] = useWaking().expected ? ['socket', 'relay'] : ['socket'];
+  const ways: Way[] = useWaking().expected ? ['server', 'relay'] : ['server'];
   const [arrivals, setArrivals] = useState<Partial<Record<Way, boolean>>>();
   useEffect(() => {
     const note = (way: Way, { data }: Notice): void => {
       if (data.kind === 'test') setArrivals((before) => ({ ...before, [way]: true }));
     };
     const stops = [
-      onPush((push) => note('socket', push)),
+      onPush((push) => note('server', push)),
       notifier.onRemote((notice) => note('relay', notice)),
     ];
     return () => stops.forEach((stop) => stop());

@@ -160,7 +160,7 @@ test('a test alert reaches a polling device by the next poll, once', async () =>
   });
   await tap('Send a test alert');
   await pass(10_000);
-  expect(screen.getByText('The test alert reached this device.')).toBeOnTheScreen();
+  expect(screen.getByText('It came straight from the server.')).toBeOnTheScreen();
   await pass(21_000);
   expect(heard()).toEqual(['alarm']);
 });

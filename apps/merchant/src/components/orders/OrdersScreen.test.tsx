@@ -2,10 +2,10 @@ import { alreadyUpdated, MINUTE, routes } from '@roq/domain';
 import { page, server } from '@test/fakeServer';
 import { touch } from '@test/finger';
 import { openKitchen } from '@test/kitchen';
+import { phone } from '@test/native/phone';
 import { aBill, aLine, anOrder } from '@test/records';
 import { pass, tap } from '@test/renderApp';
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { Linking } from 'react-native';
 import { palettes } from '@/theme';
 
 const mockRendered = jest.fn();
@@ -92,9 +92,8 @@ test("a stranger's round shows the running bill, and can start a new party", asy
 test('the phone number is dialled without its spaces and its extension', async () => {
   const first = order(1, { phone: '+1 (555) ０10-2030 ext. 4' });
   await openKitchen(`/orders/${first.id}`, [first]);
-  Linking.openURL = jest.fn().mockResolvedValue(true);
   await tap(/^Call /);
-  expect(Linking.openURL).toHaveBeenCalledWith('tel:+15550102030');
+  expect(phone.opened).toEqual(['tel:+15550102030']);
 });
 
 test('the order that took the last portion gets no warning, and one that lacks its dish does', async () => {
