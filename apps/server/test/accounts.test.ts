@@ -155,6 +155,17 @@ test('a session lasts sixty days from its last use', async () => {
   expect(await outcomeOf(idle.api.auth.me())).toBe('401 unauthorized');
 });
 
+test("a test alert can be read for a minute, by its own member's devices alone", async () => {
+  const shop = await openShop(world);
+  const staff = await shop.addStaff();
+  await shop.api.devices.testAlert();
+  const latest = await shop.api.devices.testAlert();
+  expect((await shop.api.devices.testAlerts()).items).toEqual([latest]);
+  expect((await staff.api.devices.testAlerts()).items).toEqual([]);
+  world.clock.advance(MINUTE);
+  expect((await shop.api.devices.testAlerts()).items).toEqual([]);
+});
+
 test("a member's push token is the newest, and goes with its session or its phone", async () => {
   const shop = await openShop(world);
   const phone = await shop.addStaff();

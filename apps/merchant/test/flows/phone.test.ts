@@ -109,7 +109,8 @@ test('a cook ticks a line and finishes the order, and the pass then rings until 
   const shop = await openShop();
   const lines = [shop.dishes.noodles, shop.dishes.tea].map(({ id }) => ({ itemId: id, qty: 1 }));
   const params = await shop.api.orders.create({ body: { channel: 'dine_in', table: '4', lines } });
-  const states = async () => (await shop.api.orders.get({ params })).lines.map(({ state }) => state).join();
+  const states = async () =>
+    (await shop.api.orders.get({ params })).lines.map(({ state }) => state).join();
   await openApp('/kitchen', shop.owner);
   await press(/Jasmine tea/, 'checkbox');
   await until(async () => (await states()) === 'waiting,done');
