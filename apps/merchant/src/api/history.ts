@@ -18,6 +18,6 @@ export function useHistory(
       api.reports.history({ query: { date, channel, cursor }, signal }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: ({ nextCursor }) => nextCursor,
-    meta: { refreshOn: ['order', 'ticket'] },
+    meta: { refreshOn: ['order', 'bill', 'ticket'] },
   });
 }

@@ -5,7 +5,7 @@ import { useRef } from 'react';
 import { haptics } from '@/device/haptics';
 import { randomKey } from '@/lib/randomKey';
 import { toast } from '@/lib/toast';
-import { useOffline } from '@/state/connection';
+import { useConnection, useOffline } from '@/state/connection';
 import { inTurn } from '@/sync/inTurn';
 import { queryClient } from '@/sync/queryClient';
 import { dropRecord, putRecords, putStore } from '@/sync/records';
@@ -44,9 +44,20 @@ function save(kind: Kind, answer: unknown): void {
   putRecords(kind, 'items' in saved ? saved.items : [saved]);
 }
 
+/** A change to one of these may change the others, and only events tell of that. */
+const LINKED: (Kind | undefined)[] = ['order', 'bill', 'sitting', 'table', 'ticket', 'reservation'];
+
+function refetchLinked(kind: Kind | undefined): void {
+  if (LINKED.includes(kind) && !useConnection.getState().socketLive) {
+    void queryClient.invalidateQueries({
+      predicate: ({ queryKey: [, type] }) => LINKED.includes(type as Kind),
+    });
+  }
+}
+
 /** Another device was first, so this one catches up. */
 function catchUp({ status, details }: ApiError, kind: Kind | undefined): void {
-  if (status !== 409 && status !== 404) return;
+  if (status !== 409 && status !== 404) return refetchLinked(status === 422 ? kind : undefined);
   if (kind && details?.current) save(kind, details.current);
   void queryClient.invalidateQueries();
 }
@@ -80,6 +91,7 @@ export function useAction<Input = void, Result = unknown>(
     onSuccess: async (result, { input }) => {
       if (saves) save(saves, result);
       if (removes) dropRecord(removes, (result as { id: string }).id);
+      refetchLinked(saves);
       await onSuccess?.(result, input);
     },
     onError: (error, { input }) => {

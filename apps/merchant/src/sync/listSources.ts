@@ -45,12 +45,13 @@ export const listSources: { [Type in RecordType]: ListSource<Records[Type]> } = 
     order: oldestFirst,
     polled: true,
   },
-  bill: { readPage: api.bills.list, holds: ({ state }) => state === 'open', order: byId },
+  bill: { readPage: api.bills.list, holds: ({ state }) => state === 'open', order: byId, polled: true },
   sitting: {
     readPage: ({ query, signal }) =>
       api.sittings.list({ query: { ...query, bills: 'none' }, signal }),
     holds: ({ endedAt }) => endedAt === null,
     order: byId,
+    polled: true,
   },
   ticket: { readPage: api.tickets.list, holds: isListedNow, order: lineOrder, polled: true },
   table: { readPage: api.tables.list, order: byTableName },

@@ -10,6 +10,7 @@ export const keys = {
   passkeys: ['passkeys'],
   list: (type: RecordType) => ['list', type],
   record: (type: RecordType, id: string) => ['record', type, id],
+  itemized: (type: 'bill' | 'sitting', id: string | undefined) => ['itemized', type, id],
   cancellation: (id: string) => ['cancellation', id],
   ticketBill: (id: string) => ['ticketBill', id],
   displayBoard: (token: string) => ['displayBoard', token],

@@ -46,6 +46,7 @@ export const typeScale = {
   number: face(fonts.mono, 15, 21),
   numberStrong: face(fonts.monoBold, 15, 21),
   numberLarge: face(fonts.monoBold, 21, 28),
+  total: face(fonts.monoBold, 30, 38),
   figure: face(fonts.monoBold, 40, 50),
   hero: face(fonts.monoBold, 68, 78),
 } satisfies Record<string, TextStyle>;

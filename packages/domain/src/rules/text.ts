@@ -69,6 +69,14 @@ export function parseCount(typed: string): number | null {
   return /^\d{1,9}$/.test(digits) ? Number(digits) : null;
 }
 
+/** A percentage as people type it ("12,5", "8.875 %", "１０"), or null when it is not one. */
+export function parsePercent(typed: string): number | null {
+  const number = plainText(typed)
+    .replace(/^[%٪]\s*|\s*[%٪]$/, '')
+    .replace(/[,\u066b。]/, '.');
+  return /^(\d+\.?\d*|\.\d+)$/.test(number) ? Number(number) : null;
+}
+
 export function countOf(count: number, one: string, many = `${one}s`): string {
   return `${count} ${count === 1 ? one : many}`;
 }

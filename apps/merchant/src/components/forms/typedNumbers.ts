@@ -1,5 +1,5 @@
 // Form fields that hold text as it was typed, and yield the number that the API takes.
-import { LIMITS, maxPriceCents, parseCount, parseMoney } from '@roq/domain';
+import { fields, LIMITS, maxPriceCents, parseCount, parseMoney, parsePercent } from '@roq/domain';
 import { z } from 'zod';
 
 /** `whenEmpty` stands in for an empty field; without it, an empty field is an error. */
@@ -29,3 +29,9 @@ export function typedCount(rule: z.ZodType<number, number>): z.ZodType<number, s
     .transform((typed) => parseCount(typed) ?? NaN)
     .pipe(rule);
 }
+
+/** An empty field is 0. */
+export const typedPercent = z
+  .string()
+  .transform((typed) => (typed.trim() === '' ? 0 : (parsePercent(typed) ?? NaN)))
+  .pipe(fields.percent);

@@ -1,7 +1,7 @@
 import { CHANNEL_LABELS, formatDate, type HistoryChannel, type HistoryPage } from '@roq/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useMoney } from '@/api/store';
+import { useMoney, useStore } from '@/api/store';
 import { Card, FittedNumber, LeaderRow, TearLine, Text } from '@/components/ui';
 import { space } from '@/theme';
 
@@ -16,27 +16,28 @@ interface DayTotalProps {
 export function DayTotal({ day, channel }: DayTotalProps): ReactElement {
   const { money } = useMoney();
   const { date, totalCents, ordersCents, spendCents, adjustmentCents } = day;
+  const beyondBills = spendCents + adjustmentCents;
+  const charged = Object.values(useStore().charges).some((charge) => charge > 0);
   return (
     <Card role="group" aria-label="Daily total" style={styles.card}>
       <Text variant="eyebrow" tone="quiet">
         {channel ? `${HISTORY_CHANNEL_LABELS[channel]} total` : 'Total'} · {formatDate(date)}
       </Text>
       <FittedNumber variant="figure">{money(totalCents)}</FittedNumber>
-      {!channel && spendCents + Math.abs(adjustmentCents) > 0 && (
+      {!channel && beyondBills !== 0 && (
         <>
           <TearLine />
-          <Part label="Orders" cents={ordersCents} />
-          <Part label="Queue spend" cents={spendCents} />
-        </>
-      )}
-      {adjustmentCents !== 0 && (
-        <>
-          <Part label="Adjustment" cents={adjustmentCents} />
+          <Part label="Bills" cents={ordersCents} />
+          <Part label="Adjustment" cents={beyondBills} />
           <Text variant="caption" tone="quiet">
-            A party&apos;s recorded spend stands in for its table&apos;s orders, so that money
-            counts once.
+            Spend that was typed for queue parties, less their own bills.
           </Text>
         </>
+      )}
+      {channel !== 'queue' && charged && (
+        <Text variant="caption" tone="quiet">
+          The total is from the paid bills, with their charges. Each row is its dishes alone.
+        </Text>
       )}
     </Card>
   );

@@ -4,18 +4,24 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMoney } from '@/api/store';
 import { useStoreTime } from '@/api/time';
+import { openBillOf, openSitting } from '@/components/tables/links';
 import { Row, StateLabel, Tappable, Text } from '@/components/ui';
 import { space } from '@/theme';
 import { historyLine } from './historyLine';
+
+/** A ticket whose spend was typed opens itself, since that amount is on no bill. */
+function open(entry: HistoryEntry): void {
+  if (entry.kind === 'order') openBillOf(entry);
+  else if (entry.sittingId && entry.spendSource === 'bill') openSitting(entry.sittingId);
+  else router.push(`/tickets/${entry.id}`);
+}
 
 export function HistoryRow({ entry }: { entry: HistoryEntry }): ReactElement {
   const { money } = useMoney();
   const { time } = useStoreTime();
   const { number, title, detail, at, cents, exception } = historyLine(entry);
-  const open = (): void =>
-    router.push(entry.kind === 'order' ? `/orders/${entry.id}` : `/tickets/${entry.id}`);
   return (
-    <Tappable onPress={open} style={styles.row}>
+    <Tappable onPress={() => open(entry)} style={styles.row}>
       <Row wrap tight align="flex-start" justify="flex-end">
         <Text variant="numberStrong">{number}</Text>
         <Text variant="strong" numberOfLines={2} grow style={styles.words}>

@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import { useState, type ReactElement } from 'react';
 import { useHistory } from '@/api/history';
-import { useToday } from '@/api/time';
+import { useServiceDate } from '@/api/time';
 import {
   CardRow,
   DayPicker,
@@ -27,7 +27,7 @@ const FILTERS = [
 /** Starts on the `date` and `channel` of its address, where it has valid ones. */
 export function HistoryScreen(): ReactElement {
   const asked = historyQuerySchema.safeParse(useLocalSearchParams()).data;
-  const today = useToday();
+  const today = useServiceDate();
   const [date, setDate] = useState(asked?.date ?? today);
   const [filter, setFilter] = useState<HistoryChannel | 'all'>(asked?.channel ?? 'all');
   return (

@@ -37,7 +37,8 @@ function orderLine(order: Order): HistoryLine {
 
 function ticketLine(ticket: QueueTicket): HistoryLine {
   const skipped = ticket.state === 'skipped' && stateOf(ticket).label;
-  const label = skipped || (ticket.spendCents === null && 'No spend');
+  const unpaid = ticket.spendSource === 'bill' ? 'Bill open' : 'No spend';
+  const label = skipped || (ticket.spendCents === null && unpaid);
   return {
     number: `No. ${ticket.number}`,
     title: joinFacts('Queue', ticket.table && tableLabel(ticket.table)),

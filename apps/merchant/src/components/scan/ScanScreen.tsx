@@ -2,7 +2,6 @@ import type { Order } from '@roq/domain';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState, type ReactElement } from 'react';
 import { useScanOrder } from '@/api/orderActions';
-import { useSpendOffer } from '@/components/spend/useSpendOffer';
 import { Banner, Screen } from '@/components/ui';
 import { haptics } from '@/device/haptics';
 import { createSightings, whyNotPickupCode } from './codes';
@@ -21,7 +20,6 @@ export function ScanScreen(): ReactElement {
     refuse(status === 404 || status === 422 ? UNKNOWN : message);
     return true;
   });
-  const spend = useSpendOffer(() => setFound([]));
   const [first, ...others] = found;
 
   function refuse(why: string): void {
@@ -52,11 +50,9 @@ export function ScanScreen(): ReactElement {
       {first && (
         <PickupSheet
           orders={[first, ...others]}
-          onStepped={spend.afterStep}
           onClose={() => setFound([])}
         />
       )}
-      {spend.sheet}
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Clock from 'lucide-react-native/icons/clock';
+import Percent from 'lucide-react-native/icons/percent';
 import Store from 'lucide-react-native/icons/store';
 import Trash from 'lucide-react-native/icons/trash-2';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -41,6 +42,12 @@ export function SettingsScreen(): ReactElement {
           title="Holidays"
           detail="Days when you are closed"
           onPress={() => router.push('/settings/holidays')}
+        />
+        <ListRow
+          icon={Percent}
+          title="Charges and timing"
+          detail="Tax, service, delivery fee and preparation time"
+          onPress={() => router.push('/settings/charges')}
         />
         <ListRow
           icon={UserPlus}

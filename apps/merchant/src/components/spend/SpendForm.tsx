@@ -3,20 +3,19 @@ import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import { useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import { useMoney } from '@/api/store';
+import { useTicketBill } from '@/api/tickets';
 import { joinFacts, partyWords, visitWords } from '@/components/queue/ticketWords';
 import { Column, confirmDiscard, IconButton, Sheet, StateLabel, Text } from '@/components/ui';
 import { haptics } from '@/device/haptics';
 import { toast } from '@/lib/toast';
 import { afterKey, entryOf, type AmountEntry } from './amountEntry';
 import { AmountReadout } from './AmountReadout';
-import { BillOffer } from './BillOffer';
 import { Keypad } from './Keypad';
 import { SpendActions } from './SpendActions';
 import { useSpendEntry } from './useSpendEntry';
 
 interface SpendFormProps {
   ticket: QueueTicket;
-  offeredCents: number | undefined;
   /** How many parties come after this one. */
   left: number;
   onDone: () => void;
@@ -25,14 +24,14 @@ interface SpendFormProps {
 
 export function SpendForm({
   ticket,
-  offeredCents,
   left,
   onDone,
   onClose,
 }: SpendFormProps): ReactElement {
   const { currency, money } = useMoney();
+  const bill = useTicketBill(ticket).data;
   const input = useRef<TextInput>(null);
-  const spend = useSpendEntry(ticket, offeredCents, (saved) => {
+  const spend = useSpendEntry(ticket, (saved) => {
     haptics.success();
     toast.success(
       saved === null
@@ -113,9 +112,11 @@ export function SpendForm({
           {problem ?? meaning()}
         </Text>
       </Column>
-      {!spend.setback && (
-        <BillOffer ticket={ticket} onUse={(bill) => enter(entryOf(bill, currency))} />
-      )}
+      {bill?.orders ? (
+        <Text variant="caption" tone="quiet" align="center">
+          {`Their bills come to ${money(bill.totalCents)}, which becomes their spend at checkout. An amount typed here stands until those bills change.`}
+        </Text>
+      ) : null}
       <Keypad
         currency={currency}
         onKey={(key) => enter(afterKey(entry, key, currency))}

@@ -6,8 +6,6 @@ import { SpendForm } from './SpendForm';
 
 interface SpendSheetProps {
   ticketId: string;
-  /** Fills the amount in, as a table's bill does after its checkout. */
-  initialCents?: number;
   /** Goes on to each of the other served parties that has no spend. */
   walk?: boolean;
   onClose: () => void;
@@ -16,7 +14,6 @@ interface SpendSheetProps {
 /** Records, corrects or clears a served ticket's spend. Render it for as long as it is open. */
 export function SpendSheet({
   ticketId,
-  initialCents,
   walk,
   onClose,
 }: SpendSheetProps): ReactElement {
@@ -46,7 +43,6 @@ export function SpendSheet({
   return (
     <SpendForm
       ticket={ticket}
-      offeredCents={id === ticketId ? initialCents : undefined}
       left={others.length}
       onDone={goOn}
       onClose={onClose}

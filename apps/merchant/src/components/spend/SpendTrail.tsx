@@ -26,7 +26,7 @@ export function SpendTrail({ changes }: { changes: Change[] }): ReactElement | n
             <ListRow
               key={index}
               title={changeWords(change, money)}
-              detail={`${when(change.at)} · ${change.byEmail}`}
+              detail={`${when(change.at)} · ${change.byEmail ?? 'from the bill'}`}
             />
           ))
           .reverse()}

@@ -28,14 +28,13 @@ export interface SpendEntry {
 
 export function useSpendEntry(
   ticket: QueueTicket,
-  offeredCents: number | undefined,
   onSaved: (cents: number | null) => void,
 ): SpendEntry {
   const { currency, money } = useMoney();
   const usual = useUsualSpend();
   // Not the ticket's live amount: only one that this user has been shown may be replaced.
   const [recorded, setRecorded] = useState(ticket.spendCents);
-  const [entry, setEntry] = useState(() => entryOf(offeredCents ?? recorded, currency));
+  const [entry, setEntry] = useState(() => entryOf(recorded, currency));
   const [vouchedFor, vouchFor] = useState<number | null>(null);
   const [setback, setSetback] = useState<Setback | null>(null);
 

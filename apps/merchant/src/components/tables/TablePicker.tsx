@@ -1,43 +1,58 @@
+import { countOf } from '@roq/domain';
 import type { ReactElement } from 'react';
-import { useFloor, type FloorTable } from '@/api/tables';
+import { useFloor, type FloorTable } from '@/api/floor';
 import { Choice, Loaded, Row, Text } from '@/components/ui';
 
 interface TablePickerProps {
-  selectedId?: string | null;
-  onPick: (bill: FloorTable) => void;
+  selectedIds?: string[];
+  onPick: (place: FloorTable) => void;
+  /** More than one can be picked. */
+  several?: boolean;
   /** Occupied tables stay in their places, and cannot be picked. */
   freeOnly?: boolean;
+  /** The party that is choosing. Its own tables count as free. */
+  sittingId?: string;
   disabled?: boolean;
 }
 
-export function TablePicker({
-  selectedId,
-  onPick,
-  freeOnly,
-  disabled,
-}: TablePickerProps): ReactElement {
+export function TablePicker(props: TablePickerProps): ReactElement {
+  const { selectedIds = [], onPick, several, freeOnly, sittingId, disabled } = props;
+  const isTaken = ({ party }: FloorTable): boolean => party !== null && party.sitting.id !== sittingId;
+
+  function detailOf(place: FloorTable): string | undefined {
+    if (place.party) return isTaken(place) ? 'in use' : 'here';
+    return place.table.seats ? countOf(place.table.seats, 'seat') : undefined;
+  }
+
   return (
     <Loaded query={useFloor()}>
       {(floor) => (
         <>
-          {freeOnly && floor.every(({ occupiedSince }) => occupiedSince) && (
+          {freeOnly && floor.every(isTaken) && (
             <Text tone="quiet">No table is free right now.</Text>
           )}
-          <Row wrap role="radiogroup" aria-label="Table">
-            {floor.map((bill) => (
-              <Choice
-                key={bill.table.id}
-                role="radio"
-                label={bill.table.name}
-                detail={bill.occupiedSince ? 'in use' : undefined}
-                selected={bill.table.id === selectedId}
-                disabled={disabled || (freeOnly && bill.occupiedSince !== null)}
-                onPress={() => onPick(bill)}
-              />
-            ))}
+          <Row wrap role={several ? 'group' : 'radiogroup'} aria-label="Table">
+            {floor.map((place) => {
+              const selected = selectedIds.includes(place.table.id);
+              return (
+                <Choice
+                  key={place.table.id}
+                  role={several ? 'checkbox' : 'radio'}
+                  label={place.table.name}
+                  detail={detailOf(place)}
+                  selected={selected}
+                  disabled={disabled || (freeOnly && isTaken(place) && !selected)}
+                  onPress={() => onPick(place)}
+                />
+              );
+            })}
           </Row>
         </>
       )}
     </Loaded>
   );
+}
+
+export function toggled(ids: string[], id: string): string[] {
+  return ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id];
 }

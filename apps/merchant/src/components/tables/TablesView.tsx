@@ -1,58 +1,41 @@
-import { sumOfTotals } from '@roq/domain';
 import { router } from 'expo-router';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useIsOwner, useMoney } from '@/api/store';
-import { useFloor, type FloorTable } from '@/api/tables';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useFloor } from '@/api/floor';
+import { useIsOwner } from '@/api/store';
+import { BillPane } from '@/components/bill/BillPane';
 import { dropOldDrafts } from '@/components/entry/savedDrafts';
-import { EmptyState, LeaderRow, List, Loaded, Text } from '@/components/ui';
-import { size, space, useColumns, useWidthClass } from '@/theme';
-import { FloorSquare } from './FloorSquare';
+import { EmptyState, Loaded, Row } from '@/components/ui';
+import { useWidthClass } from '@/theme';
+import { FloorHeader } from './FloorHeader';
+import { openSitting } from './links';
+import { TableGrid } from './TableGrid';
+import { useTiles } from './useTiles';
 
-const COLUMNS = { compact: 2, medium: 3, expanded: 5 };
-/** The margins, borders and padding around a tile's words. */
-const TILE_EDGES = 50;
-
-/** The dining room at a glance. Tiles keep their places, whatever happens at a table. */
+/** The dining room at a glance. A tablet shows the chosen party's bill beside it. */
 export function TablesView(): ReactElement {
   useEffect(dropOldDrafts, []);
+  const query = useFloor();
+  const twoPanes = useWidthClass() === 'expanded';
+  const [chosenId, choose] = useState<string>();
+  const open = twoPanes ? choose : openSitting;
+  const tiles = useTiles(query.data ?? [], twoPanes ? chosenId : undefined, open);
   return (
-    <Loaded query={useFloor()}>
-      {(floor) => (floor.length === 0 ? <NoTables /> : <Tiles floor={floor} />)}
-    </Loaded>
-  );
-}
-
-function Tiles({ floor }: { floor: FloorTable[] }): ReactElement {
-  const { money } = useMoney();
-  const { width } = useWindowDimensions();
-  const columns = useColumns(COLUMNS);
-  const room = (width - (useWidthClass() === 'expanded' ? size.rail : 0)) / columns - TILE_EDGES;
-  const occupied = floor.filter(({ occupiedSince }) => occupiedSince !== null);
-  const unpaid = sumOfTotals(occupied);
-  return (
-    <List
-      data={floor}
-      numColumns={columns}
-      keyExtractor={({ table }) => table.id}
-      renderItem={({ item }) => <FloorSquare bill={item} room={room} />}
-      contentContainerStyle={styles.tiles}
-      ListHeaderComponent={
-        <View style={styles.heading}>
-          <LeaderRow
-            figure={<Text variant="numberSmall" tone="quiet">{`${money(unpaid)} open`}</Text>}
-          >
-            <Text
-              role="heading"
-              aria-level={2}
-              variant="eyebrow"
-              tone="quiet"
-            >{`${occupied.length} of ${floor.length} occupied`}</Text>
-          </LeaderRow>
-        </View>
+    <Loaded query={query}>
+      {(floor) =>
+        floor.length + query.setAside.length === 0 ? (
+          <NoTables />
+        ) : (
+          <Row grow gap="none" align="stretch">
+            <TableGrid
+              tiles={tiles}
+              header={<FloorHeader floor={floor} setAside={query.setAside} onOpen={open} />}
+            />
+            {twoPanes && <BillPane sittingId={chosenId} onShow={(next, from) => choose((now) => (now === from ? next : now))} />}
+          </Row>
+        )
       }
-    />
+    </Loaded>
   );
 }
 
@@ -67,8 +50,3 @@ function NoTables(): ReactElement {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  tiles: { paddingHorizontal: space.md, paddingBottom: space.xl },
-  heading: { paddingHorizontal: space.xs, paddingTop: space.xs, paddingBottom: space.md },
-});

@@ -6,7 +6,7 @@ import { Text, type TextProps } from './Text';
 const CARD_ROOM = 280;
 
 interface FittedNumberProps extends Pick<TextProps, 'testID'> {
-  variant?: 'numberLarge' | 'figure';
+  variant?: 'numberStrong' | 'numberLarge' | 'total' | 'figure' | 'hero';
   /** The width that it has. */
   room?: number;
   children: string;

@@ -1,0 +1,62 @@
+import {
+  isSetAside,
+  sumOfTotals,
+  type Bill,
+  type Order,
+  type Sitting,
+  type Table,
+} from '@roq/domain';
+import { useOpenBills, useOpenOrders, useSittings, useTables } from './lists';
+
+/** An open sitting, with its open orders and bills. */
+export interface SeatedParty {
+  sitting: Sitting;
+  orders: Order[];
+  bills: Bill[];
+  owedCents: number;
+}
+
+export interface FloorTable {
+  table: Table;
+  party: SeatedParty | null;
+}
+
+interface Floor {
+  data: FloorTable[] | undefined;
+  /** The parties that gave up their table, and still owe. */
+  setAside: SeatedParty[];
+  error: Error | null;
+  refetch: () => unknown;
+}
+
+function partiesOf(sittings: Sitting[], orders: Order[], bills: Bill[]): SeatedParty[] {
+  const parties = new Map<string | null, Omit<SeatedParty, 'owedCents'>>(
+    sittings.map((sitting) => [sitting.id, { sitting, orders: [], bills: [] }]),
+  );
+  for (const order of orders) parties.get(order.sittingId)?.orders.push(order);
+  for (const bill of bills) parties.get(bill.sittingId)?.bills.push(bill);
+  return [...parties.values()].map((party) => ({ ...party, owedCents: sumOfTotals(party.bills) }));
+}
+
+function seat(tables: Table[], parties: SeatedParty[]): FloorTable[] {
+  const partyAt = new Map(
+    parties.flatMap((party) => party.sitting.tableIds.map((id) => [id, party] as const)),
+  );
+  return tables.map((table) => ({ table, party: partyAt.get(table.id) ?? null }));
+}
+
+/** Every table with its party. It waits for all its lists, so that no table is wrongly free. */
+export function useFloor(): Floor {
+  const tables = useTables();
+  const sittings = useSittings();
+  const orders = useOpenOrders();
+  const bills = useOpenBills();
+  const parties =
+    sittings.data && orders.data && bills.data && partiesOf(sittings.data, orders.data, bills.data);
+  return {
+    data: parties && tables.data && seat(tables.data, parties),
+    setAside: parties?.filter(({ sitting }) => isSetAside(sitting)) ?? [],
+    error: tables.error ?? sittings.error ?? orders.error ?? bills.error,
+    refetch: () => Promise.all([tables, sittings, orders, bills].map(({ refetch }) => refetch())),
+  };
+}

@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { BillScreen } from '@/components/bill/BillScreen';
+
+export default function SittingRoute(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <BillScreen key={id} sittingId={id} />;
+}

@@ -1,0 +1,40 @@
+import { BILL_STATE_LABELS, type BillCheckout, type ItemizedBill } from '@roq/domain';
+import { useCheckOutBill, useReopenBill } from '@/api/billActions';
+import { useMoney } from '@/api/store';
+import { haptics } from '@/device/haptics';
+import { toast } from '@/lib/toast';
+import type { BillDesk } from './BillView';
+
+interface CloseBill {
+  /** Resolves to whether it went through. */
+  close: (terms: Omit<BillCheckout, 'expectedTotalCents'>) => Promise<boolean>;
+  pending: boolean;
+  disabled: boolean;
+}
+
+/** Pays or writes off the bill as it is on screen, offers Undo, and goes on to the next part. */
+export function useCloseBill(bill: ItemizedBill, { bills, choose, leave }: BillDesk): CloseBill {
+  const { money } = useMoney();
+  const { run, pending, disabled } = useCheckOutBill();
+  const reopen = useReopenBill();
+  const { id, totalCents } = bill;
+
+  async function undo(): Promise<void> {
+    const reopened = await reopen.run({ id, reason: 'Closed by mistake' });
+    if (reopened) toast.success(`${reopened.heading} is open again`);
+  }
+
+  const close: CloseBill['close'] = async (terms) => {
+    const closed = await run({ id, expectedTotalCents: totalCents, ...terms });
+    if (!closed) return false;
+    haptics.success();
+    toast.success(`${closed.heading} ${BILL_STATE_LABELS[closed.state].toLowerCase()}`, {
+      detail: money(closed.totalCents),
+      action: { label: 'Undo', onPress: undo },
+    });
+    if (bills.some((other) => other.id !== id && other.state === 'open')) choose();
+    else leave();
+    return true;
+  };
+  return { close, pending, disabled };
+}

@@ -1,0 +1,47 @@
+import { countOf, MINUTE } from '@roq/domain';
+import type { FloorTable } from '@/api/floor';
+import { useMoney } from '@/api/store';
+import { useFromNow, useServiceDate } from '@/api/time';
+import { openOrderEntry } from './links';
+import { statusOf, stayWords } from './partyStatus';
+import type { Tile } from './TableTile';
+
+const REDRAWN_EVERY = MINUTE / 4;
+
+/**
+ * A tile for each table, which keeps its place whatever happens there. A free one leads straight to
+ * the menu, and a taken one to its bill.
+ */
+export function useTiles(
+  floor: FloorTable[],
+  selectedSittingId: string | undefined,
+  onOpen: (sittingId: string) => void,
+): Tile[] {
+  const { amount } = useMoney();
+  const serviceDate = useServiceDate();
+  const now = useFromNow((time) => time - (time % REDRAWN_EVERY));
+
+  return floor.map(({ table: { id, name, seats }, party }): Tile => {
+    if (!party) {
+      const corner = seats ? countOf(seats, 'seat') : undefined;
+      const onPress = (): void => openOrderEntry({ tableId: id });
+      return { id, name, corner, status: 'Free', tone: 'free', onPress };
+    }
+    const { sitting, bills, owedCents } = party;
+    const shared = {
+      id,
+      selected: sitting.id === selectedSittingId,
+      onPress: () => onOpen(sitting.id),
+    };
+    if (sitting.tableIds[0] !== id) {
+      return { ...shared, name, status: `With ${sitting.table}`, tone: 'quiet' };
+    }
+    return {
+      ...shared,
+      ...statusOf(party, now),
+      name: sitting.table,
+      corner: stayWords(sitting, serviceDate, now),
+      figure: bills.length > 0 ? amount(owedCents) : undefined,
+    };
+  });
+}
