@@ -1,12 +1,14 @@
 import {
   isSetAside,
   sumOfTotals,
+  ticketsMissingSpend,
   type Bill,
   type Order,
+  type QueueTicket,
   type Sitting,
   type Table,
 } from '@roq/domain';
-import { useOpenBills, useOpenOrders, useSittings, useTables } from './lists';
+import { useOpenBills, useOpenOrders, useSittings, useTables, useTickets } from './lists';
 
 /** An open sitting, with its open orders and bills. */
 export interface SeatedParty {
@@ -59,4 +61,11 @@ export function useFloor(): Floor {
     error: tables.error ?? sittings.error ?? orders.error ?? bills.error,
     refetch: () => Promise.all([tables, sittings, orders, bills].map(({ refetch }) => refetch())),
   };
+}
+
+/** The served parties whose spend needs the keypad. An open bill will fill in its own party's. */
+export function useTicketsMissingSpend(): QueueTicket[] {
+  const missing = useTickets(ticketsMissingSpend).data ?? [];
+  const owing = useOpenBills((bills) => bills.flatMap(({ sittingId }) => sittingId ?? [])).data;
+  return missing.filter(({ sittingId }) => !sittingId || !owing?.includes(sittingId));
 }

@@ -37,8 +37,7 @@ function orderLine(order: Order): HistoryLine {
 
 function ticketLine(ticket: QueueTicket): HistoryLine {
   const skipped = ticket.state === 'skipped' && stateOf(ticket).label;
-  const unpaid = ticket.spendSource === 'bill' ? 'Bill open' : 'No spend';
-  const label = skipped || (ticket.spendCents === null && unpaid);
+  const label = skipped || (ticket.spendCents === null && 'No spend');
   return {
     number: `No. ${ticket.number}`,
     title: joinFacts('Queue', ticket.table && tableLabel(ticket.table)),

@@ -6,8 +6,8 @@ import { useState, type ReactElement } from 'react';
 import { useOrder } from '@/api/lists';
 import { useStoreTime } from '@/api/time';
 import { OrderCard } from '@/components/orders/OrderCard';
-import { StepButton } from '@/components/orders/StepButton';
 import { Banner, Button, Choice, Row, Sheet } from '@/components/ui';
+import { PickupActions } from './PickupActions';
 
 /** Whether this order can be handed over. `found` is the order as it was scanned. */
 function Standing({ order, found }: { order: Order; found: Order }): ReactElement {
@@ -26,11 +26,10 @@ function Standing({ order, found }: { order: Order; found: Order }): ReactElemen
 
 interface PickupSheetProps {
   orders: [Order, ...Order[]];
-  onStepped: (order: Order) => unknown;
   onClose: () => void;
 }
 
-export function PickupSheet({ orders, onStepped, onClose }: PickupSheetProps): ReactElement {
+export function PickupSheet({ orders, onClose }: PickupSheetProps): ReactElement {
   const [found, choose] = useState(orders[0]);
   const order = useOrder(found.id).data ?? found;
   return (
@@ -41,12 +40,7 @@ export function PickupSheet({ orders, onStepped, onClose }: PickupSheetProps): R
         order.archivedAt ? (
           <Button large variant="outline" label="Scan the next" onPress={onClose} />
         ) : (
-          <StepButton
-            large
-            order={order}
-            checkoutLabel="Check out and archive"
-            onStepped={onStepped}
-          />
+          <PickupActions key={order.id} order={order} onLeave={onClose} />
         )
       }
     >

@@ -1,6 +1,7 @@
-import { lineOrder, ticketsMissingSpend } from '@roq/domain';
+import { lineOrder } from '@roq/domain';
 import { useState, type ReactElement } from 'react';
-import { useTicket, useTickets } from '@/api/lists';
+import { useTicketsMissingSpend } from '@/api/floor';
+import { useTicket } from '@/api/lists';
 import { Loaded, Sheet } from '@/components/ui';
 import { SpendForm } from './SpendForm';
 
@@ -20,7 +21,7 @@ export function SpendSheet({
   const [passed, setPassed] = useState<string[]>([]);
   const [id, setId] = useState(ticketId);
   const query = useTicket(id);
-  const missing = useTickets(ticketsMissingSpend).data ?? [];
+  const missing = useTicketsMissingSpend();
   const ticket = query.data;
 
   if (!ticket) {

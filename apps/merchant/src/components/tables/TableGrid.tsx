@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ComponentType, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { List } from '@/components/ui';
 import { space, useWidthClass } from '@/theme';
@@ -7,14 +7,17 @@ import { TableTile, type Tile } from './TableTile';
 /** Three stand side by side on the narrowest phone. */
 const NARROWEST_TILE = { compact: 98, medium: 128, expanded: 128 };
 
-interface TableGridProps {
-  tiles: Tile[];
+interface TableGridProps<Each> {
+  tiles: Each[];
+  /** For tiles that have more to find out before they are drawn. */
+  Drawing?: ComponentType<{ tile: Each; width: number }>;
   header?: ReactElement;
   footer?: ReactElement;
 }
 
 /** It scrolls itself, and has as many columns as its own width allows. */
-export function TableGrid({ tiles, header, footer }: TableGridProps): ReactElement {
+export function TableGrid<Each extends Tile>(props: TableGridProps<Each>): ReactElement {
+  const { tiles, header, footer, Drawing = TableTile } = props;
   const { width: whole, fontScale } = useWindowDimensions();
   const widthClass = useWidthClass();
   const [measured, setMeasured] = useState<number>();
@@ -32,7 +35,7 @@ export function TableGrid({ tiles, header, footer }: TableGridProps): ReactEleme
         data={tiles}
         numColumns={columns}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <TableTile tile={item} width={room / columns} />}
+        renderItem={({ item }) => <Drawing tile={item} width={room / columns} />}
         contentContainerStyle={styles.tiles}
         ListHeaderComponent={header && <View style={styles.beside}>{header}</View>}
         ListFooterComponent={footer && <View style={styles.beside}>{footer}</View>}

@@ -4,13 +4,14 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useFloor } from '@/api/floor';
 import { useIsOwner } from '@/api/store';
 import { BillPane } from '@/components/bill/BillPane';
-import { dropOldDrafts } from '@/components/entry/savedDrafts';
+import { dropOldDrafts, useUnsentPortions } from '@/components/entry/savedDrafts';
 import { EmptyState, Loaded, Row } from '@/components/ui';
 import { useWidthClass } from '@/theme';
 import { FloorHeader } from './FloorHeader';
 import { openSitting } from './links';
 import { TableGrid } from './TableGrid';
-import { useTiles } from './useTiles';
+import { TableTile } from './TableTile';
+import { useTiles, type FloorTile } from './useTiles';
 
 /** The dining room at a glance. A tablet shows the chosen party's bill beside it. */
 export function TablesView(): ReactElement {
@@ -29,6 +30,7 @@ export function TablesView(): ReactElement {
           <Row grow gap="none" align="stretch">
             <TableGrid
               tiles={tiles}
+              Drawing={WithUnsent}
               header={<FloorHeader floor={floor} setAside={query.setAside} onOpen={open} />}
             />
             {twoPanes && <BillPane sittingId={chosenId} onShow={(next, from) => choose((now) => (now === from ? next : now))} />}
@@ -37,6 +39,13 @@ export function TablesView(): ReactElement {
       }
     </Loaded>
   );
+}
+
+/** A round that this device has not sent comes before all else that a tile could say. */
+function WithUnsent({ tile, width }: { tile: FloorTile; width: number }): ReactElement {
+  const unsent = useUnsentPortions({ sittingId: tile.sittingId, tableId: tile.id });
+  const shown: FloorTile = unsent > 0 ? { ...tile, status: `${unsent} unsent`, tone: 'accent' } : tile;
+  return <TableTile tile={shown} width={width} />;
 }
 
 function NoTables(): ReactElement {

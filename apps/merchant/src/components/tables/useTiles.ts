@@ -6,6 +6,8 @@ import { openOrderEntry } from './links';
 import { statusOf, stayWords } from './partyStatus';
 import type { Tile } from './TableTile';
 
+export type FloorTile = Tile & { sittingId: string | null };
+
 const REDRAWN_EVERY = MINUTE / 4;
 
 /**
@@ -16,20 +18,21 @@ export function useTiles(
   floor: FloorTable[],
   selectedSittingId: string | undefined,
   onOpen: (sittingId: string) => void,
-): Tile[] {
+): FloorTile[] {
   const { amount } = useMoney();
   const serviceDate = useServiceDate();
   const now = useFromNow((time) => time - (time % REDRAWN_EVERY));
 
-  return floor.map(({ table: { id, name, seats }, party }): Tile => {
+  return floor.map(({ table: { id, name, seats }, party }): FloorTile => {
     if (!party) {
       const corner = seats ? countOf(seats, 'seat') : undefined;
       const onPress = (): void => openOrderEntry({ tableId: id });
-      return { id, name, corner, status: 'Free', tone: 'free', onPress };
+      return { id, sittingId: null, name, corner, status: 'Free', tone: 'free', onPress };
     }
     const { sitting, bills, owedCents } = party;
     const shared = {
       id,
+      sittingId: sitting.id,
       selected: sitting.id === selectedSittingId,
       onPress: () => onOpen(sitting.id),
     };
