@@ -70,3 +70,32 @@ test('without the camera, an order is found by its number, advanced and handed o
   await find(order.number);
   await expect(words(page, /^Already checked out at \d\d:\d\d$/)).toBeVisible();
 });
+
+test('a counter takes payment first, and the order stays in the kitchen until it is handed over', async ({
+  shop,
+  openConsole,
+}) => {
+  const order = await shop.advance(await shop.order(), 'preparing');
+  const params = { id: order.id };
+  const page = await openConsole('/scan');
+  async function find() {
+    await field(page, 'Order number').fill(order.number);
+    await button(page, 'Find').click();
+  }
+
+  await find();
+  await button(page, 'Pay first').click();
+  await page.getByRole('checkbox', { name: 'Cash' }).click();
+  await button(page, 'Check out · $12.50').click();
+  await find();
+  await expect(words(page.getByRole('dialog'), 'Paid')).toBeVisible();
+  expect(await shop.api.orders.get({ params })).toMatchObject({ state: 'preparing', paid: true });
+
+  await button(page, 'Ready').click();
+  await button(page, 'Check out and archive').click();
+  await expect(button(page, 'Scan the next')).toBeVisible();
+  expect((await shop.api.orders.bill({ params })).payments).toEqual([
+    { method: 'cash', cents: 1250 },
+  ]);
+  expect((await shop.api.reports.history()).totalCents).toBe(1250);
+});

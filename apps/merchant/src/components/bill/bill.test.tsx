@@ -1,0 +1,107 @@
+import { billLinesOf, routes } from '@roq/domain';
+import { page, server } from '@test/fakeServer';
+import { aBill, aLine, anOrder, aMe, aSitting, aTable, aTicket } from '@test/records';
+import { pass, renderApp, tap } from '@test/renderApp';
+import { screen } from '@testing-library/react-native';
+import { printAsync } from 'expo-print';
+
+jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => undefined) }));
+
+const sitting = aSitting();
+const served = aLine({ state: 'served', name: '<i>Soup</i>' });
+const round = anOrder({ state: 'ready', sittingId: sitting.id, round: 1, lines: [served] });
+const bill = aBill({ sittingId: sitting.id });
+const closed = { state: 'paid', version: 2, closedAt: new Date().toISOString() } as const;
+
+/** What the server holds from now on. It sends no event. */
+function hold({ party = sitting, orders = [round], bills = [bill] } = {}) {
+  const itemized = bills.map((each) => ({ ...each, lines: billLinesOf(each.id, orders) }));
+  server.on(routes.tables.list, () => page([aTable()]));
+  server.on(routes.sittings.list, () => page(party.endedAt ? [] : [party]));
+  server.on(routes.sittings.get, () => ({ ...party, bills: itemized }));
+  server.on(routes.orders.list, () => page(orders));
+  server.on(routes.bills.list, () => page(bills));
+  server.on(routes.bills.get, ({ url }) => itemized.find(({ id }) => url.endsWith(id)));
+}
+
+async function openTables() {
+  await renderApp('/orders');
+  await tap('Tables', 'tab');
+}
+
+beforeEach(() => hold());
+
+test('with no socket, a checkout frees the tile at once', async () => {
+  server.on(routes.bills.checkout, () => {
+    hold({ party: { ...sitting, endedAt: closed.closedAt }, orders: [], bills: [] });
+    return { ...bill, ...closed, lines: [] };
+  });
+  await openTables();
+  await tap(/^7.*12\.50.*Served/);
+  await tap('Cash', 'checkbox');
+  await tap('Check out · $12.50');
+  expect(server.sentTo(routes.bills.checkout)[0].body).toMatchObject({
+    expectedTotalCents: 1250,
+    payments: [{ method: 'cash', cents: 1250 }],
+  });
+  expect(screen.getByTestId('table-7')).toHaveTextContent(/Free/);
+});
+
+test('a sitting from an earlier day shows its date, on the tile and on the bill', async () => {
+  const serviceDate = '2021-01-08';
+  hold({ party: { ...sitting, serviceDate }, bills: [{ ...bill, serviceDate }] });
+  await openTables();
+  await tap(/^7.*8 Jan/);
+  expect(screen.getByText('Still open from Fri 8 Jan')).toBeOnTheScreen();
+});
+
+test('payments that were shared before a new round are asked for again', async () => {
+  await renderApp(`/sittings/${sitting.id}`);
+  await tap('Several', 'checkbox');
+  await tap('Done');
+  server.sockets[0].receive({ type: 'bill', data: { ...bill, version: 2, totalCents: 2001 } });
+  await pass(1000);
+  await tap('Check out · $20.01');
+  expect(server.sentTo(routes.bills.checkout)).toEqual([]);
+  expect(screen.getByLabelText('Payment 1')).toHaveDisplayValue('10.01');
+});
+
+test("a sheet never passes to the party's other bill when its own is paid elsewhere", async () => {
+  hold({ bills: [bill, { ...bill, id: 'bill-2' }] });
+  await renderApp(`/sittings/${sitting.id}`);
+  await tap('Discount');
+  hold({ bills: [{ ...bill, ...closed }, { ...bill, id: 'bill-2' }] });
+  server.sockets[0].receive({ type: 'bill', data: { ...bill, ...closed } });
+  await pass(1000);
+  await pass(1000);
+  expect(screen.getByText('Already updated')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Give the discount' })).toBeDisabled();
+});
+
+test.each([
+  ['staff', closed.closedAt, true],
+  ['staff', '2021-01-08T12:00:00Z', false],
+  ['owner', '2021-01-08T12:00:00Z', true],
+])('%s and a bill closed at %s: Reopen is offered: %s', async (role, closedAt, offered) => {
+  server.on(routes.auth.me, () => aMe(role));
+  hold({ bills: [{ ...bill, ...closed, closedAt }] });
+  await renderApp(`/bills/${bill.id}`);
+  expect(screen.getByText('Paid')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Reopen' }) !== null).toBe(offered);
+});
+
+test("the phone's printer gets a dish's name as text", async () => {
+  await renderApp(`/guest-bills/${bill.id}`);
+  await tap('Print');
+  expect(printAsync.mock.calls[0][0].html).toContain('1× &#60;i&#62;Soup');
+  expect(server.sentTo(routes.sittings.update)).toMatchObject([{ body: { billShown: true } }]);
+});
+
+test('the keypad is not asked for a party whose open bill will fill in its spend', async () => {
+  const parties = [sitting.id, null].map((sittingId, index) =>
+    aTicket({ number: index + 1, state: 'served', sittingId }),
+  );
+  server.on(routes.tickets.list, () => page(parties));
+  await renderApp('/queue');
+  expect(screen.getByText('1 served party has no spend')).toBeOnTheScreen();
+});
