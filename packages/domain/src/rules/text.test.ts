@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { email, signInCode } from '../schemas/account';
 import { name } from '../schemas/common';
-import { matchesSearch, parseCount } from './text';
+import { matchesSearch, parseCount, parsePercent } from './text';
 
 test('an address and a code are the same however they are typed', () => {
   expect(email.parse('  Ana@Example.COM ')).toBe('ana@example.com');
@@ -59,4 +59,10 @@ test.each([
   ['ｷﾞｮｳｻﾞ', 'ぎょうざ'],
 ])('searching %j finds %s', (query, dish) => {
   expect([matchesSearch(query, dish), matchesSearch(query, 'Tea')]).toEqual([true, false]);
+});
+
+test('a percentage takes either decimal mark, any script, and its sign on either side', () => {
+  const typed = ['8,875', ' 12.5 %', '１０％', '%5', '١٢٫٥', '.5'];
+  expect(typed.map(parsePercent)).toEqual([8.875, 12.5, 10, 5, 12.5, 0.5]);
+  expect(['', '-5', '1,2,3', 'ten', '1e2'].map(parsePercent)).toEqual(Array(5).fill(null));
 });

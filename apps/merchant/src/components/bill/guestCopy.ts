@@ -5,7 +5,6 @@ import { chargeRows, guestRows, paymentRows, type AmountRow } from './billWords'
 
 /** 72 mm is what a till roll prints on, and it reads well on a whole sheet too. */
 const CSS = `
-  @page { margin: 4mm }
   body { max-width: 72mm; margin: 0 auto; font: 10pt system-ui, sans-serif; color: #000 }
   h1 { margin: 0; font-size: 14pt }
   h1, p { text-align: center; overflow-wrap: anywhere }
@@ -49,6 +48,7 @@ export function printedBill(copy: GuestCopy): PrintedPage {
   return {
     title: `${store.name}: ${bill.heading}`,
     css: CSS,
+    marginMm: 4,
     body: html`<h1 dir="auto">${store.name}</h1>
       <p><bdi>${bill.heading}</bdi> · ${dated}</p>
       <table>${sections}</table>
