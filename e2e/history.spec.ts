@@ -32,7 +32,7 @@ test('a day is listed by channel, and its total counts no money twice', async ({
     body: { spendCents: 5500, expectedSpendCents: null },
   });
 
-  await expect(total(page)).toContainText('$67.50Orders$62.50Queue spend$55.00Adjustment-$50.00');
+  await expect(total(page)).toContainText('$67.50Bills$62.50Adjustment$5.00');
   await expect(button(page, /^#2 /)).toContainText(/Never collected.*Written off/);
   await expect(button(page, /^#3 /)).toContainText(/Out of broth.*Cancelled/);
 
@@ -40,7 +40,8 @@ test('a day is listed by channel, and its total counts no money twice', async ({
   await expect(total(page)).toHaveText(/^Dine-in total.*\$50\.00$/);
   await expect(button(page, /^#\d/)).toHaveCount(1);
   await button(page, /^#4 Table 5/).click();
-  await expect(page).toHaveURL(/\/orders\/[\w-]+$/);
+  await expect(page.getByRole('group', { name: 'The bill' })).toContainText('Paid$50.00');
+  await expect(words(page, "No. 1's spend: $55.00")).toBeVisible();
   await button(page, 'Back').click();
 
   await page.getByRole('tab', { name: 'Queue' }).click();
