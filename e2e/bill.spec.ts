@@ -45,7 +45,13 @@ test('a bill is corrected, shown, split, paid in parts and reopened', async ({
   await expect(words(owner, 'Charges saved')).toBeVisible();
 
   const ticket = await shop.servedParty(2, one.id);
-  const { sittingId } = await servedRound(shop, one, line(noodles, 2), line(dumplings), line(tea, 4));
+  const { sittingId } = await servedRound(
+    shop,
+    one,
+    line(noodles, 2),
+    line(dumplings),
+    line(tea, 4),
+  );
   await servedRound(shop, one, { name: '<b>Corkage</b>', priceCents: 1000, qty: 1 });
   const page = await openConsole('/orders', (await shop.addStaff()).token);
   await showTables(page);

@@ -1,12 +1,6 @@
 // What a bill's screen shows. Open records come from the live lists, so that it opens at once and
 // offline too. Closed ones are asked for.
-import {
-  billLinesOf,
-  type Bill,
-  type ItemizedBill,
-  type Order,
-  type Sitting,
-} from '@roq/domain';
+import { billLinesOf, type Bill, type ItemizedBill, type Order, type Sitting } from '@roq/domain';
 import { skipToken, useQueries, useQuery } from '@tanstack/react-query';
 import { api } from '@/sync/client';
 import { keys } from '@/sync/queryKeys';

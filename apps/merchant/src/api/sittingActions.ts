@@ -65,5 +65,7 @@ export function useNoteBillShown(): Action<string, BilledSitting> {
 }
 
 export function useMoveRound(): Action<{ id: string; toTableId: string }, Order> {
-  return useOrderStep(({ id, ...body }, once) => api.orders.move({ params: { id }, body, ...once }));
+  return useOrderStep(({ id, ...body }, once) =>
+    api.orders.move({ params: { id }, body, ...once }),
+  );
 }

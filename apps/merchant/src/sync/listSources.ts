@@ -45,7 +45,12 @@ export const listSources: { [Type in RecordType]: ListSource<Records[Type]> } = 
     order: oldestFirst,
     polled: true,
   },
-  bill: { readPage: api.bills.list, holds: ({ state }) => state === 'open', order: byId, polled: true },
+  bill: {
+    readPage: api.bills.list,
+    holds: ({ state }) => state === 'open',
+    order: byId,
+    polled: true,
+  },
   sitting: {
     readPage: ({ query, signal }) =>
       api.sittings.list({ query: { ...query, bills: 'none' }, signal }),

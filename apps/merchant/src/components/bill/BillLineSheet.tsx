@@ -32,6 +32,7 @@ export function BillLineSheet({ bill, order, line, onClose }: BillLineSheetProps
         basis={`${bill.state} ${charged}`}
         consequence={`${qty}× ${name} stays on the bill at ${money(0)}, in place of ${money(qty * priceCents)}.`}
         suggestions={['Came cold', 'Long wait', 'Regular', 'Birthday']}
+        harmless
         confirmLabel="Put it on the house"
         onConfirm={(reason) => comp.run({ ...target, qty, reason })}
         onClose={onClose}

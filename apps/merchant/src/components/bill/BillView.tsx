@@ -63,16 +63,23 @@ export function BillView({ sittingId, billId, Frame, onShow }: BillViewProps): R
     bills.at(-1);
   const task = opened?.billId === bill?.id ? opened?.task : undefined;
   const begin: BillDesk['begin'] = (next) => setOpened(next && { task: next, billId: bill?.id });
-  const desk = { ...query.data, bill, choose, task, begin, stillSeated, setStillSeated, leave: () => onShow() };
+  const desk = {
+    ...query.data,
+    bill,
+    choose,
+    task,
+    begin,
+    stillSeated,
+    setStillSeated,
+    leave: () => onShow(),
+  };
   const title = sitting ? tableLabel(sitting.table) : (bill?.heading ?? 'Bill');
   const joinedIntoId = sitting?.joinedIntoId;
   const hasMore = bill?.state === 'open' || sitting?.endedAt === null;
   return (
     <Frame
       title={title}
-      actions={
-        hasMore && <IconButton icon={Ellipsis} label="More" onPress={() => begin('more')} />
-      }
+      actions={hasMore && <IconButton icon={Ellipsis} label="More" onPress={() => begin('more')} />}
       footer={!joinedIntoId && <BillFooter desk={desk} />}
     >
       {joinedIntoId && (

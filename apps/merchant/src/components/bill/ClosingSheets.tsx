@@ -6,7 +6,13 @@ import { ReasonSheet } from '@/components/orders/ReasonSheet';
 import type { BillDesk } from './BillView';
 import { useCloseBill } from './useCloseBill';
 
-export function WriteOffSheet({ bill, desk }: { bill: ItemizedBill; desk: BillDesk }): ReactElement {
+export function WriteOffSheet({
+  bill,
+  desk,
+}: {
+  bill: ItemizedBill;
+  desk: BillDesk;
+}): ReactElement {
   const { money } = useMoney();
   const { close } = useCloseBill(bill, desk);
   return (

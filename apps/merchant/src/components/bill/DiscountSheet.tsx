@@ -28,7 +28,13 @@ function readSize(typed: string, inMoney: boolean, bill: Bill, currency: string)
   return percent ? { percent, cents: null } : (error?.issues[0]?.message ?? 'Enter a percentage.');
 }
 
-export function DiscountSheet({ bill, onClose }: { bill: Bill; onClose: () => void }): ReactElement {
+export function DiscountSheet({
+  bill,
+  onClose,
+}: {
+  bill: Bill;
+  onClose: () => void;
+}): ReactElement {
   const { currency, money } = useMoney();
   const action = useDiscountBill();
   const { id, discount } = bill;
@@ -40,7 +46,8 @@ export function DiscountSheet({ bill, onClose }: { bill: Bill; onClose: () => vo
   const size = readSize(typed, inMoney, bill, currency);
   const problem = typeof size === 'string' ? size : undefined;
   const after =
-    typeof size !== 'string' && billTotals({ ...bill, discount: { ...size, reason: '' } }, currency);
+    typeof size !== 'string' &&
+    billTotals({ ...bill, discount: { ...size, reason: '' } }, currency);
 
   async function give(reason: string): Promise<unknown> {
     if (typeof size === 'string') return setTried(true);
@@ -63,6 +70,7 @@ export function DiscountSheet({ bill, onClose }: { bill: Bill; onClose: () => vo
           : `The total is ${money(bill.totalCents)}.`
       }
       suggestions={['Regular', 'Long wait', 'Staff', 'Voucher']}
+      harmless
       confirmLabel="Give the discount"
       onConfirm={give}
       onClose={onClose}

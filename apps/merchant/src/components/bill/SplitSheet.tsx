@@ -28,7 +28,9 @@ export function SplitSheet({ bill, desk }: { bill: ItemizedBill; desk: BillDesk 
   const taken = bill.lines
     .map((line) => ({ ...line, qty: Math.min(line.qty, picked[keyOfLine(line)] ?? 0) }))
     .filter(({ qty }) => qty > 0);
-  const subtotal = sumOf(taken, (line) => (line.compReason === null ? line.qty * line.priceCents : 0));
+  const subtotal = sumOf(taken, (line) =>
+    line.compReason === null ? line.qty * line.priceCents : 0,
+  );
   const [, part] = splitTotals(bill, subtotal, currency);
   const everything = portionsOf(taken) === portionsOf(bill.lines);
 

@@ -64,7 +64,6 @@ export function UnfinishedSheet(props: UnfinishedSheetProps): ReactElement {
   // The total falls, and the guests are to see that before they pay.
   const removeHeld = async (): Promise<unknown> => (await remove.run(held)) && onClose();
 
-
   const dishes = held.flatMap(({ lines }) => lines.map(({ qty, name }) => `${qty}× ${name}`));
   return (
     <Sheet

@@ -1,5 +1,11 @@
 // The bill as a guest takes it away: printed, or shared as text.
-import { BILL_STATE_LABELS, formatAmount, formatMoney, type ItemizedBill, type Store } from '@roq/domain';
+import {
+  BILL_STATE_LABELS,
+  formatAmount,
+  formatMoney,
+  type ItemizedBill,
+  type Store,
+} from '@roq/domain';
 import { html, type PrintedPage } from '@/lib/html';
 import { chargeRows, guestRows, paymentRows, type AmountRow } from './billWords';
 
@@ -42,7 +48,13 @@ export function printedBill(copy: GuestCopy): PrintedPage {
   const sections = sectionsOf(copy).map(
     (rows) =>
       html`<tbody>
-        ${rows.map(([label, figure]) => html`<tr><td>${label}</td><td>${figure}</td></tr>`)}
+        ${rows.map(
+          ([label, figure]) =>
+            html`<tr>
+              <td>${label}</td>
+              <td>${figure}</td>
+            </tr>`,
+        )}
       </tbody>`,
   );
   return {
@@ -51,7 +63,9 @@ export function printedBill(copy: GuestCopy): PrintedPage {
     marginMm: 4,
     body: html`<h1 dir="auto">${store.name}</h1>
       <p><bdi>${bill.heading}</bdi> · ${dated}</p>
-      <table>${sections}</table>
+      <table>
+        ${sections}
+      </table>
       <p>${NOT_A_RECEIPT}</p>`,
   };
 }

@@ -12,6 +12,8 @@ interface ReasonSheetProps {
   /** The usual reasons, each one tap. */
   suggestions: string[];
   confirmLabel: string;
+  /** Nothing is lost by it, so its button is not red. */
+  harmless?: boolean;
   /** Resolves to nothing when it failed, and then the sheet stays with what was typed. */
   onConfirm: (reason: string) => Promise<unknown>;
   onClose: () => void;
@@ -49,7 +51,7 @@ export function ReasonSheet(props: ReasonSheetProps): ReactElement {
       footer={
         <Button
           large
-          variant="danger"
+          variant={props.harmless ? 'primary' : 'danger'}
           label={confirmLabel}
           loading={sending}
           disabled={offline}

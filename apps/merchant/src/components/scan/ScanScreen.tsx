@@ -47,12 +47,7 @@ export function ScanScreen(): ReactElement {
       <NumberSearch onFound={show} />
       <Viewfinder onCode={onCode} />
       {problem ? <Banner tone="late" icon={CircleAlert} title={problem} detail={ADVICE} /> : null}
-      {first && (
-        <PickupSheet
-          orders={[first, ...others]}
-          onClose={() => setFound([])}
-        />
-      )}
+      {first && <PickupSheet orders={[first, ...others]} onClose={() => setFound([])} />}
     </Screen>
   );
 }

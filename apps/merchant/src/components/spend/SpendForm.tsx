@@ -22,12 +22,7 @@ interface SpendFormProps {
   onClose: () => void;
 }
 
-export function SpendForm({
-  ticket,
-  left,
-  onDone,
-  onClose,
-}: SpendFormProps): ReactElement {
+export function SpendForm({ ticket, left, onDone, onClose }: SpendFormProps): ReactElement {
   const { currency, money } = useMoney();
   const bill = useTicketBill(ticket).data;
   const input = useRef<TextInput>(null);

@@ -13,11 +13,7 @@ interface SpendSheetProps {
 }
 
 /** Records, corrects or clears a served ticket's spend. Render it for as long as it is open. */
-export function SpendSheet({
-  ticketId,
-  walk,
-  onClose,
-}: SpendSheetProps): ReactElement {
+export function SpendSheet({ ticketId, walk, onClose }: SpendSheetProps): ReactElement {
   const [passed, setPassed] = useState<string[]>([]);
   const [id, setId] = useState(ticketId);
   const query = useTicket(id);
@@ -41,12 +37,5 @@ export function SpendSheet({
     setId(next.id);
   }
 
-  return (
-    <SpendForm
-      ticket={ticket}
-      left={others.length}
-      onDone={goOn}
-      onClose={onClose}
-    />
-  );
+  return <SpendForm ticket={ticket} left={others.length} onDone={goOn} onClose={onClose} />;
 }

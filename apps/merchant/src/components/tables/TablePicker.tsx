@@ -17,7 +17,8 @@ interface TablePickerProps {
 
 export function TablePicker(props: TablePickerProps): ReactElement {
   const { selectedIds = [], onPick, several, freeOnly, sittingId, disabled } = props;
-  const isTaken = ({ party }: FloorTable): boolean => party !== null && party.sitting.id !== sittingId;
+  const isTaken = ({ party }: FloorTable): boolean =>
+    party !== null && party.sitting.id !== sittingId;
 
   function detailOf(place: FloorTable): string | undefined {
     if (place.party) return isTaken(place) ? 'in use' : 'here';

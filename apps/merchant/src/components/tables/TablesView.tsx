@@ -33,7 +33,12 @@ export function TablesView(): ReactElement {
               Drawing={WithUnsent}
               header={<FloorHeader floor={floor} setAside={query.setAside} onOpen={open} />}
             />
-            {twoPanes && <BillPane sittingId={chosenId} onShow={(next, from) => choose((now) => (now === from ? next : now))} />}
+            {twoPanes && (
+              <BillPane
+                sittingId={chosenId}
+                onShow={(next, from) => choose((now) => (now === from ? next : now))}
+              />
+            )}
           </Row>
         )
       }
@@ -44,7 +49,8 @@ export function TablesView(): ReactElement {
 /** A round that this device has not sent comes before all else that a tile could say. */
 function WithUnsent({ tile, width }: { tile: FloorTile; width: number }): ReactElement {
   const unsent = useUnsentPortions({ sittingId: tile.sittingId, tableId: tile.id });
-  const shown: FloorTile = unsent > 0 ? { ...tile, status: `${unsent} unsent`, tone: 'accent' } : tile;
+  const shown: FloorTile =
+    unsent > 0 ? { ...tile, status: `${unsent} unsent`, tone: 'accent' } : tile;
   return <TableTile tile={shown} width={width} />;
 }
 

@@ -10,12 +10,18 @@ import { toast } from '@/lib/toast';
 import { OccupiedChoice } from './OccupiedChoice';
 import { TablePicker, toggled } from './TablePicker';
 
+interface WalkInSheetProps {
+  /** Starts with this one picked. */
+  table?: Table;
+  onClose: () => void;
+}
+
 /** Seats guests who have no queue number and no booking. */
-export function WalkInSheet({ onClose }: { onClose: () => void }): ReactElement {
+export function WalkInSheet({ table: first, onClose }: WalkInSheetProps): ReactElement {
   const seat = useSeatWalkIns();
   const floor = useFloor().data ?? [];
   const [guests, setGuests] = useState(2);
-  const [tableIds, setTableIds] = useState<string[]>([]);
+  const [tableIds, setTableIds] = useState(first ? [first.id] : []);
   const [taken, setTaken] = useState<Table>();
   const chosen = floor.filter(({ table }) => tableIds.includes(table.id));
 
