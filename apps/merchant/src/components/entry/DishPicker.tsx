@@ -1,48 +1,59 @@
-import { CHANNEL_LABELS, type Channel, type MenuItem } from '@roq/domain';
+import { CHANNEL_LABELS, type Channel } from '@roq/domain';
 import type { FlashListRef } from '@shopify/flash-list';
+import SquarePen from 'lucide-react-native/icons/square-pen';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Soup from 'lucide-react-native/icons/soup';
 import { useDeferredValue, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { menuRows, type MenuRow, type MenuSection } from '@/components/menu/menuRows';
 import {
   CardRow,
   Choice,
   EmptyState,
+  IconButton,
   List,
   listPadding,
+  Row,
   SearchField,
   SectionHeading,
 } from '@/components/ui';
-import { space } from '@/theme';
-import { DishRow } from './DishRow';
+import { space, useColumns } from '@/theme';
+import { DishButton, type DishActions } from './DishButton';
+import { Strip } from './Strip';
+import type { LiveMenu } from './useLiveMenu';
 
-interface DishPickerProps {
-  sections: MenuSection[];
+interface DishPickerProps extends DishActions {
+  menu: LiveMenu;
   channel: Channel;
   /** Portions in the draft, by dish. */
   counts: ReadonlyMap<string, number>;
-  onAdd: (dish: MenuItem) => void;
-  onRemove: (dish: MenuItem) => void;
+  onOffMenu: () => void;
 }
 
 function offeredOn(channel: Channel, sections: MenuSection[]): MenuSection[] {
-  return sections
-    .map(({ category, dishes }) => ({
-      category,
-      dishes: dishes.filter((dish) => dish.channels.includes(channel)),
-    }))
-    .filter(({ dishes }) => dishes.length > 0);
+  const served = ({ dishes }: MenuSection): number => Number(dishes.some(({ onSale }) => onSale));
+  return (
+    sections
+      .map(({ category, dishes }) => ({
+        category,
+        dishes: dishes.filter((dish) => dish.channels.includes(channel)),
+      }))
+      .filter(({ dishes }) => dishes.length > 0)
+      // At dinner, nobody should have to scroll past breakfast.
+      .sort((a, b) => served(b) - served(a))
+  );
 }
 
 /** The dishes of one channel. The categories sit below them, where a thumb reaches. */
 export function DishPicker({
-  sections,
+  menu,
   channel,
   counts,
-  onAdd,
-  onRemove,
+  onOffMenu,
+  ...actions
 }: DishPickerProps): ReactElement {
+  const columns = useColumns({ compact: 1, medium: 2, expanded: 3 });
+  const grid = columns > 1;
   const [typed, setTyped] = useState('');
   const [categoryId, setCategoryId] = useState<string | null>(null);
   // The field and the chips answer at once, and the list follows.
@@ -52,62 +63,72 @@ export function DishPicker({
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [search, listedId]);
 
   // Left to the compiler, these would be worked out again at each tap.
-  const offered = useMemo(() => offeredOn(channel, sections), [channel, sections]);
+  const offered = useMemo(() => offeredOn(channel, menu.sections), [channel, menu.sections]);
   const rows = useMemo(() => {
     const chosen = search ? undefined : offered.find(({ category }) => category.id === listedId);
     return menuRows(chosen ? [chosen] : offered, search);
   }, [offered, listedId, search]);
 
+  const offMenu = { label: 'Not on the menu', variant: 'outline', onPress: onOffMenu } as const;
   if (offered.length === 0) {
     return (
       <EmptyState
         icon={Soup}
         title={`No dishes for ${CHANNEL_LABELS[channel].toLowerCase()}`}
         message="The owner adds dishes, and chooses where they are offered, under Menu."
+        action={offMenu}
       />
     );
   }
+
+  function renderRow({ item: row }: { item: MenuRow }): ReactElement {
+    if (row.kind === 'heading') {
+      return (
+        <View style={[styles.heading, grid && styles.gridHeading]}>
+          <SectionHeading title={row.category.name} />
+        </View>
+      );
+    }
+    const count = counts.get(row.dish.id) ?? 0;
+    const dish = <DishButton {...actions} dish={row.dish} menu={menu} count={count} tile={grid} />;
+    return grid ? (
+      dish
+    ) : (
+      <CardRow first={row.first} last={row.last}>
+        {dish}
+      </CardRow>
+    );
+  }
+
   return (
     <View style={styles.fill}>
-      <View style={styles.search}>
-        <SearchField label="Search dishes" value={typed} onChangeText={setTyped} />
-      </View>
+      <Row style={styles.search}>
+        <SearchField grow label="Search dishes" value={typed} onChangeText={setTyped} />
+        <IconButton icon={SquarePen} label={offMenu.label} onPress={onOffMenu} />
+      </Row>
       <List
+        key={columns}
         ref={list}
         data={rows}
+        numColumns={columns}
+        overrideItemLayout={(layout, row) => {
+          layout.span = row.kind === 'heading' ? columns : 1;
+        }}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.kind}
-        contentContainerStyle={listPadding}
+        contentContainerStyle={grid ? gridPadding : listPadding}
         ListEmptyComponent={
-          <EmptyState icon={SearchX} title="No dish matches" message="Try fewer letters." />
+          <EmptyState
+            icon={SearchX}
+            title="No dish matches"
+            message="Try fewer letters."
+            action={{ ...offMenu, label: 'Add it with a price' }}
+          />
         }
-        renderItem={({ item: row }) =>
-          row.kind === 'heading' ? (
-            <View style={styles.heading}>
-              <SectionHeading title={row.category.name} />
-            </View>
-          ) : (
-            <CardRow first={row.first} last={row.last}>
-              <DishRow
-                dish={row.dish}
-                count={counts.get(row.dish.id) ?? 0}
-                onAdd={onAdd}
-                onRemove={onRemove}
-              />
-            </CardRow>
-          )
-        }
+        renderItem={renderRow}
       />
       {offered.length > 1 && !search && (
-        <ScrollView
-          horizontal
-          role="radiogroup"
-          aria-label="Category"
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          style={styles.strip}
-          contentContainerStyle={styles.categories}
-        >
+        <Strip role="radiogroup" aria-label="Category">
           <Choice
             role="radio"
             label="All"
@@ -124,16 +145,18 @@ export function DishPicker({
               onPress={() => setCategoryId(category.id)}
             />
           ))}
-        </ScrollView>
+        </Strip>
       )}
     </View>
   );
 }
 
+// A tile brings a margin of its own.
+const gridPadding = { ...listPadding, paddingHorizontal: space.lg - space.xs };
+
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   search: { paddingHorizontal: space.lg, paddingVertical: space.xs },
   heading: { paddingVertical: space.sm },
-  strip: { flexGrow: 0, flexShrink: 0 },
-  categories: { gap: 6, paddingHorizontal: space.lg, paddingTop: space.sm },
+  gridHeading: { paddingHorizontal: space.xs },
 });

@@ -1,15 +1,17 @@
-import { tableLabel } from '@roq/domain';
 import type { ReactElement } from 'react';
 import { useTables } from '@/api/lists';
 import { TablePicker } from '@/components/tables/TablePicker';
 import { Field, ListRow, RowGroup } from '@/components/ui';
-import type { Draft } from './draft';
+import { NO_SEAT, type Draft, type Seat } from './draft';
 import { DraftField } from './DraftField';
+import { DueField } from './DueField';
 import type { Review } from './review';
+import type { Destination } from './useDestination';
 import type { EditDraft } from './useDraft';
 
 interface DraftDetailsProps {
   draft: Draft;
+  destination: Destination;
   errors: Review['fieldErrors'];
   /** The order was begun from a table, which needs no choosing. */
   seated: boolean;
@@ -19,15 +21,15 @@ interface DraftDetailsProps {
 /** Who the order is for. */
 export function DraftDetails({
   draft,
+  destination: { heading, needsTable },
   errors,
   seated,
   edit,
 }: DraftDetailsProps): ReactElement | null {
-  const tables = useTables().data ?? [];
-  const table = tables.find(({ id }) => id === draft.tableId);
+  const hasTables = useTables((tables) => tables.length > 0).data;
   const frozen = draft.attempt !== null;
   const bound = { draft, edit };
-  const seatAt = (tableId: string | null): void => edit((now) => ({ ...now, tableId }));
+  const seatAt = (seat: Seat): void => edit((now) => ({ ...now, ...seat }));
 
   if (draft.channel !== 'dine_in') {
     return (
@@ -39,6 +41,7 @@ export function DraftDetails({
           autoCapitalize="words"
           error={errors.customerName}
         />
+        <DraftField {...bound} field="phone" label="Phone" inputMode="tel" error={errors.phone} />
         {draft.channel === 'delivery' && (
           <DraftField
             {...bound}
@@ -47,12 +50,18 @@ export function DraftDetails({
             error={errors.deliveryAddress}
           />
         )}
+        <DueField
+          dueAt={draft.dueAt}
+          error={errors.dueAt}
+          frozen={frozen}
+          onChange={(dueAt) => edit((now) => ({ ...now, dueAt }))}
+        />
       </>
     );
   }
-  if (tables.length === 0) {
+  if (!hasTables && !heading) {
     // The draft's table may have been the store's last.
-    const editName: EditDraft = (change) => edit((now) => ({ ...change(now), tableId: null }));
+    const editName: EditDraft = (change) => edit((now) => ({ ...change(now), ...NO_SEAT }));
     return (
       <DraftField
         draft={draft}
@@ -63,20 +72,23 @@ export function DraftDetails({
       />
     );
   }
-  if (!table) {
+  if (needsTable) {
     return (
       <Field label="Choose a table">
-        <TablePicker disabled={frozen} onPick={({ table }) => seatAt(table.id)} />
+        <TablePicker
+          disabled={frozen}
+          onPick={({ table }) => seatAt({ tableId: table.id, sittingId: table.sittingId })}
+        />
       </Field>
     );
   }
-  return seated ? null : (
+  return seated || !heading ? null : (
     <RowGroup>
       <ListRow
-        title={tableLabel(table.name)}
+        title={heading}
         detail="Change the table"
         disabled={frozen}
-        onPress={() => seatAt(null)}
+        onPress={() => seatAt(NO_SEAT)}
       />
     </RowGroup>
   );

@@ -4,7 +4,7 @@ import type { Draft } from './draft';
 import type { EditDraft } from './useDraft';
 
 interface DraftFieldProps extends TextFieldProps {
-  field: 'tableName' | 'customerName' | 'deliveryAddress' | 'note';
+  field: 'tableName' | 'customerName' | 'phone' | 'deliveryAddress' | 'note';
   draft: Draft;
   edit: EditDraft;
 }

@@ -1,9 +1,8 @@
 import { LIMITS } from '@roq/domain';
-import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMoney } from '@/api/store';
-import { Button, Column, LeaderRow, Row, Stepper, Text } from '@/components/ui';
+import { Button, Choice, Column, LeaderRow, Row, Stepper, Text } from '@/components/ui';
 import { space } from '@/theme';
 import type { ReviewedLine } from './review';
 
@@ -12,6 +11,8 @@ interface DraftLineRowProps {
   frozen: boolean;
   onQuantity: (qty: number) => void;
   onEdit: () => void;
+  /** Left out where nothing can be held. */
+  onHold?: (held: boolean) => void;
 }
 
 export function DraftLineRow({
@@ -19,10 +20,11 @@ export function DraftLineRow({
   frozen,
   onQuantity,
   onEdit,
+  onHold,
 }: DraftLineRowProps): ReactElement {
   const { amount, money } = useMoney();
   const { name, qty, note, optionNames, priceCents, quotedCents, problem } = line;
-  const editLabel = problem ? 'Change' : optionNames.length > 0 ? 'Options, note' : 'Note';
+  const editLabel = problem ? 'Change' : 'Edit';
   return (
     <Column gap="xs" testID="draft-line" style={styles.line}>
       <Row align="flex-start">
@@ -61,16 +63,23 @@ export function DraftLineRow({
           {`Price changed from ${money(quotedCents)} to ${money(priceCents)} each.`}
         </Text>
       )}
-      <Row wrap justify="space-between">
+      <Row wrap gap="xs" justify="space-between">
         <Button
           variant="text"
-          icon={Pencil}
           label={editLabel}
           accessibilityLabel={`${editLabel}: ${name}`}
           disabled={frozen}
           onPress={onEdit}
           style={styles.flush}
         />
+        {onHold && (
+          <Choice
+            label={line.held ? 'Held' : 'Hold'}
+            selected={line.held ?? false}
+            disabled={frozen}
+            onPress={() => onHold(!line.held)}
+          />
+        )}
         {problem && !line.tooMany ? (
           <Button
             variant="danger"

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useMoney } from '@/api/store';
+import { useMoney, useStore } from '@/api/store';
 import { Card, Column, FittedNumber, listPadding, Row, TearLine, Text } from '@/components/ui';
 import { revealFocusedField } from '@/device/focusedField';
 import { space } from '@/theme';
-import { replaceLine, type Draft } from './draft';
+import { changeLine, type Draft } from './draft';
 import { DraftField } from './DraftField';
 import { DraftLineRow } from './DraftLineRow';
 import type { Review } from './review';
@@ -28,6 +28,7 @@ export function DraftOrder({
   children,
 }: DraftOrderProps): ReactElement {
   const { money } = useMoney();
+  const charged = Object.values(useStore().charges).some((charge) => charge > 0);
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
@@ -42,11 +43,11 @@ export function DraftOrder({
               line={line}
               frozen={draft.attempt !== null}
               onEdit={() => onEditLine(index)}
-              onQuantity={(qty) =>
-                edit((now) => {
-                  const current = now.lines[index];
-                  return current ? replaceLine(now, index, { ...current, qty }) : now;
-                })
+              onQuantity={(qty) => edit((now) => changeLine(now, index, { qty }))}
+              onHold={
+                draft.channel === 'dine_in'
+                  ? (held) => edit((now) => changeLine(now, index, { held }))
+                  : undefined
               }
             />
             <TearLine />
@@ -59,12 +60,17 @@ export function DraftOrder({
         ) : (
           <Row wrap justify="space-between" style={styles.total}>
             <Text variant="eyebrow" tone="quiet">
-              Total
+              {charged ? 'Subtotal' : 'Total'}
             </Text>
             <FittedNumber testID="draft-total">{money(review.totalCents)}</FittedNumber>
           </Row>
         )}
       </Card>
+      {review.lines.length > 0 && review.fieldErrors.lines && (
+        <Text role="alert" variant="label" tone="late">
+          {review.fieldErrors.lines}
+        </Text>
+      )}
       <DraftField
         label="Note for the kitchen"
         field="note"

@@ -1,19 +1,10 @@
-import { choiceRule, fields, LIMITS, type Channel, type OptionGroup } from '@roq/domain';
+import { fields, LIMITS, type Channel } from '@roq/domain';
 import { useState, type ReactElement } from 'react';
 import { useMoney } from '@/api/store';
-import {
-  Button,
-  Choice,
-  Column,
-  Row,
-  SectionHeading,
-  Sheet,
-  Stepper,
-  Text,
-  TextField,
-} from '@/components/ui';
-import { chosenIn, stillOffered, toggleChoice } from './choices';
+import { Button, Row, RowGroup, Sheet, Stepper, SwitchRow, Text, TextField } from '@/components/ui';
+import { groupsOf, stillOffered } from './choices';
 import type { DraftLine } from './draft';
+import { OptionChoices } from './OptionChoices';
 import { reviewLine } from './review';
 import type { LiveMenu } from './useLiveMenu';
 
@@ -26,7 +17,7 @@ interface LineSheetProps {
   onClose: () => void;
 }
 
-/** How one dish is to be made: its options, its note and how many. */
+/** What a dish is, and how it is to be made: its options, its note, how many and when. */
 export function LineSheet({
   line,
   verb,
@@ -36,15 +27,14 @@ export function LineSheet({
   onClose,
 }: LineSheetProps): ReactElement {
   const { money } = useMoney();
-  const [{ qty, note, ...picked }, setLine] = useState(line);
+  const [{ qty, note, held = false, ...picked }, setLine] = useState(line);
   const [tried, setTried] = useState(false);
   const change = (part: Partial<DraftLine>): void => setLine((now) => ({ ...now, ...part }));
 
-  const groups = (menu.items.get(line.itemId)?.optionGroupIds ?? []).flatMap(
-    (id) => menu.optionGroups.get(id) ?? [],
-  );
+  const description = menu.items.get(line.itemId ?? '')?.description;
+  const groups = groupsOf(line.itemId, menu);
   const optionIds = stillOffered(picked.optionIds, groups);
-  const edited = { ...line, qty, optionIds, note: note.trim() };
+  const edited = { ...line, qty, held, optionIds, note: note.trim() };
   const { priceCents, problem } = reviewLine(edited, channel, menu);
   const noteError = fields.note.safeParse(note).error?.issues[0]?.message;
 
@@ -83,14 +73,12 @@ export function LineSheet({
         </>
       }
     >
-      {groups.map((group) => (
-        <GroupChoices
-          key={group.id}
-          group={group}
-          chosen={chosenIn(group, optionIds)}
-          onToggle={(id) => change({ optionIds: toggleChoice(optionIds, group, id) })}
-        />
-      ))}
+      {description ? <Text tone="quiet">{description}</Text> : null}
+      <OptionChoices
+        groups={groups}
+        optionIds={optionIds}
+        onChange={(ids) => change({ optionIds: ids })}
+      />
       <TextField
         label="Note for this dish"
         placeholder="Allergies, changes"
@@ -99,40 +87,16 @@ export function LineSheet({
         onChangeText={(text) => change({ note: text })}
         onSubmitEditing={finish}
       />
+      {channel === 'dine_in' && (
+        <RowGroup>
+          <SwitchRow
+            title="Hold"
+            detail="The kitchen waits until it is fired."
+            value={held}
+            onChange={(value) => change({ held: value })}
+          />
+        </RowGroup>
+      )}
     </Sheet>
-  );
-}
-
-interface GroupChoicesProps {
-  group: OptionGroup;
-  chosen: string[];
-  onToggle: (choiceId: string) => void;
-}
-
-function GroupChoices({ group, chosen, onToggle }: GroupChoicesProps): ReactElement {
-  const { amount } = useMoney();
-  const single = group.maxChoices === 1;
-  const full = !single && chosen.length >= group.maxChoices;
-  return (
-    <Column gap="sm">
-      <SectionHeading title={`${group.name} · ${choiceRule(group)}`} />
-      <Row wrap role={single ? 'radiogroup' : 'group'} aria-label={group.name}>
-        {group.choices.map(({ id, name, priceCents, onSale }) => {
-          const selected = chosen.includes(id);
-          const price = priceCents > 0 ? `+${amount(priceCents)}` : undefined;
-          return (
-            <Choice
-              key={id}
-              role={single ? 'radio' : 'checkbox'}
-              label={name}
-              detail={onSale ? price : 'sold out'}
-              selected={selected}
-              disabled={!selected && (full || !onSale)}
-              onPress={() => onToggle(id)}
-            />
-          );
-        })}
-      </Row>
-    </Column>
   );
 }

@@ -1,29 +1,40 @@
 import { portionsByItem, type MenuItem } from '@roq/domain';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useFromNow } from '@/api/time';
 import { Row } from '@/components/ui';
 import { haptics } from '@/device/haptics';
 import { goBack } from '@/lib/navigation';
 import { toast } from '@/lib/toast';
 import { useBackStep } from '@/lib/useBackStep';
 import { useLeave } from '@/lib/useLeave';
-import { size, space, useWidthClass } from '@/theme';
+import { space, useWidthClass } from '@/theme';
+import { lineOf } from './choices';
 import { DishPicker } from './DishPicker';
-import { addLine, lineOf, removePortion, replaceLine, type Draft, type DraftLine } from './draft';
+import { addLine, changeLine, removePortion, type Draft, type DraftLine } from './draft';
 import { DraftDetails } from './DraftDetails';
-import { COUNTER, savedDraft } from './savedDrafts';
 import { DraftOrder } from './DraftOrder';
 import { EntryNotice } from './EntryNotice';
 import { LineSheet } from './LineSheet';
-import { reviewDraft } from './review';
+import { OffMenuSheet } from './OffMenuSheet';
+import { reviewDraft, reviewLine } from './review';
+import { SameAgain } from './SameAgain';
+import { savedDraft } from './savedDrafts';
 import { SendBar } from './SendBar';
+import type { Destination } from './useDestination';
 import type { OpenDraft } from './useDraft';
 import type { LiveMenu } from './useLiveMenu';
 import { useSendDraft } from './useSendDraft';
 
+/** What order entry was opened for. */
+export type Purpose = 'counter' | 'table' | 'addition' | 'copy';
+
 interface OrderComposerProps extends OpenDraft {
   menu: LiveMenu;
-  tableIds: string[];
+  destination: Destination;
+  purpose: Purpose;
+  /** Starts by asking for something that is not on the menu. */
+  offMenu: boolean;
 }
 
 /** The menu and the draft: side by side on a tablet, and one at a time on a phone. */
@@ -32,23 +43,38 @@ export function OrderComposer({
   draft,
   edit,
   menu,
-  tableIds,
+  destination,
+  purpose,
+  offMenu,
 }: OrderComposerProps): ReactElement {
   const split = useWidthClass() !== 'compact';
   const { run, reset, pending, error: refusal } = useSendDraft(slot);
   const leave = useLeave(() => goBack('/orders'));
-  const [reviewing, setReviewing] = useState(false);
+  const [reviewing, setReviewing] = useState(purpose === 'copy' ? true : null);
   const [opened, setOpened] = useState<{ line: DraftLine; index?: number } | null>(null);
+  const [namingLine, setNamingLine] = useState(offMenu);
 
-  const review = reviewDraft(draft, menu, tableIds);
+  const { channel, dueAt } = draft;
+  const overdue = useFromNow((now) => channel !== 'dine_in' && Date.parse(dueAt ?? '') < now);
+  const review = reviewDraft(draft, menu, {
+    adding: destination.addTo !== undefined,
+    needsTable: destination.needsTable,
+    overdue,
+  });
   const inDoubt = draft.attempt !== null && !pending;
-  const draftShown = reviewing || inDoubt;
-  useBackStep(!split && reviewing && !inDoubt, () => setReviewing(false));
+  // The table comes first, so that choosing it costs one tap.
+  const draftShown = inDoubt || (reviewing ?? destination.needsTable);
+  useBackStep(!split && reviewing === true && !inDoubt, () => setReviewing(false));
 
   // A refusal is about the draft as it was sent, so the next change dismisses it.
   function amend(change: (draft: Draft) => Draft): void {
     if (refusal && !savedDraft(slot)?.attempt) reset();
     edit(change);
+  }
+
+  function addLines(lines: DraftLine[]): void {
+    haptics.tap();
+    amend((now) => lines.reduce(addLine, now));
   }
 
   function add(dish: MenuItem): void {
@@ -57,9 +83,10 @@ export function OrderComposer({
       haptics.warning();
       return toast.info(`${dish.name}: only ${dish.stock} left.`);
     }
-    haptics.tap();
-    if (dish.optionGroupIds.length > 0) setOpened({ line: lineOf(dish) });
-    else amend((now) => addLine(now, lineOf(dish)));
+    const line = lineOf(dish, menu);
+    // A required choice with no default is the guest's to make.
+    if (reviewLine(line, channel, menu).problem) setOpened({ line });
+    else addLines([line]);
   }
 
   function remove(dish: MenuItem): void {
@@ -69,16 +96,21 @@ export function OrderComposer({
 
   function keepLine(line: DraftLine): void {
     const index = opened?.index;
-    amend((now) => (index === undefined ? addLine(now, line) : replaceLine(now, index, line)));
+    amend((now) => (index === undefined ? addLine(now, line) : changeLine(now, index, line)));
     setOpened(null);
+    setNamingLine(false);
   }
 
   async function sendOrder(): Promise<void> {
-    if (await run(review)) leave();
+    // A copy that nobody has touched is not saved yet.
+    edit((now) => now);
+    if (await run({ review, addToId: destination.addTo?.id })) leave();
     else if (savedDraft(slot)) setReviewing(true);
   }
 
-  const notice = <EntryNotice draft={draft} sending={pending} refusal={refusal} />;
+  const notice = (
+    <EntryNotice draft={draft} destination={destination} sending={pending} refusal={refusal} />
+  );
   const sendBar = (
     <View style={styles.sendBar}>
       <SendBar
@@ -97,12 +129,15 @@ export function OrderComposer({
       edit={amend}
       onEditLine={(index) => setOpened({ index, line: draft.lines[index] as DraftLine })}
     >
-      <DraftDetails
-        draft={draft}
-        errors={review.fieldErrors}
-        seated={slot !== COUNTER}
-        edit={amend}
-      />
+      {purpose !== 'addition' && (
+        <DraftDetails
+          draft={draft}
+          destination={destination}
+          errors={review.fieldErrors}
+          seated={purpose === 'table'}
+          edit={amend}
+        />
+      )}
     </DraftOrder>
   );
 
@@ -112,12 +147,15 @@ export function OrderComposer({
         {!split && notice}
         {/* Hidden rather than removed, so that it keeps its search and its place. */}
         <View style={!split && draftShown ? styles.hidden : styles.fill}>
+          <SameAgain rounds={destination.rounds} onAdd={addLines} />
           <DishPicker
-            sections={menu.sections}
-            channel={draft.channel}
+            menu={menu}
+            channel={channel}
             counts={portionsByItem(draft.lines)}
             onAdd={add}
             onRemove={remove}
+            onOpen={(dish) => setOpened({ line: lineOf(dish, menu) })}
+            onOffMenu={() => setNamingLine(true)}
           />
         </View>
         {!split && draftShown && draftOrder}
@@ -134,10 +172,18 @@ export function OrderComposer({
         <LineSheet
           line={opened.line}
           verb={opened.index === undefined ? 'Add' : 'Save'}
-          channel={draft.channel}
+          channel={channel}
           menu={menu}
           onDone={keepLine}
           onClose={() => setOpened(null)}
+        />
+      )}
+      {namingLine && (
+        <OffMenuSheet
+          menu={menu}
+          prepared={!offMenu}
+          onDone={keepLine}
+          onClose={() => setNamingLine(false)}
         />
       )}
     </Row>
@@ -148,6 +194,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   hidden: { display: 'none' },
   menuPane: { paddingBottom: space.md },
-  draftPane: { width: '46%', maxWidth: size.panel },
+  draftPane: { width: '46%', maxWidth: 420 },
   sendBar: { paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.md },
 });

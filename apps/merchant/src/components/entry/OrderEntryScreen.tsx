@@ -1,87 +1,77 @@
-import { CHANNEL_LABELS, CHANNEL_SERVICES, CHANNELS, tableLabel, type Channel } from '@roq/domain';
-import Trash from 'lucide-react-native/icons/trash-2';
-import type { ReactElement } from 'react';
-import { useTables } from '@/api/lists';
+// Finds the draft that an address asks for.
+import { CHANNEL_SERVICES, CHANNELS, isForLater } from '@roq/domain';
+import { useState, type ComponentProps, type ReactElement } from 'react';
+import { useOrder, useSittings, useTables } from '@/api/lists';
 import { useStore } from '@/api/store';
-import { confirm, IconButton, Loaded, Screen, Segments } from '@/components/ui';
-import { isBlank } from './draft';
-import { dropDraft } from './savedDrafts';
-import { OrderComposer } from './OrderComposer';
-import { useDraft } from './useDraft';
-import { useLiveMenu } from './useLiveMenu';
+import { useFromNow } from '@/api/time';
+import { Loaded, Screen } from '@/components/ui';
+import { copyOf, emptyDraft, type Seat } from './draft';
+import { DraftScreen } from './DraftScreen';
+import { COUNTER, slotAt } from './savedDrafts';
 
-const CHANNEL_OPTIONS = CHANNELS.map((value) => ({ value, label: CHANNEL_LABELS[value] }));
+export type EntryParams = Partial<
+  Record<'sittingId' | 'tableId' | 'addTo' | 'copyOf' | 'channel' | 'offMenu', string>
+>;
 
-interface OrderEntryScreenProps {
-  tableId?: string;
-  /** The channel to begin with, when there is no table. */
-  channel?: string;
-}
-
-export function OrderEntryScreen({ tableId, channel }: OrderEntryScreenProps): ReactElement {
+export function OrderEntryScreen(params: EntryParams): ReactElement {
   const { services } = useStore();
   const tables = useTables();
-  const menu = useLiveMenu();
-  const counterChannel: Channel =
-    CHANNELS.find((each) => each === channel) ??
+  const sittings = useSittings((all) => all.length > 0);
+  if (tables.data === undefined) return <Waiting query={tables} />;
+  if (sittings.data === undefined) return <Waiting query={sittings} />;
+
+  const offMenu = Boolean(params.offMenu);
+  if (params.addTo) return <Addition orderId={params.addTo} offMenu={offMenu} />;
+  if (params.copyOf) return <Copy orderId={params.copyOf} />;
+  if (params.sittingId ?? params.tableId) {
+    const table = tables.data.find(({ id }) => id === params.tableId);
+    const sittingId = params.sittingId ?? table?.sittingId ?? null;
+    return <Round seat={{ sittingId, tableId: params.tableId ?? null }} offMenu={offMenu} />;
+  }
+  const channel =
+    CHANNELS.find((each) => each === params.channel) ??
     CHANNELS.find((each) => services[CHANNEL_SERVICES[each]]) ??
     'takeout';
-  const { slot, draft, edit } = useDraft(tableId ? 'dine_in' : counterChannel, tableId);
-  const table = tables.data?.find(({ id }) => draft.channel === 'dine_in' && id === draft.tableId);
+  return <DraftScreen purpose="counter" slot={COUNTER} fresh={emptyDraft(channel)} />;
+}
 
-  async function discard(): Promise<void> {
-    const agreed = await confirm({
-      title: 'Discard this order?',
-      message: draft.attempt
-        ? 'The kitchen may have it already. Look under Orders before you enter it again.'
-        : 'It has not been sent to the kitchen.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep it',
-      destructive: true,
-    });
-    if (agreed) dropDraft(slot);
-  }
-
+function Waiting({ query }: Pick<ComponentProps<typeof Loaded>, 'query'>): ReactElement {
   return (
-    <Screen
-      title={table ? tableLabel(table.name) : 'New order'}
-      back="/orders"
-      scroll={false}
-      wide
-      actions={
-        <IconButton
-          icon={Trash}
-          label="Discard order"
-          disabled={isBlank(draft)}
-          onPress={discard}
-        />
-      }
-      toolbar={
-        !tableId && (
-          <Segments
-            label="Order type"
-            options={CHANNEL_OPTIONS}
-            value={draft.channel}
-            onChange={(value) => edit((now) => ({ ...now, channel: value }))}
-          />
-        )
-      }
-    >
-      <Loaded query={tables}>
-        {(allTables) => (
-          <Loaded query={menu}>
-            {(liveMenu) => (
-              <OrderComposer
-                slot={slot}
-                draft={draft}
-                edit={edit}
-                menu={liveMenu}
-                tableIds={allTables.map(({ id }) => id)}
-              />
-            )}
-          </Loaded>
-        )}
-      </Loaded>
+    <Screen title="New order" back="/orders">
+      <Loaded query={query}>{() => null}</Loaded>
     </Screen>
   );
+}
+
+function Round({ seat, offMenu }: { seat: Seat; offMenu: boolean }): ReactElement {
+  const [slot] = useState(() => slotAt(seat));
+  const fresh = emptyDraft('dine_in', seat);
+  return <DraftScreen purpose="table" slot={slot} fresh={fresh} offMenu={offMenu} />;
+}
+
+function Addition({ orderId, offMenu }: { orderId: string; offMenu: boolean }): ReactElement {
+  const query = useOrder(orderId);
+  if (!query.data) return <Waiting query={query} />;
+  const { channel, tableId, sittingId } = query.data;
+  const fresh = emptyDraft(channel, { tableId, sittingId });
+  return (
+    <DraftScreen
+      purpose="addition"
+      slot={`add:${orderId}`}
+      fresh={fresh}
+      addTo={query.data}
+      offMenu={offMenu}
+    />
+  );
+}
+
+function Copy({ orderId }: { orderId: string }): ReactElement {
+  const query = useOrder(orderId);
+  const order = query.data;
+  const { prepMinutes } = useStore();
+  const dueLater = useFromNow(
+    (now) => order !== undefined && isForLater({ ...order, state: 'accepted' }, prepMinutes, now),
+  );
+  if (!order) return <Waiting query={query} />;
+  return <DraftScreen purpose="copy" slot={`copy:${orderId}`} fresh={copyOf(order, dueLater)} />;
 }

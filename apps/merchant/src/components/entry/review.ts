@@ -1,5 +1,6 @@
 // A draft held against the live menu: what it costs now, and what must be put right before sending.
 import {
+  addLinesSchema,
   portionsByItem,
   priceCart,
   Refusal,
@@ -7,8 +8,11 @@ import {
   totalOf,
   type Channel,
   type MenuIndex,
+  type OrderRequest,
+  type PricedLine,
 } from '@roq/domain';
-import { requestOf, type Draft, type DraftLine } from './draft';
+import { choicesOf, groupsOf } from './choices';
+import { additionOf, requestOf, staffLineOf, type Draft, type DraftLine } from './draft';
 
 export interface ReviewedLine extends DraftLine {
   priceCents: number;
@@ -37,13 +41,12 @@ export function reviewLine(
   menu: MenuIndex,
   portions = line.qty,
 ): ReviewedLine {
-  const optionNames = (menu.items.get(line.itemId)?.optionGroupIds ?? [])
-    .flatMap((id) => menu.optionGroups.get(id)?.choices ?? [])
-    .filter((choice) => line.optionIds.includes(choice.id))
-    .map((choice) => choice.name);
+  const choices = choicesOf(line.optionIds, groupsOf(line.itemId, menu));
+  const optionNames = choices.map((choice) => choice.name);
   try {
-    const [priced] = priceCart([{ ...line, qty: portions }], channel, menu);
-    return { ...line, ...priced, qty: line.qty, optionNames, problem: null } as ReviewedLine;
+    const [priced] = priceCart([{ ...staffLineOf(line, channel), qty: portions }], channel, menu);
+    const { name, priceCents } = priced as PricedLine;
+    return { ...line, name, priceCents, optionNames, problem: null };
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     const [short] = (error.details?.items ?? []) as { left: number }[];
@@ -52,23 +55,44 @@ export function reviewLine(
   }
 }
 
-export function reviewDraft(draft: Draft, menu: MenuIndex, tableIds: string[]): Review {
+interface Circumstances {
+  /** Its lines go on an order that exists, which needs no table or address. */
+  adding?: boolean;
+  needsTable?: boolean;
+  overdue?: boolean;
+}
+
+function fieldErrorsOf(
+  request: OrderRequest,
+  { adding, needsTable, overdue }: Circumstances,
+): Review['fieldErrors'] {
+  const { error } = adding
+    ? addLinesSchema.safeParse(additionOf(request))
+    : staffOrderRequestSchema.safeParse(request);
+  return {
+    ...Object.fromEntries(error?.issues.map(({ path, message }) => [path[0], message]) ?? []),
+    ...(needsTable && { tableId: 'Choose a table.' }),
+    ...(overdue && { dueAt: 'That time has passed.' }),
+  };
+}
+
+export function reviewDraft(
+  draft: Draft,
+  menu: MenuIndex,
+  circumstances: Circumstances = {},
+): Review {
   const portions = portionsByItem(draft.lines);
   const lines = draft.lines.map((line) => {
-    const reviewed = reviewLine(line, draft.channel, menu, portions.get(line.itemId));
+    const reviewed = reviewLine(line, draft.channel, menu, portions.get(line.itemId ?? ''));
     // The kitchen may already have an attempt, whatever the menu has said since.
     return draft.attempt ? { ...reviewed, priceCents: line.quotedCents, problem: null } : reviewed;
   });
   const sound = lines.filter((line) => line.problem === null);
   const totalCents = totalOf(sound);
 
-  const issues = staffOrderRequestSchema.safeParse(requestOf(draft, totalCents)).error?.issues;
-  const fieldErrors: Review['fieldErrors'] = Object.fromEntries(
-    (issues ?? []).map(({ path, message }) => [path[0], message]),
-  );
-  const needsTable = draft.channel === 'dine_in' && (draft.tableId !== null || tableIds.length > 0);
-  if (needsTable && !tableIds.includes(draft.tableId ?? ''))
-    fieldErrors.tableId = 'Choose a table.';
+  const fieldErrors = draft.attempt
+    ? {}
+    : fieldErrorsOf(requestOf(draft, totalCents), circumstances);
 
   return {
     lines,

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { emptyDraft, type Draft } from './draft';
-import { COUNTER, dropOldDrafts, savedDraft, saveDraft, useSavedDraft } from './savedDrafts';
+import type { Draft } from './draft';
+import { dropOldDrafts, savedDraft, saveDraft, useSavedDraft } from './savedDrafts';
 
 export type EditDraft = (change: (draft: Draft) => Draft) => void;
 
@@ -11,10 +11,9 @@ export interface OpenDraft {
   edit: EditDraft;
 }
 
-export function useDraft(channel: Draft['channel'], tableId: string | undefined): OpenDraft {
+/** `fresh` stands in until the first change is saved. */
+export function useDraft(slot: string, fresh: Draft): OpenDraft {
   useEffect(dropOldDrafts, []);
-  const slot = tableId ?? COUNTER;
-  const fresh = emptyDraft(channel, tableId);
   return {
     slot,
     draft: useSavedDraft(slot) ?? fresh,

@@ -1,8 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { OrderEntryScreen } from '@/components/entry/OrderEntryScreen';
+import { OrderEntryScreen, type EntryParams } from '@/components/entry/OrderEntryScreen';
 
 export default function NewOrderRoute(): ReactElement {
-  const { tableId, channel } = useLocalSearchParams<{ tableId?: string; channel?: string }>();
-  return <OrderEntryScreen tableId={tableId} channel={channel} />;
+  return <OrderEntryScreen {...useLocalSearchParams<EntryParams>()} />;
 }
