@@ -2,10 +2,12 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createApi, type Api } from '@roq/client';
+import { DAY } from '@roq/domain';
 import { readSettings, startServer, startSession } from '@roq/server';
 import type { Venue } from '@roq/stand-in';
-import { DemoClock, playPast } from './past';
+import { PAST_DAYS, playPast } from './past';
 import { countPortions, openRestaurant } from './restaurant';
+import { DemoClock } from './timeline';
 
 export interface Demo {
   /** The owner's. */
@@ -28,7 +30,7 @@ export async function startDemo({
 }): Promise<Demo> {
   const dataDir = await mkdtemp(join(tmpdir(), 'roq-demo-'));
   const removeData = (): Promise<void> => rm(dataDir, { recursive: true, force: true });
-  const clock = new DemoClock();
+  const clock = new DemoClock(Date.now() - (PAST_DAYS + 1) * DAY);
   try {
     const settings = readSettings({
       PORT: port,
@@ -40,12 +42,12 @@ export async function startDemo({
     const server = await startServer(settings, { clock });
     const { token } = await startSession(server.services, 'owner@example.com');
     const api = createApi({ baseUrl: () => server.url, token: () => token });
-    const venue = await openRestaurant(api, server.url, timeZone);
-    await playPast(api, venue, clock);
+    const restaurant = await openRestaurant(api, server.url, timeZone);
+    await playPast(restaurant, clock);
     await countPortions(api);
     return {
       api,
-      venue,
+      venue: restaurant.venue,
       token,
       appUrl: `${server.services.publicUrl()}/app`,
       close: () => server.close().finally(removeData),

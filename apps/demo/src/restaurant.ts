@@ -1,7 +1,30 @@
 // An invented restaurant, set up through the same API that the app uses.
 import type { Api } from '@roq/client';
-import { CHANNELS, formatCode, WEEKDAYS } from '@roq/domain';
-import type { Venue } from '@roq/stand-in';
+import { CHANNELS, formatCode, WEEKDAYS, type StaffLine, type Table } from '@roq/domain';
+import { chooseOptions, Customer, occasionalNote, pick, type Venue } from '@roq/stand-in';
+
+export interface Restaurant {
+  /** The owner's. */
+  api: Api;
+  venue: Venue;
+  table: (number: number) => Table;
+  /** So many portions of a category's dishes, picked at random. */
+  portionsFrom: (category: string, count: number) => StaffLine[];
+}
+
+/** Of tables 1 to 12. */
+const SEATS = [2, 4, 2, 2, 4, 4, 6, 4, 4, 6, 2, 2];
+
+export function seatsAt(table: number): number {
+  return SEATS[table - 1] as number;
+}
+
+const STATIONS: Record<string, string> = {
+  Noodles: 'Wok',
+  'Small plates': 'Steamer',
+  Rice: 'Wok',
+  Drinks: 'Bar',
+};
 
 const OPTION_GROUPS = {
   Size: { minChoices: 1, maxChoices: 1, choices: { Regular: 0, Large: 200 } },
@@ -54,11 +77,14 @@ async function addMenu(api: Api): Promise<void> {
     const choices = Object.entries(group.choices).map(([choice, priceCents]) => ({
       name: choice,
       priceCents,
+      isDefault: choice === 'Regular',
     }));
     groupIds.set(name, (await api.optionGroups.create({ body: { ...group, name, choices } })).id);
   }
   for (const [category, dishes] of Object.entries(MENU)) {
-    const { id: categoryId } = await api.categories.create({ body: { name: category } });
+    const { id: categoryId } = await api.categories.create({
+      body: { name: category, station: STATIONS[category] },
+    });
     for (const [name, priceCents, description, { options = [], ...more } = {}] of dishes) {
       const optionGroupIds = options.flatMap((group) => groupIds.get(group) ?? []);
       await api.menuItems.create({
@@ -76,17 +102,25 @@ async function addMenu(api: Api): Promise<void> {
   }
 }
 
+/** It never closes. Its day turns at midnight, unless that would cut the played evening in two. */
+function dayTurnsAt(timeZone: string): string {
+  const hour = new Date().toLocaleString('en-GB', { timeZone, hour: '2-digit' });
+  return Number(hour) < 4 ? '06:00' : '00:00';
+}
+
 export async function openRestaurant(
   api: Api,
   serverUrl: string,
   timeZone: string,
-): Promise<Venue> {
-  const hours = WEEKDAYS.map((_, weekday) => ({ weekday, open: '00:00', close: '00:00' }));
+): Promise<Restaurant> {
+  const turn = dayTurnsAt(timeZone);
+  const hours = WEEKDAYS.map((_, weekday) => ({ weekday, open: turn, close: turn }));
   const { id, queueCode } = await api.stores.create({
     body: { name: 'Juniper Noodle Bar', timeZone, capacity: 40, hours },
   });
   const services = { dineIn: true, takeout: true, delivery: true, reservations: true, queue: true };
-  await api.stores.update({ params: { id }, body: { services } });
+  const charges = { taxPercent: 8.875, servicePercent: 12.5, deliveryFeeCents: 350 };
+  await api.stores.update({ params: { id }, body: { services, charges } });
   await addMenu(api);
   await api.announcements.create({
     body: {
@@ -95,12 +129,31 @@ export async function openRestaurant(
       published: true,
     },
   });
-  const tables = await api.tables.createRange({ body: { from: 1, to: 12 } });
+  const tables: Table[] = [];
+  for (const seats of SEATS) {
+    tables.push(await api.tables.create({ body: { name: String(tables.length + 1), seats } }));
+  }
+  const menu = await (await Customer.arrive(serverUrl)).menu(id);
   return {
-    serverUrl,
-    storeId: id,
-    queueCode: formatCode({ kind: 'queue', id, secret: queueCode }),
-    tableCodes: tables.items.map(({ code }) => formatCode({ kind: 'table', id, secret: code })),
+    api,
+    venue: {
+      serverUrl,
+      storeId: id,
+      queueCode: formatCode({ kind: 'queue', id, secret: queueCode }),
+      tableCodes: tables.map(({ code }) => formatCode({ kind: 'table', id, secret: code })),
+    },
+    table: (number) => tables[number - 1] as Table,
+    portionsFrom(category, count) {
+      const categoryId = menu.categories.find(({ name }) => name === category)?.id;
+      const offered = menu.items.filter((dish) => dish.onSale && dish.categoryId === categoryId);
+      const picked = Array.from({ length: count }, () => pick(offered));
+      return [...new Set(picked)].map((dish) => ({
+        itemId: dish.id,
+        qty: picked.filter((each) => each === dish).length,
+        note: category === 'Drinks' ? undefined : occasionalNote(),
+        optionIds: chooseOptions(menu, dish, true),
+      }));
+    },
   };
 }
 

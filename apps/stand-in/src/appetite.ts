@@ -13,6 +13,10 @@ export function pick<Item>(items: readonly Item[]): Item {
   return items[Math.floor(Math.random() * items.length)] as Item;
 }
 
+export function occasionalNote(): string | undefined {
+  return Math.random() < 0.12 ? pick(NOTES) : undefined;
+}
+
 /** Enough choices from each of the dish's option groups and, with `extras`, sometimes one more. */
 export function chooseOptions(menu: PublicMenu, dish: PublicMenuItem, extras = false): string[] {
   return menu.optionGroups
@@ -33,7 +37,7 @@ export function randomCart(menu: PublicMenu, channel: Channel): CartLine[] {
   return [...dishes].map((dish) => ({
     itemId: dish.id,
     qty: pick([1, 1, 1, 2, 2, 3]),
-    note: Math.random() < 0.12 ? pick(NOTES) : undefined,
+    note: occasionalNote(),
     optionIds: chooseOptions(menu, dish, true),
   }));
 }

@@ -1,4 +1,4 @@
-export { pick } from './appetite';
+export { chooseOptions, occasionalNote, pick } from './appetite';
 export * from './customer';
 export * from './listen';
 export * from './visit';

@@ -16,10 +16,13 @@ export interface Venue {
 export type Visit = 'dine_in' | 'takeout' | 'delivery' | 'queue' | 'reservation';
 
 /** Plays one new customer, and answers with the id of what they made. */
-export async function playVisit(venue: Venue, visit: Visit, now = Date.now()): Promise<string> {
+export async function playVisit(
+  venue: Venue,
+  visit: Visit,
+  { now = Date.now(), partySize = pick([1, 2, 2, 2, 3, 4, 4, 5, 6]) } = {},
+): Promise<string> {
   const { serverUrl, storeId } = venue;
   const name = pick(NAMES);
-  const partySize = pick([1, 2, 2, 2, 3, 4, 4, 5, 6]);
   const customer = await Customer.arrive(serverUrl, { name });
   if (visit === 'queue') return (await customer.takeNumber(venue.queueCode, partySize)).id;
   if (visit === 'reservation') {

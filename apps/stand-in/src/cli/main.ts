@@ -2,6 +2,7 @@ import { CHANNELS, formatCode, formatMoney, parseCode, parseCount, type Push } f
 import { Command, InvalidArgumentError, Option } from 'commander';
 import { randomCart } from '../appetite';
 import { Customer } from '../customer';
+import { billText } from './bill';
 import { cartLineFrom } from './cart';
 
 const program = new Command('npm run stand-in --')
@@ -13,7 +14,7 @@ const program = new Command('npm run stand-in --')
 
 const STORE = "the store's id, or the text of one of its queue or table codes";
 
-function storeIdOf(typed: string): string {
+function idOf(typed: string): string {
   return parseCode(typed)?.id ?? typed.trim();
 }
 
@@ -44,7 +45,7 @@ async function asCustomer(
     );
   if (follow)
     await customer.listen(
-      store ? storeIdOf(store) : undefined,
+      store ? idOf(store) : undefined,
       (event) => event.type === 'push' && printPush(event.data),
     );
 }
@@ -55,7 +56,7 @@ program
   .argument('<store>', STORE)
   .action((store: string) =>
     asCustomer(store, async (customer) => {
-      const { items, currency } = await customer.menu(storeIdOf(store));
+      const { items, currency } = await customer.menu(idOf(store));
       for (const { name, priceCents, onSale } of items) {
         console.log(`${name}  ${formatMoney(priceCents, currency)}${onSale ? '' : '  (off sale)'}`);
       }
@@ -80,12 +81,12 @@ program
       const tableCode = parseCode(store)?.kind === 'table' ? store : undefined;
       const channel =
         options.channel ?? (tableCode || table ? 'dine_in' : address ? 'delivery' : 'takeout');
-      const menu = await customer.menu(storeIdOf(store));
+      const menu = await customer.menu(idOf(store));
       const lines =
         dishes.length > 0
           ? dishes.map((dish) => cartLineFrom(dish, menu))
           : randomCart(menu, channel);
-      const order = await customer.order(storeIdOf(store), {
+      const order = await customer.order(idOf(store), {
         channel,
         table,
         tableCode,
@@ -97,6 +98,19 @@ program
       console.log(
         `Pickup code: ${formatCode({ kind: 'order', id: order.id, secret: order.pickupCode })}`,
       );
+    }),
+  );
+
+program
+  .command('bill')
+  .description("show the bill that a customer's order is on; use it with --as")
+  .argument('<order>', "the order's id, or its pickup code")
+  .action((order: string) =>
+    asCustomer(null, async ({ api }) => {
+      const params = { id: idOf(order) };
+      const { storeId } = await api.customer.order({ params });
+      const { currency } = await api.customer.store({ params: { id: storeId } });
+      console.log(billText(await api.customer.bill({ params }), currency));
     }),
   );
 
@@ -120,7 +134,7 @@ program
   .argument('[guests]', "the party's size", count, 2)
   .action((store: string, at: string, partySize: number) =>
     asCustomer(store, async (customer) => {
-      const { state } = await customer.reserve(storeIdOf(store), {
+      const { state } = await customer.reserve(idOf(store), {
         name: program.opts().name ?? 'Guest',
         partySize,
         at,
@@ -135,7 +149,7 @@ program
   .argument('<store>', STORE)
   .action((store: string) =>
     asCustomer(store, async ({ api }) => {
-      await api.customer.subscribe({ params: { id: storeIdOf(store) } });
+      await api.customer.subscribe({ params: { id: idOf(store) } });
       console.log('Subscribed.');
     }),
   );
