@@ -14,14 +14,14 @@ export async function addTables(shop: Shop) {
   return (await shop.api.tables.createRange({ body: { from: 1, to: 3 } })).items;
 }
 
-export async function addSizedDish(shop: Shop) {
+export async function addSizedDish(shop: Shop, regular: { isDefault?: boolean } = {}) {
   const size = await shop.api.optionGroups.create({
     body: {
       name: 'Size',
       minChoices: 1,
       maxChoices: 1,
       choices: [
-        { name: 'Regular', priceCents: 0 },
+        { name: 'Regular', priceCents: 0, ...regular },
         { name: 'Large', priceCents: 275 },
       ],
     },

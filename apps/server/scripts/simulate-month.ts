@@ -14,13 +14,34 @@ import { startWorld } from '../test/support/world';
 const VISITS_A_DAY = Number(process.env.VISITS_A_DAY ?? 150);
 /** By then the pruned tables have reached their steady size. */
 const SETTLED_DAY = 10;
-/** An order, a ticket and a customer, with their indexes. */
-const BYTES_A_VISIT = 5_000;
+/** A ticket, a customer, their order and its bill, and a third of a dinner, with their indexes. */
+const BYTES_A_VISIT = 9_000;
 
 const { env, cleanUp } = await embeddedEnv();
 const storage = await openStorage(readSettings(env), silentLog);
 const world = await startWorld({ env, storage });
 const shop = await openShop(world.url, (await world.signIn()).token);
+const table = await shop.api.tables.create({ body: { name: '1', seats: 4 } });
+await shop.api.menuItems.update({ params: shop.dish, body: { channels: ['dine_in', 'takeout'] } });
+
+/** Its table, sitting, bill and rounds are rewritten many times, which is what bloats a folder. */
+async function dinner(): Promise<void> {
+  const { sittings, orders, bills } = shop.api;
+  const party = await sittings.create({ body: { tableIds: [table.id], guests: 2 } });
+  for (const qty of [2, 1]) {
+    const lines = [{ itemId: shop.dish.id, qty }];
+    const params = await orders.create({
+      body: { channel: 'dine_in', sittingId: party.id, lines },
+    });
+    for (const state of ['done', 'served'] as const) {
+      await orders.markLines({ params, body: { lineNos: [1], state } });
+    }
+  }
+  for (const params of (await sittings.get({ params: party })).bills) {
+    await bills.checkout({ params, body: { expectedTotalCents: params.totalCents } });
+  }
+}
+
 const megabytes = (bytes: number): number => Math.round(bytes / 1e5) / 10;
 const size = async (name: string): Promise<number> =>
   megabytes(await folderBytes(join(env.DATA_DIR!, 'database', name)));
@@ -29,6 +50,7 @@ const days = [];
 for (let day = 1; day <= 30; day++) {
   for (let count = 1; count <= VISITS_A_DAY; count++) {
     await visit(shop, 3000);
+    if (count % 3 === 0) await dinner();
     world.clock.advance(4 * MINUTE);
     if (count % 15 === 0) await world.runJobs().then(() => runUpkeep(storage.pool));
   }
