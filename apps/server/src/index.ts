@@ -3,5 +3,4 @@ export type { Clock } from './clock';
 export type { Mail, Mailer } from './mail/mailer';
 export { startServer, type Server, type ServerOptions } from './server';
 export { readSettings, type Settings } from './settings';
-export { addTally, tallyOf } from './tickets/tally';
 export { openStorage } from './storage/open';

@@ -43,6 +43,7 @@ export * from './schemas/push';
 export * from './schemas/queue';
 export * from './schemas/report';
 export * from './schemas/reservation';
+export * from './schemas/sales';
 export * from './schemas/server';
 export * from './schemas/sitting';
 export * from './schemas/step';

@@ -16,6 +16,7 @@ export const keys = {
   displayBoard: (token: string) => ['displayBoard', token],
   usualSpend: ['usualSpend'],
   spendReport: (from: string, to: string) => ['spendReport', from, to],
+  salesReport: (from: string, to: string, takenOff = 'all') => ['salesReport', from, to, takenOff],
   reservations: (date: string) => ['reservations', date],
   history: (date: string, channel: string | undefined) => ['history', date, channel],
 } as const;

@@ -1,4 +1,4 @@
-import type { BillLine, Me, Member, Passkey, Push, Records, Store } from '@roq/domain';
+import type { BillLine, Me, Member, Passkey, Push, Records, Store, TakenOff } from '@roq/domain';
 import type { Generated, Kysely } from 'kysely';
 
 export interface StoreRow extends Store {
@@ -26,6 +26,8 @@ export interface OutboxRow {
   expiresAt: string;
   dueAt: string | null;
 }
+
+export type StoredTally = [key: string, count: number, amount: number][];
 
 export interface Customer {
   id: string;
@@ -91,7 +93,15 @@ export type Tables = {
   };
   deleted_dishes: { id: string; storeId: string; name: string; createdAt: string };
   order_reminders: { orderId: string; storeId: string; count: number; lastAt: string };
-  queue_days: { storeId: string; date: string; tally: Record<string, number> };
+  /** The sums are null from a change to one of the day's records until they are rebuilt. */
+  day_sums: {
+    storeId: string;
+    date: string;
+    changedIn: number;
+    sales: StoredTally | null;
+    queue: StoredTally | null;
+    takenOff: TakenOff[] | null;
+  };
   display_tokens: { tokenHash: string; storeId: string; displayId: string };
   subscriptions: { storeId: string; customerId: string };
   outbox: OutboxRow;

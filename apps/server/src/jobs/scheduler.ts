@@ -6,6 +6,7 @@ import { putDishesBackOnSale } from '../menu/resting';
 import { remindOfNewOrders } from '../orders/reminders';
 import type { Dispatch } from '../push/dispatch';
 import { expireOldTickets } from '../queue/calling';
+import { rebuildStaleDays } from '../reports/day-sums';
 import type { Services } from '../services';
 import type { Storage } from '../storage/open';
 import { emptyDeletedStores } from '../store-setup/purge';
@@ -39,6 +40,7 @@ export class Scheduler {
     [emptyDeletedStores, 0],
     [prune, HOUR],
     [sweepPhotos, HOUR],
+    [rebuildStaleDays, HOUR],
   ];
   private readonly lastRuns = new Map<object, number>();
 

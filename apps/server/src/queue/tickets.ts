@@ -13,7 +13,6 @@ import type { StoreReader } from '../db/store-reader';
 import type { StoreWriter } from '../db/store-writer';
 import { calendarOf, requireOpen } from '../stores/opening';
 import { saveTicket } from '../tickets/save';
-import { retally } from '../tickets/tally';
 import { heldBy, readLine, type Line } from './line';
 
 interface Party {
@@ -75,7 +74,6 @@ export async function takeTicket(
     calledAt: null,
     closedAt: null,
   });
-  await retally(writer, null, ticket);
   const tickets = [...line.tickets, ticket];
   return { ticket, line: { ...line, tickets, waiting: waitingLine(tickets) } };
 }

@@ -1,15 +1,21 @@
-import { Readable } from 'node:stream';
 import { Refusal, reportRangeProblem, routes, type DateRange, type Role } from '@roq/domain';
 import type { StoreReader } from '../db/store-reader';
+import { sendCsv } from '../http/csv';
 import type { Endpoints } from '../http/endpoints';
-import { spendCsv } from './spend-csv';
+import { billsCsv, salesCsv, spendCsv } from './exports';
+import { salesReport } from './sales-report';
 import { spendReport, usualSpendPerGuest } from './spend-report';
 
-function allowedRange({ today }: StoreReader, role: Role, query: Partial<DateRange>): DateRange {
-  const { to = today, from = to } = query;
+/** After midnight "today" can mean the service that is running or the date, so staff get either. */
+function allowedRange(
+  { serviceDate, today }: StoreReader,
+  role: Role,
+  query: Partial<DateRange>,
+): DateRange {
+  const { to = serviceDate, from = to } = query;
   const problem = reportRangeProblem({ from, to });
   if (problem) throw new Refusal('invalid_request', problem);
-  if (role !== 'owner' && (from !== today || to !== today)) {
+  if (role !== 'owner' && (from < serviceDate || to > today)) {
     throw new Refusal('forbidden', "Staff can see today's report only.");
   }
   return { from, to };
@@ -18,21 +24,29 @@ function allowedRange({ today }: StoreReader, role: Role, query: Partial<DateRan
 export function reportRoutes(api: Endpoints): void {
   const { reports } = routes;
 
-  api.read(reports.queueSpend, async (reader, { caller: { member }, query }) => {
-    const report = await spendReport(reader, allowedRange(reader, member.role, query));
-    return member.role === 'owner' ? report : { ...report, previous: null };
-  });
-  api.read(reports.queueSpendCsv, async (reader, { caller, query, reply }) => {
-    const range = allowedRange(reader, caller.member.role, query);
-    return reply
-      .type('text/csv; charset=utf-8')
-      .header(
-        'Content-Disposition',
-        `attachment; filename="queue-spend-${range.from}-to-${range.to}.csv"`,
-      )
-      .send(Readable.from(spendCsv(reader, range), { objectMode: false }));
-  });
+  api.read(reports.sales, (reader, { caller: { member }, query }) =>
+    salesReport(reader, allowedRange(reader, member.role, query), {
+      compare: member.role === 'owner',
+      listed: query.takenOff,
+    }),
+  );
+  api.read(reports.queueSpend, (reader, { caller: { member }, query }) =>
+    spendReport(reader, allowedRange(reader, member.role, query), {
+      compare: member.role === 'owner',
+    }),
+  );
   api.read(reports.usualSpend, async (reader) => ({
     perGuestCents: await usualSpendPerGuest(reader),
   }));
+
+  for (const [route, name, write] of [
+    [reports.salesCsv, 'sales', salesCsv],
+    [reports.billsCsv, 'bills', billsCsv],
+    [reports.queueSpendCsv, 'queue-spend', spendCsv],
+  ] as const) {
+    api.read(route, async (reader, { caller, query, reply }) => {
+      const range = allowedRange(reader, caller.member.role, query);
+      return sendCsv(reply, `${name}-${range.from}-to-${range.to}.csv`, write(reader, range));
+    });
+  }
 }

@@ -1,42 +1,58 @@
 import {
   addDays,
   centsEach,
+  datesOf,
   daysBetween,
+  median,
+  sumOf,
   type DateRange,
   type SpendFigures,
   type SpendReport,
 } from '@roq/domain';
 import { sql } from 'kysely';
 import type { StoreReader } from '../db/store-reader';
-import { addTally, seriesOf, type Tally } from '../tickets/tally';
+import { sumsOfDays } from './day-sums';
+import { WAIT_BANDS, type QueueSum } from './queue-tally';
+import { Tally, type Sum } from './tally';
 
 const USUAL_SAMPLE = 100;
 const FEWEST_FOR_USUAL = 3;
+const ALWAYS_BELIEVED_GUESTS = 12;
+const BELIEVED_TIMES_USUAL = 3;
 
-/** Of `[value, count]` pairs in rising order. */
-function median(counts: [number, number][]): number | null {
-  const total = counts.reduce((sum, [, count]) => sum + count, 0);
+function medianOf(tally: Tally<QueueSum>, series: QueueSum): number | null {
+  const counts = tally.numbers(series);
+  const total = sumOf(counts, ({ count }) => count);
   const nth = (rank: number): number => {
     let seen = 0;
-    return counts.find(([, count]) => (seen += count) > rank)?.[0] ?? 0;
+    return counts.find(({ count }) => (seen += count) > rank)?.value ?? 0;
   };
   return total === 0 ? null : (nth(Math.floor((total - 1) / 2)) + nth(Math.floor(total / 2))) / 2;
 }
 
-function figuresOf(range: DateRange, tally: Tally): SpendFigures {
-  const {
-    cents = 0,
-    parties = 0,
-    guests = 0,
-    taken = 0,
-    served = 0,
-    skipped = 0,
-    left = 0,
-    lostGuests = 0,
-  } = tally;
+/** Anyone can take a number for 200 guests, so a party far above those who paid is not believed. */
+function lostParties(tally: Tally<QueueSum>): { guests: number; tooLarge: number } {
+  const usual = medianOf(tally, 'size') ?? 0;
+  const largest = Math.max(ALWAYS_BELIEVED_GUESTS, BELIEVED_TIMES_USUAL * usual);
+  const lost = tally.numbers('lostSize');
+  return {
+    guests: sumOf(lost, ({ value, count }) => (value <= largest ? value * count : 0)),
+    tooLarge: sumOf(lost, ({ value, count }) => (value <= largest ? 0 : count)),
+  };
+}
+
+function figuresOf(range: DateRange, tally: Tally<QueueSum>): SpendFigures {
+  const count = (name: QueueSum): number => tally.get(name).count;
+  const { count: parties, amount: cents } = tally.get('spend');
+  const [guests, taken, served] = [count('guests'), count('taken'), count('served')];
+  const [skipped, left] = [count('skipped'), count('left')];
+  const fromBillsCents = tally.get('fromBills').amount;
+  const lost = lostParties(tally);
   return {
     ...range,
     totalCents: cents,
+    fromBillsCents,
+    typedCents: cents - fromBillsCents,
     parties,
     guests,
     perPartyCents: centsEach(cents, parties),
@@ -48,65 +64,83 @@ function figuresOf(range: DateRange, tally: Tally): SpendFigures {
     skipped,
     left,
     lostShare: taken ? (skipped + left) / taken : null,
-    lostEstimateCents: centsEach(cents * lostGuests, guests),
-    medianWaitMinutes: median(seriesOf(tally, 'wait')),
-    medianQuotedMinutes: median(seriesOf(tally, 'quote')),
-    medianQuoteErrorMinutes: median(seriesOf(tally, 'quoteError')),
+    lostEstimateCents: centsEach(cents * lost.guests, guests),
+    lostTooLarge: lost.tooLarge,
+    medianWaitMinutes: medianOf(tally, 'wait'),
+    medianQuotedMinutes: medianOf(tally, 'quote'),
+    medianQuoteErrorMinutes: medianOf(tally, 'quoteError'),
   };
 }
 
-function barOf(
-  tally: Tally,
-  by: 'hour' | 'size',
-  value: number,
-): { totalCents: number; parties: number } {
-  return {
-    totalCents: tally[`${by}Cents:${value}`] ?? 0,
-    parties: tally[`${by}Parties:${value}`] ?? 0,
-  };
+function barOf({ count, amount }: Sum): { totalCents: number; parties: number } {
+  return { totalCents: amount, parties: count };
+}
+
+function byWait(tally: Tally<QueueSum>): SpendReport['byWait'] {
+  return tally.numbers('bandWaited').map(({ value: band, count: waited }) => {
+    const spend = tally.get(['bandSpend', band]);
+    const next = WAIT_BANDS.find((from) => from > band);
+    return {
+      fromMinutes: band,
+      toMinutes: next === undefined ? null : next - 1,
+      ...barOf(spend),
+      perGuestCents: centsEach(spend.amount, tally.get(['bandGuests', band]).count),
+      waited,
+      lostShare: tally.get(['bandLost', band]).count / waited,
+    };
+  });
+}
+
+function byTableSize(tally: Tally<QueueSum>): SpendReport['byTableSize'] {
+  return tally.numbers('seatTakings').map(({ value: seats, count, amount }) => {
+    const minutes = tally.get(['seatMinutes', seats]).count;
+    return {
+      seats,
+      sittings: count,
+      totalCents: amount,
+      meanMinutes: Math.round(minutes / count),
+      perSeatHourCents: centsEach(amount * 60, seats * minutes),
+    };
+  });
+}
+
+async function periodBefore(reader: StoreReader, { from, to }: DateRange): Promise<SpendFigures> {
+  const before = { from: addDays(from, -daysBetween(from, to) - 1), to: addDays(from, -1) };
+  const tally = new Tally<QueueSum>();
+  for await (const [, day] of sumsOfDays(reader, 'queue', before)) tally.include(day);
+  return figuresOf(before, tally);
 }
 
 export async function spendReport(
-  { db, store }: StoreReader,
+  reader: StoreReader,
   range: DateRange,
+  { compare }: { compare: boolean },
 ): Promise<SpendReport> {
-  const length = daysBetween(range.from, range.to) + 1;
-  const before = { from: addDays(range.from, -length), to: addDays(range.from, -1) };
-  const days = await db
-    .selectFrom('queue_days')
-    .select(['date', 'tally'])
-    .where('storeId', '=', store.id)
-    .where('date', '>=', before.from)
-    .where('date', '<=', range.to)
-    .orderBy('date')
-    .execute();
-
-  const [current, previous]: [Tally, Tally] = [{}, {}];
-  for (const { date, tally } of days) addTally(date < range.from ? previous : current, tally);
-  const tallyOn = new Map(days.map(({ date, tally }) => [date, tally]));
-  const hours = seriesOf(current, 'hourParties').map(([hour]) => hour);
-  const [firstHour = 0, lastHour = -1] = [hours[0], hours.at(-1)];
+  const tally = new Tally<QueueSum>();
+  const spends = new Map<string, Sum>();
+  let lastMissingDate = null;
+  for await (const [date, day] of sumsOfDays(reader, 'queue', range)) {
+    tally.include(day);
+    const spend = Tally.pick<QueueSum>(day, 'spend');
+    spends.set(date, spend);
+    if (Tally.pick<QueueSum>(day, 'served').count > spend.count) lastMissingDate = date;
+  }
 
   return {
-    ...figuresOf(range, current),
-    previous: figuresOf(before, previous),
-    lastMissingDate:
-      days.findLast(
-        ({ date, tally: { served = 0, parties = 0 } }) => date >= range.from && served > parties,
-      )?.date ?? null,
-    byDay: Array.from({ length }, (_, index) => {
-      const date = addDays(range.from, index);
-      const { cents = 0, parties = 0 } = tallyOn.get(date) ?? {};
-      return { date, totalCents: cents, parties };
-    }),
-    byHour: Array.from({ length: lastHour - firstHour + 1 }, (_, index) => ({
-      hour: firstHour + index,
-      ...barOf(current, 'hour', firstHour + index),
+    ...figuresOf(range, tally),
+    previous: compare ? await periodBefore(reader, range) : null,
+    lastMissingDate,
+    byDay: datesOf(range).map((date) => ({
+      date,
+      ...barOf(spends.get(date) ?? { count: 0, amount: 0 }),
     })),
-    byPartySize: seriesOf(current, 'sizeParties').map(([partySize]) => ({
-      partySize,
-      ...barOf(current, 'size', partySize),
+    byHour: tally.hours('hour').map(({ hour, ...sum }) => ({ hour, ...barOf(sum) })),
+    byPartySize: tally.numbers('size').map(({ value, ...sum }) => ({
+      partySize: value,
+      ...barOf(sum),
     })),
+    byWait: byWait(tally),
+    byTableSize: byTableSize(tally),
   };
 }
 
@@ -122,8 +156,5 @@ export async function usualSpendPerGuest(reader: StoreReader): Promise<number | 
     .limit(USUAL_SAMPLE)
     .execute();
   if (recent.length < FEWEST_FOR_USUAL) return null;
-  const counts = recent
-    .map(({ perGuest }): [number, number] => [perGuest, 1])
-    .sort(([a], [b]) => a - b);
-  return Math.round(median(counts) ?? 0);
+  return Math.round(median(recent.map(({ perGuest }) => perGuest)) ?? 0);
 }

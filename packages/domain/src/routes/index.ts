@@ -5,6 +5,7 @@ import * as floor from './floor';
 import * as menu from './menu';
 import { orders } from './orders';
 import * as queue from './queue';
+import { reports } from './reports';
 import { reservations } from './reservations';
 import * as stores from './stores';
 
@@ -17,6 +18,7 @@ export const routes = {
   bills,
   ...floor,
   ...queue,
+  reports,
   reservations,
   customer,
 };

@@ -8,12 +8,6 @@ import {
   spendChangeSchema,
   ticketTransitionSchema,
 } from '../schemas/queue';
-import {
-  historyPageSchema,
-  historyQuerySchema,
-  reportRangeSchema,
-  spendReportSchema,
-} from '../schemas/report';
 import { CREATES, type Route } from './route';
 
 const partyFields = z.object({ partySize, name: text(LIMITS.name).nullish() });
@@ -127,40 +121,5 @@ export const displays = {
     access: 'display',
     summary: 'The numbers and the code that a door display shows',
     response: displayBoardSchema,
-  },
-} as const satisfies Record<string, Route>;
-
-export const reports = {
-  queueSpend: {
-    method: 'GET',
-    path: '/reports/queue-spend',
-    access: 'staff',
-    summary: "The queue's spend and waits. Staff get today only",
-    query: reportRangeSchema,
-    response: spendReportSchema,
-  },
-  queueSpendCsv: {
-    method: 'GET',
-    path: '/reports/queue-spend.csv',
-    access: 'staff',
-    summary: 'A row for each ticket. Staff get today only',
-    query: reportRangeSchema,
-    produces: 'text/csv',
-    response: z.string(),
-  },
-  usualSpend: {
-    method: 'GET',
-    path: '/reports/usual-spend',
-    access: 'staff',
-    summary: 'The median spend a guest of recent parties; null with too few',
-    response: z.object({ perGuestCents: z.int().nullable() }),
-  },
-  history: {
-    method: 'GET',
-    path: '/history',
-    access: 'staff',
-    summary: "A day's archived orders and finished tickets, newest first",
-    query: historyQuerySchema,
-    response: historyPageSchema,
   },
 } as const satisfies Record<string, Route>;

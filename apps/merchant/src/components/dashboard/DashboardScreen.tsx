@@ -10,6 +10,7 @@ import { FrontOfHouse, MissingSpendBanner } from './FrontOfHouse';
 import { GetReady } from './GetReady';
 import { OpeningStatus } from './OpeningStatus';
 import { OrderCounts } from './OrderCounts';
+import { Takings } from './Takings';
 
 export function DashboardScreen(): ReactElement {
   const isOwner = useIsOwner();
@@ -25,6 +26,7 @@ export function DashboardScreen(): ReactElement {
       <OrderCounts />
       <SectionHeading title="Today at the door" />
       <FrontOfHouse />
+      <Takings />
     </Column>
   );
   const switches = (

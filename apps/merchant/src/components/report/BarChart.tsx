@@ -1,18 +1,23 @@
-import { countOf, formatMoney } from '@roq/domain';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useMoney } from '@/api/store';
 import { Row, Text } from '@/components/ui';
 import { makeStyles, MONO_ADVANCE, space } from '@/theme';
 import { labelStep, shortAmount, type Bar } from './bars';
 
-const PLOT_HEIGHT = 120;
 const LABEL_SIZE = 11;
 const LABEL_SCALE = 1.3;
 const LABEL_BOX = 72;
 const AMOUNT_CHARACTERS = 4;
 
+interface BarChartProps {
+  bars: Bar[];
+  height?: number;
+}
+
 /** Where amounts would collide only the highest bar keeps its own, which gives the scale. */
-export function BarChart({ bars, currency }: { bars: Bar[]; currency: string }): ReactElement {
+export function BarChart({ bars, height = 120 }: BarChartProps): ReactElement {
+  const { currency, money } = useMoney();
   const styles = useStyles();
   const [width, setWidth] = useState(0);
   const { fontScale } = useWindowDimensions();
@@ -46,7 +51,7 @@ export function BarChart({ bars, currency }: { bars: Bar[]; currency: string }):
           key={bar.name}
           accessible
           role="img"
-          aria-label={`${bar.name}: ${formatMoney(bar.totalCents, currency)}, ${countOf(bar.parties, 'party', 'parties')}`}
+          aria-label={`${bar.name}: ${money(bar.totalCents)}, ${bar.detail}`}
           style={styles.slot}
         >
           {label((roomForAmounts || bar === peak) && shortAmount(bar.totalCents, currency), 'text')}
@@ -54,7 +59,7 @@ export function BarChart({ bars, currency }: { bars: Bar[]; currency: string }):
             style={[
               styles.bar,
               bar.totalCents === 0 && styles.none,
-              { height: 2 + (PLOT_HEIGHT * bar.totalCents) / (highest || 1) },
+              { height: 2 + (height * bar.totalCents) / (highest || 1) },
             ]}
           />
           {label(index % tickStep === Math.floor((tickStep - 1) / 2) && bar.tick, 'quiet')}
@@ -71,7 +76,7 @@ const useStyles = makeStyles((colors) => ({
     maxWidth: 56,
     borderTopLeftRadius: space.xs,
     borderTopRightRadius: space.xs,
-    backgroundColor: colors.accentFill,
+    backgroundColor: colors.progress,
   },
   none: { backgroundColor: colors.hairline },
   label: { width: LABEL_BOX, maxWidth: LABEL_BOX, fontSize: LABEL_SIZE },

@@ -1,5 +1,5 @@
-import { countOf, formatMoney } from '@roq/domain';
 import { useState, type ReactElement } from 'react';
+import { useMoney } from '@/api/store';
 import { Button, Card, Column, ListRow, RowGroup, SectionHeading, Text } from '@/components/ui';
 import { BarChart } from './BarChart';
 import type { Bar } from './bars';
@@ -7,11 +7,11 @@ import type { Bar } from './bars';
 interface ChartSectionProps {
   title: string;
   bars: Bar[];
-  currency: string;
 }
 
 /** A chart, and the same figures in full as a table. */
-export function ChartSection({ title, bars, currency }: ChartSectionProps): ReactElement {
+export function ChartSection({ title, bars }: ChartSectionProps): ReactElement {
+  const { money } = useMoney();
   const [asTable, setAsTable] = useState(false);
   const otherView = asTable ? 'Chart' : 'Table';
   return (
@@ -29,18 +29,18 @@ export function ChartSection({ title, bars, currency }: ChartSectionProps): Reac
       />
       {asTable ? (
         <RowGroup>
-          {bars.map(({ name, parties, totalCents }) => (
+          {bars.map(({ name, detail, totalCents }) => (
             <ListRow
               key={name}
               title={name}
-              detail={countOf(parties, 'party', 'parties')}
-              trailing={<Text variant="numberStrong">{formatMoney(totalCents, currency)}</Text>}
+              detail={detail}
+              trailing={<Text variant="numberStrong">{money(totalCents)}</Text>}
             />
           ))}
         </RowGroup>
       ) : (
         <Card>
-          <BarChart bars={bars} currency={currency} />
+          <BarChart bars={bars} />
         </Card>
       )}
     </Column>

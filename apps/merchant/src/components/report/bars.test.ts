@@ -36,7 +36,7 @@ test('large parties share a bar', () => {
   const sizes = [2, 8, 40].map((partySize) => ({ partySize, totalCents: 100, parties: 1 }));
   expect(partySizeBars(sizes)).toMatchObject([
     { tick: '2', totalCents: 100 },
-    { tick: '8+', totalCents: 200, parties: 2 },
+    { tick: '8+', totalCents: 200, detail: '2 parties' },
   ]);
 });
 

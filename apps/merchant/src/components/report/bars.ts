@@ -1,5 +1,12 @@
 // Turns a report's series into few enough bars to read on a phone, whatever the range.
-import { currencyDigits, formatDate, type SpendReport } from '@roq/domain';
+import {
+  countOf,
+  currencyDigits,
+  formatDate,
+  sumOf,
+  sumOfTotals,
+  type SpendReport,
+} from '@roq/domain';
 import { rangeWords } from './figures';
 
 export interface Bar {
@@ -8,10 +15,12 @@ export interface Bar {
   /** In full, for the table and for a screen reader. */
   name: string;
   totalCents: number;
-  parties: number;
+  /** "3 parties", "86 bills". */
+  detail: string;
 }
 
-type Sums = Pick<Bar, 'totalCents' | 'parties'>;
+/** The spend report counts parties, and the sales report bills. */
+type Sums = { totalCents: number } & ({ parties: number } | { bills: number });
 
 const MOST_BARS = 31;
 const DAYS_IN_WEEK = 7;
@@ -23,32 +32,37 @@ function mergeRuns<Item extends Sums>(
   keyOf: (item: Item, index: number) => string | number,
   describe: (first: Item, last: Item) => Pick<Bar, 'tick' | 'name'>,
 ): Bar[] {
-  const runs = new Map<string | number, Sums & { first: Item; last: Item }>();
+  const runs = new Map<string | number, [Item, ...Item[]]>();
   items.forEach((item, index) => {
     const key = keyOf(item, index);
     const run = runs.get(key);
-    runs.set(key, {
-      first: run?.first ?? item,
-      last: item,
-      totalCents: (run?.totalCents ?? 0) + item.totalCents,
-      parties: (run?.parties ?? 0) + item.parties,
-    });
+    if (run) run.push(item);
+    else runs.set(key, [item]);
   });
-  return [...runs.values()].map(({ first, last, ...sums }) => ({
-    ...describe(first, last),
-    ...sums,
-  }));
+  return [...runs.values()].map((run) => {
+    const [first] = run;
+    const count = sumOf<Sums>(run, (sums) => ('bills' in sums ? sums.bills : sums.parties));
+    return {
+      ...describe(first, run.at(-1) ?? first),
+      totalCents: sumOfTotals(run),
+      detail: 'bills' in first ? countOf(count, 'bill') : countOf(count, 'party', 'parties'),
+    };
+  });
 }
 
-export function hourBars(byHour: SpendReport['byHour']): Bar[] {
-  return byHour.map(({ hour, ...sums }) => {
-    const digits = String(hour).padStart(2, '0');
-    return { tick: `${hour}h`, name: `${digits}:00 – ${digits}:59`, ...sums };
-  });
+export function hourBars(byHour: (Sums & { hour: number })[]): Bar[] {
+  return mergeRuns(
+    byHour,
+    ({ hour }) => hour,
+    ({ hour }) => {
+      const digits = String(hour).padStart(2, '0');
+      return { tick: `${hour}h`, name: `${digits}:00 – ${digits}:59` };
+    },
+  );
 }
 
 /** Days up to a month, then weeks counted back from the last day, then calendar months. */
-export function dateBars(byDay: SpendReport['byDay']): { unit: string; bars: Bar[] } {
+export function dateBars(byDay: (Sums & { date: string })[]): { unit: string; bars: Bar[] } {
   const days = byDay.length;
   const group = (pattern: string, keyOf: (date: string, index: number) => string | number): Bar[] =>
     mergeRuns(

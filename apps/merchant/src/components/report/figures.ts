@@ -1,5 +1,6 @@
 // The words for a report's figures, each set beside the period before.
 import {
+  countOf,
   daysBetween,
   formatDate,
   formatMoney,
@@ -10,10 +11,13 @@ import {
 
 const NO_FIGURE = '–';
 
-export interface Comparison {
+export interface LabelledFigure {
   label: string;
+  /** Under the label. */
+  basis?: string;
   value: string;
-  detail: string | undefined;
+  /** Under the value. */
+  detail?: string;
 }
 
 type Reading = (figures: SpendFigures) => string;
@@ -34,12 +38,12 @@ export function shareFigure(share: number | null): string {
 }
 
 /** Staff are sent no period before, and an empty one has no averages. */
-function compare(report: SpendReport, label: string, read: Reading): Comparison {
+function compare(report: SpendReport, label: string, read: Reading): LabelledFigure {
   const before = report.previous ? read(report.previous) : NO_FIGURE;
   return { label, value: read(report), detail: before === NO_FIGURE ? undefined : `was ${before}` };
 }
 
-export function mainFigures(report: SpendReport, currency: string): Comparison[] {
+export function mainFigures(report: SpendReport, currency: string): LabelledFigure[] {
   return [
     compare(report, 'Per party', (each) => moneyFigure(each.perPartyCents, currency)),
     compare(report, 'Per guest', (each) => moneyFigure(each.perGuestCents, currency)),
@@ -47,7 +51,7 @@ export function mainFigures(report: SpendReport, currency: string): Comparison[]
   ];
 }
 
-export function lineFigures(report: SpendReport): Comparison[] {
+export function lineFigures(report: SpendReport): LabelledFigure[] {
   return [
     compare(report, 'Tickets taken', (each) => String(each.taken)),
     compare(report, 'Served with a spend', (each) => shareFigure(each.recordedShare)),
@@ -58,6 +62,23 @@ export function lineFigures(report: SpendReport): Comparison[] {
       minutesFigure(each.medianQuoteErrorMinutes),
     ),
   ];
+}
+
+export function waitFigures({ byWait }: SpendReport, currency: string): LabelledFigure[] {
+  return byWait.map(({ fromMinutes, toMinutes, waited, lostShare, perGuestCents }) => ({
+    label: toMinutes === null ? `${fromMinutes} min or more` : `${fromMinutes}–${toMinutes} min`,
+    basis: `${countOf(waited, 'party', 'parties')} · ${shareFigure(lostShare)} lost`,
+    value: moneyFigure(perGuestCents, currency),
+    detail: 'a guest',
+  }));
+}
+
+export function seatFigures({ byTableSize }: SpendReport, currency: string): LabelledFigure[] {
+  return byTableSize.map(({ seats, sittings, meanMinutes, perSeatHourCents }) => ({
+    label: `Tables for ${seats}`,
+    basis: `${countOf(sittings, 'party', 'parties')} · ${minutesFigure(meanMinutes)} on average`,
+    value: moneyFigure(perSeatHourCents, currency),
+  }));
 }
 
 /** "Up 12%", or null when there is nothing to compare with. */

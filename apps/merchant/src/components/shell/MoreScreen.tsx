@@ -7,6 +7,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Settings from 'lucide-react-native/icons/settings';
 import Tablet from 'lucide-react-native/icons/tablet';
+import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
 import { useIsOwner } from '@/api/store';
 import { ListRow, RowGroup, Screen, SectionHeading, type Glyph } from '@/components/ui';
@@ -23,6 +24,12 @@ interface Place {
 }
 
 const STORE: Place[] = [
+  {
+    href: '/reports/sales',
+    icon: Wallet,
+    title: 'Takings',
+    detail: 'Close the day, and see what sold',
+  },
   { href: '/history', icon: History, title: 'History', detail: 'Past orders, tickets and totals' },
   {
     href: '/reports/queue-spend',

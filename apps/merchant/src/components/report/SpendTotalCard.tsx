@@ -5,17 +5,18 @@ import { StyleSheet } from 'react-native';
 import { useTickets } from '@/api/lists';
 import { useMoney } from '@/api/store';
 import { SpendSheet } from '@/components/spend/SpendSheet';
-import { Button, Card, FittedNumber, Row, Text } from '@/components/ui';
+import { Button, Card, FittedNumber, Row, TearLine, Text } from '@/components/ui';
 import { space } from '@/theme';
+import { AmountLine } from './AmountCard';
 import { changeWords, periodBeforeWords, rangeWords } from './figures';
 
-export function TotalCard({ report }: { report: SpendReport }): ReactElement {
+export function SpendTotalCard({ report }: { report: SpendReport }): ReactElement {
   const { money } = useMoney();
   const [spendId, setSpendId] = useState<string | null>(null);
   const { from, to, totalCents, parties, served, missing, lastMissingDate, previous } = report;
   // Only recent tickets are at hand. Older ones are reached through History.
   const atHand = (useTickets(ticketsMissingSpend).data ?? []).filter(
-    ({ date }) => from <= date && date <= to,
+    ({ serviceDate }) => from <= serviceDate && serviceDate <= to,
   );
   const [first] = atHand;
   const change = previous && changeWords(totalCents, previous.totalCents);
@@ -45,6 +46,13 @@ export function TotalCard({ report }: { report: SpendReport }): ReactElement {
           />
         )}
       </Row>
+      {report.fromBillsCents > 0 && (
+        <>
+          <TearLine />
+          <AmountLine label="From bills" cents={report.fromBillsCents} />
+          <AmountLine label="Typed" cents={report.typedCents} />
+        </>
+      )}
       {spendId && <SpendSheet walk ticketId={spendId} onClose={() => setSpendId(null)} />}
     </Card>
   );

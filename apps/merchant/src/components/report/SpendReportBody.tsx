@@ -8,21 +8,26 @@ import {
   EmptyState,
   Figure,
   FittedNumber,
-  ListRow,
   Row,
-  RowGroup,
-  SectionHeading,
   StateLabel,
   Text,
 } from '@/components/ui';
 import { dateBars, hourBars, partySizeBars } from './bars';
 import { ChartSection } from './ChartSection';
-import { lineFigures, mainFigures, moneyFigure, periodBeforeWords } from './figures';
-import { TotalCard } from './TotalCard';
+import { FigureRows } from './FigureRows';
+import {
+  lineFigures,
+  mainFigures,
+  moneyFigure,
+  periodBeforeWords,
+  seatFigures,
+  waitFigures,
+} from './figures';
+import { SpendTotalCard } from './SpendTotalCard';
 
 function LostSpend({ report }: { report: SpendReport }): ReactElement | null {
   const { currency } = useMoney();
-  const { skipped, left, lostEstimateCents, previous } = report;
+  const { skipped, left, lostEstimateCents, lostTooLarge, previous } = report;
   if (skipped + left === 0) return null;
   const parties = [
     left > 0 && `${countOf(left, 'party', 'parties')} left the line.`,
@@ -44,6 +49,8 @@ function LostSpend({ report }: { report: SpendReport }): ReactElement | null {
         {lostEstimateCents === null
           ? 'Record some spend to see what they might have spent.'
           : 'Each of their guests is counted at the average spend per guest.'}
+        {lostTooLarge > 0 &&
+          ` That leaves out ${countOf(lostTooLarge, 'party', 'parties')} far larger than those who came.`}
         {previous?.lostEstimateCents != null &&
           ` It was ~${moneyFigure(previous.lostEstimateCents, currency)} ${periodBeforeWords(report)}.`}
       </Text>
@@ -52,7 +59,6 @@ function LostSpend({ report }: { report: SpendReport }): ReactElement | null {
 }
 
 function Charts({ report }: { report: SpendReport }): ReactElement {
-  const { currency } = useMoney();
   if (report.parties === 0) {
     return (
       <EmptyState
@@ -65,20 +71,14 @@ function Charts({ report }: { report: SpendReport }): ReactElement {
   const { unit, bars } = dateBars(report.byDay);
   return (
     <Column gap="xs">
-      {bars.length > 1 && (
-        <ChartSection title={`Spend by ${unit}`} bars={bars} currency={currency} />
-      )}
-      <ChartSection title="Spend by hour" bars={hourBars(report.byHour)} currency={currency} />
-      <ChartSection
-        title="Spend by party size"
-        bars={partySizeBars(report.byPartySize)}
-        currency={currency}
-      />
+      {bars.length > 1 && <ChartSection title={`Spend by ${unit}`} bars={bars} />}
+      <ChartSection title="Spend by hour" bars={hourBars(report.byHour)} />
+      <ChartSection title="Spend by party size" bars={partySizeBars(report.byPartySize)} />
     </Column>
   );
 }
 
-export function ReportBody({
+export function SpendReportBody({
   report,
   split,
 }: {
@@ -90,32 +90,16 @@ export function ReportBody({
   return (
     <Row gap="lg" align="flex-start">
       <Column grow gap="sm">
-        <TotalCard report={report} />
+        <SpendTotalCard report={report} />
         <Row wrap align="stretch">
           {mainFigures(report, currency).map((figure) => (
             <Figure key={figure.label} {...figure} />
           ))}
         </Row>
         {!split && charts}
-        <SectionHeading title="The line" />
-        <RowGroup>
-          {lineFigures(report).map(({ label, value, detail }) => (
-            <ListRow
-              key={label}
-              title={label}
-              trailing={
-                <Column gap="none" align="flex-end">
-                  <Text variant="numberStrong">{value}</Text>
-                  {detail && (
-                    <Text variant="caption" tone="quiet">
-                      {detail}
-                    </Text>
-                  )}
-                </Column>
-              }
-            />
-          ))}
-        </RowGroup>
+        <FigureRows title="By the wait" rows={waitFigures(report, currency)} />
+        <FigureRows title="What a seat earns an hour" rows={seatFigures(report, currency)} />
+        <FigureRows title="The line" rows={lineFigures(report)} />
         <LostSpend report={report} />
       </Column>
       {split && <Column grow>{charts}</Column>}

@@ -1,0 +1,1 @@
+export { DishesSoldScreen as default } from '@/components/takings/DishesSoldScreen';

@@ -1,0 +1,1 @@
+export { TakingsScreen as default } from '@/components/takings/TakingsScreen';

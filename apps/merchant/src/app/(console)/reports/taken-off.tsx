@@ -1,0 +1,1 @@
+export { TakenOffScreen as default } from '@/components/takings/TakenOffScreen';

@@ -1,0 +1,27 @@
+import { sumOf } from '@roq/domain';
+import type { ReactElement } from 'react';
+import { useMoney } from '@/api/store';
+import { ListRow, Text } from '@/components/ui';
+import { ReportList } from './ReportList';
+
+export function DishesSoldScreen(): ReactElement {
+  const { money, amount } = useMoney();
+  return (
+    <ReportList
+      title="Dishes sold"
+      summary={({ dishes, subtotalCents }) =>
+        `${sumOf(dishes, ({ qty }) => qty)} sold for ${money(subtotalCents)}, before discounts and charges`
+      }
+      itemsOf={({ dishes }) => dishes}
+      emptyMessage="A dish counts as sold once its bill is paid."
+    >
+      {({ name, qty, totalCents }) => (
+        <ListRow
+          title={name}
+          detail={`${qty} sold`}
+          trailing={<Text variant="numberStrong">{amount(totalCents)}</Text>}
+        />
+      )}
+    </ReportList>
+  );
+}
