@@ -142,7 +142,7 @@ describe('an order', () => {
       '409 already_updated',
       '422 last_line',
     ]);
-    await shop.advance(params, 'ready');
+    await shop.advance(params, 'archived');
     expect(await outcomeOf(remove(2))).toBe('422 invalid_transition');
   });
 
@@ -169,7 +169,7 @@ describe('an order', () => {
   });
 });
 
-test('the board and History page through every order, each on the local day of its archiving', async () => {
+test('the board and History page through every order, each on its service day', async () => {
   const shop = await openShop(world, { timeZone: 'Asia/Tokyo' });
   const guest = await shop.customer();
   const placed = await Promise.all(Array.from({ length: 210 }, () => shop.order({}, guest)));
@@ -182,11 +182,11 @@ test('the board and History page through every order, each on the local day of i
   for (const order of placed.slice(1)) await cancel(shop, order, 'Closing');
   await shop.advance(placed[0]!, 'archived');
   const day = await readAllPages((cursor) =>
-    shop.api.reports.history({ query: { date: '2027-01-07', cursor } }),
+    shop.api.reports.history({ query: { date: '2027-01-06', cursor } }),
   );
   expect(new Set(day.items.map(({ id }) => id)).size).toBe(210);
   expect(day.totalCents).toBe(1250);
-  expect((await shop.api.reports.history({ query: { date: '2027-01-06' } })).items).toEqual([]);
+  expect((await shop.api.reports.history({ query: { date: '2027-01-07' } })).items).toEqual([]);
   expect((await board()).items).toEqual([]);
 });
 

@@ -58,8 +58,9 @@ export function billRoutes(api: Endpoints, { database }: Services): void {
   );
   api.write(bills.merge, (writer, { params, body }) =>
     changeOpenBill(writer, params.id, (billing, bill) => {
-      const into = billing.bills.find(({ id }) => id === body.intoBillId && id !== bill.id);
-      if (!into) throw new Refusal('not_found', 'The party has no such other bill.');
+      const into = billing.bills.find(({ id }) => id === body.intoBillId);
+      if (!into) throw new Refusal('not_found', 'The party has no such bill.');
+      if (into.id === bill.id) throw new Refusal('invalid_transition', 'Choose another bill.');
       if (into.state !== 'open') throw billClosed();
       mergeBills(billing, bill, into);
       return into;

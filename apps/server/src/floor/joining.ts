@@ -66,7 +66,7 @@ export async function joinParties(from: SittingBilling, into: SittingBilling): P
   const { writer } = into;
   const [other, sitting] = [from.sitting, into.sitting];
   if (other.id === sitting.id)
-    throw new Refusal('invalid_request', 'Choose another party to join.');
+    throw new Refusal('invalid_transition', 'Choose another party to join.');
 
   const [theirs, ours] = [receivingBillOf(from.openBills), receivingBillOf(into.openBills)];
   if (theirs && ours) mergeBills(from, theirs, ours);

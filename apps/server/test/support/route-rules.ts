@@ -143,7 +143,7 @@ export function routeRules(shop: Furnished): Record<string, [Rule, RawRequest?]>
     'GET /bills': ['staff'],
     'GET /bills/{id}': ['staff', at(bill)],
     'POST /bills/{id}/discount': ['staff', at(bill, { percent: 10, reason: 'Regular' })],
-    'POST /bills/{id}/comp': ['staff', at(bill, { ...portion, reason: 'Came cold' })],
+    'POST /bills/{id}/comp': ['staff', at(bill, { ...portion, qty: 0, reason: 'Came cold' })],
     'POST /bills/{id}/split': ['staff', at(bill, { lines: [portion] })],
     'POST /bills/{id}/merge': ['staff', at(bill, { intoBillId: bill.id })],
     'POST /bills/{id}/checkout': ['staff', at(bill, { expectedTotalCents: 1 })],
