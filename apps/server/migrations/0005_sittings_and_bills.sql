@@ -75,10 +75,14 @@ ALTER TABLE reservations
 
 ALTER TABLE dining_tables ADD seats int, ADD "sittingId" uuid;
 
--- Who was one party. A queue party's sitting takes its ticket's id, and any other its table's.
+-- A new id that sorts like the old one.
+CREATE FUNCTION id_from(old uuid) RETURNS uuid LANGUAGE sql IMMUTABLE
+RETURN (left(old::text, 24) || left(md5(old::text), 12))::uuid;
+
+-- Who was one party: those with the same ticket, or else with open orders at the same table.
 
 CREATE TEMPORARY TABLE placed AS
-SELECT orders.id, day, coalesce("ticketId", CASE WHEN "archivedAt" IS NULL THEN "tableId" END) AS sitting
+SELECT orders.id, day, id_from(coalesce("ticketId", CASE WHEN "archivedAt" IS NULL THEN "tableId" END)) AS sitting
 FROM orders JOIN order_days USING (id);
 
 CREATE TEMPORARY TABLE parties AS
@@ -98,7 +102,7 @@ FROM (
     "archivedAt" IS NULL AS present, "archivedAt" IS NULL AND state <> 'cancelled' AS owes
   FROM orders JOIN placed USING (id) WHERE sitting IS NOT NULL
   UNION ALL
-  SELECT tickets.id, tables."storeId", tables.id, tables.name, tickets.date, NULL,
+  SELECT id_from(tickets.id), tables."storeId", tables.id, tables.name, tickets.date, NULL,
     (party->>'seatedAt')::timestamptz, NULL, true, false
   FROM dining_tables tables JOIN queue_tickets tickets ON tickets.id = (party->>'ticketId')::uuid
 ) signs
@@ -106,7 +110,7 @@ GROUP BY sitting, "storeId";
 
 -- A table goes to the party that was there last. Another that still owes is set aside.
 UPDATE dining_tables SET "sittingId" = latest.id, version = version + 1,
-  party = CASE WHEN party->>'ticketId' = latest.id::text THEN party END
+  party = CASE WHEN id_from((party->>'ticketId')::uuid) = latest.id THEN party END
 FROM (SELECT DISTINCT ON ("tableId") "tableId", id FROM parties ORDER BY "tableId", last DESC) latest
 WHERE dining_tables.id = latest."tableId";
 
@@ -121,15 +125,15 @@ SELECT
   CASE WHEN tables.id IS NULL AND NOT owes THEN greatest(last, "paidAt") END, NULL, '[]', 1
 FROM parties
 LEFT JOIN dining_tables tables ON tables."sittingId" = parties.id
-LEFT JOIN queue_tickets tickets ON tickets.id = parties.id;
+LEFT JOIN queue_tickets tickets ON id_from(tickets.id) = parties.id;
 
 UPDATE queue_tickets SET
   "serviceDate" = date,
   "spendSource" = CASE WHEN "spendCents" IS NOT NULL THEN 'typed' END,
-  "sittingId" = (SELECT id FROM sittings WHERE sittings.id = queue_tickets.id);
+  "sittingId" = (SELECT id FROM sittings WHERE sittings.id = id_from(queue_tickets.id));
 ALTER TABLE queue_tickets ALTER "serviceDate" SET NOT NULL;
 
--- A party's open rounds share a bill. Every other order has one of its own, with the order's id.
+-- A party's open rounds share a bill. Every other order has one of its own.
 
 CREATE TEMPORARY TABLE billed AS
 SELECT
@@ -146,7 +150,7 @@ LATERAL (SELECT sitting IS NOT NULL AND "archivedAt" IS NULL AS running) open_ro
 
 INSERT INTO bills
 SELECT
-  bill, orders."storeId",
+  id_from(bill), orders."storeId",
   CASE WHEN "archivedAt" IS NULL THEN 'open' WHEN "writeOffReason" IS NULL THEN 'paid' ELSE 'written_off' END,
   day, channel,
   CASE WHEN orders."table" IS NULL THEN replace(initcap(channel), '_In', '-in') || ' #' || orders.number
@@ -216,7 +220,7 @@ UPDATE orders SET
       'since', history->-1->'at',
       'counted', true,
       'shares', CASE WHEN bill IS NULL THEN '[]' ELSE
-        jsonb_build_array(jsonb_build_object('billId', bill, 'qty', line->'qty', 'compReason', NULL)) END
+        jsonb_build_array(jsonb_build_object('billId', id_from(bill), 'qty', line->'qty', 'compReason', NULL)) END
     ) ORDER BY place)
     FROM json_array_elements(lines) WITH ORDINALITY AS listed (line, place)
   ),
@@ -230,12 +234,13 @@ UPDATE orders SET
     'byEmail', NULL, 'text', CASE WHEN "writeOffReason" IS NULL THEN 'Checked out' ELSE 'Written off' END,
     'before', json_build_object(
       'state', CASE WHEN channel = 'delivery' THEN 'out_for_delivery' ELSE 'ready' END,
-      'dueAt', NULL, 'marks', '[]'::json, 'paidBillId', bill)
+      'dueAt', NULL, 'marks', '[]'::json, 'paidBillId', id_from(bill))
   )) END
 FROM billed WHERE billed.id = orders.id;
 ALTER TABLE orders ALTER "serviceDate" SET NOT NULL;
 
 DROP TABLE order_days, placed, parties, billed;
+DROP FUNCTION id_from;
 
 CREATE INDEX orders_archived ON orders ("storeId", "serviceDate", "archivedAt", id)
   WHERE "archivedAt" IS NOT NULL;
