@@ -57,7 +57,9 @@ test('every route lets in exactly those whom its rule names', async () => {
   );
   // Some calls take a bill's lines away. Leaving or opening a store, and then signing out, change who the caller is.
   const turn = ({ label }) =>
-    [/orders\/\{id\}\/(move|cancel)/, /members\/leave/, /sign-out|POST \/stores as/].findIndex((last) => last.test(label));
+    [/orders\/\{id\}\/(move|cancel)/, /members\/leave/, /sign-out|POST \/stores as/].findIndex(
+      (last) => last.test(label),
+    );
   calls.sort((a, b) => turn(a) - turn(b));
 
   await world.runJobs();

@@ -25,8 +25,17 @@ test('a bill adds up step by step, at the rates that it began with', async () =>
   ]);
   const params = await room.billOf(order);
   await room.api.bills.comp({ params, body: { orderId, lineNo: 2, qty: 1, reason: 'Came cold' } });
-  const totals = { subtotalCents: 4550, discountCents: 455, serviceCents: 512, deliveryFeeCents: 0, taxCents: 409, totalCents: 5016 };
-  expect(await room.api.bills.discount({ params, body: { percent: 10, reason: 'Regular' } })).toMatchObject({
+  const totals = {
+    subtotalCents: 4550,
+    discountCents: 455,
+    serviceCents: 512,
+    deliveryFeeCents: 0,
+    taxCents: 409,
+    totalCents: 5016,
+  };
+  expect(
+    await room.api.bills.discount({ params, body: { percent: 10, reason: 'Regular' } }),
+  ).toMatchObject({
     ...totals,
     compCents: 900,
     lines: [{}, {}, { name: 'Pork dumplings', qty: 1, totalCents: 0 }, { itemId: null }],
@@ -53,30 +62,56 @@ test('one of three beers comes off at any time before checkout, and returns only
   const room = await diningRoom(world);
   const beer = await room.addDish('Beer', 600, { stock: 10 });
   const params = await room.enter(room.one, [line(beer, 4)]);
-  const remove = (more = {}) => room.api.orders.removeLine({ params, body: { lineNo: 1, qty: 1, reason: 'Not wanted', ...more } });
+  const remove = (more = {}) =>
+    room.api.orders.removeLine({
+      params,
+      body: { lineNo: 1, qty: 1, reason: 'Not wanted', ...more },
+    });
   const stock = async () => (await room.api.menuItems.get({ params: beer })).stock;
 
-  expect(await remove()).toMatchObject({ lines: [{ qty: 3 }], removedLines: [{ qty: 1, cooked: false }] });
+  expect(await remove()).toMatchObject({
+    lines: [{ qty: 3 }],
+    removedLines: [{ qty: 1, cooked: false }],
+  });
   expect(await stock()).toBe(7);
   await room.advance(params, 'ready');
-  expect(await outcomesOf(remove({ expectedQty: 3 }), remove({ expectedQty: 3 }))).toEqual(['409 already_updated', 'ok']);
+  expect(await outcomesOf(remove({ expectedQty: 3 }), remove({ expectedQty: 3 }))).toEqual([
+    '409 already_updated',
+    'ok',
+  ]);
   expect([await stock(), (await room.billOf(params)).totalCents]).toEqual([7, 1200]);
 
   expect(await remove({ qty: 2 })).toMatchObject({ state: 'archived', totalCents: 0, lines: [] });
   expect((await room.api.sittings.list()).items).toEqual([]);
-  expect(await room.undo(params)).toMatchObject({ state: 'ready', totalCents: 1200, tableId: room.one.id });
-  expect(await room.sittingOf(params)).toMatchObject({ endedAt: null, bills: [{ totalCents: 1200 }] });
+  expect(await room.undo(params)).toMatchObject({
+    state: 'ready',
+    totalCents: 1200,
+    tableId: room.one.id,
+  });
+  expect(await room.sittingOf(params)).toMatchObject({
+    endedAt: null,
+    bills: [{ totalCents: 1200 }],
+  });
 });
 
 describe('a split', () => {
   test('makes parts that sum to the whole, of which a paid one never changes', async () => {
     const room = await chargingRoom();
     const order = await room.enter(room.one, [line(room.dishes.tea, 3), line(room.dishes.noodles)]);
-    const whole = await room.api.bills.discount({ params: await room.billOf(order), body: { cents: 333, reason: 'Voucher' } });
-    const splitOff = (qty: number) => room.api.bills.split({ params: whole, body: { lines: [{ orderId: order.id, lineNo: 1, qty }] } });
+    const whole = await room.api.bills.discount({
+      params: await room.billOf(order),
+      body: { cents: 333, reason: 'Voucher' },
+    });
+    const splitOff = (qty: number) =>
+      room.api.bills.split({
+        params: whole,
+        body: { lines: [{ orderId: order.id, lineNo: 1, qty }] },
+      });
 
     const undone = await splitOff(2);
-    expect(await room.api.bills.merge({ params: undone, body: { intoBillId: whole.id } })).toMatchObject({
+    expect(
+      await room.api.bills.merge({ params: undone, body: { intoBillId: whole.id } }),
+    ).toMatchObject({
       totalCents: whole.totalCents,
       lines: whole.lines,
     });
@@ -91,7 +126,10 @@ describe('a split', () => {
     expect(await room.orderNow(order)).toMatchObject({ paid: false, archivedAt: null });
     await room.enter(room.one, 900);
     await room.api.bills.discount({ params: whole, body: { percent: 50, reason: 'Late' } });
-    const removeAll = room.api.orders.removeLine({ params: order, body: { lineNo: 1, reason: 'Spilled' } });
+    const removeAll = room.api.orders.removeLine({
+      params: order,
+      body: { lineNo: 1, reason: 'Spilled' },
+    });
     expect(await outcomeOf(removeAll)).toBe('400 invalid_request');
     expect(await room.api.bills.get({ params: part })).toEqual(paid);
     expect((await room.billOf(order)).id).toBe(whole.id);
@@ -99,8 +137,13 @@ describe('a split', () => {
 
   test('evenly is several payments on one bill, and a tip is in no takings', async () => {
     const room = await diningRoom(world);
-    const payments = splitEvenly(1000, 3, 'USD').map((cents) => ({ method: 'card' as const, cents }));
-    expect(await room.pay(await room.enter(room.one, 1000), { payments, tipCents: 150 })).toMatchObject({
+    const payments = splitEvenly(1000, 3, 'USD').map((cents) => ({
+      method: 'card' as const,
+      cents,
+    }));
+    expect(
+      await room.pay(await room.enter(room.one, 1000), { payments, tipCents: 150 }),
+    ).toMatchObject({
       state: 'paid',
       payments: [{ cents: 334 }, { cents: 333 }, { cents: 333 }],
       tipCents: 150,
@@ -113,11 +156,20 @@ describe('a split', () => {
     const [first, second] = [await room.enter(room.one, 1000), await room.enter(room.one, 3000)];
     const whole = await room.billOf(first);
     await room.advance(first, 'ready');
-    await room.api.orders.checkout({ params: first, body: { expectedState: 'ready', method: 'cash' } });
-    expect(await room.billOf(first)).toMatchObject({ state: 'paid', payments: [{ method: 'cash', cents: 1225 }] });
+    await room.api.orders.checkout({
+      params: first,
+      body: { expectedState: 'ready', method: 'cash' },
+    });
+    expect(await room.billOf(first)).toMatchObject({
+      state: 'paid',
+      payments: [{ method: 'cash', cents: 1225 }],
+    });
 
     await room.advance(second, 'ready');
-    await room.api.tables.checkout({ params: room.one, body: { orderIds: [second.id], expectedTotalCents: 3000 } });
+    await room.api.tables.checkout({
+      params: room.one,
+      body: { orderIds: [second.id], expectedTotalCents: 3000 },
+    });
     expect(await room.takings()).toBe(whole.totalCents);
   });
 });
@@ -135,7 +187,9 @@ test('a counter customer pays first, and the order is archived when it is handed
     ),
   ).toEqual(['422 bill_closed', '422 bill_closed']);
   expect(await room.advance(params, 'ready')).toMatchObject({ paid: true, archivedAt: null });
-  expect((await room.api.orders.checkout({ params, body: { expectedState: 'ready' } })).state).toBe('archived');
+  expect((await room.api.orders.checkout({ params, body: { expectedState: 'ready' } })).state).toBe(
+    'archived',
+  );
   expect(await room.undo(params)).toMatchObject({ state: 'ready', paid: true });
   expect(await room.takings()).toBe(1250);
 
@@ -152,7 +206,8 @@ test('bad input and a stale screen change nothing', async () => {
   const params = await room.billOf(order);
   const { bills } = room.api;
   const tea = (qty: number, lineNo = 1) => ({ orderId: order.id, lineNo, qty });
-  const checkOut = (more: object) => bills.checkout({ params, body: { expectedTotalCents: 2300, ...more } });
+  const checkOut = (more: object) =>
+    bills.checkout({ params, body: { expectedTotalCents: 2300, ...more } });
 
   for (const [call, outcome] of [
     [() => checkOut({ expectedTotalCents: shown.totalCents }), '409 already_updated'],
@@ -163,10 +218,16 @@ test('bad input and a stale screen change nothing', async () => {
     [() => bills.split({ params, body: { lines: [tea(1, 2)] } }), '404 not_found'],
     [() => bills.comp({ params, body: { ...tea(4), reason: 'Cold' } }), '400 invalid_request'],
     [() => bills.comp({ params, body: { ...tea(1), reason: ' ' } }), '400 invalid_request'],
-    [() => bills.discount({ params, body: { cents: 2301, reason: 'Friend' } }), '400 invalid_request'],
+    [
+      () => bills.discount({ params, body: { cents: 2301, reason: 'Friend' } }),
+      '400 invalid_request',
+    ],
     [() => bills.discount({ params, body: { percent: 10 } }), '400 invalid_request'],
     [() => bills.reopen({ params, body: { reason: 'Oops' } }), '409 already_updated'],
-    [() => room.api.orders.removeLine({ params: order, body: { ...tea(4), reason: 'Cold' } }), '400 invalid_request'],
+    [
+      () => room.api.orders.removeLine({ params: order, body: { ...tea(4), reason: 'Cold' } }),
+      '400 invalid_request',
+    ],
   ] as const) {
     expect(await outcomeOf(call()), String(call)).toBe(outcome);
   }
@@ -184,8 +245,16 @@ describe('reopening', () => {
     const pushes = await guest.pushTitles();
     const reopen = () => room.api.bills.reopen({ params, body: { reason: 'Wrong table' } });
 
-    expect(await reopen()).toMatchObject({ state: 'open', tipCents: 0, steps: [{ kind: 'paid' }, { kind: 'reopened' }] });
-    expect(await room.orderNow(order)).toMatchObject({ state: 'ready', paid: false, lines: order.lines });
+    expect(await reopen()).toMatchObject({
+      state: 'open',
+      tipCents: 0,
+      steps: [{ kind: 'paid' }, { kind: 'reopened' }],
+    });
+    expect(await room.orderNow(order)).toMatchObject({
+      state: 'ready',
+      paid: false,
+      lines: order.lines,
+    });
     expect([await room.takings(), await guest.pushTitles()]).toEqual([0, pushes]);
     expect((await room.tableNow(room.one)).sittingId).toBe(order.sittingId);
 
@@ -214,7 +283,10 @@ describe('reopening', () => {
     const order = await room.order();
     const params = await room.pay(order);
     await room.api.bills.reopen({ params, body: { reason: 'Refund' } });
-    await room.api.orders.transition({ params: order, body: { expectedState: 'new', next: 'cancelled', reason: 'Left' } });
+    await room.api.orders.transition({
+      params: order,
+      body: { expectedState: 'new', next: 'cancelled', reason: 'Left' },
+    });
     expect(await room.api.bills.get({ params })).toMatchObject({
       state: 'written_off',
       totalCents: 0,

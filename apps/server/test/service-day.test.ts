@@ -19,7 +19,10 @@ test("order numbers and takings run on past midnight, and a ticket's number does
   at(SATURDAY, '00:02');
   const ticket = await room.servedParty();
   expect(ticket).toMatchObject({ number: 1, date: SATURDAY, serviceDate: FRIDAY });
-  await room.api.tickets.setSpend({ params: ticket, body: { spendCents: 300, expectedSpendCents: null } });
+  await room.api.tickets.setSpend({
+    params: ticket,
+    body: { spendCents: 300, expectedSpendCents: null },
+  });
   expect(await room.enter(room.one, 500)).toMatchObject({ number: '2', date: FRIDAY });
   at(SATURDAY, '00:40');
   await room.pay(first);
@@ -27,7 +30,11 @@ test("order numbers and takings run on past midnight, and a ticket's number does
   at(SATURDAY, '02:30');
   expect(await room.api.reports.history()).toMatchObject({ date: FRIDAY, totalCents: 1800 });
   at(SATURDAY, '12:00');
-  expect(await room.api.reports.history()).toMatchObject({ date: SATURDAY, totalCents: 0, items: [] });
+  expect(await room.api.reports.history()).toMatchObject({
+    date: SATURDAY,
+    totalCents: 0,
+    items: [],
+  });
   at(SATURDAY, '18:00');
   expect(await room.enter(room.one, 500)).toMatchObject({ number: '1', date: SATURDAY });
 });

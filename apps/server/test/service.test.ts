@@ -36,7 +36,11 @@ test('a party goes from the door to the report', async () => {
     params: { id: table.id },
     body: { orderIds: [order.id] },
   });
-  expect(bill).toMatchObject({ totalCents: 2850, ticket: { ...params, spendCents: 2850 }, table: { party: null } });
+  expect(bill).toMatchObject({
+    totalCents: 2850,
+    ticket: { ...params, spendCents: 2850 },
+    table: { party: null },
+  });
   await api.tickets.setSpend({ params, body: { spendCents: 3000, expectedSpendCents: 2850 } });
 
   expect(await guest.pushTitles()).toEqual([

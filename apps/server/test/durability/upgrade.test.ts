@@ -22,7 +22,9 @@ async function layDownAsReleased(settings: Settings, file: string) {
   const engine = await openEngine(settings);
   await asLogin(engine, async (client) => {
     await beginSchemaChange(client);
-    await client.query(`DROP SCHEMA public CASCADE; CREATE SCHEMA public; ${CREATE_MIGRATIONS_TABLE}`);
+    await client.query(
+      `DROP SCHEMA public CASCADE; CREATE SCHEMA public; ${CREATE_MIGRATIONS_TABLE}`,
+    );
     await migrate(client, ['0001_first_release.sql']);
     const lines = readLines(file);
     await lines.next();
@@ -40,12 +42,15 @@ test.for([
   const world = await startWorld({ env: database.env, clock });
   onTestFinished(() => world.close());
   const { api } = await world.signIn('keeper@example.com');
-  const history = (date: string, channel?: any) => api.reports.history({ query: { date, channel } });
+  const history = (date: string, channel?: any) =>
+    api.reports.history({ query: { date, channel } });
 
   for (const [date, channels] of Object.entries(shown.days)) {
     for (const [channel, expected] of Object.entries(channels)) {
       const { items, ...totals } = await history(date, channel === 'all' ? undefined : channel);
-      expect({ ...totals, ids: items.map(({ id }) => id) }, `${date} ${channel}`).toMatchObject(expected);
+      expect({ ...totals, ids: items.map(({ id }) => id) }, `${date} ${channel}`).toMatchObject(
+        expected,
+      );
     }
   }
   const range = { from: '2027-01-07', to: '2027-01-09' };
@@ -72,7 +77,9 @@ test.for([
   const lines = [{ itemId: open[0].lines[0].itemId, qty: 1 }];
   const next = await api.orders.create({ body: { channel: 'dine_in', tableId: one.id, lines } });
   expect(next).toMatchObject({ date: FRIDAY, round: 4 });
-  expect(Number(next.number)).toBeGreaterThan(Math.max(...open.map(({ number }) => Number(number))));
+  expect(Number(next.number)).toBeGreaterThan(
+    Math.max(...open.map(({ number }) => Number(number))),
+  );
 
   const before = (await history(FRIDAY)).totalCents;
   const orderIds = open.filter(({ tableId }) => tableId === two.id).map(({ id }) => id);
@@ -81,11 +88,22 @@ test.for([
   await api.bills.checkout({ params: bill, body: { expectedTotalCents: 5000, markServed: true } });
   // Table 1's 6250 take the place of the 2000 that were typed early.
   expect((await history(FRIDAY)).totalCents).toBe(before + 1950 + 6250 - 2000);
-  expect((await api.tables.list()).items.slice(0, 2)).toMatchObject([{ sittingId: null }, { sittingId: null }]);
+  expect((await api.tables.list()).items.slice(0, 2)).toMatchObject([
+    { sittingId: null },
+    { sittingId: null },
+  ]);
 
-  const writtenOff = (await history(FRIDAY, 'takeout')).items.find((order: any) => order.writeOffReason)!;
+  const writtenOff = (await history(FRIDAY, 'takeout')).items.find(
+    (order: any) => order.writeOffReason,
+  )!;
   const old = await api.orders.bill({ params: writtenOff });
-  expect(old).toMatchObject({ state: 'written_off', lines: [{ name: 'Beef noodle soup', totalCents: 1250 }] });
+  expect(old).toMatchObject({
+    state: 'written_off',
+    lines: [{ name: 'Beef noodle soup', totalCents: 1250 }],
+  });
   await api.bills.reopen({ params: old, body: { reason: 'They came after all' } });
-  expect(await api.orders.get({ params: writtenOff })).toMatchObject({ state: 'ready', paid: false });
+  expect(await api.orders.get({ params: writtenOff })).toMatchObject({
+    state: 'ready',
+    paid: false,
+  });
 });

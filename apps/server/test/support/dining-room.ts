@@ -29,22 +29,36 @@ export async function diningRoom(world: World, options?: ShopOptions) {
     payBill,
     /** Pays the bill that an order is on, and marks it served unless told otherwise. */
     pay: async (order: Named, more?: Partial<BillCheckout>) => payBill(await billOf(order), more),
-    tableNow: async ({ id }: Named) => (await api.tables.list()).items.find((each) => each.id === id)!,
+    tableNow: async ({ id }: Named) =>
+      (await api.tables.list()).items.find((each) => each.id === id)!,
     ticketNow: ({ id }: Named) => api.tickets.get({ params: { id } }),
-    sittingOf: ({ sittingId }: { sittingId: string | null }) => api.sittings.get({ params: { id: sittingId! } }),
+    sittingOf: ({ sittingId }: { sittingId: string | null }) =>
+      api.sittings.get({ params: { id: sittingId! } }),
     takings: async (date?: string) => (await api.reports.history({ query: { date } })).totalCents,
 
     /** Bowls of noodles, by the table's code. */
     orderAt: async ({ code }: Table, qty = 1, by?: Customer) =>
-      orderNow(await shop.order({ channel: 'dine_in', tableCode: code, lines: [line(dishes.noodles, qty)] }, by)),
+      orderNow(
+        await shop.order(
+          { channel: 'dine_in', tableCode: code, lines: [line(dishes.noodles, qty)] },
+          by,
+        ),
+      ),
 
     /** A waiter's round: one line at this price, or these lines. */
-    enter: ({ id }: Table, lines: number | OrderRequest['lines'], more: Partial<OrderRequest> = {}) =>
+    enter: (
+      { id }: Table,
+      lines: number | OrderRequest['lines'],
+      more: Partial<OrderRequest> = {},
+    ) =>
       api.orders.create({
         body: {
           channel: 'dine_in',
           tableId: id,
-          lines: typeof lines === 'number' ? [{ name: 'Special', priceCents: lines, qty: 1, station: 'Kitchen' }] : lines,
+          lines:
+            typeof lines === 'number'
+              ? [{ name: 'Special', priceCents: lines, qty: 1, station: 'Kitchen' }]
+              : lines,
           ...more,
         },
       }),
