@@ -67,15 +67,12 @@ export class DishCollector {
     }
   }
 
-  /** One size is no choice, unless more are to come or the dish already has some. */
+  /** A dish keeps its only size while another waits for a correction. */
   dishes(): ImportedDish[] {
     const dishes = [...this.found.values()].map(({ dish }) => dish);
-    return planImport(dishes, this.menu).map(({ incoming: dish, sizeGroup }) => {
-      if (dish.sizes.length !== 1 || this.incomplete.has(dishKey(dish))) return dish;
-      const size = nameKey(dish.sizes[0]?.name ?? '');
-      const isKnown = sizeGroup?.choices.some(({ name }) => nameKey(name) === size);
-      return isKnown ? dish : { ...dish, sizes: [] };
-    });
+    return planImport(dishes, this.menu).map(({ incoming, sizes }) =>
+      this.incomplete.has(dishKey(incoming)) ? incoming : { ...incoming, sizes },
+    );
   }
 
   /** The row as a dish, or what is unclear about it. */

@@ -61,8 +61,7 @@ export class SizeGroups {
     const ids = current?.optionGroupIds ?? [];
     if (current && plan.priceChanges.length === 0)
       return { priceCents: current.priceCents, optionGroupIds: ids };
-    if (incoming.sizes.length === 0)
-      return { priceCents: incoming.priceCents, optionGroupIds: ids };
+    if (plan.sizes.length === 0) return { priceCents: incoming.priceCents, optionGroupIds: ids };
 
     const sizes = allSizes(plan);
     const priceCents = Math.min(...sizes.map((size) => size.priceCents));

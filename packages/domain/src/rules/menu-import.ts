@@ -19,6 +19,8 @@ export interface WholeMenu {
 
 export interface DishPlan {
   incoming: ImportedDish;
+  /** Those that count: one size is no choice, unless the dish already has it among others. */
+  sizes: ImportedSize[];
   /** Undefined for a new dish. */
   current?: MenuItem;
   sizeGroup?: OptionGroup;
@@ -60,21 +62,22 @@ export function joinDishes(
   );
 }
 
+function offersAny(group: OptionGroup | undefined, sizes: ImportedSize[]): boolean {
+  const keys = new Set(group?.choices.map(({ name }) => nameKey(name)));
+  return sizes.some(({ name }) => keys.has(nameKey(name)));
+}
+
 /** The dish's choose-one group that offers any of `sizes` or, failing that, is named "Size". */
 export function sizeGroupOf(
   { optionGroupIds }: MenuItem,
   groups: ReadonlyMap<string, OptionGroup>,
   sizes: ImportedSize[] = [],
 ): OptionGroup | undefined {
-  const keys = new Set(sizes.map(({ name }) => nameKey(name)));
   const candidates = optionGroupIds
     .flatMap((id) => groups.get(id) ?? [])
     .filter(({ minChoices, maxChoices }) => minChoices === 1 && maxChoices === 1);
   const named = candidates.filter(({ name }) => /^sizes?\b/i.test(name));
-  const offering = [...named, ...candidates].find(({ choices }) =>
-    choices.some(({ name }) => keys.has(nameKey(name))),
-  );
-  return offering ?? named[0];
+  return [...named, ...candidates].find((group) => offersAny(group, sizes)) ?? named[0];
 }
 
 function priceChangesOf(
@@ -104,16 +107,16 @@ export function planImport(incoming: ImportedDish[], menu: WholeMenu): DishPlan[
   }
   return incoming.map((dish) => {
     const current = known.get(dishKey(dish));
-    if (!current)
-      return { incoming: dish, priceChanges: [], newDescription: false, goesOffSale: false };
-    const sizeGroup = sizeGroupOf(current, groups, dish.sizes);
+    const sizeGroup = current && sizeGroupOf(current, groups, dish.sizes);
+    const sizes = dish.sizes.length > 1 || offersAny(sizeGroup, dish.sizes) ? dish.sizes : [];
     return {
       incoming: dish,
+      sizes,
       current,
       sizeGroup,
-      priceChanges: priceChangesOf(dish, current, sizeGroup),
-      newDescription: dish.description !== '' && dish.description !== current.description,
-      goesOffSale: !dish.onSale && current.onSale,
+      priceChanges: current ? priceChangesOf({ ...dish, sizes }, current, sizeGroup) : [],
+      newDescription: !!current && !['', current.description].includes(dish.description),
+      goesOffSale: !!current?.onSale && !dish.onSale,
     };
   });
 }

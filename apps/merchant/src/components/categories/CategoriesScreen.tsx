@@ -1,10 +1,11 @@
-import { countOf } from '@roq/domain';
+import { countOf, DEFAULT_STATION } from '@roq/domain';
 import LayoutList from 'lucide-react-native/icons/layout-list';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useReorderCategories } from '@/api/menu';
 import { useMenuSections } from '@/components/menu/useMenuSections';
+import { weekWords } from '@/components/store/weeklyHours';
 import { Button, EmptyState, Icon, ListRow, Loaded, Screen } from '@/components/ui';
 import { CategoryEditor } from './CategoryEditor';
 import { ReorderList } from './ReorderList';
@@ -35,10 +36,16 @@ export function CategoriesScreen(): ReactElement {
             />
           ) : (
             <ReorderList records={records} reorder={reorder}>
-              {({ id, name, dishCount }) => (
+              {({ id, name, dishCount, station, hours }) => (
                 <ListRow
                   title={name}
-                  detail={countOf(dishCount, 'dish', 'dishes')}
+                  detail={[
+                    countOf(dishCount, 'dish', 'dishes'),
+                    station !== DEFAULT_STATION && (station ?? 'No preparing'),
+                    hours && weekWords(hours),
+                  ]
+                    .filter(Boolean)
+                    .join(' · ')}
                   trailing={<Icon glyph={Pencil} tone="quiet" size={16} />}
                   onPress={() => setEditing({ id })}
                 />

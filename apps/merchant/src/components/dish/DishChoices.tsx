@@ -1,4 +1,11 @@
-import { CHANNEL_LABELS, CHANNELS, choiceRule, type Category, type OptionGroup } from '@roq/domain';
+import {
+  CHANNEL_LABELS,
+  CHANNELS,
+  choiceRule,
+  OWN_SIZES,
+  type Category,
+  type OptionGroup,
+} from '@roq/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
@@ -76,6 +83,11 @@ export function OptionGroupChoice({
   const { field, fieldState } = useController({ control, name: 'optionGroupIds' });
   const { value, onChange } = field;
   const [adding, setAdding] = useState(false);
+  // An import gives each sized dish a group, and those of other dishes would bury the shared ones.
+  const [atFirst] = useState(value);
+  const offered = groups.filter(
+    ({ id, name }) => !name.startsWith(OWN_SIZES) || atFirst.includes(id) || value.includes(id),
+  );
 
   function toggle(id: string): void {
     onChange(value.includes(id) ? value.filter((other) => other !== id) : [...value, id]);
@@ -88,7 +100,7 @@ export function OptionGroupChoice({
       error={fieldState.error?.message}
     >
       <Row wrap role="group" aria-label="Options">
-        {groups.map((group) => (
+        {offered.map((group) => (
           <Choice
             key={group.id}
             label={group.name}

@@ -1,5 +1,5 @@
 import Soup from 'lucide-react-native/icons/soup';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useCategories, useMenuItems } from '@/api/lists';
 import { useLastKnown } from '@/components/forms/useLastKnown';
 import { useMenuSections } from '@/components/menu/useMenuSections';
@@ -17,9 +17,18 @@ export function DishScreen({ id, categoryId }: DishScreenProps): ReactElement {
   const categories = useCategories().data;
   const current = useMenuItems((dishes) => dishes.find((each) => each.id === id)).data;
   const dish = useLastKnown(current);
+  const [blank, setBlank] = useState({ nth: 1, categoryId });
 
   if (categories && (dish || !id)) {
-    return <DishEditor dish={current} categories={categories} startIn={categoryId} />;
+    return (
+      <DishEditor
+        key={blank.nth}
+        dish={current}
+        categories={categories}
+        startIn={blank.categoryId}
+        onAddAnother={(next) => setBlank({ nth: blank.nth + 1, categoryId: next })}
+      />
+    );
   }
   return (
     <Screen title={id ? 'Edit dish' : 'New dish'} back="/menu">

@@ -27,6 +27,7 @@ export interface DishContext {
 export function useDishEditor(
   { dish, categories, startIn }: DishContext,
   groups: OptionGroup[] | undefined,
+  onSaved: (dish: MenuItem) => void,
 ): Editor<MenuItem, DishValues, DishEntry> {
   const { currency } = useMoney();
   const [blank] = useState(() => blankDish(startIn ?? categories[0]?.id));
@@ -60,6 +61,9 @@ export function useDishEditor(
       return photo.prepare({ ...entry, categoryId, optionGroupIds }, saved);
     },
     create: ({ body, ...once }) => api.menuItems.create({ body: { ...body, onSale }, ...once }),
-    onSaved: (saved) => photo.onSaved(saved),
+    onSaved: (saved) => {
+      photo.onSaved(saved);
+      onSaved(saved);
+    },
   });
 }

@@ -1,6 +1,6 @@
 import { router, useNavigation, type Href } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
 import { Screen, Text } from '@/components/ui';
 import { useLeave } from '@/lib/useLeave';
 import { EditorAction, EditorFields, type EditorFrameProps } from './EditorParts';
@@ -10,6 +10,8 @@ interface EditorScreenProps extends EditorFrameProps {
   back: Href;
   /** An error whose field may be out of view. It is shown by the main action. */
   error?: string;
+  /** Shown above the main action. */
+  otherAction?: ReactNode;
 }
 
 export function EditorScreen({
@@ -18,6 +20,7 @@ export function EditorScreen({
   back,
   action,
   error,
+  otherAction,
   children,
 }: EditorScreenProps): ReactElement {
   const { dirty, locked, done, mayLeave } = editor;
@@ -41,6 +44,7 @@ export function EditorScreen({
               {error}
             </Text>
           )}
+          {otherAction}
           <EditorAction editor={editor} action={action} />
         </>
       }

@@ -3,9 +3,11 @@ import { router, type Href } from 'expo-router';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleOff from 'lucide-react-native/icons/circle-off';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useSetCategoryOnSale } from '@/api/menu';
+import { CategoryEditor } from '@/components/categories/CategoryEditor';
 import { ListRow, RowGroup, Sheet } from '@/components/ui';
 import { haptics } from '@/device/haptics';
 import type { MenuSection } from './menuRows';
@@ -20,6 +22,7 @@ export function CategorySheet({
   onClose,
 }: CategorySheetProps): ReactElement {
   const setOnSale = useSetCategoryOnSale(category.id);
+  const [editing, setEditing] = useState(false);
   const onSale = dishes.filter((dish) => dish.onSale).length;
   const heldWithIt = dishes.filter((dish) => dish.offSaleReason === 'category_off').length;
 
@@ -34,6 +37,8 @@ export function CategorySheet({
     onClose();
   }
 
+  if (editing)
+    return <CategoryEditor category={category} dishCount={dishes.length} onClose={onClose} />;
   return (
     <Sheet title={category.name} onClose={onClose}>
       <RowGroup>
@@ -41,6 +46,12 @@ export function CategorySheet({
           icon={Plus}
           title="Add a dish here"
           onPress={() => open({ pathname: '/dishes/new', params: { categoryId: category.id } })}
+        />
+        <ListRow
+          icon={Pencil}
+          title="Edit category"
+          detail="Its name, and when it is served."
+          onPress={() => setEditing(true)}
         />
         {dishes.length > 1 && (
           <ListRow

@@ -1,18 +1,29 @@
-import type { MenuItem } from '@roq/domain';
+import { isPublic, type MenuItem } from '@roq/domain';
 import { router } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import Utensils from 'lucide-react-native/icons/utensils';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { z } from 'zod';
 import { setAvailability, useShownDish } from '@/api/availability';
+import { useOptionGroups } from '@/api/lists';
 import { useDuplicateDish } from '@/api/menu';
 import { useIsOwner, useMoney } from '@/api/store';
 import { EditorSheet } from '@/components/forms/EditorSheet';
 import { typedPortions } from '@/components/forms/typedNumbers';
 import { useEditor } from '@/components/forms/useEditor';
-import { Button, FormField, ListRow, Row, RowGroup, SwitchRow, Text } from '@/components/ui';
+import { ChoiceLine } from '@/components/options/ChoiceLine';
+import {
+  Button,
+  FormField,
+  ListRow,
+  Row,
+  RowGroup,
+  SectionHeading,
+  SwitchRow,
+  Text,
+} from '@/components/ui';
 import { haptics } from '@/device/haptics';
 import { toast } from '@/lib/toast';
 import { useOffline } from '@/state/connection';
@@ -68,7 +79,7 @@ export function DishSheet({ dish: saved, onClose }: DishSheetProps): ReactElemen
           disabled={offline}
           onChange={(onSale) => setAvailability(dish, { onSale })}
         />
-        {dish.backOnSaleAt === null && (
+        {dish.backOnSaleAt === null && isPublic(dish) && (
           <ListRow
             icon={Sunrise}
             title="Off until the next opening day"
@@ -92,8 +103,23 @@ export function DishSheet({ dish: saved, onClose }: DishSheetProps): ReactElemen
         onSubmitEditing={editor.save}
       />
       <OrdersHoldingList dishId={dish.id} onPress={onClose} />
+      <DishChoices groupIds={dish.optionGroupIds} />
     </EditorSheet>
   );
+}
+
+function DishChoices({ groupIds }: { groupIds: string[] }): ReactElement[] {
+  const groups = useOptionGroups((all) => all.filter(({ id }) => groupIds.includes(id))).data ?? [];
+  return groups.map(({ id, name, choices }) => (
+    <Fragment key={id}>
+      <SectionHeading title={name} />
+      <RowGroup>
+        {choices.map((choice) => (
+          <ChoiceLine key={choice.id} groupId={id} choice={choice} />
+        ))}
+      </RowGroup>
+    </Fragment>
+  ));
 }
 
 function OwnerActions({ dish, onLeave }: { dish: MenuItem; onLeave: () => void }): ReactElement {

@@ -1,11 +1,14 @@
 import { router } from 'expo-router';
+import FileDown from 'lucide-react-native/icons/file-down';
+import FileUp from 'lucide-react-native/icons/file-up';
 import LayoutList from 'lucide-react-native/icons/layout-list';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Soup from 'lucide-react-native/icons/soup';
 import { memo, useDeferredValue, useState, type ReactElement } from 'react';
-import { useMenuItems } from '@/api/lists';
+import { useMenuItems, useOptionGroups } from '@/api/lists';
+import { useExportMenu } from '@/api/menuImport';
 import { useIsOwner } from '@/api/store';
 import { Button, EmptyState, IconButton, Loaded, Row, Screen, SearchField } from '@/components/ui';
 import { CategorySheet } from './CategorySheet';
@@ -17,6 +20,10 @@ import { useMenuSections } from './useMenuSections';
 
 function addDish(): void {
   router.push('/dishes/new');
+}
+
+function importMenu(): void {
+  router.push('/import-menu');
 }
 
 export function MenuScreen(): ReactElement {
@@ -81,7 +88,7 @@ const Dishes = memo(function Dishes({ sections, search, ...openers }: DishesProp
     <MenuList
       rows={rows}
       search={search}
-      header={isOwner && search === '' ? <OwnerLinks /> : undefined}
+      header={search !== '' ? undefined : isOwner ? <OwnerLinks hasDishes /> : <StaffLinks />}
       {...openers}
     />
   );
@@ -101,11 +108,33 @@ function NoDishes(): ReactElement {
         message="Customers can order it as soon as you save."
         action={{ label: 'Add dish', icon: Plus, large: true, onPress: addDish }}
       />
+      <Button large variant="outline" icon={FileUp} label="Import a menu" onPress={importMenu} />
     </>
   );
 }
 
-function OwnerLinks(): ReactElement {
+function OptionGroupsLink(): ReactElement {
+  return (
+    <Button
+      variant="text"
+      icon={ListChecks}
+      label="Option groups"
+      onPress={() => router.push('/option-groups')}
+    />
+  );
+}
+
+function StaffLinks(): ReactElement | null {
+  const hasGroups = useOptionGroups((groups) => groups.length > 0).data;
+  return hasGroups ? (
+    <Row>
+      <OptionGroupsLink />
+    </Row>
+  ) : null;
+}
+
+function OwnerLinks({ hasDishes }: { hasDishes?: boolean }): ReactElement {
+  const exporting = useExportMenu();
   return (
     <Row wrap gap="none">
       <Button
@@ -114,12 +143,20 @@ function OwnerLinks(): ReactElement {
         label="Categories"
         onPress={() => router.push('/categories')}
       />
-      <Button
-        variant="text"
-        icon={ListChecks}
-        label="Option groups"
-        onPress={() => router.push('/option-groups')}
-      />
+      <OptionGroupsLink />
+      {hasDishes && (
+        <Row wrap gap="none">
+          <Button variant="text" icon={FileUp} label="Import" onPress={importMenu} />
+          <Button
+            variant="text"
+            icon={FileDown}
+            label="Export"
+            loading={exporting.pending}
+            disabled={exporting.disabled}
+            onPress={() => exporting.run()}
+          />
+        </Row>
+      )}
     </Row>
   );
 }

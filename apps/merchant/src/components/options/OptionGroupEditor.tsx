@@ -6,7 +6,7 @@ import { useMoney } from '@/api/store';
 import { DeleteButton } from '@/components/forms/DeleteButton';
 import { EditorSheet } from '@/components/forms/EditorSheet';
 import { useEditor } from '@/components/forms/useEditor';
-import { Field, FormField, Row, Stepper } from '@/components/ui';
+import { Choice, Field, FormField, Row, Stepper } from '@/components/ui';
 import { api } from '@/sync/client';
 import { ChoiceRows } from './ChoiceRows';
 import { BLANK_GROUP, describeGroup, groupFormSchema, groupValues, usage } from './groupForm';
@@ -32,6 +32,7 @@ export function OptionGroupEditor({
     schema: groupFormSchema(currency),
     valuesOf: (saved) => (saved ? groupValues(saved, currency) : BLANK_GROUP),
     describe: describeGroup,
+    refusals: { name_taken: 'name' },
     onSaved,
   });
   const { form, control, values } = editor;
@@ -40,7 +41,16 @@ export function OptionGroupEditor({
   function setBounds(minChoices: number, maxChoices: number): void {
     form.setValue('minChoices', minChoices);
     form.setValue('maxChoices', maxChoices);
-    form.clearErrors('minChoices');
+    form.clearErrors(['minChoices', 'maxChoices']);
+  }
+
+  /** Where only one can be chosen, a new default takes the other's place. */
+  function toggleDefault(index: number): void {
+    values.choices.forEach(({ isDefault }, at) => {
+      const kept = isDefault && values.maxChoices > 1;
+      form.setValue(`choices.${at}.isDefault`, at === index ? !isDefault : kept);
+    });
+    form.clearErrors('maxChoices');
   }
 
   function askToDelete({ id, name }: OptionGroup): Promise<void> {
@@ -85,6 +95,26 @@ export function OptionGroupEditor({
           </Field>
         </Row>
       </Field>
+      {values.choices.some(({ name }) => name.trim()) && (
+        <Field
+          label="Default"
+          hint="Chosen in advance, so that the usual order takes one tap."
+          error={errors.maxChoices?.message}
+        >
+          <Row wrap role="group" aria-label="Default">
+            {values.choices.map(({ name, isDefault }, index) =>
+              name.trim() ? (
+                <Choice
+                  key={index}
+                  label={name}
+                  selected={isDefault}
+                  onPress={() => toggleDefault(index)}
+                />
+              ) : null,
+            )}
+          </Row>
+        </Field>
+      )}
       {group && <DeleteButton label="Delete group" onPress={() => askToDelete(group)} />}
     </EditorSheet>
   );

@@ -17,12 +17,12 @@ export interface GroupValues {
   name: string;
   minChoices: number;
   maxChoices: number;
-  choices: { choiceId?: string; name: string; price: string }[];
+  choices: { choiceId?: string; name: string; price: string; isDefault: boolean }[];
 }
 
 export type GroupEntry = z.output<typeof newOptionGroupSchema>;
 
-export const BLANK_CHOICE = { name: '', price: '' };
+export const BLANK_CHOICE = { name: '', price: '', isDefault: false };
 
 export const BLANK_GROUP: GroupValues = {
   name: '',
@@ -36,8 +36,9 @@ export function groupValues(group: OptionGroup, currency: string): GroupValues {
     name: group.name,
     minChoices: group.minChoices,
     maxChoices: group.maxChoices,
-    choices: group.choices.map(({ id, name, priceCents }) => ({
+    choices: group.choices.map(({ id, name, priceCents, isDefault }) => ({
       choiceId: id,
+      isDefault,
       name,
       price: priceCents === 0 ? '' : amountText(priceCents, currency),
     })),
@@ -51,6 +52,7 @@ export function groupFormSchema(currency: string): z.ZodType<GroupEntry, GroupVa
       choiceId: z.string().optional(),
       name: fields.text(LIMITS.name),
       price: typedPrice(currency, 0),
+      isDefault: z.boolean(),
     })
     .refine(({ name, price }) => name !== '' || price === 0, {
       path: ['name'],
@@ -70,7 +72,7 @@ export function groupFormSchema(currency: string): z.ZodType<GroupEntry, GroupVa
     .transform((rows) =>
       rows
         .filter(({ name }) => name !== '')
-        .map(({ choiceId, name, price }) => ({ id: choiceId, name, priceCents: price })),
+        .map(({ choiceId, price, ...choice }) => ({ ...choice, id: choiceId, priceCents: price })),
     );
   return z
     .object({ name: fields.name, minChoices: z.number(), maxChoices: z.number(), choices })
@@ -79,7 +81,9 @@ export function groupFormSchema(currency: string): z.ZodType<GroupEntry, GroupVa
 }
 
 export function describeGroup(group: GroupValues): FieldWords<GroupValues> {
-  const choices = group.choices.map(({ name, price }) => (price ? `${name} +${price}` : name));
+  const choices = group.choices.map(({ name, price, isDefault }) =>
+    [name, price && `+${price}`, isDefault && '(default)'].filter(Boolean).join(' '),
+  );
   return {
     name: 'The name',
     minChoices: 'The least to choose',

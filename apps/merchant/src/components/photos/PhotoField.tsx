@@ -6,7 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { isUploaded } from '@/api/photos';
 import { Button, Column, Field, IconButton, Row } from '@/components/ui';
-import { pickPhoto, toUploadableJpeg, type PhotoSource } from '@/device/photos';
+import { pickPhoto, toUploadable, type PhotoSource } from '@/device/photos';
 import { makeStyles, radius, space } from '@/theme';
 import { CameraDenied } from './CameraDenied';
 import { Photo } from './Photo';
@@ -32,7 +32,7 @@ export function PhotoField({ value, onChange, onBusy }: PhotoFieldProps): ReactE
     if (picked === 'failed') return setProblem(source === 'camera' ? 'no camera' : 'unreadable');
     setResizing(source);
     onBusy(true);
-    await toUploadableJpeg(picked.uri).then(onChange, () => setProblem('unreadable'));
+    await toUploadable(picked).then(onChange, () => setProblem('unreadable'));
     setResizing(undefined);
     onBusy(false);
   }

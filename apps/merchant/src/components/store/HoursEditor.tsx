@@ -86,9 +86,15 @@ interface HoursEditorProps {
   value: WeekdayHours[];
   onChange: (hours: WeekdayHours[]) => void;
   error?: string;
+  label?: string;
 }
 
-export function HoursEditor({ value, onChange, error }: HoursEditorProps): ReactElement {
+export function HoursEditor({
+  value,
+  onChange,
+  error,
+  label = 'Opening hours',
+}: HoursEditorProps): ReactElement {
   const [byDay, setByDay] = useState(false);
   // What the days held before they were made the same, which turning the switch off brings back.
   const [ownHours, setOwnHours] = useState<WeekdayHours[]>();
@@ -110,7 +116,7 @@ export function HoursEditor({ value, onChange, error }: HoursEditorProps): React
   }
 
   return (
-    <Field label="Opening hours" error={error} hint="Tap + for a second span, such as dinner.">
+    <Field label={label} error={error} hint="Tap + for a second span, such as dinner.">
       <RowGroup>
         <View>
           <SwitchRow title="Same hours every day" value={same} onChange={setSame} />
