@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { picture, smallPhoto } from '../apps/server/test/support/photos';
 import { button, field, givePhoto, isShowing, jpeg, row, words } from './support/forms';
 import { expect, test } from './support/test';
 
@@ -126,12 +127,63 @@ test('two editors merge their fields, and settle the one that both changed', asy
   expect(await saved(shop)).toMatchObject({ description: 'Theirs' });
 });
 
-test('a dish that is deleted under an editor can be saved again', async ({ shop, openConsole }) => {
+test('a dish that is deleted under an editor can be saved again, still off sale', async ({
+  shop,
+  openConsole,
+}) => {
   const { id } = shop.dishes.noodles;
+  await changeElsewhere(shop, { onSale: false });
   const page = await openConsole(`/dishes/${id}`);
   await field(page, 'Price').fill('14');
   await shop.api.menuItems.remove({ params: { id } });
-  await expect(words(page, 'This dish was deleted on another device')).toBeVisible();
+  await expect(words(page, 'This was deleted on another device')).toBeVisible();
   await button(page, 'Save').click();
   await expect(row(page, SOUP)).toContainText('$14.00');
+  await expect(row(page, SOUP).getByRole('switch')).not.toBeChecked();
+});
+
+test('a retried photo replaces no other unseen, and a clear PNG lands on white', async ({
+  shop,
+  world,
+  openConsole,
+}) => {
+  const page = await openConsole(`/dishes/${shop.dishes.noodles.id}`);
+  await page.route('**/media', (route) => route.abort());
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Choose').click();
+  const buffer = await picture(40, 30, 'transparent').png().toBuffer();
+  await (await chooser).setFiles({ name: 'dish.png', mimeType: 'image/png', buffer });
+  await expect(page.getByRole('img', { name: 'The photo' })).toBeVisible();
+  await button(page, 'Save').click();
+  await expect(field(page, 'Description')).toBeHidden();
+  await expect(button(page, `Retry the photo of ${SOUP}`)).toBeVisible();
+  await page.unroute('**/media');
+
+  const theirs = await shop.api.media.upload({ body: smallPhoto });
+  await changeElsewhere(shop, { photoUrl: theirs.url });
+  await expect(words(page, 'The photo was changed on another device')).toBeVisible();
+  await button(page, 'Keep mine').click();
+  await expect.poll(async () => (await saved(shop)).photoUrl).not.toBe(theirs.url);
+  const stored = await (await fetch(world.url + (await saved(shop)).photoUrl)).arrayBuffer();
+  expect((await sharp(stored).raw().toBuffer())[0]).toBe(255);
+});
+
+test('"Save and add another" keeps the category, and starts a blank dish', async ({
+  shop,
+  openConsole,
+}) => {
+  const page = await openConsole('/dishes/new');
+  await page.getByRole('radio', { name: 'New category' }).click();
+  await field(page, 'Category name').fill('Drinks');
+  await field(page, 'Name').fill('Cola');
+  await field(page, 'Price').fill('3');
+  await button(page, 'Save and add another').dblclick();
+  await expect(field(page, 'Name')).toHaveValue('');
+  await expect(field(page, 'Name')).toBeFocused();
+  await expect(page.getByRole('radio', { name: 'Drinks' })).toBeChecked();
+  await field(page, 'Name').fill('Cider');
+  await field(page, 'Price').fill('1,200');
+  await button(page, 'Save').click();
+  await expect(words(page, 'Drinks · 2')).toBeVisible();
+  expect((await shop.api.menuItems.list()).items).toHaveLength(5);
 });

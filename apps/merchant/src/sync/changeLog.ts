@@ -48,13 +48,16 @@ export class ChangeLog<T extends Versioned> {
     return known && known.version > fetched.version ? known : fetched;
   }
 
-  /** The list with one record put in, replaced or taken out. */
-  apply(list: T[], record: T): T[] {
-    const index = list.findIndex(({ id }) => id === record.id);
-    if ((list[index]?.version ?? -1) >= record.version) return list;
-    return this.arrange(
-      index < 0 ? [...list, record] : list.map((old, at) => (at === index ? record : old)),
-    );
+  /** The list with these records put in, replaced or taken out. */
+  apply(list: T[], ...records: T[]): T[] {
+    const byId = new Map(list.map((record) => [record.id, record]));
+    let changed = false;
+    for (const record of records) {
+      if ((byId.get(record.id)?.version ?? -1) >= record.version) continue;
+      byId.set(record.id, record);
+      changed = true;
+    }
+    return changed ? this.arrange([...byId.values()]) : list;
   }
 
   /** A list's answer, with all that happened since `mark`. Unchanged records keep their identity. */

@@ -1,6 +1,6 @@
 import type { MerchantEvent, Push } from '@roq/domain';
 import { listSources } from './listSources';
-import { dropRecord, putRecords, putStore } from './records';
+import { dropRecord, putGathered, putRecords, putStore } from './records';
 
 const pushHandlers = new Set<(push: Push) => void>();
 
@@ -25,5 +25,7 @@ export function applyEvent(event: MerchantEvent): void {
   if (event.type === 'store') putStore(event.data);
   else if (event.type === 'removed') dropRecord(event.data.type, event.data.id);
   else if (event.type === 'push') receivePush(event.data);
+  else if (event.type === 'menuItem' || event.type === 'optionGroup')
+    putGathered(event.type, event.data);
   else if (event.type in listSources) putRecords(event.type, [event.data]);
 }

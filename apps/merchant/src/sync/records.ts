@@ -37,7 +37,7 @@ export function putRecords<Type extends RecordType>(type: Type, records: Records
   if (news.length === 0) return;
   queryClient.setQueryData<Records[Type][]>(
     keys.list(type),
-    (list) => list && news.reduce((result, record) => log.apply(result, record), list),
+    (list) => list && log.apply(list, ...news),
   );
   if (type === 'order' && !queryClient.getQueryData(keys.list(type))) {
     addEarlyOrders(changeLogOf('order'), news as Order[]);
@@ -48,6 +48,22 @@ export function putRecords<Type extends RecordType>(type: Type, records: Records
     );
   }
   refreshDependents(type);
+}
+
+const bursts = new Map<RecordType, Records[RecordType][]>();
+onSessionEnd(() => bursts.clear());
+
+/** The first of a burst shows at once, and the rest together: an import sends thousands. */
+export function putGathered<Type extends RecordType>(type: Type, record: Records[Type]): void {
+  if (bursts.get(type)?.push(record)) return;
+  const burst: Records[Type][] = [];
+  bursts.set(type, burst);
+  putRecords(type, [record]);
+  setTimeout(() => {
+    if (bursts.get(type) !== burst) return;
+    bursts.delete(type);
+    putRecords(type, burst);
+  }, GATHER_FOR);
 }
 
 export function dropRecord(type: RecordType, id: string): void {

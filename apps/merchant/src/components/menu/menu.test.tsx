@@ -9,7 +9,7 @@ jest.mock('@/components/menu/DishThumbnail', () => ({ DishThumbnail: jest.fn(() 
 jest.mock('expo-file-system', () => ({ File: jest.fn(() => ({ exists: true })) }));
 jest.mock('@/device/photos', () => ({
   pickPhoto: async () => ({ uri: 'file:///IMG_1.heic' }),
-  toUploadableJpeg: async () => 'file:///small.jpg',
+  toUploadable: async () => 'file:///small.jpg',
 }));
 
 const dishes = ['Soup', 'Rice', 'Tea'].map((name, sort) => ({
@@ -96,4 +96,20 @@ test("a photo is sent as the phone's own file, and only its url is changed", asy
   expect(append).toHaveBeenCalledWith('file', file);
   const [{ body }] = server.sentTo(routes.menuItems.update);
   expect(body).toEqual({ photoUrl: url, expected: { photoUrl: null } });
+});
+
+test('a burst of events, as from an import, loses none and ends on the newest', async () => {
+  await renderApp('/menu');
+  const socket = server.sockets.at(-1);
+  await act(() => socket.accept());
+  await pass(100);
+  await act(() => {
+    for (const dish of dishes) socket.receive({ type: 'menuItem', data: { ...dish, ...takenOff } });
+    socket.receive({ type: 'menuItem', data: { ...rice, version: 3 } });
+    socket.receive({ type: 'removed', data: { type: 'menuItem', id: 'Tea' } });
+  });
+  await pass(300);
+  expect(toggle('Soup')).not.toBeChecked();
+  expect(toggle('Rice')).toBeChecked();
+  expect(screen.queryByText('Tea')).toBeNull();
 });
