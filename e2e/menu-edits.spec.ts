@@ -1,6 +1,6 @@
 import { menuForm } from '../apps/server/test/support/menus';
 import { button, field, row, words } from './support/forms';
-import { expect, test } from './support/test';
+import { everyDay, expect, test } from './support/test';
 
 const SOUP = 'Beef noodle soup';
 const flip = (page, name) => page.getByRole('switch', { name, exact: true }).click();
@@ -94,4 +94,29 @@ test('the owner sets a default, and staff sell out the choices and with them the
   await flip(staff.getByRole('dialog'), 'Wide on sale');
   await button(staff, 'Close').click();
   await expect(row(staff, SOUP)).toContainText('Sold out');
+});
+
+test('a category gets hours, and outside them the menu says when it is back', async ({
+  shop,
+  openConsole,
+}) => {
+  const page = await openConsole('/menu');
+  await button(page, 'Actions for Mains').click();
+  await button(page, /^Edit category/).click();
+  await flip(page, 'Only at certain hours');
+  await button(page, 'Save').click();
+  await expect(words(page, 'Every day 11:00–15:00')).toBeVisible();
+  await expect(words(page, /^Back \S/)).toBeHidden();
+
+  await shop.api.categories.update({
+    params: shop.category,
+    body: { hours: everyDay('18:00', '22:00') },
+  });
+  await expect(words(page, 'Back 18:00')).toBeVisible();
+  await button(page, 'Actions for Mains').click();
+  await button(page, /^Edit category/).click();
+  await flip(page, 'Only at certain hours');
+  await button(page, 'Save').click();
+  await expect(words(page, 'Back 18:00')).toBeHidden();
+  expect(await shop.order()).toMatchObject({ state: 'new' });
 });

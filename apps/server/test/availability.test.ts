@@ -161,3 +161,22 @@ test('two tables, or two option groups, cannot look the same', async () => {
     await outcomeOf(api.optionGroups.create({ body: { ...group, name: ' EXTRAS' } })),
   ]).toEqual(['422 name_taken', '422 name_taken']);
 });
+
+test("outside its category's hours a dish is refused, and the menu says when it returns", async () => {
+  const shop = await openShop(world, { timeZone: 'Europe/Paris' });
+  const weekdays = everyDay('11:00', '14:00').slice(1, 6);
+  await shop.api.categories.update({ params: shop.category, body: { hours: weekdays } });
+  // Nothing is written between a step's read and the one before, so a stale copy would show.
+  async function returnsAt(instant: string) {
+    world.clock.set(instant);
+    return (await shop.api.customer.menu({ params: shop })).categories[0].returnsAt;
+  }
+  expect(await returnsAt('2027-01-08T12:59:59Z')).toBeNull();
+  expect(await returnsAt('2027-01-08T13:00:00Z')).toBe('2027-01-11T10:00:00.000Z');
+  expect(await refusal(shop.order())).toMatchObject({
+    code: 'item_unavailable',
+    message: 'Beef noodle soup is not served again until Mon 11:00.',
+  });
+  expect(await returnsAt('2027-01-11T10:00:00Z')).toBeNull();
+  expect(await outcomeOf(shop.order())).toBe('ok');
+});

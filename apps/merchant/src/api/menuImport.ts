@@ -6,10 +6,10 @@ import {
   type PreviewQuery,
 } from '@roq/domain';
 import type { MenuFile } from '@/device/menuFile';
-import { shareFile } from '@/device/shareFile';
 import { api } from '@/sync/client';
 import { queryClient } from '@/sync/queryClient';
 import { keys } from '@/sync/queryKeys';
+import { shareCsv } from './shareCsv';
 import { useAction, type Action } from './useAction';
 
 const IMPORT_TIMEOUT = 60_000;
@@ -44,10 +44,5 @@ export function useImportMenu(): Action<ImportedDish[], ImportOutcome> {
 }
 
 export function useExportMenu(): Action<void, void> {
-  return useAction({
-    send: async () => {
-      const content = (await api.menuItems.csv()).replace(/^\ufeff?/, '\ufeff');
-      await shareFile({ name: 'menu.csv', mimeType: 'text/csv', content });
-    },
-  });
+  return useAction({ send: async () => shareCsv('menu.csv', await api.menuItems.csv()) });
 }

@@ -8,12 +8,12 @@ import {
 } from '@roq/domain';
 import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { shareFile } from '@/device/shareFile';
 import { toast } from '@/lib/toast';
 import { useConnection } from '@/state/connection';
 import { api } from '@/sync/client';
 import { keys } from '@/sync/queryKeys';
 import { POLL_EVERY } from './lists';
+import { shareCsv } from './shareCsv';
 import { useAction, type Action } from './useAction';
 
 /** Follows its records, whatever its range, but only while its screen shows. */
@@ -76,12 +76,7 @@ async function exportCsv(file: CsvFile, { from, to }: DateRange): Promise<void> 
     query: { from, to },
     timeout: EXPORT_TIMEOUT,
   });
-  await shareFile({
-    name: `${file}-${from === to ? from : `${from}-to-${to}`}.csv`,
-    mimeType: 'text/csv',
-    // Decoding a response may drop the byte-order mark, and Excel reads UTF-8 only after one.
-    content: text.replace(/^\ufeff?/, '\ufeff'),
-  });
+  await shareCsv(`${file}-${from === to ? from : `${from}-to-${to}`}.csv`, text);
 }
 
 export function useExportCsv(range: DateRange): Action<CsvFile, void> {

@@ -18,16 +18,22 @@ interface Rendered {
  * revision comes from the database with each request, so this is right on several servers too.
  */
 export class RevisionCache {
-  private readonly kept = new LRUCache<string, { revision: number; rendered: Promise<Rendered> }>({
+  private readonly kept = new LRUCache<string, { revision: string; rendered: Promise<Rendered> }>({
     maxSize: MOST_BYTES,
   });
 
+  /** An answer that also depends on the time gives the `period` that it holds for. */
   async send(
     reply: FastifyReply,
     store: StoreRow,
     read: () => Promise<object>,
+    period = 0,
   ): Promise<FastifyReply> {
-    const { json, gzipped, etag } = await this.rendered(store, read);
+    const { json, gzipped, etag } = await this.rendered(
+      store.id,
+      `${store.revision} ${period}`,
+      read,
+    );
     const { headers } = reply.request;
     reply.headers({ ETag: etag, Vary: 'Accept-Encoding' }).type('application/json; charset=utf-8');
     if (headers['if-none-match']?.includes(etag.slice(2))) return reply.code(304).send();
@@ -36,7 +42,8 @@ export class RevisionCache {
   }
 
   private async rendered(
-    { id, revision }: StoreRow,
+    id: string,
+    revision: string,
     read: () => Promise<object>,
   ): Promise<Rendered> {
     const known = this.kept.get(id);

@@ -15,8 +15,10 @@ const NO = new Set([
 ]);
 const HTML = /<\/[a-z]+\d?>|<br ?\/?>|&(#\d+|#x[\da-f]+|[a-z]+);/i;
 
-/** A spreadsheet runs a cell that starts so, unless an apostrophe comes first. */
-export const FORMULA_START = /^'*[=+\-@\t\r＝＋－＠]/;
+/** Whether it starts with the apostrophe that keeps a spreadsheet from running it as a formula. */
+export function isEscaped(cell: string): boolean {
+  return /^'+[=+\-@\t\r＝＋－＠]/.test(cell);
+}
 
 const htmlToText = compile({
   wordwrap: false,
@@ -47,7 +49,7 @@ export function yesOrNo(cell: string): boolean | undefined | null {
 export function cellsOf(row: string[], { columns, format }: Header): Cells {
   function cellAt(column = -1): string {
     const cell = row[column]?.slice(0, LONGEST_CELL) ?? '';
-    return cell.startsWith("'") && FORMULA_START.test(cell) ? cell.slice(1) : cell;
+    return isEscaped(cell) ? cell.slice(1) : cell;
   }
   const cell = (role: Role): string => cellAt(columns[role]?.[0]);
   const tidy = (text: string): string =>

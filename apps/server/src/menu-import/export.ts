@@ -1,6 +1,6 @@
 import { amountText, isOnSaleInFile, sizeGroupOf, type WholeMenu } from '@roq/domain';
-import { stringify } from 'csv-stringify/sync';
-import { FORMULA_START } from './cells';
+import { csvHeader, csvRows } from '../http/csv';
+import { isEscaped } from './cells';
 import { EXPORT_TITLES } from './formats';
 
 /** A row for each dish, or for each of its sizes. */
@@ -21,11 +21,7 @@ export function menuCsv({ categories, dishes, groups }: WholeMenu, currency: str
         ]);
       }),
   );
-  return stringify([EXPORT_TITLES, ...rows], {
-    bom: true,
-    record_delimiter: 'windows',
-    quoted_match: /[;\t\r\n]/,
-    // The library's own escape skips text that already has an apostrophe, which the import would drop.
-    cast: { string: (text) => (FORMULA_START.test(text) ? `'${text}` : text) },
-  });
+  // The import drops one apostrophe from such text, so it gets one more.
+  const written = rows.map((row) => row.map((text) => (isEscaped(text) ? `'${text}` : text)));
+  return csvHeader(EXPORT_TITLES) + csvRows(written);
 }

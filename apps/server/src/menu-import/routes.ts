@@ -1,4 +1,5 @@
 import { LIMITS, routes } from '@roq/domain';
+import { sendCsv } from '../http/csv';
 import type { Endpoints } from '../http/endpoints';
 import { openInTurn, uploadedBytes } from '../media/uploads';
 import { wholeMenu } from '../menu/whole-menu';
@@ -18,9 +19,6 @@ export function menuImportRoutes(api: Endpoints): void {
   api.write(menuImports.create, (writer, { body }) => importMenu(writer, body.dishes));
   api.read(menuItems.csv, async (reader, { reply }) => {
     const csv = menuCsv(await wholeMenu(reader), reader.store.currency);
-    return reply
-      .type('text/csv; charset=utf-8')
-      .header('Content-Disposition', 'attachment; filename="menu.csv"')
-      .send(csv);
+    return sendCsv(reply, 'menu.csv', [csv]);
   });
 }

@@ -1,6 +1,9 @@
 import {
   bySort,
+  categoryReturnsAt,
+  isoOf,
   isPublic,
+  MINUTE,
   narrow,
   publicMenuItemSchema,
   routes,
@@ -32,7 +35,10 @@ async function publicMenu(reader: StoreReader): Promise<PublicMenu> {
   const { categories, dishes, groups } = await wholeMenu(reader);
   return {
     currency: reader.store.currency,
-    categories,
+    categories: categories.map((category) => {
+      const returnsAt = categoryReturnsAt(category, reader.zone, reader.now);
+      return { ...category, returnsAt: returnsAt === null ? null : isoOf(returnsAt) };
+    }),
     items: dishes.filter(isPublic).map((dish) => narrow(publicMenuItemSchema, dish)),
     optionGroups: groups,
   };
@@ -79,8 +85,9 @@ export function menuRoutes(api: Endpoints, { database }: Services): void {
   const menus = new RevisionCache();
   api.on(customer.menu, async ({ params, reply }) => {
     const reader = await database.readStore(params.id);
-    return menus.send(reply.header('Cache-Control', 'no-cache'), reader.store, () =>
-      publicMenu(reader),
-    );
+    // A category's hours start and end on a minute.
+    const minute = Math.floor(reader.now / MINUTE);
+    reply.header('Cache-Control', 'no-cache');
+    return menus.send(reply, reader.store, () => publicMenu(reader), minute);
   });
 }

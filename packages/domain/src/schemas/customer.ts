@@ -51,7 +51,13 @@ export type PublicMenuItem = z.infer<typeof publicMenuItemSchema>;
 
 export const publicMenuSchema = z.object({
   currency: z.string(),
-  categories: z.array(categorySchema),
+  categories: z.array(
+    categorySchema.extend({
+      returnsAt: instant
+        .nullable()
+        .describe('Set while it is outside its hours: its dishes cannot be ordered until then.'),
+    }),
+  ),
   items: z.array(publicMenuItemSchema),
   optionGroups: z.array(optionGroupSchema),
 });

@@ -1,10 +1,20 @@
-import type { Category } from '@roq/domain';
+import { categoryReturnsAt, type Category } from '@roq/domain';
 import type { FlashListRef } from '@shopify/flash-list';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsOwner } from '@/api/store';
-import { IconButton, List, listPadding, SectionHeading } from '@/components/ui';
+import { useFromNow, useStoreTime } from '@/api/time';
+import { weekWords } from '@/components/store/weeklyHours';
+import {
+  IconButton,
+  List,
+  listPadding,
+  Row,
+  SectionHeading,
+  StateLabel,
+  Text,
+} from '@/components/ui';
 import { space, useLargeText, useWidthClass } from '@/theme';
 import { DishRow } from './DishRow';
 import type { MenuRow } from './menuRows';
@@ -64,7 +74,7 @@ interface CategoryHeadingProps {
 }
 
 const CategoryHeading = memo(function CategoryHeading({
-  category: { id, name },
+  category: { id, name, hours },
   count,
   onOpen,
 }: CategoryHeadingProps): ReactElement {
@@ -80,8 +90,26 @@ const CategoryHeading = memo(function CategoryHeading({
   return (
     <View style={!action && styles.alone}>
       <SectionHeading title={name} count={count} action={action} />
+      {hours && <ServedHours hours={hours} />}
     </View>
   );
 });
 
-const styles = StyleSheet.create({ alone: { paddingVertical: space.sm } });
+function ServedHours({ hours }: { hours: NonNullable<Category['hours']> }): ReactElement {
+  const { zone, when } = useStoreTime();
+  const returnsAt = useFromNow((now) => categoryReturnsAt({ hours }, zone, now));
+  return (
+    <Row wrap style={styles.hours}>
+      {returnsAt !== null && <StateLabel label={`Back ${when(returnsAt)}`} tone="late" />}
+      <Text variant="caption" tone="quiet" style={styles.week}>
+        {weekWords(hours)}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  alone: { paddingVertical: space.sm },
+  hours: { paddingBottom: space.sm },
+  week: { flexShrink: 1 },
+});
