@@ -4,6 +4,7 @@ import type { Records, RecordType } from './records';
 import { id } from './schemas/common';
 import type {
   CustomerOrder,
+  CustomerReservation,
   CustomerTicket,
   PublicMenuItem,
   publicStoreSchema,
@@ -11,7 +12,6 @@ import type {
 import type { Category, OptionGroup } from './schemas/menu';
 import type { Push } from './schemas/push';
 import type { DisplayBoard } from './schemas/queue';
-import type { Reservation } from './schemas/reservation';
 import type { Store } from './schemas/store';
 
 type EventsOf<Data> = { [Type in keyof Data]: { type: Type; data: Data[Type] } }[keyof Data];
@@ -22,7 +22,7 @@ export type MerchantEvent = EventsOf<Records & { store: Store; removed: Removal;
 export type CustomerEvent = EventsOf<{
   order: CustomerOrder;
   ticket: CustomerTicket;
-  reservation: Reservation;
+  reservation: CustomerReservation;
   menuItem: PublicMenuItem;
   category: Category;
   optionGroup: OptionGroup;

@@ -10,6 +10,7 @@ export const LIMITS = {
   qty: 99,
   linesPerOrder: 200,
   guestsPerParty: 200,
+  quotedMinutes: 600,
   capacity: 100_000,
   stock: 100_000,
   dishes: 2_000,

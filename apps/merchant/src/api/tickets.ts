@@ -1,36 +1,30 @@
 import type { ApiError } from '@roq/client';
 import {
-  queuePace,
+  currentTicket,
+  MINUTE,
+  ticketLabel,
+  undoableStep,
   type QueueTicket,
   type ResponseOf,
   type Routes,
   type Store,
-  type TicketState,
+  type TicketTransition,
 } from '@roq/domain';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { api } from '@/sync/client';
 import { keys } from '@/sync/queryKeys';
 import { useTickets } from './lists';
 import { useStore } from './store';
-import { useFromNow } from './time';
+import { useFromNow, useServiceDate, useToday } from './time';
 import { useAction, type Action } from './useAction';
 
-export interface Party {
-  partySize: number;
-  name: string | null;
-}
-
-interface Move {
-  ticket: QueueTicket;
-  next: TicketState;
-  tableId?: string;
-}
+export type TicketMove = Omit<TicketTransition, 'expectedState'>;
 
 interface NextCall {
   /** Who the button named. Once the line has moved, a tap is a new call and not a retry. */
   shownId: string;
-  /** Likewise once that party has been called, skipped and put back. */
-  shownCalls: number;
+  /** Likewise once that party has been called and put back. */
+  shownSteps: number;
   maxPartySize?: number;
 }
 
@@ -49,30 +43,28 @@ export function useCallNext(): Action<NextCall, QueueTicket> {
 
 export function useCallAgain(): Action<QueueTicket, QueueTicket> {
   return useAction({
-    send: ({ id, calls }) =>
-      api.tickets.callAgain({ params: { id }, body: { expectedCalls: calls } }),
+    send: ({ id, calls }, once) =>
+      api.tickets.callAgain({ params: { id }, body: { expectedCalls: calls }, ...once }),
     saves: 'ticket',
   });
 }
 
-export function useMoveTicket(): Action<Move, QueueTicket> {
+export function useMoveTicket(): Action<TicketMove & { ticket: QueueTicket }, QueueTicket> {
   return useAction({
-    send: ({ ticket: { id, state }, next, tableId }) =>
-      api.tickets.transition({ params: { id }, body: { expectedState: state, next, tableId } }),
+    send: ({ ticket: { id, state }, ...move }, once) =>
+      api.tickets.transition({ params: { id }, body: { expectedState: state, ...move }, ...once }),
     saves: 'ticket',
   });
 }
 
-export function useAddWalkIn(): Action<Party, QueueTicket> {
+export function useUndoTicket(): Action<QueueTicket, QueueTicket> {
   return useAction({
-    send: (body, once) => api.tickets.create({ body, ...once }),
-    saves: 'ticket',
-  });
-}
-
-export function useCorrectParty(id: string): Action<Partial<Party>, QueueTicket> {
-  return useAction({
-    send: (body) => api.tickets.update({ params: { id }, body }),
+    send: ({ id, state, steps }, once) =>
+      api.tickets.undo({
+        params: { id },
+        body: { expectedState: state, stepNo: undoableStep(steps)?.stepNo },
+        ...once,
+      }),
     saves: 'ticket',
   });
 }
@@ -105,9 +97,16 @@ export function useTicketBill({
   });
 }
 
-/** Minutes a place in line; null while there is too little to go on. */
-export function useQueuePace(): number | null {
+/** The number being called or last called. The next morning there is none. */
+export function useCurrentTicket(): QueueTicket | undefined {
   const tickets = useTickets().data;
-  const minute = useFromNow((now) => now - (now % 60_000));
-  return queuePace(tickets ?? [], minute);
+  const serviceDate = useServiceDate();
+  const now = useFromNow((instant) => instant - (instant % MINUTE));
+  return tickets && currentTicket(tickets, { serviceDate, now });
+}
+
+/** "14", or "Fri 14" once midnight has passed. */
+export function useTicketLabel(): (ticket: QueueTicket) => string {
+  const today = useToday();
+  return (ticket) => ticketLabel(ticket, today);
 }

@@ -14,10 +14,21 @@ function offerNewBuild(): void {
   else useNewBuildReady.setState(true, true);
 }
 
+/** The names of a build's scripts hold a hash of their content. */
+async function lookForNewBuild(): Promise<void> {
+  const answer = await fetch(`${process.env.EXPO_BASE_URL}/`, { cache: 'no-store' });
+  const served = new DOMParser().parseFromString(await answer.text(), 'text/html');
+  const running = Array.from(document.scripts, (script) => script.getAttribute('src'));
+  const isNew = (script: Element): boolean => !running.includes(script.getAttribute('src'));
+  if (answer.ok && Array.from(served.querySelectorAll('script[src*="/_expo/"]')).some(isNew))
+    offerNewBuild();
+}
+
 /** Without a worker, as on plain HTTP, the console loads from the server each time. */
 export function keepBuildOffline(): void {
   const workers = navigator.serviceWorker;
-  if (__DEV__ || !workers) return;
+  if (__DEV__) return;
+  if (!workers) return void setInterval(() => lookForNewBuild().catch(() => undefined), MINUTE);
 
   let earlier = workers.controller;
   workers.addEventListener('controllerchange', () => {

@@ -5,13 +5,14 @@ import {
   isListed,
   latestFirst,
   lineOrder,
-  localDate,
   oldestFirst,
+  serviceDateAt,
   type Page,
   type QueueTicket,
   type Records,
   type RecordType,
 } from '@roq/domain';
+import { useAccount } from '@/state/account';
 import { serverNow, useClock, zoneOf } from '@/state/clock';
 import type { ListRules } from './changeLog';
 import { api } from './client';
@@ -34,7 +35,9 @@ function byId(a: { id: string }, b: { id: string }): number {
 
 function isListedNow(ticket: QueueTicket): boolean {
   const now = serverNow();
-  return isListed(ticket, localDate(now, zoneOf(useClock.getState())), now);
+  const hours = useAccount.getState().me?.store?.hours ?? [];
+  const serviceDate = serviceDateAt({ hours, zone: zoneOf(useClock.getState()) }, now);
+  return isListed(ticket, { serviceDate, now });
 }
 
 /** For each kind of record, the one list that the app keeps whole and current. */

@@ -14,6 +14,7 @@ export const keys = {
   cancellation: (id: string) => ['cancellation', id],
   ticketBill: (id: string) => ['ticketBill', id],
   displayBoard: (token: string) => ['displayBoard', token],
+  outlook: ['outlook'],
   usualSpend: ['usualSpend'],
   spendReport: (from: string, to: string) => ['spendReport', from, to],
   salesReport: (from: string, to: string, takenOff = 'all') => ['salesReport', from, to, takenOff],

@@ -1,5 +1,6 @@
 // Decides who hears of a change, and how much of it they may see.
 import {
+  customerReservationSchema,
   isPublic,
   narrow,
   publicMenuItemSchema,
@@ -13,6 +14,7 @@ import type { Notice } from '../db/notices';
 
 const MENU_TYPES = ['menuItem', 'category', 'optionGroup'];
 const OWNER_TYPES = ['member', 'invite', 'display'];
+const MOVE_THE_ESTIMATE = ['store', 'table', 'reservation'];
 
 export function fanOut(hub: Hub, lines: LineWatch, notice: Notice): void {
   if (notice.kind === 'close') return hub.close(notice.topic, notice.code);
@@ -28,7 +30,7 @@ export function fanOut(hub: Hub, lines: LineWatch, notice: Notice): void {
     tellCustomers(hub, storeId, event);
   }
   if (event.type === 'ticket') lines.changed(storeId, event.data);
-  if (event.type === 'store') lines.changed(storeId);
+  if (MOVE_THE_ESTIMATE.includes(event.type)) lines.changed(storeId);
 }
 
 function tellCustomers(hub: Hub, storeId: string, event: MerchantEvent): void {
@@ -40,7 +42,10 @@ function tellCustomers(hub: Hub, storeId: string, event: MerchantEvent): void {
       return;
     }
     case 'reservation':
-      return hub.send(`customer:${event.data.customerId}`, event);
+      return hub.send(`customer:${event.data.customerId}`, {
+        type: 'reservation',
+        data: narrow(customerReservationSchema, event.data),
+      });
     case 'menuItem':
       if (!isPublic(event.data)) return;
       return hub.send(following, {

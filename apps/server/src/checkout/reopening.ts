@@ -3,7 +3,7 @@ import { alreadyUpdated, Refusal, undoableStep, type Order } from '@roq/domain';
 import { Billing } from '../bills/billing';
 import { readBill } from '../bills/records';
 import type { StoreWriter } from '../db/store-writer';
-import { isRecent } from '../floor/undo';
+import { isRecent } from '../orders/undoing';
 import { historyWith, restoredLines, withUndo } from '../orders/steps';
 import { bringBack } from '../tables/relocate';
 

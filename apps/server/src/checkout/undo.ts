@@ -3,7 +3,7 @@ import { Refusal, totalOf, type Order, type OrderLine } from '@roq/domain';
 import { Billing } from '../bills/billing';
 import type { Fields, StoreWriter } from '../db/store-writer';
 import { handRoundTo } from '../floor/moving';
-import { stepToUndo } from '../floor/undo';
+import { stepToUndo } from '../orders/undoing';
 import { formerly } from '../kitchen/changing';
 import { describeLines } from '../kitchen/marking';
 import { replacing, resized } from '../kitchen/removing';

@@ -24,7 +24,7 @@ export async function openParty(writer: StoreWriter, sittingId: string): Promise
 export async function moveParty(billing: SittingBilling, tableIds: string[]): Promise<Sitting> {
   const { writer, sitting } = billing;
   const tables = await findTables(writer, tableIds);
-  requireFree(tables, sitting.id);
+  await requireFree(writer, tables, sitting.id);
   if (String(tableIds) === String(sitting.tableIds)) return sitting;
   const text = `Moved from ${sitting.table} to ${tables.map(({ name }) => name).join('+')}`;
   return relocate(billing, tables, { steps: withStep(sitting, writer.step('moved', text)) });

@@ -5,7 +5,7 @@ import { sweepPhotos } from '../media/photos';
 import { putDishesBackOnSale } from '../menu/resting';
 import { remindOfNewOrders } from '../orders/reminders';
 import type { Dispatch } from '../push/dispatch';
-import { expireOldTickets } from '../queue/calling';
+import { expireOldTickets } from '../queue/expiry';
 import { rebuildStaleDays } from '../reports/day-sums';
 import type { Services } from '../services';
 import type { Storage } from '../storage/open';

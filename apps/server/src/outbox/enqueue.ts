@@ -15,6 +15,7 @@ export const PUSH_LIFETIMES: Record<PushKind, number> = {
   order: HOUR,
   queue_near: 15 * MINUTE,
   queue_turn: 15 * MINUTE,
+  queue_waiting: 15 * MINUTE,
   reservation: DAY,
   announcement: DAY,
 };

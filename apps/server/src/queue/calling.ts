@@ -1,85 +1,67 @@
-// Moving tickets through the line, with the pushes that go with each call.
+// Calling parties, and serving them.
 import {
   alreadyUpdated,
   canMoveTicket,
-  countOf,
-  isoOf,
-  isOutdated,
-  localDate,
+  partyForTable,
   Refusal,
-  TICKET_LASTS,
-  waitingLine,
-  type OccupiedChoice,
+  seatsOf,
+  tableLabel,
+  tableSizes,
   type QueueTicket,
-  type TicketState,
+  type SeatingFields,
+  type Table,
+  type TicketTransition,
 } from '@roq/domain';
 import type { StoreWriter } from '../db/store-writer';
-import { pushToCustomer } from '../outbox/enqueue';
-import type { Services } from '../services';
+import { requireFree } from '../tables/relocate';
 import { seatParty } from '../tables/seating';
 import { saveTicket } from '../tickets/save';
-import { zoneNamed } from '../zones';
-import { heldBy, ticketsInLine } from './line';
+import { expireLeftOvers } from './expiry';
+import { fromWaiting } from './line';
+import { tellNear, tellTurn } from './pushes';
+import { tablesChosen, tablesLabel } from './seating';
+import { restore, skip, takeStep } from './steps';
 
-export function skip(
-  writer: StoreWriter,
-  ticket: QueueTicket,
-  skipReason: QueueTicket['skipReason'],
-): Promise<QueueTicket> {
-  return saveTicket(writer, ticket, { state: 'skipped', skipReason, closedAt: writer.at });
-}
-
-/** Those waiting, in order, once the tickets left over from an earlier day have been skipped. */
-async function currentLine(writer: StoreWriter): Promise<QueueTicket[]> {
-  const current: QueueTicket[] = [];
-  for (const ticket of await ticketsInLine(writer)) {
-    if (isOutdated(ticket, writer.today, writer.now)) await skip(writer, ticket, 'expired');
-    else current.push(ticket);
-  }
-  return waitingLine(current);
-}
-
-async function call(
-  writer: StoreWriter,
-  ticket: QueueTicket,
-  line: QueueTicket[],
-): Promise<QueueTicket> {
-  const { name, queueNotifyAhead } = writer.store;
-  const called = await saveTicket(writer, ticket, {
-    state: 'called',
-    calls: ticket.calls + 1,
-    calledAt: writer.at,
-    firstCalledAt: ticket.firstCalledAt ?? writer.at,
-  });
-  pushToCustomer(writer, ticket.customerId, {
-    title: "It's your turn",
-    body: `Number ${ticket.number}, please come to the door of ${name}.`,
-    data: { kind: 'queue_turn', ticketId: ticket.id },
-  });
-
-  const near = line.filter(({ id }) => id !== ticket.id).slice(0, queueNotifyAhead);
-  for (const [ahead, other] of near.entries()) {
-    if (other.notifiedNear) continue;
-    writer.update('ticket', other, { notifiedNear: true });
-    pushToCustomer(writer, other.customerId, {
-      title: 'Your turn is near',
-      body: `Number ${other.number} at ${name}: ${ahead ? `${countOf(ahead, 'party', 'parties')} ahead of you` : 'you are next'}.`,
-      data: { kind: 'queue_near', ticketId: other.id },
-    });
-  }
+async function announce(writer: StoreWriter, called: QueueTicket): Promise<QueueTicket> {
+  tellTurn(writer, called);
+  await tellNear(writer);
   return called;
 }
 
-export async function callNext(writer: StoreWriter, maxPartySize = Infinity): Promise<QueueTicket> {
-  const line = await currentLine(writer);
-  const next = line.find(({ partySize }) => partySize <= maxPartySize);
-  if (!next) {
-    throw new Refusal(
-      'queue_empty',
-      line.length > 0 ? `No waiting party fits a table of ${maxPartySize}.` : 'Nobody is waiting.',
-    );
-  }
-  return call(writer, next, line);
+async function call(writer: StoreWriter, ticket: QueueTicket, held: Table[]): Promise<QueueTicket> {
+  const text = held.length > 0 ? `Called for ${tablesLabel(held)}` : 'Called';
+  const called = await takeStep(writer, ticket, text, {
+    state: 'called',
+    calls: ticket.calls + 1,
+    heldTableIds: held.map(({ id }) => id),
+    calledAt: writer.at,
+    firstCalledAt: ticket.firstCalledAt ?? writer.at,
+  });
+  return announce(writer, called);
+}
+
+export async function callNext(
+  writer: StoreWriter,
+  { maxPartySize = Infinity, tableId }: { maxPartySize?: number; tableId?: string },
+): Promise<QueueTicket> {
+  await expireLeftOvers(writer);
+  const [held, line, room] = await Promise.all([
+    tablesChosen(writer, { tableId }),
+    fromWaiting(writer).select(['id', 'partySize']).execute(),
+    tableId ? writer.from('table').select('seats').distinct().execute() : [],
+  ]);
+  await requireFree(writer, held);
+  const [table] = held;
+  const small = line.filter(({ partySize }) => partySize <= maxPartySize);
+  const next = table ? partyForTable(table, small, tableSizes(room)) : small[0];
+  if (next) return call(writer, await writer.find('ticket', next.id), held);
+
+  const where =
+    table && seatsOf(table) <= maxPartySize ? tableLabel(table.name) : `a table of ${maxPartySize}`;
+  throw new Refusal(
+    'queue_empty',
+    line.length > 0 ? `No waiting party fits ${where}.` : 'Nobody is waiting.',
+  );
 }
 
 export async function callAgain(
@@ -87,62 +69,41 @@ export async function callAgain(
   id: string,
   expectedCalls: number,
 ): Promise<QueueTicket> {
-  const line = await currentLine(writer);
+  await expireLeftOvers(writer);
   const ticket = await writer.find('ticket', id);
   if (ticket.state !== 'called' || ticket.calls !== expectedCalls) throw alreadyUpdated(ticket);
-  return call(writer, ticket, line);
+  const changes = { calls: ticket.calls + 1, calledAt: writer.at };
+  return announce(writer, await saveTicket(writer, ticket, changes));
 }
 
 async function serve(
   writer: StoreWriter,
   ticket: QueueTicket,
-  tableId: string | null | undefined,
-  occupied: OccupiedChoice,
+  seating: SeatingFields,
 ): Promise<QueueTicket> {
-  const served = await saveTicket(writer, ticket, { state: 'served', closedAt: writer.at });
-  if (!tableId) return served;
+  const tables = await tablesChosen(writer, seating, ticket.heldTableIds);
+  const text = tables.length > 0 ? `Seated at ${tablesLabel(tables)}` : 'Served';
+  const served = await takeStep(writer, ticket, text, {
+    state: 'served',
+    heldTableIds: [],
+    closedAt: writer.at,
+  });
+  if (tables.length === 0) return served;
   await seatParty(writer, {
-    tableIds: [tableId],
+    tableIds: tables.map(({ id }) => id),
     guests: served.partySize,
     ticket: served,
-    occupied,
+    occupied: seating.occupied,
   });
   return writer.find('ticket', ticket.id);
-}
-
-async function restore(writer: StoreWriter, ticket: QueueTicket): Promise<QueueTicket> {
-  if (isOutdated(ticket, writer.today, writer.now)) {
-    throw new Refusal(
-      'invalid_transition',
-      `Number ${ticket.number} is from an earlier day. Add the party as a walk-in.`,
-    );
-  }
-  const newer = ticket.customerId && heldBy(ticket.customerId, await ticketsInLine(writer));
-  if (newer) {
-    throw new Refusal(
-      'invalid_transition',
-      `This party is in line again, as number ${newer.number}. Skip that number first.`,
-    );
-  }
-  return saveTicket(writer, ticket, { state: 'waiting', skipReason: null, closedAt: null });
 }
 
 export async function moveTicket(
   writer: StoreWriter,
   id: string,
-  {
-    expectedState,
-    next,
-    tableId,
-    occupied,
-  }: {
-    expectedState: TicketState;
-    next: TicketState;
-    tableId?: string | null;
-    occupied?: OccupiedChoice;
-  },
+  { expectedState, next, skipReason = 'no_show', ...seating }: TicketTransition,
 ): Promise<QueueTicket> {
-  const line = next === 'called' ? await currentLine(writer) : [];
+  if (next === 'called') await expireLeftOvers(writer);
   const ticket = await writer.find('ticket', id);
   if (ticket.state !== expectedState) throw alreadyUpdated(ticket);
   if (!canMoveTicket(ticket.state, next)) {
@@ -152,28 +113,16 @@ export async function moveTicket(
     );
   }
   switch (next) {
-    case 'called':
-      return call(writer, ticket, line);
+    case 'called': {
+      const held = await tablesChosen(writer, seating);
+      await requireFree(writer, held);
+      return call(writer, ticket, held);
+    }
     case 'served':
-      return serve(writer, ticket, tableId, occupied);
+      return serve(writer, ticket, seating);
     case 'skipped':
-      return skip(writer, ticket, 'no_show');
+      return skip(writer, ticket, skipReason);
     case 'waiting':
       return restore(writer, ticket);
-  }
-}
-
-export async function expireOldTickets({ database, clock }: Services): Promise<void> {
-  const now = clock.now();
-  const stores = await database.everyStore
-    .selectFrom('queue_tickets')
-    .innerJoin('stores', 'stores.id', 'queue_tickets.storeId')
-    .select((eb) => ['stores.id', 'timeZone', eb.fn.min('date').as('oldest')])
-    .where('closedAt', 'is', null)
-    .where('takenAt', '<', isoOf(now - TICKET_LASTS))
-    .groupBy('stores.id')
-    .execute();
-  for (const { id, timeZone, oldest } of stores) {
-    if (oldest < localDate(now, zoneNamed(timeZone))) await database.writeStore(id, currentLine);
   }
 }

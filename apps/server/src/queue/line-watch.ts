@@ -1,7 +1,7 @@
 import type { QueueTicket } from '@roq/domain';
 import type { Hub } from '../realtime/hub';
 import type { Services } from '../services';
-import { customerTicketOf, readBoard, readLine } from './line';
+import { customerTicketOf, placesIn, readBoard, readLine } from './line';
 
 /** Keeps door displays and waiting customers up to date. A burst of changes costs one read. */
 export class LineWatch {
@@ -46,10 +46,14 @@ export class LineWatch {
     if (this.hub.has(displays))
       this.hub.send(displays, { type: 'board', data: await readBoard(reader, line) });
     for (const ticket of line.waiting) changed.set(ticket.id, ticket);
-    for (const ticket of changed.values()) {
-      const topic = `customer:${ticket.customerId}` as const;
-      if (this.hub.has(topic))
-        this.hub.send(topic, { type: 'ticket', data: customerTicketOf(ticket, line) });
+    const followed = [...changed.values()].filter(({ customerId }) =>
+      this.hub.has(`customer:${customerId}`),
+    );
+    if (followed.length === 0) return;
+    const places = await placesIn(reader, line);
+    for (const ticket of followed) {
+      const data = customerTicketOf(ticket, places.get(ticket.id));
+      this.hub.send(`customer:${ticket.customerId}`, { type: 'ticket', data });
     }
   }
 }

@@ -2,16 +2,15 @@
 import {
   calledTickets,
   customerTicketSchema,
-  estimateWaitMinutes,
   formatCode,
+  isOutdated,
   isoOf,
   narrow,
-  PACE_CALLS,
-  PACE_WINDOW,
-  queuePace,
   SERVED_STAYS_LISTED,
   TICKET_LASTS,
+  ticketLabel,
   waitingLine,
+  waitsOf,
   type CustomerTicket,
   type DisplayBoard,
   type Page,
@@ -20,37 +19,56 @@ import {
 import { readPage } from '../db/paging';
 import type { StoreReader } from '../db/store-reader';
 import { calendarOf, closureOf } from '../stores/opening';
+import { readForecast } from './forecast';
 
 const NEXT_ON_DISPLAY = 8;
 
 export interface Line {
-  /** Waiting or called. */
-  tickets: QueueTicket[];
+  /** The latest call first. */
+  called: QueueTicket[];
   waiting: QueueTicket[];
-  pace: number | null;
 }
 
-export function ticketsInLine(reader: StoreReader): Promise<QueueTicket[]> {
-  return reader.select('ticket').where('closedAt', 'is', null).execute();
+type Place = Pick<CustomerTicket, 'position' | 'estimatedWaitMinutes'>;
+
+/** The waiting tickets in their order, with no columns chosen yet. */
+export function fromWaiting(reader: StoreReader): ReturnType<typeof reader.from<'ticket'>> {
+  return reader
+    .from('ticket')
+    .where('closedAt', 'is', null)
+    .where('state', '=', 'waiting')
+    .orderBy('id');
 }
 
 /** A customer has at most one ticket in line. */
-export function heldBy(customerId: string, inLine: QueueTicket[]): QueueTicket | undefined {
-  return inLine.find((ticket) => ticket.customerId === customerId);
+export function ticketHeldBy(
+  reader: StoreReader,
+  customerId: string,
+): Promise<QueueTicket | undefined> {
+  return reader
+    .select('ticket')
+    .where('closedAt', 'is', null)
+    .where('customerId', '=', customerId)
+    .executeTakeFirst();
 }
 
 export async function readLine(reader: StoreReader): Promise<Line> {
-  const [tickets, calls] = await Promise.all([
-    ticketsInLine(reader),
-    reader
-      .from('ticket')
-      .select(['takenAt', 'firstCalledAt'])
-      .where('firstCalledAt', '>=', isoOf(reader.now - PACE_WINDOW))
-      .orderBy('firstCalledAt', 'desc')
-      .limit(PACE_CALLS)
-      .execute(),
-  ]);
-  return { tickets, waiting: waitingLine(tickets), pace: queuePace(calls, reader.now) };
+  const { serviceDate, now } = reader;
+  const open = await reader.select('ticket').where('closedAt', 'is', null).execute();
+  const tickets = open.filter((ticket) => !isOutdated(ticket, { serviceDate, now }));
+  return { called: calledTickets(tickets), waiting: waitingLine(tickets) };
+}
+
+/** Each waiting ticket's place and estimate, by its id. */
+export async function placesIn(reader: StoreReader, line: Line): Promise<Map<string, Place>> {
+  if (line.waiting.length === 0) return new Map();
+  const waits = waitsOf(await readForecast(reader, line.called), line, reader.now);
+  return new Map(
+    line.waiting.map(({ id }, ahead) => [
+      id,
+      { position: ahead + 1, estimatedWaitMinutes: waits[ahead] ?? null },
+    ]),
+  );
 }
 
 /** Also a ticket skipped just after midnight, so that its party can still be restored. */
@@ -62,7 +80,7 @@ export function listTickets(
     .select('ticket')
     .where((eb) =>
       eb.or([
-        eb('date', '=', reader.today),
+        eb('date', '>=', reader.serviceDate),
         eb('closedAt', 'is', null),
         eb('closedAt', '>', isoOf(reader.now - SERVED_STAYS_LISTED)).and(
           eb('state', '=', 'served').or('takenAt', '>', isoOf(reader.now - TICKET_LASTS)),
@@ -75,26 +93,35 @@ export function listTickets(
 
 export function customerTicketOf(
   ticket: QueueTicket,
-  { waiting, pace }: Omit<Line, 'tickets'>,
+  place: Place = { position: null, estimatedWaitMinutes: null },
 ): CustomerTicket {
-  const position = waiting.findIndex(({ id }) => id === ticket.id) + 1 || null;
-  const estimatedWaitMinutes = position && estimateWaitMinutes(position, pace);
-  return narrow(customerTicketSchema, { ...ticket, position, estimatedWaitMinutes });
+  return narrow(customerTicketSchema, { ...ticket, ...place });
+}
+
+export async function readCustomerTicket(
+  reader: StoreReader,
+  ticket: QueueTicket,
+): Promise<CustomerTicket> {
+  if (ticket.state !== 'waiting') return customerTicketOf(ticket);
+  const places = await placesIn(reader, await readLine(reader));
+  return customerTicketOf(ticket, places.get(ticket.id));
 }
 
 export async function readBoard(
   reader: StoreReader,
-  { tickets, waiting }: Line,
+  { called, waiting }: Line,
 ): Promise<DisplayBoard> {
-  const { store } = reader;
+  const { store, today } = reader;
   const closed = closureOf(reader, await calendarOf(reader), 'queue', 'customer');
+  const next = waiting.slice(0, NEXT_ON_DISPLAY);
   return {
     storeName: store.name,
     code: closed ? null : formatCode({ kind: 'queue', id: store.id, secret: store.queueCode }),
-    called: calledTickets(tickets).flatMap(({ number, calledAt }) =>
-      calledAt ? { number, calledAt } : [],
+    called: called.flatMap(({ number, date, calledAt }) =>
+      calledAt ? { number, label: ticketLabel({ number, date }, today), calledAt } : [],
     ),
-    next: waiting.slice(0, NEXT_ON_DISPLAY).map(({ number }) => number),
+    next: next.map(({ number }) => number),
+    nextLabels: next.map((ticket) => ticketLabel(ticket, today)),
     waiting: waiting.length,
     version: store.revision,
   };

@@ -1,10 +1,10 @@
 // Taking a ticket, and the changes to one that move nobody in the line.
 import {
-  estimateWaitMinutes,
   localTime,
   parseCode,
+  quoteFor,
   Refusal,
-  waitingLine,
+  type PartyFields,
   type QueueTicket,
 } from '@roq/domain';
 import { resizeParty } from '../bills/spend';
@@ -12,13 +12,11 @@ import type { Customer } from '../db/schema';
 import type { StoreReader } from '../db/store-reader';
 import type { StoreWriter } from '../db/store-writer';
 import { calendarOf, requireOpen } from '../stores/opening';
+import { ticketsBeingCalled } from '../tickets/holds';
 import { saveTicket } from '../tickets/save';
-import { heldBy, readLine, type Line } from './line';
-
-interface Party {
-  partySize: number;
-  name?: string | null;
-}
+import { expireLeftOvers } from './expiry';
+import { readForecast } from './forecast';
+import { fromWaiting, ticketHeldBy } from './line';
 
 export function requireQueueCode({ store }: StoreReader, scanned: string): void {
   const code = parseCode(scanned);
@@ -27,14 +25,23 @@ export function requireQueueCode({ store }: StoreReader, scanned: string): void 
   }
 }
 
+async function estimateFor(reader: StoreReader, partySize: number): Promise<number | null> {
+  const [called, waiting] = await Promise.all([
+    ticketsBeingCalled(reader),
+    fromWaiting(reader).select(['partySize', 'takenAt']).execute(),
+  ]);
+  return quoteFor(await readForecast(reader, called), { called, waiting }, partySize, reader.now);
+}
+
 /** Without a customer, it is a walk-in. A customer who is already in line keeps that ticket. */
 export async function takeTicket(
   writer: StoreWriter,
-  party: Party,
+  party: PartyFields,
   customer?: Customer,
-): Promise<{ ticket: QueueTicket; line: Line }> {
-  const [line, calendar, last] = await Promise.all([
-    readLine(writer),
+): Promise<QueueTicket> {
+  await expireLeftOvers(writer);
+  const [held, calendar, last] = await Promise.all([
+    customer && ticketHeldBy(writer, customer.id),
     calendarOf(writer),
     writer
       .from('ticket')
@@ -44,11 +51,10 @@ export async function takeTicket(
       .limit(1)
       .executeTakeFirst(),
   ]);
-  const held = customer && heldBy(customer.id, line.tickets);
-  if (held) return { ticket: held, line };
+  if (held) return held;
   requireOpen(writer, calendar, 'queue', customer ? 'customer' : 'staff');
 
-  const ticket = writer.insert('ticket', {
+  return writer.insert('ticket', {
     date: writer.today,
     serviceDate: writer.serviceDate,
     hour: localTime(writer.now, writer.zone).hour(),
@@ -56,13 +62,15 @@ export async function takeTicket(
     partySize: party.partySize,
     name: customer?.name ?? (party.name || null),
     customerId: customer?.id ?? null,
-    phone: null,
+    phone: party.phone || null,
+    note: party.note ?? '',
     junk: false,
     state: 'waiting',
     skipReason: null,
     notifiedNear: false,
     calls: 0,
-    quotedWaitMinutes: estimateWaitMinutes(line.waiting.length + 1, line.pace),
+    quotedWaitMinutes: party.quotedWaitMinutes ?? (await estimateFor(writer, party.partySize)),
+    heldTableIds: [],
     tableId: null,
     table: null,
     sittingId: null,
@@ -73,20 +81,21 @@ export async function takeTicket(
     firstCalledAt: null,
     calledAt: null,
     closedAt: null,
+    steps: [],
   });
-  const tickets = [...line.tickets, ticket];
-  return { ticket, line: { ...line, tickets, waiting: waitingLine(tickets) } };
 }
 
 export async function correctParty(
   writer: StoreWriter,
   id: string,
-  { partySize, name }: Partial<Party>,
+  { name, phone, note, ...figures }: Partial<PartyFields>,
 ): Promise<QueueTicket> {
   const before = await writer.find('ticket', id);
   const ticket = await saveTicket(writer, before, {
-    partySize,
+    ...figures,
     name: name === '' ? null : name,
+    phone: phone === '' ? null : phone,
+    note: note === null ? '' : note,
   });
   return resizeParty(writer, ticket, before.partySize);
 }

@@ -1,115 +1,88 @@
+// Making a reservation, by a customer's request or by phone, and changing its details.
 import {
-  BOOKED_STATES,
-  countOf,
-  dayBounds,
-  exceedsCapacity,
   isBookable,
   isoOf,
-  localDate,
-  localTime,
+  isUpcoming,
   Refusal,
-  RESERVATION_MOVES,
   RESERVATION_STATE_LABELS,
-  type newReservationSchema,
+  type BookingFields,
+  type Calendar,
   type Reservation,
-  type ReservationState,
 } from '@roq/domain';
-import { sql } from 'kysely';
-import type { z } from 'zod';
 import type { Customer } from '../db/schema';
-import { anyOf } from '../db/sql';
-import type { StoreReader } from '../db/store-reader';
 import type { StoreWriter } from '../db/store-writer';
-import { pushToCustomer, pushToStaff } from '../outbox/enqueue';
 import { calendarOf, requireOpen, storeClosed } from '../stores/opening';
+import { requireCapacity } from './capacity';
+import { tellGuest, tellStaffOfRequest } from './pushes';
 
-const ANSWERS: Partial<Record<ReservationState, string>> = {
-  accepted: 'Reservation accepted',
-  declined: 'Reservation declined',
-  cancelled: 'Reservation cancelled',
-};
-
-function describe({ zone }: StoreReader, { partySize, at }: Reservation): string {
-  return `${countOf(partySize, 'guest')}, ${localTime(at, zone).format('ddd D MMM [at] HH:mm')}`;
+function requireBookable({ now }: StoreWriter, calendar: Calendar, at: string): void {
+  if (Date.parse(at) < now) throw new Refusal('invalid_request', 'at: That time has passed.');
+  if (!isBookable(calendar, Date.parse(at))) throw storeClosed('closed_day');
 }
 
-export async function occupancyOn(
-  reader: StoreReader,
-  date: string,
-): Promise<{ bookedGuests: number; capacity: number }> {
-  const { start, end } = dayBounds(date, reader.zone);
-  const { bookedGuests } = await reader
-    .from('reservation')
-    .select(sql<number>`coalesce(sum("partySize"), 0)`.as('bookedGuests'))
-    .where('at', '>=', start)
-    .where('at', '<', end)
-    .where('state', '=', anyOf(BOOKED_STATES))
-    .executeTakeFirstOrThrow();
-  return { bookedGuests, capacity: reader.store.capacity };
+async function book(
+  writer: StoreWriter,
+  booking: BookingFields,
+  customer?: Customer,
+): Promise<Reservation> {
+  const { name, partySize, at, note, phone, tableId, overCapacity } = booking;
+  const calendar = await calendarOf(writer);
+  requireBookable(writer, calendar, at);
+  requireOpen(writer, calendar, 'reservations', customer ? 'customer' : 'staff');
+  if (tableId) await writer.find('table', tableId);
+  if (!customer && !overCapacity) await requireCapacity(writer, booking);
+  return writer.insert('reservation', {
+    name,
+    partySize,
+    at: isoOf(Date.parse(at)),
+    note: note ?? '',
+    phone: phone || null,
+    tableId: tableId ?? null,
+    customerId: customer?.id ?? null,
+    state: customer ? 'pending' : 'accepted',
+    junk: false,
+    sittingId: null,
+    steps: customer ? [] : [writer.step('advanced', 'Booked')],
+  });
 }
 
 export async function requestReservation(
   writer: StoreWriter,
-  request: z.infer<typeof newReservationSchema>,
+  request: BookingFields,
   customer: Customer,
 ): Promise<Reservation> {
-  const at = Date.parse(request.at);
-  if (at < writer.now) throw new Refusal('invalid_request', 'at: That time has passed.');
-  const calendar = await calendarOf(writer);
-  requireOpen(writer, calendar, 'reservations', 'customer');
-  if (!isBookable(calendar, at)) throw storeClosed('closed_day');
-
-  const reservation = writer.insert('reservation', {
-    ...request,
-    at: isoOf(at),
-    note: request.note ?? '',
-    customerId: customer.id,
-    state: 'pending',
-    phone: null,
-    junk: false,
-    sittingId: null,
-  });
-  pushToStaff(writer, {
-    title: 'Reservation request',
-    body: `${reservation.name}: ${describe(writer, reservation)}`,
-    data: { kind: 'reservation_request', reservationId: reservation.id },
-  });
+  const reservation = await book(writer, request, customer);
+  tellStaffOfRequest(writer, reservation);
   return reservation;
 }
 
-export async function moveReservation(
+export function enterBooking(writer: StoreWriter, booking: BookingFields): Promise<Reservation> {
+  return book(writer, booking);
+}
+
+export async function changeBooking(
   writer: StoreWriter,
-  reservation: Reservation,
-  { next, overCapacity }: { next: ReservationState; overCapacity?: boolean },
+  id: string,
+  { overCapacity, note, phone, ...changes }: Partial<BookingFields>,
 ): Promise<Reservation> {
-  if (!RESERVATION_MOVES[reservation.state].includes(next)) {
-    const [from, to] = [reservation.state, next].map((state) =>
-      RESERVATION_STATE_LABELS[state].toLowerCase(),
-    );
-    throw new Refusal(
-      'invalid_transition',
-      `This reservation is ${from}, so it cannot become ${to}.`,
-    );
+  const before = await writer.find('reservation', id);
+  if (!isUpcoming(before)) {
+    const state = RESERVATION_STATE_LABELS[before.state].toLowerCase();
+    throw new Refusal('invalid_transition', `This reservation is ${state}, so it cannot change.`);
   }
-  if (next === 'accepted' && !overCapacity) {
-    const day = await occupancyOn(writer, localDate(Date.parse(reservation.at), writer.zone));
-    if (exceedsCapacity(reservation, day)) {
-      const total = day.bookedGuests + reservation.partySize;
-      throw new Refusal(
-        'over_capacity',
-        `That would make ${total} guests, above the capacity of ${day.capacity}.`,
-        day,
-      );
-    }
-  }
-  const moved = writer.update('reservation', reservation, { state: next });
-  const title = ANSWERS[next];
-  if (title) {
-    pushToCustomer(writer, moved.customerId, {
-      title,
-      body: `${writer.store.name}: ${describe(writer, moved)}`,
-      data: { kind: 'reservation', reservationId: moved.id, state: next },
-    });
-  }
-  return moved;
+  const at = isoOf(Date.parse(changes.at ?? before.at));
+  const partySize = changes.partySize ?? before.partySize;
+  if (at !== before.at) requireBookable(writer, await calendarOf(writer), at);
+  if (changes.tableId) await writer.find('table', changes.tableId);
+  if (before.state === 'accepted' && !overCapacity)
+    await requireCapacity(writer, { at, partySize }, before);
+
+  const changed = writer.update('reservation', before, {
+    ...changes,
+    at,
+    note: note === null ? '' : note,
+    phone: phone === '' ? null : phone,
+  });
+  if (at !== before.at || partySize !== before.partySize) tellGuest(writer, changed, 'changed');
+  return changed;
 }

@@ -1,9 +1,15 @@
-import { alreadyUpdated, dayBounds, routes } from '@roq/domain';
+import { alreadyUpdated, customerReservationSchema, dayBounds, narrow, routes, type CustomerReservation, type Reservation } from '@roq/domain';
 import { changeOwnRecord, ownRecord } from '../db/own-record';
 import { readPage } from '../db/paging';
 import type { Endpoints } from '../http/endpoints';
 import type { Services } from '../services';
-import { moveReservation, occupancyOn, requestReservation } from './bookings';
+import { changeBooking, enterBooking, requestReservation } from './bookings';
+import { occupancyOn } from './capacity';
+import { moveReservation, undoReservation } from './moves';
+
+function customerView(reservation: Reservation): CustomerReservation {
+  return narrow(customerReservationSchema, reservation);
+}
 
 export function reservationRoutes(api: Endpoints, { database }: Services): void {
   const { reservations, customer } = routes;
@@ -29,14 +35,25 @@ export function reservationRoutes(api: Endpoints, { database }: Services): void 
     if (reservation.state !== body.expectedState) throw alreadyUpdated(reservation);
     return moveReservation(writer, reservation, body);
   });
+  api.write(reservations.create, (writer, { body }) => enterBooking(writer, body));
+  api.write(reservations.update, (writer, { params, body }) =>
+    changeBooking(writer, params.id, body),
+  );
+  api.write(reservations.undo, (writer, { params, body }) =>
+    undoReservation(writer, params.id, body),
+  );
 
   api.on(customer.reserve, ({ caller, params, body, attempt }) =>
-    api.writeOnce(params.id, attempt, (writer) => requestReservation(writer, body, caller)),
+    api.writeOnce(params.id, attempt, async (writer) =>
+      customerView(await requestReservation(writer, body, caller)),
+    ),
   );
-  api.on(customer.reservation, (call) => ownRecord(database, 'reservation', call));
+  api.on(customer.reservation, async (call) =>
+    customerView(await ownRecord(database, 'reservation', call)),
+  );
   api.on(customer.cancelReservation, (call) =>
-    changeOwnRecord(database, 'reservation', call, (writer, reservation) =>
-      moveReservation(writer, reservation, { next: 'cancelled' }),
+    changeOwnRecord(database, 'reservation', call, async (writer, reservation) =>
+      customerView(await moveReservation(writer, reservation, { next: 'cancelled' })),
     ),
   );
 }

@@ -5,6 +5,7 @@ import { requireFreeName } from '../db/names';
 import { requireWithin } from '../db/limits';
 import type { StoreWriter } from '../db/store-writer';
 import { newCode } from '../secrets';
+import { claimFromHolders } from '../tickets/holds';
 import { findTables, relocate } from './relocate';
 
 /** Passes over the names that exist, so that a range can be extended. */
@@ -46,5 +47,6 @@ export async function deleteTable(writer: StoreWriter, id: string): Promise<Tabl
       `${tableLabel(table.name)} is occupied. Check it out or move the party first.`,
     );
   }
+  await claimFromHolders(writer, [table], true);
   return writer.remove('table', table);
 }

@@ -13,6 +13,7 @@ import type { StoreReader } from '../db/store-reader';
 import type { Fields, StoreWriter } from '../db/store-writer';
 import { newsAbout, withUndo } from '../orders/steps';
 import { holdTables } from '../sittings/place';
+import { claimFromHolders } from '../tickets/holds';
 import { saveTicket } from '../tickets/save';
 
 export async function findTables(reader: StoreReader, ids: string[]): Promise<Table[]> {
@@ -21,9 +22,10 @@ export async function findTables(reader: StoreReader, ids: string[]): Promise<Ta
   return tables;
 }
 
-export function requireFree(tables: Table[], forSittingId: string): void {
+/** Nobody else may sit there, or have been called for it. */
+export async function requireFree(writer: StoreWriter, tables: Table[], forSittingId?: string): Promise<void> {
   const taken = tables.find(({ sittingId }) => sittingId && sittingId !== forSittingId);
-  if (!taken) return;
+  if (!taken) return claimFromHolders(writer, tables);
   const message = `${tableLabel(taken.name)} is occupied. Choose a free table.`;
   throw new Refusal('table_occupied', message, { sittingId: taken.sittingId });
 }

@@ -10,6 +10,7 @@ import {
 import { Billing, type SittingBilling } from '../bills/billing';
 import type { StoreWriter } from '../db/store-writer';
 import { openSitting } from '../sittings/place';
+import { claimFromHolders } from '../tickets/holds';
 import { stillOwes, vacate } from './leaving';
 import { findTables, relocate } from './relocate';
 
@@ -45,6 +46,7 @@ function guestsAfter({ guests, ticketIds }: Sitting, seating: Seating): number |
 export async function seatParty(writer: StoreWriter, seating: Seating): Promise<Sitting> {
   const { tableIds, ticket, occupied } = seating;
   const tables = await findTables(writer, tableIds);
+  await claimFromHolders(writer, tables, occupied !== undefined);
   const presentIds = new Set(tables.flatMap(({ sittingId }) => sittingId ?? []));
   const present = await Promise.all([...presentIds].map((id) => Billing.ofSitting(writer, id)));
   const joined = occupied === 'join' ? present[0] : undefined;

@@ -13,6 +13,7 @@ import {
 import {
   customerBillSchema,
   customerOrderSchema,
+  customerReservationSchema,
   customerTicketSchema,
   publicAnnouncementSchema,
   publicMenuSchema,
@@ -20,7 +21,7 @@ import {
 } from '../schemas/customer';
 import { customerOrderRequestSchema } from '../schemas/order';
 import { pushSchema } from '../schemas/push';
-import { newReservationSchema, reservationSchema } from '../schemas/reservation';
+import { newReservationSchema } from '../schemas/reservation';
 import { CREATES, type Route } from './route';
 
 const subscription = z.object({ subscribed: z.boolean() });
@@ -148,7 +149,7 @@ export const customer = {
     summary: 'Ask for a reservation',
     params: byId,
     body: newReservationSchema,
-    response: reservationSchema,
+    response: customerReservationSchema,
   },
   reservation: {
     method: 'GET',
@@ -156,7 +157,7 @@ export const customer = {
     access: 'customer',
     summary: "One of the customer's reservations",
     params: byId,
-    response: reservationSchema,
+    response: customerReservationSchema,
   },
   cancelReservation: {
     method: 'POST',
@@ -164,7 +165,7 @@ export const customer = {
     access: 'customer',
     summary: 'Cancel a reservation',
     params: byId,
-    response: reservationSchema,
+    response: customerReservationSchema,
   },
   pushes: {
     method: 'GET',

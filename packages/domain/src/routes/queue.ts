@@ -1,23 +1,23 @@
 import { z } from 'zod';
-import { LIMITS } from '../limits';
-import { byId, listOf, name, paged, partySize, text, totalCents } from '../schemas/common';
+import { byId, id, listOf, name, paged, partySize, totalCents } from '../schemas/common';
 import {
   displayBoardSchema,
   displaySchema,
+  partySchema,
   queueTicketSchema,
   spendChangeSchema,
   ticketTransitionSchema,
+  ticketUndoSchema,
 } from '../schemas/queue';
+import { outlookSchema } from '../schemas/reservation';
 import { CREATES, type Route } from './route';
-
-const partyFields = z.object({ partySize, name: text(LIMITS.name).nullish() });
 
 export const tickets = {
   list: {
     method: 'GET',
     path: '/queue-tickets',
     access: 'staff',
-    summary: "Today's tickets, those still in line, and those served in the last 12 hours",
+    summary: "This service's tickets, those still in line, and those served in the last 12 hours",
     query: paged,
     response: listOf(queueTicketSchema),
   },
@@ -34,24 +34,27 @@ export const tickets = {
     path: '/queue-tickets',
     access: 'staff',
     summary: 'Add a walk-in',
-    body: partyFields,
+    body: partySchema,
     response: queueTicketSchema,
   },
   update: {
     method: 'PATCH',
     path: '/queue-tickets/:id',
     access: 'staff',
-    summary: "Correct a party's size or name",
+    summary: "Correct a party, or its quote",
     params: byId,
-    body: partyFields.partial(),
+    body: partySchema.partial(),
     response: queueTicketSchema,
   },
   callNext: {
     method: 'POST',
     path: '/queue-tickets/call-next',
     access: 'staff',
-    summary: 'Call the first party in line, or the first that fits a table',
-    body: z.object({ maxPartySize: partySize.optional() }),
+    summary: 'Call the first party in line, or the one that a table suits',
+    body: z.object({
+      maxPartySize: partySize.optional(),
+      tableId: id.optional().describe('It is then held for the party that it suits.'),
+    }),
     response: queueTicketSchema,
   },
   callAgain: {
@@ -71,6 +74,22 @@ export const tickets = {
     params: byId,
     body: ticketTransitionSchema,
     response: queueTicketSchema,
+  },
+  undo: {
+    method: 'POST',
+    path: '/queue-tickets/:id/undo',
+    access: 'staff',
+    summary: 'Take back the last call, seating, skip or restore',
+    params: byId,
+    body: ticketUndoSchema,
+    response: queueTicketSchema,
+  },
+  outlook: {
+    method: 'GET',
+    path: '/room-outlook',
+    access: 'staff',
+    summary: "The next bookings and the store's habits, from which waits are estimated",
+    response: outlookSchema,
   },
   bill: {
     method: 'GET',

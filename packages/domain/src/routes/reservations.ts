@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { byId, date, listOf, paged } from '../schemas/common';
-import { reservationSchema, reservationTransitionSchema } from '../schemas/reservation';
-import type { Route } from './route';
+import { bookingSchema, reservationSchema, reservationTransitionSchema, reservationUndoSchema } from '../schemas/reservation';
+import { CREATES, type Route } from './route';
 
 export const reservations = {
   list: {
@@ -19,6 +19,32 @@ export const reservations = {
     summary: 'Requests that await an answer, from today on',
     query: paged,
     response: listOf(reservationSchema),
+  },
+  create: {
+    ...CREATES,
+    path: '/reservations',
+    access: 'staff',
+    summary: 'Enter a booking, which is accepted at once',
+    body: bookingSchema,
+    response: reservationSchema,
+  },
+  update: {
+    method: 'PATCH',
+    path: '/reservations/:id',
+    access: 'staff',
+    summary: 'Change a pending or accepted reservation',
+    params: byId,
+    body: bookingSchema.partial(),
+    response: reservationSchema,
+  },
+  undo: {
+    method: 'POST',
+    path: '/reservations/:id/undo',
+    access: 'staff',
+    summary: "Take back staff's last change of a reservation's state",
+    params: byId,
+    body: reservationUndoSchema,
+    response: reservationSchema,
   },
   transition: {
     method: 'POST',

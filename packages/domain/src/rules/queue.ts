@@ -1,5 +1,5 @@
 import type { QueueTicket, TicketState } from '../schemas/queue';
-import { HOUR, MINUTE } from './time';
+import { formatDate, HOUR, MINUTE } from './time';
 
 const TICKET_MOVES: Record<TicketState, TicketState[]> = {
   waiting: ['called', 'skipped'],
@@ -8,7 +8,7 @@ const TICKET_MOVES: Record<TicketState, TicketState[]> = {
   skipped: ['waiting'],
 };
 
-/** After this long, a ticket from an earlier date has lost its place. */
+/** After this long, a ticket from an earlier service day has lost its place. */
 export const TICKET_LASTS = 4 * HOUR;
 /** How long a served ticket stays listed past midnight, so that its spend can be recorded. */
 export const SERVED_STAYS_LISTED = 12 * HOUR;
@@ -27,21 +27,36 @@ export function isInLine({ state }: Pick<QueueTicket, 'state'>): boolean {
   return state === 'waiting' || state === 'called';
 }
 
-export function isOutdated(ticket: QueueTicket, today: string, now: number): boolean {
-  return ticket.date < today && now - Date.parse(ticket.takenAt) > TICKET_LASTS;
+export interface ServiceMoment {
+  serviceDate: string;
+  now: number;
 }
 
-/** Whether the queue's list holds it: today's, those in line, and last night's for a while. */
-export function isListed(ticket: QueueTicket, today: string, now: number): boolean {
-  if (ticket.date >= today || ticket.closedAt === null) return true;
-  const justClosed = now - Date.parse(ticket.closedAt) < SERVED_STAYS_LISTED;
-  return justClosed && (ticket.state === 'served' || !isOutdated(ticket, today, now));
+export function isOutdated(
+  ticket: Pick<QueueTicket, 'serviceDate' | 'takenAt'>,
+  { serviceDate, now }: ServiceMoment,
+): boolean {
+  return ticket.serviceDate < serviceDate && now - Date.parse(ticket.takenAt) > TICKET_LASTS;
 }
 
-/** Last night's 57 stands before today's 1, and a restored ticket is back in its old place. */
-export function lineOrder(a: QueueTicket, b: QueueTicket): number {
-  if (a.takenAt !== b.takenAt) return a.takenAt < b.takenAt ? -1 : 1;
-  return a.number - b.number;
+/** Whether the queue's list holds it: this service's, those in line, and last night's for a while. */
+export function isListed(ticket: QueueTicket, moment: ServiceMoment): boolean {
+  if (ticket.date >= moment.serviceDate || ticket.closedAt === null) return true;
+  const justClosed = moment.now - Date.parse(ticket.closedAt) < SERVED_STAYS_LISTED;
+  return justClosed && (ticket.state === 'served' || !isOutdated(ticket, moment));
+}
+
+/** Numbers start again at midnight, so one from before it carries its weekday: "Fri 1". */
+export function ticketLabel(
+  { date, number }: Pick<QueueTicket, 'date' | 'number'>,
+  today: string,
+): string {
+  return date < today ? `${formatDate(date, 'ddd')} ${number}` : String(number);
+}
+
+/** As they were taken, whatever the clock said. A restored ticket is back in its old place. */
+export function lineOrder(a: Pick<QueueTicket, 'id'>, b: Pick<QueueTicket, 'id'>): number {
+  return a.id < b.id ? -1 : 1;
 }
 
 export function waitingLine(tickets: QueueTicket[]): QueueTicket[] {
@@ -57,10 +72,21 @@ export function calledTickets(tickets: QueueTicket[]): QueueTicket[] {
   return tickets.filter((ticket) => ticket.state === 'called').sort(latestCallFirst);
 }
 
-/** The current number: the one being called or, failing that, the last that was. */
-export function currentTicket(tickets: QueueTicket[]): QueueTicket | undefined {
-  const everCalled = tickets.filter((ticket) => ticket.calledAt !== null);
-  return calledTickets(tickets)[0] ?? everCalled.sort(latestCallFirst)[0];
+/** The current number: the one being called or, failing that, the last that was in this service. */
+export function currentTicket(
+  tickets: QueueTicket[],
+  moment: ServiceMoment,
+): QueueTicket | undefined {
+  const everCalled = tickets.filter((ticket) => ticket.calledAt && !isOutdated(ticket, moment));
+  return calledTickets(everCalled)[0] ?? everCalled.sort(latestCallFirst)[0];
+}
+
+/** The called party for which a table is being kept. */
+export function holderOf<Ticket extends Pick<QueueTicket, 'heldTableIds'>>(
+  tableId: string,
+  tickets: Ticket[],
+): Ticket | undefined {
+  return tickets.find(({ heldTableIds }) => heldTableIds.includes(tableId));
 }
 
 export function ticketsMissingSpend(tickets: QueueTicket[]): QueueTicket[] {

@@ -1,4 +1,5 @@
 import type { Reservation, ReservationState } from '../schemas/reservation';
+import { HOUR } from './time';
 
 export const RESERVATION_MOVES: Record<ReservationState, ReservationState[]> = {
   pending: ['accepted', 'declined', 'cancelled'],
@@ -26,4 +27,17 @@ export function exceedsCapacity(
   day: { bookedGuests: number; capacity: number },
 ): boolean {
   return day.bookedGuests + partySize > day.capacity;
+}
+
+/** Whether it can still be changed. */
+export function isUpcoming({ state }: Pick<Reservation, 'state'>): boolean {
+  return RESERVATION_MOVES[state].length > 0;
+}
+
+/** The guests booked within an hour of an instant, either way. */
+export function guestsAround(reservations: Reservation[], instant: number): number {
+  return reservations
+    .filter(({ state }) => BOOKED_STATES.includes(state))
+    .filter(({ at }) => Math.abs(Date.parse(at) - instant) <= HOUR)
+    .reduce((sum, { partySize }) => sum + partySize, 0);
 }

@@ -1,5 +1,9 @@
 // The room as the host sees it, and which party each free table suits.
+import type { QueueTicket } from '../schemas/queue';
+import type { Sitting } from '../schemas/sitting';
+import type { Table } from '../schemas/table';
 import { usualMealMinutes, type MealLengths } from './habits';
+import { holderOf } from './queue';
 import { MINUTE } from './time';
 
 /** A booked party that is later than this no longer keeps a table from the line. */
@@ -24,6 +28,35 @@ export interface Room<Booking extends RoomBooking = RoomBooking> {
   /** Accepted and not yet seated, the earliest first. */
   bookings: Booking[];
   mealLengths: MealLengths;
+}
+
+interface RoomRecords<Booking> {
+  tables: Pick<Table, 'id' | 'seats' | 'sittingId'>[];
+  sittings: Pick<Sitting, 'id' | 'guests' | 'seatedAt'>[];
+  called: Pick<QueueTicket, 'partySize' | 'heldTableIds'>[];
+  bookings: Booking[];
+  mealLengths: MealLengths;
+}
+
+export function roomOf<Booking extends RoomBooking>(
+  { tables, sittings, called, bookings, mealLengths }: RoomRecords<Booking>,
+  now: number,
+): Room<Booking> {
+  const sittingsById = new Map(sittings.map((sitting) => [sitting.id, sitting]));
+  const partyAt = ({ id, sittingId }: (typeof tables)[number]): RoomTable['party'] => {
+    const sitting = sittingId && sittingsById.get(sittingId);
+    if (sitting) return { guests: sitting.guests, since: Date.parse(sitting.seatedAt) };
+    const holder = holderOf(id, called);
+    return sittingId || holder ? { guests: holder?.partySize ?? null, since: now } : null;
+  };
+  return {
+    tables: tables.map((table) => ({ id: table.id, seats: table.seats, party: partyAt(table) })),
+    // A booking whose table was deleted still needs one.
+    bookings: bookings.map((booking) =>
+      tables.some(({ id }) => id === booking.tableId) ? booking : { ...booking, tableId: null },
+    ),
+    mealLengths,
+  };
 }
 
 type Seated = Pick<RoomTable, 'seats'>;

@@ -55,6 +55,7 @@ export const priceCents = amountUpTo(LIMITS.priceCents);
 export const spentCents = amountUpTo(LIMITS.spendCents);
 export const totalCents = z.int().min(0);
 export const partySize = wholeNumber(1, LIMITS.guestsPerParty);
+export const quotedMinutes = wholeNumber(0, LIMITS.quotedMinutes);
 export const qty = wholeNumber(1, LIMITS.qty);
 export const lineNo = wholeNumber(1, 1_000_000);
 

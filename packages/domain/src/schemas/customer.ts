@@ -7,6 +7,7 @@ import { lineStateSchema, pricedLineSchema } from './line';
 import { categorySchema, menuItemSchema, optionGroupSchema } from './menu';
 import { orderSchema, orderStateSchema } from './order';
 import { queueTicketSchema } from './queue';
+import { reservationSchema } from './reservation';
 import { storeSchema, storeStatusSchema } from './store';
 
 export const publicStoreSchema = storeSchema
@@ -141,6 +142,21 @@ export const customerTicketSchema = queueTicketSchema
   })
   .meta({ id: 'CustomerTicket' });
 export type CustomerTicket = z.infer<typeof customerTicketSchema>;
+
+export const customerReservationSchema = reservationSchema
+  .pick({
+    id: true,
+    storeId: true,
+    customerId: true,
+    name: true,
+    partySize: true,
+    at: true,
+    state: true,
+    note: true,
+    version: true,
+  })
+  .meta({ id: 'CustomerReservation' });
+export type CustomerReservation = z.infer<typeof customerReservationSchema>;
 
 /** Copies only the fields that a view names, without the cost of validating them again. */
 export function narrow<View extends z.ZodObject>(view: View, record: z.infer<View>): z.infer<View> {

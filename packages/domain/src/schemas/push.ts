@@ -11,6 +11,7 @@ export const pushKindSchema = z.enum([
   'order',
   'queue_near',
   'queue_turn',
+  'queue_waiting',
   'reservation',
   'announcement',
 ]);

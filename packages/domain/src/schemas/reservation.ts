@@ -1,5 +1,7 @@
 import { z } from 'zod';
-import { id, instant, name, note, partySize, storeRecord } from './common';
+import { id, instant, name, note, partySize, phone, storeRecord } from './common';
+import { seatingFields } from './seating';
+import { stepNo, stepSchema } from './step';
 
 export const reservationStateSchema = z.enum([
   'pending',
@@ -13,7 +15,7 @@ export type ReservationState = z.infer<typeof reservationStateSchema>;
 
 export const reservationSchema = storeRecord
   .extend({
-    customerId: id,
+    customerId: id.nullable().describe('Null for a booking that staff took.'),
     name,
     partySize,
     at: instant,
@@ -21,7 +23,11 @@ export const reservationSchema = storeRecord
     note,
     phone: z.string().nullable(),
     junk: z.boolean().describe('Dismissed as no real request.'),
+    tableId: id.nullable().describe('The table that is kept for it.'),
     sittingId: id.nullable(),
+    steps: z.array(
+      stepSchema.extend({ before: z.object({ state: reservationStateSchema }).optional() }),
+    ),
   })
   .meta({ id: 'Reservation' });
 export type Reservation = z.infer<typeof reservationSchema>;
@@ -33,8 +39,32 @@ export const newReservationSchema = z.object({
   note: note.nullish(),
 });
 
+const overCapacity = z.boolean().optional().describe('Confirms going above capacity.');
+
+export const bookingSchema = newReservationSchema.extend({
+  phone: phone.nullish(),
+  tableId: id.nullish(),
+  overCapacity,
+});
+export type BookingFields = z.infer<typeof bookingSchema>;
+
 export const reservationTransitionSchema = z.object({
   expectedState: reservationStateSchema,
   next: reservationStateSchema,
-  overCapacity: z.boolean().optional().describe('Confirms accepting above capacity.'),
+  overCapacity,
+  ...seatingFields.shape,
 });
+export type ReservationMove = Omit<z.infer<typeof reservationTransitionSchema>, 'expectedState'>;
+
+export const reservationUndoSchema = z.object({ expectedState: reservationStateSchema, stepNo });
+
+export const outlookSchema = z
+  .object({
+    mealLengths: z
+      .tuple([z.int(), z.int(), z.int()])
+      .describe('The usual minutes at table of parties of 1-2, of 3-4, and of 5 or more.'),
+    patienceMinutes: z.int().describe('The wait by which two parties in three would have left.'),
+    bookings: z.array(reservationSchema).describe('Accepted and due soon, the earliest first.'),
+  })
+  .meta({ id: 'RoomOutlook' });
+export type RoomOutlook = z.infer<typeof outlookSchema>;

@@ -1,8 +1,9 @@
-import { countOf, currentTicket, ticketsMissingSpend, waitingLine } from '@roq/domain';
+import { countOf, ticketsMissingSpend, waitingLine } from '@roq/domain';
 import Banknote from 'lucide-react-native/icons/banknote';
 import type { ReactElement } from 'react';
 import { useTickets } from '@/api/lists';
 import { useReservationDay } from '@/api/reservations';
+import { useCurrentTicket } from '@/api/tickets';
 import { useToday } from '@/api/time';
 import { Banner, Figure, Row } from '@/components/ui';
 import { goToTab } from '@/lib/navigation';
@@ -11,13 +12,14 @@ const UNKNOWN = '–';
 
 export function FrontOfHouse(): ReactElement {
   const tickets = useTickets().data;
+  const current = useCurrentTicket();
   const bookings = useReservationDay(useToday()).data;
   const toQueue = (): void => goToTab('/queue');
   return (
     <Row wrap align="stretch">
       <Figure
         label="Queue no."
-        value={(tickets && currentTicket(tickets)?.number) ?? UNKNOWN}
+        value={current?.number ?? UNKNOWN}
         detail="current"
         onPress={toQueue}
       />

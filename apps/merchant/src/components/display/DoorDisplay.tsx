@@ -1,8 +1,9 @@
-import type { DisplayBoard } from '@roq/domain';
+import { MINUTE, type DisplayBoard } from '@roq/domain';
 import MonitorOff from 'lucide-react-native/icons/monitor-off';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { EmptyState, Loaded, Text } from '@/components/ui';
+import { switchToNewBuild, useNewBuildReady } from '@/device/builds';
 import { useScreenAwake } from '@/device/keepAwake';
 import { speaker, useSoundBlocked } from '@/device/sound';
 import { useDisplayBoard } from '@/api/displayBoard';
@@ -22,6 +23,20 @@ function useCallChime(board: DisplayBoard | undefined): void {
   }, [board]);
 }
 
+/** A called party has had time to see its number by then. */
+const QUIET_AFTER = 2 * MINUTE;
+
+/** Nobody stands by to tap a notice, so a new version loads itself while no call is fresh. */
+function useReloadWhenQuiet(board: DisplayBoard | undefined, online: boolean): void {
+  const due = useNewBuildReady() && online;
+  const latestCall = board?.called[0]?.calledAt;
+  useEffect(() => {
+    if (!due) return;
+    const timer = setTimeout(switchToNewBuild, latestCall ? QUIET_AFTER : 0);
+    return () => clearTimeout(timer);
+  }, [due, latestCall]);
+}
+
 export function DoorDisplay({ token }: { token: string }): ReactElement {
   const board = useDisplayBoard(token);
   const revoked = board.error?.status === 401;
@@ -30,6 +45,7 @@ export function DoorDisplay({ token }: { token: string }): ReactElement {
   const held = useRef(false);
   useScreenAwake(!revoked);
   useCallChime(board.data);
+  useReloadWhenQuiet(board.data, board.isSuccess);
 
   if (revoked) {
     return (

@@ -25,8 +25,8 @@ interface PartProps {
 }
 
 function Calling({ board, unit }: PartProps): ReactElement {
-  const [latest, ...earlier] = board.called.map(({ number }) => number);
-  const digits = String(latest ?? '–');
+  const [latest, ...earlier] = board.called.map(({ label }) => label);
+  const digits = latest ?? '–';
   return (
     <Card tinted={latest !== undefined} role="status" aria-label="Now calling" style={styles.main}>
       <Sized variant="eyebrow" tone={latest ? 'accent' : 'quiet'} size={4 * unit}>
@@ -57,7 +57,7 @@ function UpNext({ board, unit }: PartProps): ReactElement {
         {`Up next · ${countOf(board.waiting, 'party', 'parties')} waiting`}
       </Sized>
       <Row wrap justify="center" style={{ columnGap: 4.5 * unit, minHeight: 9 * unit }}>
-        {board.next.slice(0, MOST_NEXT).map((number, index) => (
+        {board.nextLabels.slice(0, MOST_NEXT).map((number, index) => (
           <Sized key={index} variant="hero" size={7 * unit}>
             {number}
           </Sized>

@@ -22,6 +22,14 @@ export const typedPortions = z.string().transform((typed, context) => {
   return count;
 });
 
+/** An empty field is null, and `rule` checks any other. */
+export function orNothing<Value>(rule: z.ZodType<Value, string>): z.ZodType<Value | null, string> {
+  return z
+    .string()
+    .transform((typed) => typed.trim() || null)
+    .pipe(rule.nullable());
+}
+
 /** A whole number in any script, which `rule` then checks. */
 export function typedCount(rule: z.ZodType<number, number>): z.ZodType<number, string> {
   return z

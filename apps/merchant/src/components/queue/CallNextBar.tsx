@@ -1,17 +1,26 @@
-import type { QueueTicket } from '@roq/domain';
+import { hasSeats, type QueueTicket } from '@roq/domain';
 import { useState, type ReactElement } from 'react';
-import { useCallNext } from '@/api/tickets';
+import { useTables } from '@/api/lists';
+import { useTicketLabel } from '@/api/tickets';
 import { Button, Row, Sheet, Text } from '@/components/ui';
-import { haptics } from '@/device/haptics';
 import { useLargeText } from '@/theme';
 import { PartySizePicker } from './PartySizePicker';
 import { partyWords } from './ticketWords';
+import { useTicketActions } from './useTicketActions';
 
 const USUAL_TABLE = 4;
 
-/** `line` is the waiting tickets, in order. */
-export function CallNextBar({ line }: { line: QueueTicket[] }): ReactElement {
-  const callNext = useCallNext();
+interface CallNextBarProps {
+  /** The waiting tickets, in order. */
+  line: QueueTicket[];
+  onAdd: () => void;
+}
+
+/** Once tables have seats, the room itself calls by size. */
+export function CallNextBar({ line, onAdd }: CallNextBarProps): ReactElement {
+  const { callNext, disabled } = useTicketActions();
+  const labelOf = useTicketLabel();
+  const knowsRoom = useTables(hasSeats).data;
   const largeText = useLargeText();
   const [fitting, setFitting] = useState(false);
   const [seats, setSeats] = useState(USUAL_TABLE);
@@ -19,9 +28,7 @@ export function CallNextBar({ line }: { line: QueueTicket[] }): ReactElement {
   const fit = line.find(({ partySize }) => partySize <= seats);
 
   async function call(shown: QueueTicket | undefined, maxPartySize?: number): Promise<void> {
-    if (!shown) return;
-    if (!(await callNext.run({ shownId: shown.id, shownCalls: shown.calls, maxPartySize }))) return;
-    haptics.success();
+    if (shown && (await callNext(shown, maxPartySize)))
     setFitting(false);
   }
 
@@ -32,15 +39,15 @@ export function CallNextBar({ line }: { line: QueueTicket[] }): ReactElement {
           large
           grow={largeText}
           variant="outline"
-          label="Call by size"
-          disabled={!first || callNext.disabled}
-          onPress={() => setFitting(true)}
+          label={knowsRoom ? 'Add a party' : 'Call by size'}
+          disabled={disabled || !(first || knowsRoom)}
+          onPress={knowsRoom ? onAdd : () => setFitting(true)}
         />
         <Button
           large
           grow
-          label={first ? `Call next · ${first.number}` : 'Call next'}
-          disabled={!first || callNext.disabled}
+          label={first ? `Call next · ${labelOf(first)}` : 'Call next'}
+          disabled={!first || disabled}
           onPress={() => call(first)}
         />
       </Row>
@@ -51,8 +58,8 @@ export function CallNextBar({ line }: { line: QueueTicket[] }): ReactElement {
         footer={
           <Button
             large
-            label={fit ? `Call No. ${fit.number}` : 'Nobody fits'}
-            disabled={!fit || callNext.disabled}
+            label={fit ? `Call No. ${labelOf(fit)}` : 'Nobody fits'}
+            disabled={!fit || disabled}
             onPress={() => call(fit, seats)}
           />
         }
@@ -60,7 +67,7 @@ export function CallNextBar({ line }: { line: QueueTicket[] }): ReactElement {
         <PartySizePicker label="Seats" value={seats} onChange={setSeats} />
         <Text tone="quiet" aria-live="polite" numberOfLines={largeText ? 4 : 2}>
           {fit
-            ? `First in line that fits: No. ${fit.number} · ${partyWords(fit)}`
+            ? `First in line that fits: No. ${labelOf(fit)} · ${partyWords(fit)}`
             : `Every waiting party is larger than ${seats}.`}
         </Text>
       </Sheet>

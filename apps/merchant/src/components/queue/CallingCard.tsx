@@ -1,28 +1,21 @@
-import { calledTickets, currentTicket, stopwatchText, type QueueTicket } from '@roq/domain';
+import { type QueueTicket } from '@roq/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { useNow } from '@/api/time';
-import { Card, Column, Row, SectionHeading, Text } from '@/components/ui';
+import { useCurrentTicket, useTicketLabel } from '@/api/tickets';
+import { Card, Column, Row, RowGroup, SectionHeading, Text } from '@/components/ui';
 import { monoSizeToFit, space, useLargeText, useWidthClass } from '@/theme';
 import { CalledActions } from './CalledActions';
+import { CalledRow, SinceCall } from './CalledRow';
 import { QueueCode } from './QueueCode';
-import { callsWords, joinFacts, partyWords, stateOf } from './ticketWords';
+import { partyWords, stateOf } from './ticketWords';
 
 const NUMBER_ROOM = 150;
-
-function SinceCall({ ticket }: { ticket: QueueTicket }): ReactElement {
-  const elapsed = stopwatchText(useNow() - Date.parse(ticket.calledAt ?? ''));
-  return (
-    <Text variant="numberSmall" tone="quiet">
-      {joinFacts(`${elapsed} ago`, callsWords(ticket))}
-    </Text>
-  );
-}
 
 function CurrentNumber({ ticket }: { ticket: QueueTicket | undefined }): ReactElement {
   const calling = ticket?.state === 'called';
   const largeText = useLargeText();
-  const digits = String(ticket?.number ?? '–');
+  const labelOf = useTicketLabel();
+  const digits = ticket ? labelOf(ticket) : '–';
   return (
     <Column grow gap="none" role="group" aria-label="Current number">
       <Text variant="eyebrow" tone={calling ? 'accent' : 'quiet'} maxFontSizeMultiplier={1.3}>
@@ -51,48 +44,46 @@ function CurrentNumber({ ticket }: { ticket: QueueTicket | undefined }): ReactEl
 }
 
 interface CallingCardProps {
-  tickets: QueueTicket[];
+  /** The latest call first. */
+  called: QueueTicket[];
+  /** Beside the room there is less space: the code is smaller, and every call is a row. */
+  brief: boolean;
   onSeat: (ticket: QueueTicket) => void;
+  onOpen: (ticket: QueueTicket) => void;
 }
 
-/** The current number beside the code, and under it any earlier calls that are still open. */
-export function CallingCard({ tickets, onSeat }: CallingCardProps): ReactElement {
-  const current = currentTicket(tickets);
-  const earlier = calledTickets(tickets).slice(1);
+/** The current number beside the code, and under it the calls that are still open. */
+export function CallingCard({ called, brief, onSeat, onOpen }: CallingCardProps): ReactElement {
+  const current = useCurrentTicket();
   const { width } = useWindowDimensions();
-  const codeSize = { compact: 140, medium: 220, expanded: Math.min(400, width / 2 - 260) }[
-    useWidthClass()
-  ];
+  const expanded = brief ? 140 : Math.min(400, width / 2 - 260);
+  const codeSize = { compact: 140, medium: 220, expanded }[useWidthClass()];
+  const inCard = !brief && current?.state === 'called' ? current : undefined;
+  const rows = called.filter(({ id }) => id !== inCard?.id);
   return (
-    <Column>
-      <Card style={styles.card}>
+    <Column gap="sm">
+      <Card style={[styles.card, brief && styles.brief]}>
         <Row>
           <CurrentNumber ticket={current} />
           <QueueCode size={codeSize} />
         </Row>
-        {current?.state === 'called' && (
-          <CalledActions key={current.id} ticket={current} onSeat={onSeat} />
-        )}
+        {inCard && <CalledActions key={inCard.id} ticket={inCard} onSeat={onSeat} />}
       </Card>
-      {earlier.length > 0 && <SectionHeading title="Also called" count={earlier.length} />}
-      {earlier.map((ticket) => (
-        <Card key={ticket.id} style={styles.earlier}>
-          <Row gap="md" wrap tight>
-            <Text variant="numberLarge">{ticket.number}</Text>
-            <Text variant="strong" numberOfLines={2} grow style={styles.party}>
-              {partyWords(ticket)}
-            </Text>
-            <SinceCall ticket={ticket} />
-          </Row>
-          <CalledActions ticket={ticket} onSeat={onSeat} />
-        </Card>
-      ))}
+      {rows.length > 0 && (
+        <>
+          <SectionHeading title={inCard ? 'Also called' : 'Called'} count={rows.length} />
+          <RowGroup>
+            {rows.map((ticket) => (
+              <CalledRow key={ticket.id} ticket={ticket} onSeat={onSeat} onOpen={onOpen} />
+            ))}
+          </RowGroup>
+        </>
+      )}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: space.md },
-  earlier: { paddingVertical: space.md },
-  party: { minWidth: '45%' },
+  brief: { paddingVertical: space.sm, paddingRight: space.sm },
 });

@@ -18,6 +18,7 @@ import {
 import { toast } from '@/lib/toast';
 import { space, useColors } from '@/theme';
 import { printPoster } from './poster';
+import { useQueueClosure } from './QueueNotices';
 import { ReplaceCodeRow } from './ReplaceCodeRow';
 
 const LARGEST = 400;
@@ -28,15 +29,15 @@ export function useQueueCode(): string {
 }
 
 function Code({ size }: { size: number }): ReactElement {
-  const off = !useStore().services.queue;
+  const off = useQueueClosure();
   const { card } = useColors();
   const label = off ? 'Queue code, greyed out' : 'Queue code';
   return (
     <View style={styles.centred}>
-      <QrCode value={useQueueCode()} size={size} label={label} greyedOut={off} />
+      <QrCode value={useQueueCode()} size={size} label={label} greyedOut={off !== null} />
       {off && (
         <View style={[styles.over, { backgroundColor: card }]}>
-          <StateLabel label="Queue off" />
+          <StateLabel label={off.label} />
         </View>
       )}
     </View>

@@ -6,23 +6,38 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useIsOwner, useStore } from '@/api/store';
 import { useStoreStatus } from '@/api/storeStatus';
+import { PausedBanner } from '@/components/store/PauseControl';
 import { Banner, Tappable, Text } from '@/components/ui';
 import { space } from '@/theme';
 
+const CLOSURES = {
+  off: { label: 'Queue off', title: 'The queue is off', icon: CircleOff },
+  holiday: { label: 'Closed', title: 'Closed now (holiday)', icon: Moon },
+  outside_hours: { label: 'Closed', title: 'Closed now (outside hours)', icon: Moon },
+};
+
+export const NO_NEW_NUMBERS = 'No new numbers. Those in line can still be called.';
+
 /** Why no new numbers can be taken, if so. */
-export function QueueClosedBanner(): ReactElement | null {
+export function useQueueClosure(): (typeof CLOSURES)['off'] | null {
   const { services } = useStore();
+  const closedReason = useStoreStatus().data?.closedReason;
+  const cause = services.queue ? closedReason : 'off';
+  return cause ? CLOSURES[cause] : null;
+}
+
+export function QueueClosedBanner(): ReactElement | null {
+  const closure = useQueueClosure();
   const isOwner = useIsOwner();
-  const closed = useStoreStatus().data?.open === false;
-  const detail = 'No new numbers. Those in line can still be called.';
-  if (services.queue)
-    return closed ? <Banner icon={Moon} title="Closed now" detail={detail} /> : null;
+  if (!closure) return <PausedBanner of="queue" />;
+  const off = closure === CLOSURES.off;
+  const toSettings = { label: 'Settings', onPress: () => router.push('/settings') };
   return (
     <Banner
-      icon={CircleOff}
-      title="The queue is off"
-      detail={isOwner ? detail : `${detail} The owner can turn it on.`}
-      action={isOwner ? { label: 'Settings', onPress: () => router.push('/settings') } : undefined}
+      icon={closure.icon}
+      title={closure.title}
+      detail={off && !isOwner ? `${NO_NEW_NUMBERS} The owner can turn it on.` : NO_NEW_NUMBERS}
+      action={off && isOwner ? toSettings : undefined}
     />
   );
 }

@@ -1,9 +1,7 @@
 import { isOutdated, type QueueTicket } from '@roq/domain';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { useFromNow, useToday } from '@/api/time';
+import { useFromNow, useServiceDate } from '@/api/time';
 import { Button } from '@/components/ui';
-import { space } from '@/theme';
 import { useTicketActions } from './useTicketActions';
 
 interface RestoreButtonProps {
@@ -14,8 +12,8 @@ interface RestoreButtonProps {
 /** Nothing for a ticket so old that it would expire again at once. */
 export function RestoreButton({ ticket, large }: RestoreButtonProps): ReactElement | null {
   const { restore, disabled } = useTicketActions();
-  const today = useToday();
-  if (useFromNow((now) => isOutdated(ticket, today, now))) return null;
+  const serviceDate = useServiceDate();
+  if (useFromNow((now) => isOutdated(ticket, { serviceDate, now }))) return null;
   return (
     <Button
       large={large}
@@ -24,9 +22,6 @@ export function RestoreButton({ ticket, large }: RestoreButtonProps): ReactEleme
       accessibilityLabel={`Restore No. ${ticket.number}`}
       disabled={disabled}
       onPress={() => restore(ticket)}
-      style={!large && styles.inRow}
     />
   );
 }
-
-const styles = StyleSheet.create({ inRow: { marginVertical: space.xs } });

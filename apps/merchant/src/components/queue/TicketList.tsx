@@ -1,9 +1,8 @@
-import { estimateWaitMinutes, waitingLine, type QueueTicket } from '@roq/domain';
+import { waitingLine, type QueueTicket, type Table } from '@roq/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useQueuePace } from '@/api/tickets';
 import { Column, EmptyState, List, listPadding, Segments } from '@/components/ui';
 import { space } from '@/theme';
 import { TicketRow } from './TicketRow';
@@ -44,13 +43,15 @@ interface TicketListProps {
   above?: ReactNode;
   /** Between the segments and the rows. */
   notice: ReactNode;
+  /** The free table that suits a party, by the ticket's id. Left out in a store with no tables. */
+  offers?: Map<string, Table>;
   onPress: (ticket: QueueTicket) => void;
 }
 
-export function TicketList({ tickets, above, notice, onPress }: TicketListProps): ReactElement {
+export function TicketList(props: TicketListProps): ReactElement {
+  const { tickets, above, notice, offers, onPress } = props;
   const asked = useLocalSearchParams<{ view?: string }>().view;
   const { value: view, title, message } = VIEWS.find(({ value }) => value === asked) ?? VIEWS[0];
-  const pace = useQueuePace();
   const shown = ticketsIn(view, tickets);
   const options = VIEWS.map(({ value, label }) => ({
     value,
@@ -64,9 +65,10 @@ export function TicketList({ tickets, above, notice, onPress }: TicketListProps)
       keyExtractor={({ id }) => id}
       contentContainerStyle={listPadding}
       ListHeaderComponent={
-        <Column style={styles.header}>
+        <Column gap={offers ? 'xs' : 'md'} style={offers ? styles.plainHeader : styles.header}>
           {above}
           <Segments
+            plain={offers !== undefined}
             label="Tickets"
             options={options}
             value={view}
@@ -79,7 +81,7 @@ export function TicketList({ tickets, above, notice, onPress }: TicketListProps)
       renderItem={({ item, index }) => (
         <TicketRow
           ticket={item}
-          estimate={view === 'waiting' ? estimateWaitMinutes(index + 1, pace) : null}
+          offer={offers?.get(item.id)}
           first={index === 0}
           last={index === shown.length - 1}
           onPress={onPress}
@@ -89,4 +91,4 @@ export function TicketList({ tickets, above, notice, onPress }: TicketListProps)
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingBottom: space.md } });
+const styles = StyleSheet.create({ header: { paddingBottom: space.md }, plainHeader: { paddingBottom: space.xs } });

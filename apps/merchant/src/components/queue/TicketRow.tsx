@@ -1,87 +1,91 @@
-import type { QueueTicket } from '@roq/domain';
+import { MINUTE, type QueueTicket, type Table } from '@roq/domain';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { useMoney } from '@/api/store';
-import { useStoreTime } from '@/api/time';
-import { CardRow, Column, Row, Tappable, Text } from '@/components/ui';
-import { size, space } from '@/theme';
+import { useTicketLabel } from '@/api/tickets';
+import { useFromNow, useStoreTime } from '@/api/time';
+import { Button, CardRow, Text } from '@/components/ui';
+import { PartyLine } from './PartyLine';
 import { RestoreButton } from './RestoreButton';
-import { joinFacts, partyWords, stateOf, visitWords } from './ticketWords';
+import { joinFacts, quoteWords, stateOf, visitWords } from './ticketWords';
+import { useTicketActions } from './useTicketActions';
+
+function Waited({ ticket }: { ticket: QueueTicket }): ReactElement {
+  const { takenAt, quotedWaitMinutes } = ticket;
+  const minutes = useFromNow((now) => Math.max(0, Math.floor((now - Date.parse(takenAt)) / MINUTE)));
+  const over = minutes > (quotedWaitMinutes ?? Infinity);
+  return (
+    <Text
+      variant={over ? 'numberStrong' : 'number'}
+      tone={over ? 'late' : 'quiet'}
+      testID={over ? 'past-quote' : undefined}
+    >
+      {`${minutes} min`}
+    </Text>
+  );
+}
+
+function Spend({ ticket }: { ticket: QueueTicket }): ReactElement {
+  const { money } = useMoney();
+  if (ticket.spendCents !== null) return <Text variant="numberStrong">{money(ticket.spendCents)}</Text>;
+  return (
+    <Text variant="label" tone="accent">
+      Record spend
+    </Text>
+  );
+}
+
+function CallFor({ ticket, table }: { ticket: QueueTicket; table: Table }): ReactElement {
+  const { call, disabled } = useTicketActions();
+  const label = `Call for ${table.name}`;
+  return (
+    <Button
+      variant="outline"
+      label={label}
+      accessibilityLabel={`${label}, No. ${useTicketLabel()(ticket)}`}
+      disabled={disabled}
+      onPress={() => call(ticket, { tableId: table.id })}
+    />
+  );
+}
 
 interface TicketRowProps {
   ticket: QueueTicket;
-  /** Minutes still to wait. */
-  estimate: number | null;
+  /** The free table that suits this party. */
+  offer: Table | undefined;
   first: boolean;
   last: boolean;
   onPress: (ticket: QueueTicket) => void;
 }
 
-export function TicketRow({
-  ticket,
-  estimate,
-  first,
-  last,
-  onPress,
-}: TicketRowProps): ReactElement {
-  const { when } = useStoreTime();
-  const { money } = useMoney();
-  const { state, spendCents } = ticket;
-  const detail = {
-    waiting: joinFacts(`Taken ${when(ticket.takenAt)}`, ticket.customerId === null && 'walk-in'),
-    called: '',
-    served: joinFacts(when(ticket.closedAt ?? ticket.takenAt), visitWords(ticket)),
-    skipped: joinFacts(stateOf(ticket).label, when(ticket.closedAt ?? ticket.takenAt)),
-  }[state];
-
+export function TicketRow({ ticket, offer, first, last, onPress }: TicketRowProps): ReactElement {
+  const { time, when } = useStoreTime();
+  const closed = when(ticket.closedAt ?? ticket.takenAt);
+  const line = { ticket, onPress };
   return (
     <CardRow first={first} last={last}>
-      <Row wrap tight justify="flex-end" style={styles.slice}>
-        <Tappable testID="ticket-row" onPress={() => onPress(ticket)} style={styles.row}>
-          <Text variant="numberLarge" style={styles.number}>
-            {ticket.number}
-          </Text>
-          <Column grow gap="none" style={styles.words}>
-            <Text variant="strong" numberOfLines={2}>
-              {partyWords(ticket)}
-            </Text>
-            <Text variant="caption" tone="quiet">
-              {detail}
-            </Text>
-          </Column>
-          {estimate !== null && (
-            <Text variant="number" tone="quiet">
-              ~{estimate} min
-            </Text>
-          )}
-          {spendCents !== null && <Text variant="numberStrong">{money(spendCents)}</Text>}
-          {state === 'served' && spendCents === null && (
-            <Text variant="label" tone="accent">
-              Record spend
-            </Text>
-          )}
-        </Tappable>
-        {state === 'skipped' && <RestoreButton ticket={ticket} />}
-      </Row>
+      {ticket.state === 'waiting' && (
+        <PartyLine
+          {...line}
+          detail={joinFacts(time(ticket.takenAt), quoteWords(ticket), ticket.note)}
+          figure={<Waited ticket={ticket} />}
+          tinted={offer !== undefined}
+          action={offer && <CallFor ticket={ticket} table={offer} />}
+        />
+      )}
+      {ticket.state === 'served' && (
+        <PartyLine
+          {...line}
+          detail={joinFacts(closed, visitWords(ticket))}
+          figure={<Spend ticket={ticket} />}
+        />
+      )}
+      {ticket.state === 'skipped' && (
+        <PartyLine
+          {...line}
+          detail={joinFacts(stateOf(ticket).label, closed)}
+          action={<RestoreButton ticket={ticket} />}
+        />
+      )}
     </CardRow>
   );
 }
-
-const styles = StyleSheet.create({
-  slice: { paddingHorizontal: space.lg },
-  row: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    alignContent: 'center',
-    justifyContent: 'flex-end',
-    flexWrap: 'wrap',
-    columnGap: space.md,
-    minWidth: '60%',
-    minHeight: size.mainAction + space.xs,
-    paddingVertical: space.sm,
-  },
-  number: { minWidth: space.xxl },
-  // A figure that would leave the words less than this moves below them.
-  words: { minWidth: '45%' },
-});

@@ -5,6 +5,7 @@ import { useTicket } from '@/api/lists';
 import { useMoney } from '@/api/store';
 import { useStoreTime } from '@/api/time';
 import { useSetSpend, useTicketBill } from '@/api/tickets';
+import { Steps } from '@/components/bill/Steps';
 import { minutesFigure } from '@/components/report/figures';
 import { SpendSheet } from '@/components/spend/SpendSheet';
 import { SpendTrail } from '@/components/spend/SpendTrail';
@@ -25,10 +26,11 @@ import {
 } from '@/components/ui';
 import { useOffline } from '@/state/connection';
 import { CalledActions } from './CalledActions';
-import { CorrectPartySheet } from './PartySheets';
+import { PartySheet } from './PartySheet';
 import { RestoreButton } from './RestoreButton';
 import { SeatSheet } from './SeatSheet';
-import { partyWords, stateOf } from './ticketWords';
+import { joinFacts, partyWords, stateOf } from './ticketWords';
+import { UndoRow } from './UndoRow';
 import { WaitingActions } from './WaitingActions';
 
 function Fact({ label, value }: { label: string; value?: string | null }): ReactElement | null {
@@ -55,6 +57,8 @@ function TicketFacts({ ticket }: { ticket: QueueTicket }): ReactElement {
           </Text>
           <StateLabel {...state} />
         </Row>
+        {ticket.note !== '' && <Text>{ticket.note}</Text>}
+        <Fact label="Phone" value={ticket.phone} />
         <Fact label="Date" value={formatDate(ticket.date, 'ddd D MMM YYYY')} />
         <Fact label={ticket.customerId ? 'Taken' : 'Added as a walk-in'} value={time(takenAt)} />
         <Fact
@@ -76,7 +80,7 @@ function TicketFacts({ ticket }: { ticket: QueueTicket }): ReactElement {
               <Row wrap align="baseline" justify="space-between">
                 <FittedNumber variant="figure">{money(spendCents)}</FittedNumber>
                 <Text variant="numberSmall" tone="quiet">
-                  {money(centsEach(spendCents, partySize) ?? 0)} a guest
+                  {joinFacts(`${money(centsEach(spendCents, partySize) ?? 0)} a guest`, ticket.spendSource === 'bill' && 'from the bill')}
                 </Text>
               </Row>
             )}
@@ -87,6 +91,8 @@ function TicketFacts({ ticket }: { ticket: QueueTicket }): ReactElement {
         <Figure label="Quoted wait" value={minutesFigure(ticket.quotedWaitMinutes)} />
         <Figure label="Real wait" value={minutesFigure(waitedMinutes(ticket))} />
       </Row>
+      <UndoRow ticket={ticket} />
+      <Steps steps={ticket.steps} />
       <SpendTrail changes={ticket.spendHistory} />
     </>
   );
@@ -171,7 +177,7 @@ export function TicketScreen({ id }: { id: string }): ReactElement {
     >
       <Loaded query={query}>{(loaded) => <TicketFacts ticket={loaded} />}</Loaded>
       {ticket && correcting && (
-        <CorrectPartySheet ticket={ticket} onClose={() => setCorrecting(false)} />
+        <PartySheet ticket={ticket} onClose={() => setCorrecting(false)} />
       )}
     </Screen>
   );

@@ -4,6 +4,7 @@ import {
   tableLabel,
   waitedMinutes,
   type QueueTicket,
+  type Table,
 } from '@roq/domain';
 import type { Tone } from '@/theme';
 
@@ -22,6 +23,20 @@ export function visitWords(ticket: QueueTicket): string {
     ticket.table && tableLabel(ticket.table),
     waited !== null && `waited ${waited} min`,
   );
+}
+
+export function waitWords(minutes: number | null): string {
+  if (minutes === null) return '–';
+  return minutes === 0 ? 'Now' : `${minutes} min`;
+}
+
+export function quoteWords({ quotedWaitMinutes: minutes }: QueueTicket): string | null {
+  return minutes === null ? null : `told ${minutes === 0 ? 'no wait' : `${minutes} min`}`;
+}
+
+/** "3", or "3+4". */
+export function tableNamesOf(tables: Table[]): string {
+  return tables.map(({ name }) => name).join('+');
 }
 
 export function callsWords({ calls }: QueueTicket): string | null {

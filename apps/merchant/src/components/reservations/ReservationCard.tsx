@@ -1,19 +1,37 @@
 import {
   countOf,
   exceedsCapacity,
+  guestsAround,
   HOUR,
+  isUpcoming,
   localDate,
-  RESERVATION_MOVES,
   RESERVATION_STATE_LABELS,
+  tableLabel,
+  undoableStep,
   type Reservation,
   type ReservationState,
 } from '@roq/domain';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useMoveReservation, type ReservationDay } from '@/api/reservations';
-import { useFromNow, useStoreTime } from '@/api/time';
-import { Button, Card, Column, confirm, Row, StateLabel, TearLine, Text } from '@/components/ui';
+import { useTables } from '@/api/lists';
+import { useWhyClosedAt, type ReservationDay } from '@/api/reservations';
+import { useCanStillUndo, useFromNow, useStoreTime } from '@/api/time';
+import { joinFacts } from '@/components/queue/ticketWords';
+import {
+  Button,
+  Card,
+  Column,
+  confirm,
+  IconButton,
+  Row,
+  StateLabel,
+  TearLine,
+  Text,
+} from '@/components/ui';
 import { useLargeText, type Tone } from '@/theme';
+import { useReservationActions } from './useReservationActions';
 
 const TONES: Record<ReservationState, Tone> = {
   pending: 'accent',
@@ -24,7 +42,7 @@ const TONES: Record<ReservationState, Tone> = {
   no_show: 'late',
 };
 
-/** The ways to end a reservation. None can be undone, so each asks first. */
+/** The ways to end a reservation. Each gives its seats away, so each asks first. */
 const ENDINGS = {
   declined: { label: 'Decline', title: 'Decline this request?', confirmLabel: 'Decline' },
   cancelled: { label: 'Cancel', title: 'Cancel this reservation?', confirmLabel: 'Cancel it' },
@@ -37,28 +55,34 @@ const EARLY_BY = 3 * HOUR;
 interface ReservationCardProps {
   reservation: Reservation;
   day: ReservationDay;
+  onEdit: (id: string) => void;
+  onSeat: (id: string) => void;
 }
 
-export function ReservationCard({ reservation, day }: ReservationCardProps): ReactElement {
-  const { name, partySize, at, state, note } = reservation;
+export function ReservationCard(props: ReservationCardProps): ReactElement {
+  const { reservation, day, onEdit, onSeat } = props;
+  const { id, name, partySize, at, state, note, phone, tableId } = reservation;
   const { time, dateTime, zone } = useStoreTime();
-  const move = useMoveReservation(reservation, day.date, acceptAnyway);
-  const { disabled } = move;
+  const { move, acceptOverCapacity, undo, disabled } = useReservationActions(reservation);
+  const tables = useTables().data ?? [];
+  const table = tables.find((each) => each.id === tableId);
   const due = useFromNow((now) => day.date <= localDate(now + EARLY_BY, zone));
+  const passed = useFromNow((now) => Date.parse(at) < now);
+  const whyClosedAt = useWhyClosedAt();
+  const closed = isUpcoming(reservation) && !passed && whyClosedAt(at);
+  const warning = passed && state === 'pending' ? 'That time has passed.' : closed;
+  const lastStep = undoableStep(reservation.steps);
+  const undoable = useCanStillUndo(lastStep?.at);
   const stacked = useLargeText();
   const over = exceedsCapacity(reservation, day);
   const guests = countOf(partySize, 'guest');
   const wouldBe = `${day.bookedGuests + partySize} / ${day.capacity}`;
 
-  async function acceptAnyway(message: string): Promise<void> {
-    if (await confirm({ title: 'Over capacity', message, confirmLabel: 'Accept anyway' })) {
-      await move.run({ next: 'accepted', overCapacity: true });
-    }
-  }
-
-  function accept(): Promise<unknown> {
-    if (!over) return move.run({ next: 'accepted' });
-    return acceptAnyway(`Accepting ${guests} takes this day to ${wouldBe}.`);
+  async function accept(): Promise<unknown> {
+    const question = { title: 'Accept while closed?', confirmLabel: 'Accept anyway' };
+    if (closed && !(await confirm({ ...question, message: closed }))) return;
+    if (!over) return move({ next: 'accepted' });
+    return acceptOverCapacity(`Accepting ${guests} takes this day to ${wouldBe}.`);
   }
 
   function ending(next: keyof typeof ENDINGS): ReactElement {
@@ -66,7 +90,7 @@ export function ReservationCard({ reservation, day }: ReservationCardProps): Rea
     const message = `${dateTime(at)} · ${guests} · ${name}`;
     async function end(): Promise<void> {
       if (await confirm({ ...question, message, cancelLabel: 'Keep it', destructive: true })) {
-        await move.run({ next });
+        await move({ next });
       }
     }
     return <Button grow variant="outline" label={label} disabled={disabled} onPress={end} />;
@@ -77,7 +101,9 @@ export function ReservationCard({ reservation, day }: ReservationCardProps): Rea
       <Text variant="strong" style={styles.words}>
         {name}
       </Text>
-      <Text variant="caption" tone="quiet">{`Party of ${partySize}`}</Text>
+      <Text selectable variant="caption" tone="quiet">
+        {joinFacts(`Party of ${partySize}`, table && tableLabel(table.name), phone)}
+      </Text>
     </Column>
   );
 
@@ -90,29 +116,49 @@ export function ReservationCard({ reservation, day }: ReservationCardProps): Rea
       </Row>
       {stacked && party}
       {note !== '' && <Text style={styles.words}>{note}</Text>}
-      {RESERVATION_MOVES[state].length > 0 && <TearLine />}
-      {state === 'pending' && (
-        <>
-          <Text variant="label" tone={over ? 'late' : 'quiet'}>
-            {`${day.bookedGuests} booked this day. Accepting makes ${wouldBe}${over ? ', over capacity' : ''}.`}
-          </Text>
-          <Row wrap>
-            {ending('declined')}
-            <Button grow label="Accept" disabled={disabled} onPress={accept} />
-          </Row>
-        </>
+      {warning && (
+        <Text variant="label" tone="late">
+          {warning}
+        </Text>
       )}
-      {state === 'accepted' && (
+      {(isUpcoming(reservation) || undoable) && <TearLine />}
+      {state === 'pending' && !passed && (
+        <Text variant="label" tone={over ? 'late' : 'quiet'}>
+          {`${day.bookedGuests} booked this day, ${guestsAround(day.items, Date.parse(at))} within an hour of it. `}
+          {`Accepting makes ${wouldBe}${over ? ', over capacity' : ''}.`}
+        </Text>
+      )}
+      {(isUpcoming(reservation) || undoable) && (
         <Row wrap>
-          {ending('cancelled')}
-          {due && ending('no_show')}
-          {due && (
+          {isUpcoming(reservation) && (
+            <IconButton
+              icon={Pencil}
+              label="Edit"
+              disabled={disabled}
+              onPress={() => onEdit(id)}
+            />
+          )}
+          {undoable && (
+            <IconButton
+              icon={Undo2}
+              label={`Undo “${lastStep?.text}”`}
+              disabled={disabled}
+              onPress={undo}
+            />
+          )}
+          {state === 'pending' && ending('declined')}
+          {state === 'pending' && (
+            <Button grow label="Accept" disabled={disabled || passed} onPress={accept} />
+          )}
+          {state === 'accepted' && ending('cancelled')}
+          {state === 'accepted' && due && ending('no_show')}
+          {state === 'accepted' && due && (
             <Button
               grow
               variant="outline"
               label="Seat"
               disabled={disabled}
-              onPress={() => move.run({ next: 'seated' })}
+              onPress={() => (tables.length > 0 ? onSeat(id) : move({ next: 'seated' }))}
             />
           )}
         </Row>

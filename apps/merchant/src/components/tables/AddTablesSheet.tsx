@@ -1,8 +1,8 @@
 import { countOf, fields, tableLabel, tableNames, tableRangeSchema, type Table } from '@roq/domain';
-import { useState, type ReactElement } from 'react';
+import { Fragment, useState, type ReactElement } from 'react';
 import { z } from 'zod';
 import { EditorSheet } from '@/components/forms/EditorSheet';
-import { typedCount } from '@/components/forms/typedNumbers';
+import { orNothing, typedCount } from '@/components/forms/typedNumbers';
 import { useEditor } from '@/components/forms/useEditor';
 import { FormField, Row, Segments } from '@/components/ui';
 import { toast } from '@/lib/toast';
@@ -13,13 +13,28 @@ const WAYS = [
   { value: 'one', label: 'One table' },
 ] as const;
 
-export const tableNameForm = z.object({ name: fields.name });
+const seats = orNothing(typedCount(fields.partySize));
+
+export const tableForm = z.object({ name: fields.name, seats });
+
+export function tableValues(table?: Table): z.input<typeof tableForm> {
+  return { name: table?.name ?? '', seats: String(table?.seats ?? '') };
+}
+
+export const SEATS_FIELD = {
+  name: 'seats',
+  label: 'Seats (optional)',
+  hint: 'With seats, the queue offers each table to the party that it suits.',
+  mono: true,
+  inputMode: 'numeric',
+} as const;
 
 const rangeForm = z
   .object({
     prefix: z.string().optional(),
     from: typedCount(tableRangeSchema.shape.from),
     to: typedCount(tableRangeSchema.shape.to),
+    seats: seats.optional(),
   })
   .pipe(tableRangeSchema);
 
@@ -27,17 +42,17 @@ export function AddTablesSheet({ onClose }: { onClose: () => void }): ReactEleme
   const [way, setWay] = useState<(typeof WAYS)[number]['value']>('range');
   const one = useEditor({
     saves: 'table',
-    schema: tableNameForm,
-    valuesOf: (table?: Table) => ({ name: table?.name ?? '' }),
+    schema: tableForm,
+    valuesOf: tableValues,
     create: api.tables.create,
-    update: ({ params, body }) => api.tables.update({ params, body: { name: '', ...body } }),
+    update: api.tables.update,
     refusals: { name_taken: 'name' },
   });
   const range = useEditor({
     create: api.tables.createRange,
     saves: 'table',
     schema: rangeForm,
-    valuesOf: () => ({ prefix: '', from: '1', to: '' }),
+    valuesOf: () => ({ prefix: '', from: '1', to: '', seats: '' }),
     onSaved: ({ items }, asked) => {
       const skipped = tableNames(asked).length - items.length;
       toast.success(`${countOf(items.length, 'table')} added`, {
@@ -58,13 +73,15 @@ export function AddTablesSheet({ onClose }: { onClose: () => void }): ReactEleme
     >
       <Segments label="How many" options={WAYS} value={way} onChange={setWay} />
       {way === 'one' ? (
+        <Fragment key="one">
         <FormField
-          key="name"
           control={one.control}
           name="name"
           label="Name or number"
           onSubmitEditing={one.save}
         />
+        <FormField control={one.control} {...SEATS_FIELD} />
+        </Fragment>
       ) : (
         <>
           <Row wrap align="flex-start">
@@ -93,6 +110,7 @@ export function AddTablesSheet({ onClose }: { onClose: () => void }): ReactEleme
             placeholder="Patio"
             hint={names.length > 1 ? `${names[0]} to ${names.at(-1)}` : names[0]}
           />
+          <FormField control={range.control} {...SEATS_FIELD} />
         </>
       )}
     </EditorSheet>

@@ -15,16 +15,19 @@ import {
   listPadding,
   ListRow,
   Loaded,
+  Row,
   Screen,
 } from '@/components/ui';
 import { AddTablesSheet } from './AddTablesSheet';
 import { printCodes } from './codeSheet';
+import { SeatsSheet } from './SeatsSheet';
 import { TableSheet } from './TableSheet';
 
 export function TableSetupScreen(): ReactElement {
   const store = useStore();
   const query = useTables();
   const [adding, setAdding] = useState(false);
+  const [seating, setSeating] = useState(false);
   const [openId, setOpenId] = useState<string | null>(null);
   const tables = query.data ?? [];
   const opened = tables.find(({ id }) => id === openId);
@@ -40,12 +43,16 @@ export function TableSetupScreen(): ReactElement {
       }
       footer={
         tables.length > 0 && (
+          <Row wrap>
+          <Button large grow variant="outline" label="Set seats" onPress={() => setSeating(true)} />
           <Button
             large
+            grow
             icon={Printer}
             label={`Print ${countOf(tables.length, 'code')}`}
             onPress={() => printCodes(store.name, tables)}
           />
+          </Row>
         )
       }
     >
@@ -68,6 +75,7 @@ export function TableSetupScreen(): ReactElement {
                   <ListRow
                     icon={QrCode}
                     title={tableLabel(item.name)}
+ detail={item.seats ? countOf(item.seats, 'seat') : undefined}
                     onPress={() => setOpenId(item.id)}
                   />
                 </CardRow>
@@ -77,6 +85,7 @@ export function TableSetupScreen(): ReactElement {
         }
       </Loaded>
       {adding && <AddTablesSheet onClose={() => setAdding(false)} />}
+      {seating && <SeatsSheet tables={tables} onClose={() => setSeating(false)} />}
       {opened && <TableSheet table={opened} onClose={() => setOpenId(null)} />}
     </Screen>
   );

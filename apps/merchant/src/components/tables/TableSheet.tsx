@@ -19,7 +19,7 @@ import {
 } from '@/components/ui';
 import { toast } from '@/lib/toast';
 import { api } from '@/sync/client';
-import { tableNameForm } from './AddTablesSheet';
+import { SEATS_FIELD, tableForm, tableValues } from './AddTablesSheet';
 import { printCodes, tableCode } from './codeSheet';
 
 export function TableSheet({
@@ -35,11 +35,10 @@ export function TableSheet({
   const editor = useEditor({
     saves: 'table',
     record: table,
-    schema: tableNameForm,
-    valuesOf: ({ name }: Table = table) => ({ name }),
-    describe: () => ({ name: 'The name' }),
-    update: ({ params, body }) =>
-      api.tables.update({ params, body: { name: table.name, ...body } }),
+    schema: tableForm,
+    valuesOf: tableValues,
+    describe: () => ({ name: 'The name', seats: 'The number of seats' }),
+    update: api.tables.update,
     remove: api.tables.remove,
     refusals: { name_taken: 'name' },
   });
@@ -65,7 +64,6 @@ export function TableSheet({
     <EditorSheet
       editor={editor}
       title={label}
-      action={{ label: 'Save name' }}
       untouchedFooter={null}
       onClose={onClose}
     >
@@ -81,6 +79,7 @@ export function TableSheet({
         label="Name or number"
         onSubmitEditing={editor.save}
       />
+      <FormField control={editor.control} {...SEATS_FIELD} onSubmitEditing={editor.save} />
       <RowGroup>
         <ListRow
           icon={Printer}

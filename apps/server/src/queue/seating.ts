@@ -1,0 +1,48 @@
+// The tables that a ticket or a reservation is called for or seated at, and leaving them again.
+import { Refusal, tableLabel, type SeatingFields, type Table } from '@roq/domain';
+import { Billing } from '../bills/billing';
+import type { StoreReader } from '../db/store-reader';
+import type { StoreWriter } from '../db/store-writer';
+import { holdTables } from '../sittings/place';
+import { findTables } from '../tables/relocate';
+
+/** The tables that a request names or, if it is silent, those of `keptIds` that still exist. */
+export function tablesChosen(
+  reader: StoreReader,
+  { tableId, tableIds }: SeatingFields,
+  keptIds: string[] = [],
+): Promise<Table[]> {
+  if (!tableIds && tableId === undefined) return reader.findAll('table', keptIds);
+  return findTables(reader, tableIds ?? (tableId ? [tableId] : []));
+}
+
+export function tablesLabel(tables: Table[]): string {
+  return tableLabel(tables.map(({ name }) => name).join('+'));
+}
+
+/** Takes a party out of the sitting that it was put in at `at`. Others who sit there stay. */
+export async function unseat(
+  writer: StoreWriter,
+  sittingId: string,
+  party: { id: string; partySize: number },
+  at: string,
+): Promise<void> {
+  const { sitting, orders } = await Billing.ofSitting(writer, sittingId);
+  const where = tableLabel(sitting.table);
+  if (sitting.joinedIntoId || sitting.steps.some(({ kind, undone }) => kind === 'joined' && !undone))
+    throw new Refusal('cannot_undo', `${where} has joined another party. Undo that first.`);
+  if (orders.some(({ state }) => state !== 'cancelled'))
+    throw new Refusal('cannot_undo', `${where} has an order, so its seating cannot be undone.`);
+
+  const ticketIds = sitting.ticketIds.filter((id) => id !== party.id);
+  if (ticketIds.length > 0 || sitting.seatedAt < at) {
+    const broughtGuests = ticketIds.length > 0 && ticketIds.length < sitting.ticketIds.length;
+    const guests = broughtGuests ? Math.max(1, (sitting.guests ?? 0) - party.partySize) : undefined;
+    const tables = await writer.findAll('table', sitting.tableIds);
+    await holdTables(writer, sitting, tables, { ticketIds, guests });
+    return;
+  }
+  const ended = await holdTables(writer, sitting, [], { ticketIds, endedAt: writer.at });
+  // It never was, and must count in no report and no estimate. A cancelled order still names it.
+  if (orders.length === 0) writer.remove('sitting', ended);
+}
