@@ -1,27 +1,13 @@
-import { HOUR, MINUTE, type DisplayEvent, type TicketState } from '@roq/domain';
+import { HOUR, MINUTE, type DisplayEvent } from '@roq/domain';
 import { listen } from '@roq/stand-in';
 import { describe, expect, test } from 'vitest';
+import { lineUp, move } from './support/room';
 import { openShop, type Shop } from './support/shop';
 import { outcomeOf, outcomesOf, refusal, useWorld } from './support/suite';
 
 const world = useWorld();
 const [TURN, NEAR] = ["It's your turn", 'Your turn is near'];
 
-async function lineUp(shop: Shop, ...sizes: number[]) {
-  const parties = [];
-  for (const size of sizes) {
-    const guest = await shop.customer();
-    parties.push({ guest, id: (await shop.takeNumber(size, guest)).id });
-  }
-  return parties;
-}
-
-const move = (
-  { api }: Shop,
-  { id }: { id: string },
-  expectedState: TicketState,
-  next: TicketState,
-) => api.tickets.transition({ params: { id }, body: { expectedState, next } });
 const spend = (
   { api }: Shop,
   { id }: { id: string },

@@ -7,7 +7,7 @@ import {
   type InputOf,
   type PublicMenu,
   type Push,
-  type Reservation,
+  type CustomerReservation,
   type Routes,
 } from '@roq/domain';
 import { listen, type Listener } from './listen';
@@ -50,7 +50,7 @@ export class Customer {
     return this.api.customer.takeTicket({ params: { id: storeId }, body: { code, partySize } });
   }
 
-  reserve(storeId: string, body: BodyOf<'reserve'>): Promise<Reservation> {
+  reserve(storeId: string, body: BodyOf<'reserve'>): Promise<CustomerReservation> {
     return this.api.customer.reserve({ params: { id: storeId }, body });
   }
 

@@ -177,6 +177,8 @@ export function routeRules(shop: Furnished): Record<string, [Rule, RawRequest?]>
       'staff',
       at(ticket, { expectedState: 'called', next: 'served' }),
     ],
+    'POST /queue-tickets/{id}/undo': ['staff', at(ticket, { expectedState: 'served' })],
+    'GET /room-outlook': ['staff'],
     'PUT /queue-tickets/{id}/spend': [
       'staff',
       at(ticket, { spendCents: 900, expectedSpendCents: null }),
@@ -194,6 +196,9 @@ export function routeRules(shop: Furnished): Record<string, [Rule, RawRequest?]>
     'GET /history': ['staff'],
     'GET /reservations': ['staff'],
     'GET /reservations/pending': ['staff'],
+    'POST /reservations': ['staff', body({ ...name, partySize: 2, at: reservation.at })],
+    'PATCH /reservations/{id}': ['staff', at(reservation, { partySize: 3 })],
+    'POST /reservations/{id}/undo': ['staff', at(reservation, { expectedState: 'accepted' })],
     'POST /reservations/{id}/transition': [
       'staff',
       at(reservation, { expectedState: 'pending', next: 'accepted' }),

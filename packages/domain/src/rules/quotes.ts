@@ -1,7 +1,7 @@
 // One way to a quote for the server and for the host's screen, so that the two agree.
 import type { QueueTicket } from '../schemas/queue';
 import { estimateWaitMinutes } from './queue-pace';
-import { hasSeats, tableSizes, type Room, type RoomTable } from './room';
+import { tableSizes, type Room, type RoomTable } from './room';
 import { isoOf } from './time';
 import { estimateWaits, type WaitingParty } from './wait-estimate';
 
@@ -48,7 +48,6 @@ const MOST_BANDS = 5;
 
 /** The sizes of party that share a wait, one for each size of table: 1-2, 3-4, 5-6. */
 export function sizeBands(tables: Pick<RoomTable, 'seats'>[]): { from: number; to: number }[] {
-  if (!hasSeats(tables)) return [];
   return tableSizes(tables)
     .filter(Number.isFinite)
     .map((to, index, sizes) => ({ from: (sizes[index - 1] ?? 0) + 1, to }))
