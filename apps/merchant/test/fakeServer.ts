@@ -57,6 +57,11 @@ export const server = {
     server.on(routes.auth.me, () => aMe());
     server.on(routes.devices.register, ({ body }) => ({ ...body, relay: false }));
     server.on(routes.stores.status, () => aStatus());
+    server.on(routes.tickets.outlook, () => ({
+      mealLengths: [50, 60, 70],
+      patienceMinutes: 120,
+      bookings: [],
+    }));
   },
 };
 

@@ -21,7 +21,12 @@ describe('undoing a step of a ticket', () => {
     await shop.api.tickets.callAgain({ params: wrong, body: { expectedCalls: 1 } });
 
     const back = await undo(shop, wrong, 'called');
-    expect(back).toMatchObject({ state: 'waiting', calls: 0, firstCalledAt: null, heldTableIds: [] });
+    expect(back).toMatchObject({
+      state: 'waiting',
+      calls: 0,
+      firstCalledAt: null,
+      heldTableIds: [],
+    });
     expect(back.steps).toMatchObject([
       { text: 'Called for Table 1', undone: true, byEmail: shop.owner.email },
       { kind: 'undid' },

@@ -34,7 +34,9 @@ test('a booking by phone needs a time to come, an open day and a real table', as
     [{ at: '2027-01-09T19:00:00Z' }, '422 store_closed'],
     [{ tableId: foreign.id }, '404 not_found'],
   ] as const) {
-    expect(await outcomeOf(shop.api.reservations.create({ body: { ...ITO, ...change } }))).toBe(outcome);
+    expect(await outcomeOf(shop.api.reservations.create({ body: { ...ITO, ...change } }))).toBe(
+      outcome,
+    );
     expect(await outcomeOf(shop.api.reservations.update({ params, body: change }))).toBe(outcome);
   }
 });

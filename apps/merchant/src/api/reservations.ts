@@ -1,5 +1,12 @@
 import { readAllPages } from '@roq/client';
-import { closedReason, undoableStep, type Reservation, type ReservationMove, type ResponseOf, type Routes } from '@roq/domain';
+import {
+  closedReason,
+  undoableStep,
+  type Reservation,
+  type ReservationMove,
+  type ResponseOf,
+  type Routes,
+} from '@roq/domain';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useConnectionStatus } from '@/state/connection';
 import { api } from '@/sync/client';
@@ -37,7 +44,11 @@ export function useMoveReservation(
 ): Action<ReservationMove, Reservation> {
   return useAction({
     send: (move: ReservationMove, once) =>
-      api.reservations.transition({ params: { id }, body: { expectedState: state, ...move }, ...once }),
+      api.reservations.transition({
+        params: { id },
+        body: { expectedState: state, ...move },
+        ...once,
+      }),
     saves: 'reservation',
     onSuccess: refreshBookings,
     onError: ({ code, message }) => {

@@ -1,7 +1,9 @@
 // The room and the line as the host stand sees them, moved on once a minute.
 import {
+  bookingDueAt,
   calledTickets,
   hasSeats,
+  holderOf,
   MINUTE,
   queuePace,
   roomOf,
@@ -11,6 +13,7 @@ import {
   type Reservation,
   type Room,
   type RoomOutlook,
+  type Table,
 } from '@roq/domain';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useConnectionStatus } from '@/state/connection';
@@ -64,4 +67,18 @@ export function useStand(): Stand {
       ? { room, patienceMinutes: outlook.patienceMinutes }
       : { pace: seated ? null : queuePace(tickets ?? [], now) };
   return { now, parties, room, forecast, error, refetch };
+}
+
+export type Keeping =
+  { kind: 'held'; ticket: QueueTicket } | { kind: 'booked'; booking: Reservation };
+
+/** Who an empty table is being kept for: a party that was called, or one that is due. */
+export function keepingOf(
+  table: Table,
+  { room, parties, now }: Pick<Stand, 'room' | 'parties' | 'now'>,
+): Keeping | undefined {
+  const ticket = holderOf(table.id, parties.called);
+  if (ticket) return { kind: 'held', ticket };
+  const booking = room && bookingDueAt(table, room, now);
+  return booking && { kind: 'booked', booking };
 }

@@ -20,7 +20,12 @@ export async function expireOldTickets({ database, clock }: Services): Promise<v
   const stores = await database.everyStore
     .selectFrom('queue_tickets')
     .innerJoin('stores', 'stores.id', 'queue_tickets.storeId')
-    .select((eb) => ['stores.id as storeId', 'timeZone', 'hours', eb.fn.min('serviceDate').as('oldest')])
+    .select((eb) => [
+      'stores.id as storeId',
+      'timeZone',
+      'hours',
+      eb.fn.min('serviceDate').as('oldest'),
+    ])
     .where('closedAt', 'is', null)
     .where('takenAt', '<', isoOf(now - TICKET_LASTS))
     .groupBy('stores.id')

@@ -92,7 +92,11 @@ export async function readForecast(
   if (!hasSeats(tables)) return { pace: await readPace(reader) };
   const [{ patienceMinutes, ...outlook }, sittings] = await Promise.all([
     readOutlook(reader),
-    reader.from('sitting').select(['id', 'guests', 'seatedAt']).where('endedAt', 'is', null).execute(),
+    reader
+      .from('sitting')
+      .select(['id', 'guests', 'seatedAt'])
+      .where('endedAt', 'is', null)
+      .execute(),
   ]);
   return { room: roomOf({ tables, sittings, called, ...outlook }, reader.now), patienceMinutes };
 }

@@ -29,7 +29,10 @@ export async function unseat(
 ): Promise<void> {
   const { sitting, orders } = await Billing.ofSitting(writer, sittingId);
   const where = tableLabel(sitting.table);
-  if (sitting.joinedIntoId || sitting.steps.some(({ kind, undone }) => kind === 'joined' && !undone))
+  if (
+    sitting.joinedIntoId ||
+    sitting.steps.some(({ kind, undone }) => kind === 'joined' && !undone)
+  )
     throw new Refusal('cannot_undo', `${where} has joined another party. Undo that first.`);
   if (orders.some(({ state }) => state !== 'cancelled'))
     throw new Refusal('cannot_undo', `${where} has an order, so its seating cannot be undone.`);

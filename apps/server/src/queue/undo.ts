@@ -1,5 +1,12 @@
 // Taking back staff's last step on a ticket.
-import { alreadyUpdated, holderOf, isInLine, Refusal, type QueueTicket, type TicketState } from '@roq/domain';
+import {
+  alreadyUpdated,
+  holderOf,
+  isInLine,
+  Refusal,
+  type QueueTicket,
+  type TicketState,
+} from '@roq/domain';
 import type { StoreWriter } from '../db/store-writer';
 import { withUndo } from '../orders/steps';
 import { stepToUndo } from '../orders/undoing';

@@ -19,7 +19,11 @@ import { tellGuest } from './pushes';
 /** The states of which the customer is told. */
 const ANSWERS: ReservationState[] = ['accepted', 'declined', 'cancelled'];
 
-function requireMove(writer: StoreWriter, { state, at }: Reservation, next: ReservationState): void {
+function requireMove(
+  writer: StoreWriter,
+  { state, at }: Reservation,
+  next: ReservationState,
+): void {
   if (!RESERVATION_MOVES[state].includes(next)) {
     const [from, to] = [state, next].map((each) => RESERVATION_STATE_LABELS[each].toLowerCase());
     throw new Refusal(

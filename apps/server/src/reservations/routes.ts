@@ -1,4 +1,12 @@
-import { alreadyUpdated, customerReservationSchema, dayBounds, narrow, routes, type CustomerReservation, type Reservation } from '@roq/domain';
+import {
+  alreadyUpdated,
+  customerReservationSchema,
+  dayBounds,
+  narrow,
+  routes,
+  type CustomerReservation,
+  type Reservation,
+} from '@roq/domain';
 import { changeOwnRecord, ownRecord } from '../db/own-record';
 import { readPage } from '../db/paging';
 import type { Endpoints } from '../http/endpoints';

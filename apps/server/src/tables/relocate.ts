@@ -23,7 +23,11 @@ export async function findTables(reader: StoreReader, ids: string[]): Promise<Ta
 }
 
 /** Nobody else may sit there, or have been called for it. */
-export async function requireFree(writer: StoreWriter, tables: Table[], forSittingId?: string): Promise<void> {
+export async function requireFree(
+  writer: StoreWriter,
+  tables: Table[],
+  forSittingId?: string,
+): Promise<void> {
   const taken = tables.find(({ sittingId }) => sittingId && sittingId !== forSittingId);
   if (!taken) return claimFromHolders(writer, tables);
   const message = `${tableLabel(taken.name)} is occupied. Choose a free table.`;

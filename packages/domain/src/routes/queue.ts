@@ -41,7 +41,7 @@ export const tickets = {
     method: 'PATCH',
     path: '/queue-tickets/:id',
     access: 'staff',
-    summary: "Correct a party, or its quote",
+    summary: 'Correct a party, or its quote',
     params: byId,
     body: partySchema.partial(),
     response: queueTicketSchema,

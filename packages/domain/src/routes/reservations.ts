@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import { byId, date, listOf, paged } from '../schemas/common';
-import { bookingSchema, reservationSchema, reservationTransitionSchema, reservationUndoSchema } from '../schemas/reservation';
+import {
+  bookingSchema,
+  reservationSchema,
+  reservationTransitionSchema,
+  reservationUndoSchema,
+} from '../schemas/reservation';
 import { CREATES, type Route } from './route';
 
 export const reservations = {

@@ -17,7 +17,10 @@ test('a party that was called for no table is still ahead for one', () => {
   const now = Date.parse('2027-01-08T19:00Z');
   const quoteAfter = (called) => {
     const tables = [{ id: 'table', seats: 2, sittingId: null }];
-    const room = roomOf({ tables, called, sittings: [], bookings: [], mealLengths: [50, 60, 70] }, now);
+    const room = roomOf(
+      { tables, called, sittings: [], bookings: [], mealLengths: [50, 60, 70] },
+      now,
+    );
     return quoteFor({ room, patienceMinutes: 600 }, { called, waiting: [] }, 2, now);
   };
   const party = { partySize: 2, takenAt: '2027-01-08T18:59:00Z' };

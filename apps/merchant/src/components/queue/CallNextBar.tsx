@@ -28,8 +28,7 @@ export function CallNextBar({ line, onAdd }: CallNextBarProps): ReactElement {
   const fit = line.find(({ partySize }) => partySize <= seats);
 
   async function call(shown: QueueTicket | undefined, maxPartySize?: number): Promise<void> {
-    if (shown && (await callNext(shown, maxPartySize)))
-    setFitting(false);
+    if (shown && (await callNext(shown, maxPartySize))) setFitting(false);
   }
 
   return (

@@ -1,5 +1,4 @@
 import {
-  bookingDueAt,
   countOf,
   holderOf,
   seatsOfAll,
@@ -11,7 +10,6 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTables } from '@/api/lists';
 import { useStand } from '@/api/room';
 import { useTicketLabel } from '@/api/tickets';
-import { useStoreTime } from '@/api/time';
 import { OccupiedChoice } from '@/components/tables/OccupiedChoice';
 import { TablePicker, toggled } from '@/components/tables/TablePicker';
 import { Button, Choice, confirm, Row, Sheet, Text } from '@/components/ui';
@@ -34,8 +32,7 @@ interface ChooseTablesSheetProps {
 /** One tap for a table that fits. One that is too small waits for another, or for "anyway". */
 export function ChooseTablesSheet(props: ChooseTablesSheetProps): ReactElement {
   const { title, party, purpose, disabled, footer, onChoose, onClose } = props;
-  const { room, parties, now } = useStand();
-  const { time } = useStoreTime();
+  const { parties } = useStand();
   const labelOf = useTicketLabel();
   const tables = useTables().data ?? [];
   const [pickedIds, setPickedIds] = useState<string[]>();
@@ -43,15 +40,6 @@ export function ChooseTablesSheet(props: ChooseTablesSheetProps): ReactElement {
   const picked = tables.filter(({ id }) => pickedIds?.includes(id));
   const seats = seatsOfAll(picked);
   const short = picked.length > 0 && seats < party.partySize;
-
-  function noteOf(table: Table): string | undefined {
-    const holder = holderOf(table.id, parties.called);
-    if (holder) return holder.id === party.id ? 'theirs' : `for ${labelOf(holder)}`;
-    if (room?.bookings.some(({ id, tableId }) => id === party.id && tableId === table.id))
-      return 'theirs';
-    const booking = room && bookingDueAt(table, room, now);
-    return booking && `booked ${time(booking.at)}`;
-  }
 
   async function choose(chosen: Table[]): Promise<unknown> {
     const tableIds = chosen.map(({ id }) => id);
@@ -123,7 +111,7 @@ export function ChooseTablesSheet(props: ChooseTablesSheetProps): ReactElement {
         selectedIds={pickedIds}
         freeOnly={purpose === 'call'}
         disabled={disabled}
-        noteOf={noteOf}
+        partyId={party.id}
         onPick={({ table }) => pick(table)}
       />
     </Sheet>

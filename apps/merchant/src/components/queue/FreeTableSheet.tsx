@@ -1,10 +1,9 @@
-import { tableLabel, undoableStep, type Sitting } from '@roq/domain';
+import { tableLabel, type Sitting } from '@roq/domain';
 import type { ReactElement } from 'react';
-import { useFreeTable, useUndoSitting } from '@/api/sittingActions';
+import { useFreeTable } from '@/api/sittingActions';
 import { useStoreTime } from '@/api/time';
 import { openSitting } from '@/components/tables/links';
 import { Button, Row, Sheet, Text } from '@/components/ui';
-import { toast } from '@/lib/toast';
 
 interface FreeTableSheetProps {
   sitting: Sitting;
@@ -14,16 +13,9 @@ interface FreeTableSheetProps {
 /** For a party that owes nothing, so that no checkout will free its table. */
 export function FreeTableSheet({ sitting, onClose }: FreeTableSheetProps): ReactElement {
   const { when } = useStoreTime();
-  const [leave, undo] = [useFreeTable(), useUndoSitting()];
+  const leave = useFreeTable();
   const { id } = sitting;
   const label = tableLabel(sitting.table);
-
-  async function free(): Promise<void> {
-    const ended = await leave.run({ id });
-    if (!ended) return;
-    const takeBack = (): void => void undo.run({ id, stepNo: undoableStep(ended.steps)?.stepNo });
-    toast.success(`${label} is free`, { action: { label: 'Undo', onPress: takeBack } });
-  }
 
   function show(): void {
     onClose();
@@ -37,7 +29,13 @@ export function FreeTableSheet({ sitting, onClose }: FreeTableSheetProps): React
       footer={
         <Row wrap>
           <Button large grow variant="outline" label="See the party" onPress={show} />
-          <Button large grow label="Free table" disabled={leave.disabled} onPress={free} />
+          <Button
+            large
+            grow
+            label="Free table"
+            disabled={leave.disabled}
+            onPress={() => leave.run({ id })}
+          />
         </Row>
       }
     >

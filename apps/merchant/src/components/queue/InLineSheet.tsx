@@ -2,14 +2,15 @@ import { waitsOf, type QueueTicket } from '@roq/domain';
 import Armchair from 'lucide-react-native/icons/armchair';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Phone from 'lucide-react-native/icons/phone';
 import { useState, type ReactElement } from 'react';
 import { useHasTables, useStand } from '@/api/room';
 import { useTicketLabel } from '@/api/tickets';
 import { useStoreTime } from '@/api/time';
 import { ListRow, RowGroup, Sheet, StateLabel, Text } from '@/components/ui';
+import { dial } from '@/lib/dial';
 import { CalledActions } from './CalledActions';
 import { PartySheet } from './PartySheet';
-import { PhoneRow } from './PhoneRow';
 import { SeatSheet } from './SeatSheet';
 import { joinFacts, partyWords, quoteWords, stateOf } from './ticketWords';
 import { UndoRow } from './UndoRow';
@@ -73,7 +74,9 @@ export function InLineSheet({ ticket, onClose }: InLineSheetProps): ReactElement
             onPress={chooseTable}
           />
         )}
-        {phone && <PhoneRow phone={phone} />}
+        {phone && (
+          <ListRow icon={Phone} title={phone} detail="Ring them" onPress={() => dial(phone)} />
+        )}
         <ListRow
           icon={LogOut}
           title="Left the line"

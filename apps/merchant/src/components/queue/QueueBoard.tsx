@@ -2,6 +2,7 @@ import { isInLine, isOutdated, type QueueTicket, type Table } from '@roq/domain'
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useTicketsMissingSpend } from '@/api/floor';
 import { useTables } from '@/api/lists';
 import { useStand } from '@/api/room';
 import { useServiceDate } from '@/api/time';
@@ -56,19 +57,18 @@ export function QueueBoard({
   const { parties, now } = useStand();
   const serviceDate = useServiceDate();
   const offers = useOffersByTicket();
+  const missing = useTicketsMissingSpend();
   const [spendId, setSpendId] = useState<string | null>(null);
   const [chosen, choose] = useChosen(tickets);
   const [seating, seat] = useChosen(tickets);
   // Of an earlier service, only a spend that is missing still needs a hand.
   const current = tickets.filter(
-    (ticket) =>
-      !isOutdated(ticket, { serviceDate, now }) ||
-      (ticket.state === 'served' && ticket.spendCents === null),
+    (ticket) => !isOutdated(ticket, { serviceDate, now }) || missing.includes(ticket),
   );
 
   function open(ticket: QueueTicket): void {
     if (isInLine(ticket)) choose(ticket);
-    else if (ticket.state === 'served' && ticket.spendCents === null) setSpendId(ticket.id);
+    else if (missing.includes(ticket)) setSpendId(ticket.id);
     else router.push(`/tickets/${ticket.id}`);
   }
 
@@ -82,7 +82,7 @@ export function QueueBoard({
     <TicketList
       tickets={current}
       above={(hasTables || !split) && calling}
-      notice={<MissingSpend tickets={current} onRecord={open} />}
+      notice={<MissingSpend onRecord={open} />}
       offers={hasTables ? offers : undefined}
       onPress={open}
     />
@@ -93,7 +93,11 @@ export function QueueBoard({
       {split ? (
         <View style={styles.columns}>
           <View style={styles.fill}>
-            {hasTables ? list : <ScrollView contentContainerStyle={listPadding}>{calling}</ScrollView>}
+            {hasTables ? (
+              list
+            ) : (
+              <ScrollView contentContainerStyle={listPadding}>{calling}</ScrollView>
+            )}
             <View style={styles.mainActions}>{mainActions}</View>
           </View>
           <View style={[styles.fill, hasTables ? styles.room : styles.second]}>

@@ -1,9 +1,10 @@
-import { countOf, ticketsMissingSpend, type QueueTicket } from '@roq/domain';
+import { countOf, type QueueTicket } from '@roq/domain';
 import { router } from 'expo-router';
 import CircleOff from 'lucide-react-native/icons/circle-off';
 import Moon from 'lucide-react-native/icons/moon';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useTicketsMissingSpend } from '@/api/floor';
 import { useIsOwner, useStore } from '@/api/store';
 import { useStoreStatus } from '@/api/storeStatus';
 import { PausedBanner } from '@/components/store/PauseControl';
@@ -42,13 +43,12 @@ export function QueueClosedBanner(): ReactElement | null {
   );
 }
 
-interface MissingSpendProps {
-  tickets: QueueTicket[];
+export function MissingSpend({
+  onRecord,
+}: {
   onRecord: (first: QueueTicket) => void;
-}
-
-export function MissingSpend({ tickets, onRecord }: MissingSpendProps): ReactElement | null {
-  const missing = ticketsMissingSpend(tickets);
+}): ReactElement | null {
+  const missing = useTicketsMissingSpend();
   const [first] = missing;
   if (!first) return null;
   return (

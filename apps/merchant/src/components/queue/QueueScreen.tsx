@@ -80,7 +80,12 @@ export function QueueScreen(): ReactElement {
           inRoom ? (
             <RoomView />
           ) : (
-            <QueueBoard tickets={all} hasTables={hasTables} split={split} mainActions={mainActions} />
+            <QueueBoard
+              tickets={all}
+              hasTables={hasTables}
+              split={split}
+              mainActions={mainActions}
+            />
           )
         }
       </Loaded>

@@ -91,4 +91,7 @@ export function TicketList(props: TicketListProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingBottom: space.md }, plainHeader: { paddingBottom: space.xs } });
+const styles = StyleSheet.create({
+  header: { paddingBottom: space.md },
+  plainHeader: { paddingBottom: space.xs },
+});

@@ -1,5 +1,6 @@
 import { MINUTE, type QueueTicket, type Table } from '@roq/domain';
 import type { ReactElement } from 'react';
+import { useTicketsMissingSpend } from '@/api/floor';
 import { useMoney } from '@/api/store';
 import { useTicketLabel } from '@/api/tickets';
 import { useFromNow, useStoreTime } from '@/api/time';
@@ -11,7 +12,9 @@ import { useTicketActions } from './useTicketActions';
 
 function Waited({ ticket }: { ticket: QueueTicket }): ReactElement {
   const { takenAt, quotedWaitMinutes } = ticket;
-  const minutes = useFromNow((now) => Math.max(0, Math.floor((now - Date.parse(takenAt)) / MINUTE)));
+  const minutes = useFromNow((now) =>
+    Math.max(0, Math.floor((now - Date.parse(takenAt)) / MINUTE)),
+  );
   const over = minutes > (quotedWaitMinutes ?? Infinity);
   return (
     <Text
@@ -26,10 +29,12 @@ function Waited({ ticket }: { ticket: QueueTicket }): ReactElement {
 
 function Spend({ ticket }: { ticket: QueueTicket }): ReactElement {
   const { money } = useMoney();
-  if (ticket.spendCents !== null) return <Text variant="numberStrong">{money(ticket.spendCents)}</Text>;
+  const missing = useTicketsMissingSpend().some(({ id }) => id === ticket.id);
+  if (ticket.spendCents !== null)
+    return <Text variant="numberStrong">{money(ticket.spendCents)}</Text>;
   return (
-    <Text variant="label" tone="accent">
-      Record spend
+    <Text variant="label" tone={missing ? 'accent' : 'quiet'}>
+      {missing ? 'Record spend' : 'Bill open'}
     </Text>
   );
 }

@@ -9,6 +9,7 @@ import { Steps } from '@/components/bill/Steps';
 import { minutesFigure } from '@/components/report/figures';
 import { SpendSheet } from '@/components/spend/SpendSheet';
 import { SpendTrail } from '@/components/spend/SpendTrail';
+import { openSitting } from '@/components/tables/links';
 import {
   Button,
   Card,
@@ -46,7 +47,8 @@ function TicketFacts({ ticket }: { ticket: QueueTicket }): ReactElement {
   const { time } = useStoreTime();
   const { money } = useMoney();
   const bill = useTicketBill(ticket).data;
-  const { takenAt, firstCalledAt, closedAt, calls, table, spendCents, partySize } = ticket;
+  const { takenAt, firstCalledAt, closedAt, calls, table, sittingId, spendCents, partySize } =
+    ticket;
   const state = stateOf(ticket);
   return (
     <>
@@ -80,7 +82,10 @@ function TicketFacts({ ticket }: { ticket: QueueTicket }): ReactElement {
               <Row wrap align="baseline" justify="space-between">
                 <FittedNumber variant="figure">{money(spendCents)}</FittedNumber>
                 <Text variant="numberSmall" tone="quiet">
-                  {joinFacts(`${money(centsEach(spendCents, partySize) ?? 0)} a guest`, ticket.spendSource === 'bill' && 'from the bill')}
+                  {joinFacts(
+                    `${money(centsEach(spendCents, partySize) ?? 0)} a guest`,
+                    ticket.spendSource === 'bill' && 'from the bill',
+                  )}
                 </Text>
               </Row>
             )}
@@ -91,6 +96,9 @@ function TicketFacts({ ticket }: { ticket: QueueTicket }): ReactElement {
         <Figure label="Quoted wait" value={minutesFigure(ticket.quotedWaitMinutes)} />
         <Figure label="Real wait" value={minutesFigure(waitedMinutes(ticket))} />
       </Row>
+      {sittingId && (
+        <Button variant="outline" label="See the bill" onPress={() => openSitting(sittingId)} />
+      )}
       <UndoRow ticket={ticket} />
       <Steps steps={ticket.steps} />
       <SpendTrail changes={ticket.spendHistory} />
@@ -176,9 +184,7 @@ export function TicketScreen({ id }: { id: string }): ReactElement {
       }
     >
       <Loaded query={query}>{(loaded) => <TicketFacts ticket={loaded} />}</Loaded>
-      {ticket && correcting && (
-        <PartySheet ticket={ticket} onClose={() => setCorrecting(false)} />
-      )}
+      {ticket && correcting && <PartySheet ticket={ticket} onClose={() => setCorrecting(false)} />}
     </Screen>
   );
 }

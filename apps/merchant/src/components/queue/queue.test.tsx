@@ -46,7 +46,7 @@ test('a party that was called, skipped and restored is called under a new key', 
   await tap('Call next · 1');
   server.sockets[0].receive({
     type: 'ticket',
-    data: { ...called(1), state: 'waiting', version: 4 },
+    data: { ...called(1), state: 'waiting', steps: [{}, {}, {}], version: 4 },
   });
   await pass(100);
   await pass(1000);
@@ -78,8 +78,14 @@ test('the keypad needs no screen keyboard, and a save with no answer can be trie
 
 test('a display starts on its numbers, chimes for new calls only, and goes dark when revoked', async () => {
   const play = jest.spyOn(speaker, 'play');
-  const call = (number) => ({ number, calledAt: new Date().toISOString() });
-  const board = { storeName: 'Juniper', code: 'q:a:B', called: [call(7)], next: [], waiting: 0 };
+  const call = (number) => ({ number, label: `${number}`, calledAt: new Date().toISOString() });
+  const board = {
+    storeName: 'Juniper',
+    code: 'q:a:B',
+    called: [call(7)],
+    nextLabels: [],
+    waiting: 0,
+  };
   server.on(routes.displays.board, () => ({ ...board, version: 1 }));
   chooseServer('http://10.0.0.2:4000');
   becomeDisplay('display-token');

@@ -1,8 +1,6 @@
 // What each table says to the host, and what a tap on it is for.
 import {
-  bookingDueAt,
   countOf,
-  holderOf,
   linesIn,
   MINUTE,
   tableOffers,
@@ -13,13 +11,13 @@ import {
   type Room,
 } from '@roq/domain';
 import type { FloorTable, SeatedParty } from '@/api/floor';
-import type { Stand } from '@/api/room';
+import { keepingOf, type Keeping, type Stand } from '@/api/room';
 import type { Tile } from '@/components/tables/TableTile';
 
 export type TableUse =
   | { kind: 'seated'; party: SeatedParty }
-  | { kind: 'held' | 'offered'; ticket: QueueTicket }
-  | { kind: 'booked'; booking: Reservation }
+  | Keeping
+  | { kind: 'offered'; ticket: QueueTicket }
   | { kind: 'free' };
 
 type KnownRoom = Pick<Stand, 'parties' | 'now'> & { room: Room<Reservation> };
@@ -33,12 +31,8 @@ export function usesOf(floor: FloorTable[], stand: KnownRoom): (FloorTable & { u
   const offers = offersIn(stand);
   function whatFor({ table, party }: FloorTable): TableUse {
     if (party) return { kind: 'seated', party };
-    const holder = holderOf(table.id, stand.parties.called);
-    if (holder) return { kind: 'held', ticket: holder };
-    const booking = bookingDueAt(table, stand.room, stand.now);
-    if (booking) return { kind: 'booked', booking };
     const ticket = offers.get(table.id);
-    return ticket ? { kind: 'offered', ticket } : { kind: 'free' };
+    return keepingOf(table, stand) ?? (ticket ? { kind: 'offered', ticket } : { kind: 'free' });
   }
   return floor.map((place) => ({ ...place, use: whatFor(place) }));
 }

@@ -14,7 +14,16 @@ import { useStoreTime } from '@/api/time';
 import { EditorSheet } from '@/components/forms/EditorSheet';
 import { useEditor } from '@/components/forms/useEditor';
 import { PartySizePicker } from '@/components/queue/PartySizePicker';
-import { Choice, confirm, DateField, Field, FormField, Row, Text, TimeField } from '@/components/ui';
+import {
+  Choice,
+  confirm,
+  DateField,
+  Field,
+  FormField,
+  Row,
+  Text,
+  TimeField,
+} from '@/components/ui';
 import { serverNow } from '@/state/clock';
 import { api } from '@/sync/client';
 import { bookingForm, bookingValues, firstGuess, instantIn } from './bookingForm';

@@ -131,12 +131,7 @@ export function ReservationCard(props: ReservationCardProps): ReactElement {
       {(isUpcoming(reservation) || undoable) && (
         <Row wrap>
           {isUpcoming(reservation) && (
-            <IconButton
-              icon={Pencil}
-              label="Edit"
-              disabled={disabled}
-              onPress={() => onEdit(id)}
-            />
+            <IconButton icon={Pencil} label="Edit" disabled={disabled} onPress={() => onEdit(id)} />
           )}
           {undoable && (
             <IconButton

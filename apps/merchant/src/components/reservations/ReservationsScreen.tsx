@@ -76,13 +76,13 @@ export function ReservationsScreen(): ReactElement {
       scroll={false}
       actions={
         <>
-        <IconButton
-          icon={CalendarCheck}
-          label="Show today"
-          disabled={date === today}
-          onPress={() => show(today)}
-        />
-        <IconButton icon={Plus} label="Add a booking" disabled={offline} onPress={add} />
+          <IconButton
+            icon={CalendarCheck}
+            label="Show today"
+            disabled={date === today}
+            onPress={() => show(today)}
+          />
+          <IconButton icon={Plus} label="Add a booking" disabled={offline} onPress={add} />
         </>
       }
       toolbar={
@@ -108,7 +108,12 @@ export function ReservationsScreen(): ReactElement {
               ListFooterComponent={pinned ? null : others}
               renderItem={({ item }) => (
                 <View style={styles.slot}>
-                  <ReservationCard reservation={item} day={day} onEdit={setEditingId} onSeat={setSeatingId} />
+                  <ReservationCard
+                    reservation={item}
+                    day={day}
+                    onEdit={setEditingId}
+                    onSeat={setSeatingId}
+                  />
                 </View>
               )}
             />
@@ -123,7 +128,9 @@ export function ReservationsScreen(): ReactElement {
           onClose={closeForm}
         />
       )}
-      {seating && <SeatBookingSheet reservation={seating} onClose={() => setSeatingId(undefined)} />}
+      {seating && (
+        <SeatBookingSheet reservation={seating} onClose={() => setSeatingId(undefined)} />
+      )}
     </Screen>
   );
 }

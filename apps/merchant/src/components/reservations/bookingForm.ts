@@ -25,7 +25,10 @@ export type BookingValues = z.input<typeof typedBooking>;
 
 const USUAL_TIME = '19:00';
 
-export function instantIn({ date, time }: Pick<BookingValues, 'date' | 'time'>, zone: Zone): number {
+export function instantIn(
+  { date, time }: Pick<BookingValues, 'date' | 'time'>,
+  zone: Zone,
+): number {
   return instantOf(date, minutesOf(time), zone);
 }
 

@@ -74,13 +74,13 @@ export function AddTablesSheet({ onClose }: { onClose: () => void }): ReactEleme
       <Segments label="How many" options={WAYS} value={way} onChange={setWay} />
       {way === 'one' ? (
         <Fragment key="one">
-        <FormField
-          control={one.control}
-          name="name"
-          label="Name or number"
-          onSubmitEditing={one.save}
-        />
-        <FormField control={one.control} {...SEATS_FIELD} />
+          <FormField
+            control={one.control}
+            name="name"
+            label="Name or number"
+            onSubmitEditing={one.save}
+          />
+          <FormField control={one.control} {...SEATS_FIELD} />
         </Fragment>
       ) : (
         <>

@@ -27,7 +27,13 @@ function TableSeats({ table, size }: { table: Table; size: number }): ReactEleme
 }
 
 /** Pick a size, then tap every table of that size. Each tap is saved at once. */
-export function SeatsSheet({ tables, onClose }: { tables: Table[]; onClose: () => void }): ReactElement {
+export function SeatsSheet({
+  tables,
+  onClose,
+}: {
+  tables: Table[];
+  onClose: () => void;
+}): ReactElement {
   const [size, setSize] = useState(2);
   return (
     <Sheet

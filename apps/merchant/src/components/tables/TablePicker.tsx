@@ -1,6 +1,9 @@
 import { countOf } from '@roq/domain';
 import type { ReactElement } from 'react';
 import { useFloor, type FloorTable } from '@/api/floor';
+import { keepingOf, useStand } from '@/api/room';
+import { useTicketLabel } from '@/api/tickets';
+import { useStoreTime } from '@/api/time';
 import { Choice, Loaded, Row, Text } from '@/components/ui';
 
 interface TablePickerProps {
@@ -12,16 +15,25 @@ interface TablePickerProps {
   freeOnly?: boolean;
   /** The party that is choosing. Its own tables count as free. */
   sittingId?: string;
+  /** The ticket or the reservation that is choosing. */
+  partyId?: string;
   disabled?: boolean;
 }
 
 export function TablePicker(props: TablePickerProps): ReactElement {
-  const { selectedIds = [], onPick, several, freeOnly, sittingId, disabled } = props;
+  const { selectedIds = [], onPick, several, freeOnly, sittingId, partyId, disabled } = props;
+  const stand = useStand();
+  const labelOf = useTicketLabel();
+  const { time } = useStoreTime();
   const isTaken = ({ party }: FloorTable): boolean =>
     party !== null && party.sitting.id !== sittingId;
 
   function detailOf(place: FloorTable): string | undefined {
     if (place.party) return isTaken(place) ? 'in use' : 'here';
+    const kept = keepingOf(place.table, stand);
+    if (kept?.kind === 'held')
+      return kept.ticket.id === partyId ? 'theirs' : `for ${labelOf(kept.ticket)}`;
+    if (kept) return kept.booking.id === partyId ? 'theirs' : `booked ${time(kept.booking.at)}`;
     return place.table.seats ? countOf(place.table.seats, 'seat') : undefined;
   }
 

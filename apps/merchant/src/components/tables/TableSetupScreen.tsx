@@ -44,14 +44,20 @@ export function TableSetupScreen(): ReactElement {
       footer={
         tables.length > 0 && (
           <Row wrap>
-          <Button large grow variant="outline" label="Set seats" onPress={() => setSeating(true)} />
-          <Button
-            large
-            grow
-            icon={Printer}
-            label={`Print ${countOf(tables.length, 'code')}`}
-            onPress={() => printCodes(store.name, tables)}
-          />
+            <Button
+              large
+              grow
+              variant="outline"
+              label="Set seats"
+              onPress={() => setSeating(true)}
+            />
+            <Button
+              large
+              grow
+              icon={Printer}
+              label={`Print ${countOf(tables.length, 'code')}`}
+              onPress={() => printCodes(store.name, tables)}
+            />
           </Row>
         )
       }
@@ -75,7 +81,7 @@ export function TableSetupScreen(): ReactElement {
                   <ListRow
                     icon={QrCode}
                     title={tableLabel(item.name)}
- detail={item.seats ? countOf(item.seats, 'seat') : undefined}
+                    detail={item.seats ? countOf(item.seats, 'seat') : undefined}
                     onPress={() => setOpenId(item.id)}
                   />
                 </CardRow>

@@ -7,16 +7,7 @@ import { useStore } from '@/api/store';
 import { useRotateTableCode } from '@/api/tables';
 import { EditorSheet } from '@/components/forms/EditorSheet';
 import { useEditor } from '@/components/forms/useEditor';
-import {
-  Button,
-  Column,
-  confirm,
-  FormField,
-  ListRow,
-  QrCode,
-  RowGroup,
-  Text,
-} from '@/components/ui';
+import { Column, confirm, FormField, ListRow, QrCode, RowGroup, Text } from '@/components/ui';
 import { toast } from '@/lib/toast';
 import { api } from '@/sync/client';
 import { SEATS_FIELD, tableForm, tableValues } from './AddTablesSheet';
@@ -61,12 +52,7 @@ export function TableSheet({
   }
 
   return (
-    <EditorSheet
-      editor={editor}
-      title={label}
-      untouchedFooter={null}
-      onClose={onClose}
-    >
+    <EditorSheet editor={editor} title={label} untouchedFooter={null} onClose={onClose}>
       <Column align="center">
         <QrCode value={tableCode(table)} size={180} label={`Code of ${label}`} />
         <Text selectable variant="numberSmall" tone="quiet" align="center">

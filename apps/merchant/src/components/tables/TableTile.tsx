@@ -12,6 +12,8 @@ export interface Tile {
   tone: 'free' | 'quiet' | 'progress' | 'good' | 'late' | 'accent';
   /** Its bill is open beside the grid. */
   selected?: boolean;
+  /** For a tile whose tap changes its meaning. It is read aloud, and guards against a stray tap. */
+  label?: string;
   onPress?: () => void;
 }
 
@@ -20,11 +22,12 @@ const EDGES = 30;
 
 export function TableTile({ tile, width }: { tile: Tile; width: number }): ReactElement {
   const styles = useStyles();
-  const { name, corner, figure, status, tone, selected, onPress } = tile;
+  const { name, corner, figure, status, tone, selected, label, onPress } = tile;
   const needsHand = tone === 'good' || tone === 'late' || tone === 'accent';
   return (
     <Card
       testID={`table-${name}`}
+      aria-label={label}
       aria-current={selected || undefined}
       onPress={onPress}
       style={[styles.tile, styles[tone], selected && styles.selected]}

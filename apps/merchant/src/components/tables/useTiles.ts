@@ -1,7 +1,9 @@
 import { countOf, MINUTE } from '@roq/domain';
 import type { FloorTable } from '@/api/floor';
+import { keepingOf, useStand } from '@/api/room';
 import { useMoney } from '@/api/store';
-import { useFromNow, useServiceDate } from '@/api/time';
+import { useTicketLabel } from '@/api/tickets';
+import { useFromNow, useServiceDate, useStoreTime } from '@/api/time';
 import { openOrderEntry } from './links';
 import { statusOf, stayWords } from './partyStatus';
 import type { Tile } from './TableTile';
@@ -20,14 +22,24 @@ export function useTiles(
   onOpen: (sittingId: string) => void,
 ): FloorTile[] {
   const { amount } = useMoney();
+  const stand = useStand();
+  const labelOf = useTicketLabel();
+  const { time } = useStoreTime();
   const serviceDate = useServiceDate();
-  const now = useFromNow((time) => time - (time % REDRAWN_EVERY));
+  const now = useFromNow((instant) => instant - (instant % REDRAWN_EVERY));
 
-  return floor.map(({ table: { id, name, seats }, party }): FloorTile => {
+  return floor.map(({ table, party }): FloorTile => {
+    const { id, name, seats } = table;
     if (!party) {
       const corner = seats ? countOf(seats, 'seat') : undefined;
       const onPress = (): void => openOrderEntry({ tableId: id });
-      return { id, sittingId: null, name, corner, status: 'Free', tone: 'free', onPress };
+      const kept = keepingOf(table, stand);
+      const words = !kept
+        ? { status: 'Free' }
+        : kept.kind === 'held'
+          ? { figure: `No. ${labelOf(kept.ticket)}`, status: 'Called' }
+          : { figure: time(kept.booking.at), status: 'Booked' };
+      return { id, sittingId: null, name, corner, ...words, tone: 'free', onPress };
     }
     const { sitting, bills, owedCents } = party;
     const shared = {
