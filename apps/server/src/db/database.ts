@@ -4,6 +4,7 @@ import type pg from 'pg';
 import type { Clock } from '../clock';
 import { enterScope, kyselyOver, send, type Scope } from './connection';
 import type { Db, StoreRow } from './schema';
+import { aheadOfLongWork } from './steps';
 import { StoreReader } from './store-reader';
 import { StoreWriter } from './store-writer';
 import { Transaction } from './transaction';
@@ -54,7 +55,14 @@ export class Database {
     return this.reader(store);
   }
 
-  async transact<Result>(
+  transact<Result>(
+    scope: Scope,
+    work: (transaction: Transaction) => Promise<Result>,
+  ): Promise<Result> {
+    return aheadOfLongWork(() => this.runTransaction(scope, work));
+  }
+
+  private async runTransaction<Result>(
     scope: Scope,
     work: (transaction: Transaction) => Promise<Result>,
   ): Promise<Result> {

@@ -5,8 +5,9 @@ import type { Db } from '../db/schema';
 import { deleteInSteps, letOthersIn, type Steps } from '../db/steps';
 import type { Services } from '../services';
 
-const STEPS_BY_INDEX = 100;
-const PAGES_PER_STEP = 24;
+const STEPS_IN_REQUEST = 50;
+const STEPS_BY_INDEX = 50;
+const PAGES_PER_STEP = 16;
 
 /** Photos first, since their addresses work for as long as they exist. */
 async function tablesOfStores(db: Db): Promise<string[]> {
@@ -53,7 +54,7 @@ async function* emptyStore(db: Db, storeId: string): Steps {
 export async function purgeIfSmall(db: Db, storeId: string): Promise<void> {
   const steps = emptyStore(db, storeId);
   for (let taken = 0; !(await steps.next()).done; taken++) {
-    if (taken === STEPS_BY_INDEX) return;
+    if (taken === STEPS_IN_REQUEST) return;
     await letOthersIn();
   }
   await db.deleteFrom('stores').where('id', '=', storeId).execute();
