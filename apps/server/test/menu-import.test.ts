@@ -40,6 +40,10 @@ test('a preview changes nothing, and an import reaches devices and customers', a
   expect(after.items.find(({ name }) => name === 'Mochi').onSale).toBe(false);
   expect(await bringIn(shop, file)).toEqual({ added: 0, changed: 0, unchanged: 2 });
   expect(await menuOf(shop)).toEqual(after);
+
+  await shop.api.menuItems.remove({ params: laksa });
+  await bringIn(shop, file);
+  expect((await menuOf(shop)).optionGroups).toMatchObject([{ name: 'Size: Laksa' }]);
 });
 
 test('a new price is shown first, and keeps photos, options and what is sold out', async () => {

@@ -42,6 +42,8 @@ export class SizeGroups {
   /** Every group as it now stands. */
   readonly groups: Map<string, OptionGroup>;
   private readonly names: Set<string>;
+  /** By name. A deleted dish leaves its sizes behind, and takes them up when it is imported again. */
+  private readonly unused: Map<string, OptionGroup>;
   private readonly dishCounts = new Map<string, number>();
 
   constructor(
@@ -53,6 +55,8 @@ export class SizeGroups {
     this.names = new Set(menu.groups.map(({ name }) => nameKey(name)));
     for (const id of menu.dishes.flatMap(({ optionGroupIds }) => optionGroupIds))
       this.dishCounts.set(id, (this.dishCounts.get(id) ?? 0) + 1);
+    const unused = menu.groups.filter(({ id }) => !this.dishCounts.has(id));
+    this.unused = new Map(unused.map((group) => [group.name, group]));
   }
 
   /** Saves the dish's sizes, and answers with what the dish itself must then hold. */
@@ -87,14 +91,21 @@ export class SizeGroups {
     if (sizeGroup && this.dishCounts.get(sizeGroup.id) === 1)
       return this.keep(this.changes.update(sizeGroup, { choices }));
 
+    const leftBehind = this.unused.get(OWN_SIZES + incoming.name);
+    const fields = {
+      minChoices: 1,
+      maxChoices: 1,
+      choices: choices.map((choice) => ({ ...choice, id: newId() })),
+    };
+    if (leftBehind && this.unused.delete(leftBehind.name))
+      return this.keep(this.changes.update(leftBehind, fields));
+
     // A group that other dishes share keeps their prices, so this dish gets one of its own.
     requireWithin(this.groups.size + 1, LIMITS.optionGroups, 'option groups');
     return this.keep(
       this.writer.insert('optionGroup', {
+        ...fields,
         name: this.freeName(incoming.name),
-        minChoices: 1,
-        maxChoices: 1,
-        choices: choices.map((choice) => ({ ...choice, id: newId() })),
       }),
     );
   }

@@ -8,7 +8,7 @@ import {
 } from '@roq/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useController, useWatch, type Control } from 'react-hook-form';
 import { OptionGroupEditor } from '@/components/options/OptionGroupEditor';
 import { Button, Choice, Field, FormField, Row } from '@/components/ui';
 import { NEW_CATEGORY, type DishEntry, type DishValues } from './dishForm';
@@ -85,8 +85,10 @@ export function OptionGroupChoice({
   const [adding, setAdding] = useState(false);
   // An import gives each sized dish a group, and those of other dishes would bury the shared ones.
   const [atFirst] = useState(value);
+  const ownName = OWN_SIZES + useWatch({ control, name: 'name' });
   const offered = groups.filter(
-    ({ id, name }) => !name.startsWith(OWN_SIZES) || atFirst.includes(id) || value.includes(id),
+    ({ id, name }) =>
+      !name.startsWith(OWN_SIZES) || name === ownName || atFirst.includes(id) || value.includes(id),
   );
 
   function toggle(id: string): void {

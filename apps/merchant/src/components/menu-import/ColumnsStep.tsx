@@ -72,7 +72,7 @@ export function ColumnsStep({
 
   return (
     <Screen
-      title="Which column is which?"
+      title="Match columns"
       back="/menu"
       footer={
         <>
@@ -87,7 +87,7 @@ export function ColumnsStep({
         </>
       }
     >
-      <Text tone="quiet">Only the name and the price are needed.</Text>
+      <Text tone="quiet">Say which column is which. Only the name and the price are needed.</Text>
       {preview.sheets.length > 1 && (
         <Field label="Sheet">
           <Row wrap role="radiogroup" aria-label="Sheet">

@@ -76,7 +76,7 @@ function ProblemRow({ problem, onOpen }: Opens & { problem: ImportProblem }): Re
     <ListRow
       title={`Row ${row}`}
       detail={message}
-      trailing={kind === 'unclear' ? <StateLabel label="Correct" tone="accent" /> : undefined}
+      trailing={kind === 'unclear' ? <StateLabel label="Fix" tone="accent" /> : undefined}
       onPress={draft && (() => onOpen({ problem }))}
     />
   );
