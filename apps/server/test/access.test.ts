@@ -55,7 +55,8 @@ test('every route lets in exactly those whom its rule names', async () => {
       return { label, call, expected: EXPECTED[rule][column], namesRecord: !!request?.params };
     }),
   );
-  // Some calls take a bill's lines away. Leaving or opening a store, and then signing out, change who the caller is.
+  // Some calls take a bill's lines away. Leaving or opening a store, and then signing out, change
+  // who the caller is.
   const turn = ({ label }) =>
     [/orders\/\{id\}\/(move|cancel)/, /members\/leave/, /sign-out|POST \/stores as/].findIndex(
       (last) => last.test(label),

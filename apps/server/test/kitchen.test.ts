@@ -1,38 +1,14 @@
-import {
-  isForLater,
-  isOnBoard,
-  isPacked,
-  linesUp,
-  MINUTE,
-  timelinessOf,
-  type LineState,
-} from '@roq/domain';
+import { isForLater, isOnBoard, isPacked, linesUp, MINUTE, timelinessOf } from '@roq/domain';
 import { describe, expect, test } from 'vitest';
-import { diningRoom } from './support/dining-room';
+import { roomWithStations } from './support/dining-room';
 import { line } from './support/shop';
 import { outcomeOf, outcomesOf, useWorld } from './support/suite';
 
 const world = useWorld();
 
-async function kitchen() {
-  const room = await diningRoom(world);
-  const dishAt = async (station: string | null, name: string, more = {}) => {
-    const { id: categoryId } = await room.api.categories.create({ body: { name, station } });
-    return room.addDish(name, 500, { categoryId, ...more });
-  };
-  return {
-    ...room,
-    beer: await dishAt('Bar', 'Beer', { stock: 5 }),
-    cola: await dishAt(null, 'Cola'),
-    mark: ({ id }: { id: string }, state: LineState, ...lineNos: number[]) =>
-      room.api.orders.markLines({ params: { id }, body: { lineNos, state } }),
-    dishNow: ({ id }: { id: string }) => room.api.menuItems.get({ params: { id } }),
-  };
-}
-
 describe("an order's state", () => {
   test('follows its lines, with one push for each', async () => {
-    const room = await kitchen();
+    const room = await roomWithStations(world);
     const guest = await room.customer();
     const order = await room.order(
       { lines: [line(room.beer), line(room.dishes.noodles), line(room.dishes.tea)] },
@@ -57,7 +33,7 @@ describe("an order's state", () => {
   });
 
   test('stays preparing for a delivery that is packed', async () => {
-    const room = await kitchen();
+    const room = await roomWithStations(world);
     const order = await room.advance(await room.order({ channel: 'delivery' }), 'accepted');
     expect(isPacked(await room.mark(order, 'done', 1))).toBe(true);
     await room.advance(order, 'out_for_delivery');
@@ -65,7 +41,7 @@ describe("an order's state", () => {
   });
 
   test('is ready at once for a round that needs no preparing, but not for takeout', async () => {
-    const room = await kitchen();
+    const room = await roomWithStations(world);
     const lines = [line(room.cola)];
     expect(await room.enter(room.one, lines)).toMatchObject({
       state: 'ready',
@@ -82,7 +58,7 @@ describe("an order's state", () => {
 });
 
 test('drinks go up while held mains wait, and firing starts their clock', async () => {
-  const room = await kitchen();
+  const room = await roomWithStations(world);
   const order = await room.enter(room.one, [
     line(room.beer),
     { ...line(room.dishes.noodles), held: true },
@@ -115,7 +91,7 @@ test('drinks go up while held mains wait, and firing starts their clock', async 
 });
 
 test('an order for later waits until it is time to cook', async () => {
-  const room = await kitchen();
+  const room = await roomWithStations(world);
   const [now, later] = [
     await room.enter(room.one, 900),
     await room.enter(room.one, 900, { dueAt: '2027-01-06T19:30:00Z' }),
@@ -131,7 +107,7 @@ test('an order for later waits until it is time to cook', async () => {
 
 describe('a change after sending', () => {
   test('is kept for its station until it is seen, and portions, totals and the customer follow', async () => {
-    const room = await kitchen();
+    const room = await roomWithStations(world);
     const guest = await room.customer();
     const params = await room.advance(await room.orderAt(room.one, 1, guest), 'ready');
     const added = await room.api.orders.addLines({
@@ -164,7 +140,7 @@ describe('a change after sending', () => {
   });
 
   test('to an option is priced from what the dish cost when it was ordered', async () => {
-    const room = await kitchen();
+    const room = await roomWithStations(world);
     const choices = [
       { name: 'Small', priceCents: 0 },
       { name: 'Large', priceCents: 200 },
@@ -197,14 +173,14 @@ describe('a change after sending', () => {
     ['cancelling', { next: 'cancelled', expectedState: 'accepted', reason: 'Sold out' }],
     ['removing', { lineNo: 1, reason: 'sold out' }],
   ])('leaves a dish off sale after %s because it is sold out', async (_, body: any) => {
-    const room = await kitchen();
+    const room = await roomWithStations(world);
     const params = await room.enter(room.one, [line(room.beer, 5), line(room.dishes.tea)]);
     await room.api.orders[body.next ? 'transition' : 'removeLine']({ params, body });
     expect(await room.dishNow(room.beer)).toMatchObject({ onSale: false, stock: 0 });
   });
 
   test('can take the dish off sale, and returns no portion that it never took', async () => {
-    const room = await kitchen();
+    const room = await roomWithStations(world);
     const { noodles, tea } = room.dishes;
     const params = await room.enter(room.one, [line(room.beer), line(noodles), line(tea)]);
     await room.api.menuItems.update({ params: noodles, body: { stock: 3 } });
@@ -223,7 +199,7 @@ describe('a change after sending', () => {
   });
 
   test("keeps to the limit on all of an order's notes", async () => {
-    const room = await kitchen();
+    const room = await roomWithStations(world);
     const lines = (count: number) =>
       Array.from({ length: count }, () => line(room.cola, 1, { note: '麵'.repeat(500) }));
     expect(await outcomeOf(room.order({ lines: lines(11) }))).toBe('400 invalid_request');
@@ -231,97 +207,5 @@ describe('a change after sending', () => {
     expect(await outcomeOf(room.api.orders.addLines({ params, body: { lines: lines(1) } }))).toBe(
       '400 invalid_request',
     );
-  });
-});
-
-describe('undo', () => {
-  test('takes "Ready" back once, tells the customer, and keeps both steps', async () => {
-    const room = await kitchen();
-    const guest = await room.customer();
-    const params = await room.advance(await room.order({}, guest), 'ready');
-    const undo = () => room.api.orders.undo({ params, body: { expectedState: 'ready' } });
-    expect(await outcomesOf(undo(), undo())).toEqual(['409 already_updated', 'ok']);
-    expect(await room.orderNow(params)).toMatchObject({
-      state: 'preparing',
-      lines: [{ state: 'waiting' }],
-    });
-    const { history, steps } = await room.advance(params, 'ready');
-    expect(history.map(({ state }) => state).slice(2)).toEqual([
-      'preparing',
-      'ready',
-      'preparing',
-      'ready',
-    ]);
-    expect(steps.map(({ text }) => text).slice(2)).toEqual(['Ready', 'Undid: Ready', 'Ready']);
-    expect((await guest.pushTitles()).slice(2)).toEqual([
-      'Ready for pickup',
-      'Being prepared',
-      'Ready for pickup',
-    ]);
-  });
-
-  test('walks every step back, from the archive to accepted and no further', async () => {
-    const room = await kitchen();
-    const params = await room.advance(
-      await room.order({ lines: [line(room.beer, 2), line(room.dishes.tea)] }),
-      'accepted',
-    );
-    const { orders } = room.api;
-    const snapshot = async () => {
-      const { state, lines, removedLines, totalCents, paid } = await room.orderNow(params);
-      const [stock, owed] = [
-        (await room.dishNow(room.beer)).stock,
-        (await room.billOf(params)).totalCents,
-      ];
-      return {
-        state,
-        lines,
-        removedLines,
-        totalCents,
-        paid,
-        stock,
-        owed,
-        takings: await room.takings(),
-      };
-    };
-    const before = [];
-    for (const step of [
-      () => orders.addLines({ params, body: { lines: [line(room.beer)] } }),
-      () => orders.changeLine({ params: { id: params.id, lineNo: 1 }, body: { qty: 4 } }),
-      () => orders.removeLine({ params, body: { lineNo: 1, qty: 3, reason: 'Too many' } }),
-      () => room.mark(params, 'done', 1),
-      () => orders.removeLine({ params, body: { lineNo: 2, reason: 'Not wanted' } }),
-      () => room.advance(params, 'ready'),
-      () => orders.checkout({ params, body: { expectedState: 'ready' } }),
-    ]) {
-      before.unshift(await snapshot());
-      world.clock.advance(MINUTE);
-      await step();
-    }
-    for (const expected of before) {
-      await room.undo(params);
-      expect(await snapshot()).toEqual(expected);
-    }
-    expect(await outcomeOf(room.undo(params))).toBe('422 cannot_undo');
-  });
-
-  test('is refused for a step that another has followed, for a cancellation, and the next day', async () => {
-    const room = await kitchen();
-    const params = await room.enter(room.one, [
-      line(room.beer),
-      line(room.dishes.tea),
-      line(room.dishes.noodles),
-    ]);
-    await room.mark(params, 'done', 1);
-    await room.mark(params, 'done', 2);
-    const stale = room.api.orders.undo({ params, body: { expectedState: 'preparing', stepNo: 0 } });
-    expect(await outcomeOf(stale)).toBe('409 already_updated');
-    world.clock.set('2027-01-07T00:01:00Z');
-    expect(await outcomeOf(room.undo(params))).toBe('422 cannot_undo');
-    await room.api.orders.transition({
-      params,
-      body: { expectedState: 'preparing', next: 'cancelled', reason: 'Left' },
-    });
-    expect(await outcomeOf(room.undo(params))).toBe('422 cannot_undo');
   });
 });

@@ -2,7 +2,7 @@ import { Refusal, routes, tableLabel, type Table } from '@roq/domain';
 import { Billing, type SittingBilling } from '../bills/billing';
 import { readSitting, withBills } from '../bills/records';
 import { followBills } from '../bills/spend';
-import { readPage } from '../db/paging';
+import { afterCursor, pageOf } from '../db/paging';
 import type { Endpoints } from '../http/endpoints';
 import { stillOwes, vacate } from '../tables/leaving';
 import { seatParty } from '../tables/seating';
@@ -26,12 +26,13 @@ export function floorRoutes(api: Endpoints): void {
   const { sittings, tables, orders } = routes;
 
   api.read(sittings.list, async (reader, { query: { cursor, bills } }) => {
-    const page = await readPage(reader.select('sitting').where('endedAt', 'is', null), { cursor });
+    const open = reader.select('sitting').where('endedAt', 'is', null);
+    const rows = await afterCursor(open, { cursor }).execute();
     const items =
       bills === 'none'
-        ? page.items.map((sitting) => ({ ...sitting, bills: [] }))
-        : await withBills(reader, page.items);
-    return { ...page, items };
+        ? rows.map((sitting) => ({ ...sitting, bills: [] }))
+        : await withBills(reader, rows);
+    return pageOf(items, ({ id }) => [id]);
   });
   api.read(sittings.get, (reader, { params }) => readSitting(reader, params.id));
   api.write(sittings.create, async (writer, { body }) =>

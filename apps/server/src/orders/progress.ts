@@ -34,7 +34,7 @@ export function requireMove(order: Order, next: OrderState): void {
   throw cannot(order, `become ${ORDER_STATE_LABELS[next].toLowerCase()}`);
 }
 
-/** With no `writer.actor`, it is the customer who cancels. Nobody is told of junk. */
+/** With no `writer.actor`, it is the customer who cancels. The kitchen is not told of junk. */
 export async function cancelOrder(
   writer: StoreWriter,
   order: Order,

@@ -73,6 +73,7 @@ test.for([
     '4 seated 3 1250',
   ]);
 
+  const before = (await history(FRIDAY)).totalCents;
   const [one, two] = (await api.tables.list()).items;
   const lines = [{ itemId: open[0].lines[0].itemId, qty: 1 }];
   const next = await api.orders.create({ body: { channel: 'dine_in', tableId: one.id, lines } });
@@ -81,7 +82,6 @@ test.for([
     Math.max(...open.map(({ number }) => Number(number))),
   );
 
-  const before = (await history(FRIDAY)).totalCents;
   const orderIds = open.filter(({ tableId }) => tableId === two.id).map(({ id }) => id);
   await api.tables.checkout({ params: two, body: { orderIds, expectedTotalCents: 1950 } });
   const bill = await api.orders.bill({ params: next });

@@ -1,5 +1,5 @@
 // A shop with tables, and shorthand for what a waiter does in it.
-import type { BillCheckout, OrderRequest, Table } from '@roq/domain';
+import type { BillCheckout, LineState, OrderRequest, Table } from '@roq/domain';
 import type { Customer } from '@roq/stand-in';
 import { line, openShop, type ShopOptions } from './shop';
 import type { World } from './world';
@@ -67,5 +67,22 @@ export async function diningRoom(world: World, options?: ShopOptions) {
       const { id, state } = await orderNow(order);
       return api.orders.undo({ params: { id }, body: { expectedState: state } });
     },
+  };
+}
+
+/** With a bar, and a drink that needs no preparing. */
+export async function roomWithStations(world: World) {
+  const room = await diningRoom(world);
+  const dishAt = async (station: string | null, name: string, more = {}) => {
+    const { id: categoryId } = await room.api.categories.create({ body: { name, station } });
+    return room.addDish(name, 500, { categoryId, ...more });
+  };
+  return {
+    ...room,
+    beer: await dishAt('Bar', 'Beer', { stock: 5 }),
+    cola: await dishAt(null, 'Cola'),
+    mark: ({ id }: { id: string }, state: LineState, ...lineNos: number[]) =>
+      room.api.orders.markLines({ params: { id }, body: { lineNos, state } }),
+    dishNow: ({ id }: { id: string }) => room.api.menuItems.get({ params: { id } }),
   };
 }

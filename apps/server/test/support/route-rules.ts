@@ -132,7 +132,7 @@ export function routeRules(shop: Furnished): Record<string, [Rule, RawRequest?]>
     'POST /orders/{id}/add-lines': ['staff', at(round, { lines: [line(dish)] })],
     'PATCH /orders/{id}/lines/{lineNo}': [
       'staff',
-      { params: { id: round.id, lineNo: 1 }, body: { note: 'Mild' } },
+      { params: { id: round.id, lineNo: 1 }, body: { qty: 5, note: 'Mild' } },
     ],
     'POST /orders/{id}/mark-lines': ['staff', at(round, { lineNos: [1], state: 'held' })],
     'POST /orders/{id}/seen': ['staff', at(round, { changeIds: [round.id] })],
