@@ -5,10 +5,6 @@ import { main, run } from './run.js';
 import { build } from './workspace.js';
 
 const TURBO = 'turbo run --output-logs=new-only --log-order=stream';
-// The Hermes compiler is not published for Linux on Arm.
-const WITHOUT_HERMES =
-  process.platform === 'linux' && process.arch !== 'x64' ? '-- --no-bytecode' : '';
-
 await main(async () => {
   const browser = findBrowser();
   run(
@@ -22,6 +18,6 @@ await main(async () => {
     run('Testing the packages', `${TURBO} test --filter=!@roq/e2e --concurrency=1`, env),
   );
   run('Testing in the browser', 'pnpm -F @roq/e2e test', { CHROMIUM_PATH: browser });
-  run('Compiling for iOS and Android', `${TURBO} build:native ${WITHOUT_HERMES}`);
+  run('Compiling for iOS and Android', `${TURBO} build:native`);
   console.error('\nEvery check passed.');
 });

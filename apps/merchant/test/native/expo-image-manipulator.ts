@@ -1,7 +1,7 @@
 import { cacheFile, fileExists } from './files';
 import { nativeError, phone } from './phone';
 
-export const SaveFormat = { JPEG: 'jpeg' };
+export const SaveFormat = { JPEG: 'jpeg', PNG: 'png' };
 
 /** It tracks the size, and passes the bytes on as they are. */
 function manipulate(uri: string) {
