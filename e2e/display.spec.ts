@@ -65,3 +65,30 @@ test('holding a finger on the display asks to leave, and lifting it does not ans
   await button(page, 'Stop').click();
   await expect(field(page, 'E-mail')).toBeVisible();
 });
+
+test('a display with no service worker, as on plain HTTP, loads a new version once it is quiet', async ({
+  shop,
+  page,
+  appUrl,
+}) => {
+  await shop.takeNumber();
+  await shop.api.tickets.callNext();
+  const { token } = await shop.api.displays.create({ body: { name: 'Door' } });
+  await page.clock.install();
+  await page.addInitScript(() => {
+    Reflect.deleteProperty(Navigator.prototype, 'serviceWorker');
+    sessionStorage.loads = Number(sessionStorage.loads ?? 0) + 1;
+  });
+  const loads = () => page.evaluate(() => sessionStorage.loads).catch(() => 'reloading');
+  const calling = page.getByRole('status', { name: 'Now calling' });
+  await page.goto(appUrl(`/display#display=${token}`));
+  await calling.click();
+
+  const upgraded = '<script src="/app/_expo/static/js/web/entry-next.js"></script>';
+  await page.route(appUrl('/'), (route) => route.fulfill({ body: upgraded }), { times: 1 });
+  await Promise.all([page.waitForResponse(appUrl('/')), page.clock.fastForward('01:00')]);
+  await expect(calling).toHaveText('Now calling1');
+  expect(await loads()).toBe('1');
+  await expect.poll(() => page.clock.fastForward('02:00').then(loads, () => 'reloading')).toBe('2');
+  await expect(calling).toHaveText('Now calling1');
+});

@@ -1,5 +1,5 @@
 import { DAY, HOUR, isoOf } from '@roq/domain';
-import { button, words } from './support/forms';
+import { button, field, words } from './support/forms';
 import { expect, test, type Shop } from './support/test';
 
 async function request(shop: Shop, name: string, partySize: number, ahead = 2 * HOUR) {
@@ -75,4 +75,48 @@ test('a host seats, marks a no-show, and is led to requests on other days', asyn
   await card('Haddad').getByRole('button', { name: 'Cancel' }).click();
   await agree('Cancel it');
   await expect(booked(6)).toBeVisible();
+});
+
+test('a booking by phone is entered, edited above capacity, cancelled and brought back', async ({
+  shop,
+  openConsole,
+}) => {
+  await accept(shop, await request(shop, 'Okafor', 14));
+  const page = await openConsole('/reservations', (await shop.addStaff()).token);
+  const card = page.getByTestId('reservation-Ito');
+
+  await button(page, 'Add a booking').click();
+  await button(page, 'Book').click();
+  await expect(words(page, 'Enter a name.')).toBeVisible();
+  await field(page, 'Name').fill('Ito');
+  await field(page, 'Phone (optional)').fill('090 1234');
+  await expect(words(page, '14 / 20 booked that day, 0 within an hour of it.')).toBeVisible();
+  await button(page, 'Book').click();
+  await expect(card).toContainText('19:00ItoParty of 2 · 090 1234Accepted');
+
+  await button(card, 'Edit').click();
+  await page.getByRole('radio', { name: '8' }).click();
+  await button(page, 'Save').click();
+  await button(page, 'Book anyway').click();
+  await expect(page.getByRole('heading', { name: 'Booked guests: 22 / 20' })).toBeVisible();
+
+  await button(card, 'Cancel').click();
+  await button(page, 'Cancel it').click();
+  await button(card, 'Undo “Cancelled”').click();
+  await expect(card).toContainText('Accepted');
+});
+
+test('a request for a day since made a holiday says so, and Accept asks first', async ({
+  shop,
+  openConsole,
+}) => {
+  await request(shop, 'Berg', 2);
+  const { today } = await shop.api.stores.status({ params: shop });
+  await shop.api.holidays.create({ body: { startDate: today, endDate: today } });
+  const page = await openConsole('/reservations');
+  const card = page.getByTestId('reservation-Berg');
+  await expect(card).toContainText('You are closed then, for a holiday.');
+  await button(card, 'Accept').click();
+  await button(page, 'Accept anyway').click();
+  await expect(card).toContainText('Accepted');
 });

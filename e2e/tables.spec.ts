@@ -25,10 +25,10 @@ test('the owner adds, renames, re-codes, prints and deletes tables', async ({
     code: 'invalid_code',
   });
   await page.getByLabel('Name or number').fill('1');
-  await button(page, 'Save name').click();
+  await button(page, 'Save').click();
   await expect(page.getByRole('dialog').getByRole('alert')).toContainText('1');
   await page.getByLabel('Name or number').fill('<b>窓際</b>');
-  await button(page, 'Save name').click();
+  await button(page, 'Save').click();
 
   await button(page, 'Table 3').click();
   await button(page, 'Delete the table').click();

@@ -123,3 +123,20 @@ test('a cook ticks a line and finishes the order, and the pass then rings until 
   await press('Served');
   await until(async () => (await states()) === 'served,served');
 });
+
+test('a host rings a party, calls it for the free table, and seats it from the room', async () => {
+  const shop = await openShop();
+  const table = await shop.api.tables.create({ body: { name: '8', seats: 4 } });
+  const params = await shop.api.tickets.create({ body: { partySize: 4, phone: '090 1234' } });
+  await openApp('/queue', shop.owner);
+  await press(/Party of 4/);
+  await press(/^090 1234/);
+  await until(() => phone.opened.includes('tel:0901234'));
+  await press('Close');
+
+  await press('Call for 8, No. 1');
+  await press(/^Room/, 'tab');
+  await press('Table 8, 4 seats, No. 1, Seat them');
+  await until(async () => (await shop.api.tickets.get({ params })).tableId === table.id);
+  await see('4/4');
+});

@@ -1,7 +1,7 @@
-import { Refusal, routes } from '@roq/domain';
+import { HOUR, isoOf, MINUTE, Refusal, routes } from '@roq/domain';
 import { page, server } from '@test/fakeServer';
 import { touch } from '@test/finger';
-import { aTicket } from '@test/records';
+import { aStatus, aTicket } from '@test/records';
 import { pass, renderApp, tap } from '@test/renderApp';
 import { screen } from '@testing-library/react-native';
 import { speaker } from '@/device/sound';
@@ -112,4 +112,37 @@ test('a display starts on its numbers, chimes for new calls only, and goes dark 
   await tap('Go to sign in');
   expect(screen.queryByText('This display was revoked')).toBeNull();
   stopBeingDisplay();
+});
+
+test("a row turns red past its quote, and last night's number carries its weekday", async () => {
+  const waited = (number, minutes, more) =>
+    aTicket({ number, takenAt: isoOf(Date.now() - minutes * MINUTE), ...more });
+  server.on(routes.tickets.list, () =>
+    page([
+      waited(1, 41, { quotedWaitMinutes: 35, date: '2021-01-01' }),
+      waited(2, 22, { quotedWaitMinutes: 25 }),
+    ]),
+  );
+  await renderApp('/queue');
+  expect(screen.getByTestId('past-quote')).toHaveTextContent('41 min');
+  expect(screen.getByText('22 min')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Call next · Fri 1' })).toBeEnabled();
+});
+
+test('the next morning has no current number, its code is greyed, and + says why', async () => {
+  const lastNight = isoOf(Date.now() - 10 * HOUR);
+  const served = { state: 'served', takenAt: lastNight, calledAt: lastNight, closedAt: lastNight };
+  server.on(routes.tickets.list, () =>
+    page([aTicket({ ...served, number: 57, serviceDate: '2021-01-01', spendCents: 0 })]),
+  );
+  server.on(routes.stores.status, () => aStatus({ open: false, closedReason: 'outside_hours' }));
+  await renderApp('/queue');
+  expect(screen.getByText('Nobody called yet')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Queue code, greyed out')).toBeOnTheScreen();
+  await tap('Add a walk-in');
+  expect(screen.getAllByText('Closed now (outside hours)')).toHaveLength(2);
+  expect(screen.queryByRole('button', { name: 'Add a party of 2' })).toBeNull();
+
+  await tap(/Dashboard$/, 'link');
+  expect(screen.getByRole('button', { name: /^Queue no/ })).toHaveTextContent(/–/);
 });
