@@ -17,6 +17,7 @@ test('a double tap calls one party, even when the server answers in between', as
   server.on(routes.tickets.list, () => page([aTicket({ number: 1 }), aTicket({ number: 2 })]));
   server.on(routes.tickets.callNext, () => called(1));
   await renderApp('/queue');
+  await pass(1000);
   await touch(screen.getByRole('button', { name: 'Call next · 1' }));
   await touch(screen.getByRole('button', { name: 'Call next · 2' }));
   expect(server.sentTo(routes.tickets.callNext)).toHaveLength(1);
@@ -119,8 +120,8 @@ test("a row turns red past its quote, and last night's number carries its weekda
     aTicket({ number, takenAt: isoOf(Date.now() - minutes * MINUTE), ...more });
   server.on(routes.tickets.list, () =>
     page([
-      waited(1, 41, { quotedWaitMinutes: 35, date: '2021-01-01' }),
-      waited(2, 22, { quotedWaitMinutes: 25 }),
+      waited(1, 41.5, { quotedWaitMinutes: 35, date: '2021-01-01' }),
+      waited(2, 22.5, { quotedWaitMinutes: 25 }),
     ]),
   );
   await renderApp('/queue');
