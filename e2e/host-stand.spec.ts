@@ -94,7 +94,8 @@ test('on a phone, a large party is quoted, takes two tables, and another leaves'
 test('seats are given by picking a size and tapping its tables', async ({ shop, openConsole }) => {
   await addRoom(shop, null, null, null);
   const page = await openConsole('/tables');
-  const table = (name: string) => page.getByRole('checkbox', { name: new RegExp(`^${name} `) });
+  const table = (name: string) =>
+    page.getByRole('checkbox', { name: new RegExp(`^Table ${name} `) });
   await button(page, 'Set seats').click();
   await table('1').click();
   await page.getByRole('radio', { name: '4' }).click();

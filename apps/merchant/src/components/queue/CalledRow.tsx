@@ -1,11 +1,14 @@
 import { stopwatchText, tableLabel, type QueueTicket } from '@roq/domain';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useNow } from '@/api/time';
 import { Text } from '@/components/ui';
-import { useWidthClass } from '@/theme';
 import { CalledActions, useHeldTables } from './CalledActions';
 import { PartyLine } from './PartyLine';
 import { callsWords, joinFacts, tableNamesOf } from './ticketWords';
+
+/** On a narrower screen it would not fit beside the buttons. */
+const STOPWATCH_FROM = 1100;
 
 function useSinceCall({ calledAt }: QueueTicket): string {
   return stopwatchText(useNow() - Date.parse(calledAt ?? ''));
@@ -35,12 +38,13 @@ interface CalledRowProps {
 
 export function CalledRow({ ticket, onSeat, onOpen }: CalledRowProps): ReactElement {
   const held = useHeldTables(ticket);
+  const roomy = useWindowDimensions().width >= STOPWATCH_FROM;
   const place = held.length > 0 && `For ${tableLabel(tableNamesOf(held))}`;
   return (
     <PartyLine
       ticket={ticket}
       detail={joinFacts(place, ticket.note, callsWords(ticket)) || 'Called'}
-      figure={useWidthClass() !== 'compact' && <Stopwatch ticket={ticket} />}
+      figure={roomy && <Stopwatch ticket={ticket} />}
       action={<CalledActions inRow ticket={ticket} onSeat={onSeat} />}
       onPress={onOpen}
     />

@@ -10,7 +10,6 @@ import { useStoreTime } from '@/api/time';
 import { ListRow, RowGroup, Sheet, StateLabel, Text } from '@/components/ui';
 import { dial } from '@/lib/dial';
 import { CalledActions } from './CalledActions';
-import { PartySheet } from './PartySheet';
 import { SeatSheet } from './SeatSheet';
 import { joinFacts, partyWords, quoteWords, stateOf } from './ticketWords';
 import { UndoRow } from './UndoRow';
@@ -19,24 +18,25 @@ import { WaitingActions } from './WaitingActions';
 
 interface InLineSheetProps {
   ticket: QueueTicket;
+  /** Opens a `PartySheet`, from a place that keeps what is typed when the party is called. */
+  onCorrect: () => void;
   onClose: () => void;
 }
 
 /** All that can be done with a party that is waiting or called. */
-export function InLineSheet({ ticket, onClose }: InLineSheetProps): ReactElement {
+export function InLineSheet({ ticket, onCorrect, onClose }: InLineSheetProps): ReactElement {
   const { when } = useStoreTime();
   const { skip, disabled } = useTicketActions();
   const { forecast, parties, now } = useStand();
   const hasTables = useHasTables();
   const number = useTicketLabel()(ticket);
-  const [task, setTask] = useState<'correct' | 'table'>();
-  if (task === 'correct') return <PartySheet ticket={ticket} onClose={onClose} />;
-  if (task === 'table') return <SeatSheet ticket={ticket} onClose={onClose} />;
+  const [choosing, setChoosing] = useState(false);
+  if (choosing) return <SeatSheet ticket={ticket} onClose={onClose} />;
 
   const { takenAt, customerId, notifiedNear, phone, note } = ticket;
   const waiting = ticket.state === 'waiting';
   const left = waitsOf(forecast, parties, now)[parties.waiting.indexOf(ticket)];
-  const chooseTable = (): void => setTask('table');
+  const chooseTable = (): void => setChoosing(true);
   return (
     <Sheet
       title={`No. ${number}`}
@@ -63,8 +63,8 @@ export function InLineSheet({ ticket, onClose }: InLineSheetProps): ReactElement
         <ListRow
           icon={Pencil}
           title={partyWords(ticket)}
-          detail="Correct the size, the quote or the details"
-          onPress={() => setTask('correct')}
+          detail="Correct the size, quote or details"
+          onPress={onCorrect}
         />
         {hasTables && (
           <ListRow

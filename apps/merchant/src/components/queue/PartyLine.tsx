@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     flexWrap: 'wrap',
     columnGap: space.md,
-    minWidth: '45%',
+    minWidth: '40%',
     minHeight: size.mainAction + space.xs,
     paddingVertical: space.sm,
   },

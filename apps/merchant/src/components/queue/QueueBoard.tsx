@@ -11,6 +11,7 @@ import { Column, listPadding } from '@/components/ui';
 import { space } from '@/theme';
 import { CallingCard } from './CallingCard';
 import { InLineSheet } from './InLineSheet';
+import { PartySheet } from './PartySheet';
 import { MissingSpend, QueueClosedBanner } from './QueueNotices';
 import { offersIn } from './roomTiles';
 import { RoomView } from './RoomView';
@@ -59,6 +60,8 @@ export function QueueBoard({
   const offers = useOffersByTicket();
   const missing = useTicketsMissingSpend();
   const [spendId, setSpendId] = useState<string | null>(null);
+  const [correctingId, setCorrectingId] = useState<string | null>(null);
+  const correcting = tickets.find(({ id }) => id === correctingId);
   const [chosen, choose] = useChosen(tickets);
   const [seating, seat] = useChosen(tickets);
   // Of an earlier service, only a spend that is missing still needs a hand.
@@ -70,6 +73,11 @@ export function QueueBoard({
     if (isInLine(ticket)) choose(ticket);
     else if (missing.includes(ticket)) setSpendId(ticket.id);
     else router.push(`/tickets/${ticket.id}`);
+  }
+
+  function correctChosen(): void {
+    setCorrectingId(chosen?.id ?? null);
+    choose(undefined);
   }
 
   const calling = (
@@ -107,7 +115,10 @@ export function QueueBoard({
       ) : (
         list
       )}
-      {chosen && <InLineSheet ticket={chosen} onClose={() => choose(undefined)} />}
+      {correcting && <PartySheet ticket={correcting} onClose={() => setCorrectingId(null)} />}
+      {chosen && (
+        <InLineSheet ticket={chosen} onCorrect={correctChosen} onClose={() => choose(undefined)} />
+      )}
       {seating && <SeatSheet ticket={seating} onClose={() => seat(undefined)} />}
       {spendId && <SpendSheet walk ticketId={spendId} onClose={() => setSpendId(null)} />}
     </>

@@ -6,6 +6,17 @@ import { useServiceDate } from '@/api/time';
 import { Card, Column, Row, SectionHeading, Text } from '@/components/ui';
 import { space } from '@/theme';
 
+function Fact({ label, value }: { label: string; value: string }): ReactElement {
+  return (
+    <Column gap="none" style={styles.fact}>
+      <Text variant="numberLarge">{value}</Text>
+      <Text variant="caption" tone="quiet">
+        {label}
+      </Text>
+    </Column>
+  );
+}
+
 /** How this service's queue is going. */
 export function Tonight(): ReactElement | null {
   const date = useServiceDate();
@@ -13,25 +24,19 @@ export function Tonight(): ReactElement | null {
   const { money } = useMoney();
   if (!report?.taken) return null;
   const { totalCents, perGuestCents, medianQuoteErrorMinutes: miss, left } = report;
-  const figures = {
-    'Queue spend': money(totalCents),
-    'A guest': perGuestCents === null ? '–' : money(perGuestCents),
-    Quotes: miss === null ? '–' : `±${Math.round(miss)} min`,
-    'Left the line': String(left),
-  };
   return (
     <>
       <SectionHeading title="This service" />
       <Card style={styles.card}>
         <Row wrap gap="md">
-          {Object.entries(figures).map(([label, value]) => (
-            <Column key={label} gap="none" style={styles.figure}>
-              <Text variant="numberLarge">{value}</Text>
-              <Text variant="caption" tone="quiet">
-                {label}
-              </Text>
-            </Column>
-          ))}
+          <Row wrap gap="none" style={styles.pair}>
+            <Fact label="Queue spend" value={money(totalCents)} />
+            <Fact label="A guest" value={perGuestCents === null ? '–' : money(perGuestCents)} />
+          </Row>
+          <Row wrap gap="none" style={styles.pair}>
+            <Fact label="Quotes" value={miss === null ? '–' : `±${Math.round(miss)} min`} />
+            <Fact label="Left the line" value={String(left)} />
+          </Row>
         </Row>
       </Card>
     </>
@@ -40,5 +45,6 @@ export function Tonight(): ReactElement | null {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: space.md },
-  figure: { flexGrow: 1, minWidth: 104 },
+  pair: { flex: 1, minWidth: 240 },
+  fact: { minWidth: '50%', paddingRight: space.xs },
 });

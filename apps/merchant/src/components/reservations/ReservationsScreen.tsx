@@ -8,6 +8,7 @@ import { useStore } from '@/api/store';
 import { useToday } from '@/api/time';
 import { useLastKnown } from '@/components/forms/useLastKnown';
 import {
+  Button,
   DayPicker,
   EmptyState,
   IconButton,
@@ -65,7 +66,7 @@ export function ReservationsScreen(): ReactElement {
       title="No reservations this day"
       message={
         services.reservations
-          ? "Customers' requests show here as they come in. Enter a booking by phone with +."
+          ? "Customers' requests show here as they come in."
           : `Reservations are switched off. ${SWITCHED_OFF}`
       }
     />
@@ -75,15 +76,12 @@ export function ReservationsScreen(): ReactElement {
       title="Reservations"
       scroll={false}
       actions={
-        <>
-          <IconButton
-            icon={CalendarCheck}
-            label="Show today"
-            disabled={date === today}
-            onPress={() => show(today)}
-          />
-          <IconButton icon={Plus} label="Add a booking" disabled={offline} onPress={add} />
-        </>
+        <IconButton
+          icon={CalendarCheck}
+          label="Show today"
+          disabled={date === today}
+          onPress={() => show(today)}
+        />
       }
       toolbar={
         <>
@@ -91,7 +89,19 @@ export function ReservationsScreen(): ReactElement {
           {pinned && booked}
         </>
       }
-      footer={pinned && others}
+      footer={
+        <>
+          {pinned && others}
+          <Button
+            large
+            variant="outline"
+            icon={Plus}
+            label="Add a booking"
+            disabled={offline}
+            onPress={add}
+          />
+        </>
+      }
     >
       <Loaded query={query}>
         {(day) =>

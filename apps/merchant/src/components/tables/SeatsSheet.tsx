@@ -1,4 +1,4 @@
-import { countOf, type Table } from '@roq/domain';
+import { countOf, tableLabel, type Table } from '@roq/domain';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAction } from '@/api/useAction';
@@ -17,8 +17,8 @@ function TableSeats({ table, size }: { table: Table; size: number }): ReactEleme
   const seats = pending ? sending : table.seats;
   return (
     <Choice
-      label={name}
-      detail={seats ? countOf(seats, 'seat') : 'any'}
+      label={tableLabel(name)}
+      detail={seats ? countOf(seats, 'seat') : 'any size'}
       selected={seats === size}
       disabled={disabled}
       onPress={() => run(seats === size ? null : size)}

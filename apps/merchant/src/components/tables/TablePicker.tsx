@@ -32,7 +32,7 @@ export function TablePicker(props: TablePickerProps): ReactElement {
     if (place.party) return isTaken(place) ? 'in use' : 'here';
     const kept = keepingOf(place.table, stand);
     if (kept?.kind === 'held')
-      return kept.ticket.id === partyId ? 'theirs' : `for ${labelOf(kept.ticket)}`;
+      return kept.ticket.id === partyId ? 'theirs' : `for No. ${labelOf(kept.ticket)}`;
     if (kept) return kept.booking.id === partyId ? 'theirs' : `booked ${time(kept.booking.at)}`;
     return place.table.seats ? countOf(place.table.seats, 'seat') : undefined;
   }
