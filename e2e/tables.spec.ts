@@ -26,7 +26,7 @@ test('the owner adds, renames, re-codes, prints and deletes tables', async ({
   });
   await page.getByLabel('Name or number').fill('1');
   await button(page, 'Save').click();
-  await expect(page.getByRole('dialog').getByRole('alert')).toContainText('1');
+  await expect(words(page, 'There is already one named 1.')).toBeVisible();
   await page.getByLabel('Name or number').fill('<b>窓際</b>');
   await button(page, 'Save').click();
 
