@@ -192,7 +192,6 @@ function CardButton({ order, stations, onDone }: CardButtonProps): ReactElement 
 
 const useStyles = makeStyles((colors) => ({
   card: {
-    flexGrow: 1,
     overflow: 'hidden',
     borderWidth: 1,
     borderTopWidth: 4,

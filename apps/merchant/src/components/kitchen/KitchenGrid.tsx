@@ -16,13 +16,13 @@ const idOf = ({ id }: Order): string => id;
 interface KitchenGridProps {
   orders: Order[];
   stations: string[];
-  /** Gets how many orders are in sight, or have been scrolled past. */
-  onReach: (count: number) => void;
+  /** Gets the places of the orders that are wholly in sight. */
+  onSight: (places: number[]) => void;
   ref: Ref<FlashListRef<Order>>;
 }
 
-/** Rows that share the screen's height evenly, so that buttons stay put. A long order stretches its row. */
-export function KitchenGrid({ orders, stations, onReach, ref }: KitchenGridProps): ReactElement {
+/** Cards share the screen's height evenly. A long order pushes down only its own column. */
+export function KitchenGrid({ orders, stations, onSight, ref }: KitchenGridProps): ReactElement {
   const { fontScale, ...window } = useWindowDimensions();
   const [{ width, height }, setRoom] = useState({ width: window.width, height: window.height });
   const columns = Math.max(1, Math.floor(width / (CARD.width * Math.max(1, fontScale))));
@@ -32,6 +32,7 @@ export function KitchenGrid({ orders, stations, onReach, ref }: KitchenGridProps
   return (
     <View style={styles.grid} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
       <List
+        masonry
         key={columns}
         ref={ref}
         numColumns={columns}
@@ -39,8 +40,7 @@ export function KitchenGrid({ orders, stations, onReach, ref }: KitchenGridProps
         keyExtractor={idOf}
         viewabilityConfig={WHOLLY_IN_SIGHT}
         onViewableItemsChanged={({ viewableItems }) => {
-          if (viewableItems.length > 0)
-            onReach(Math.max(...viewableItems.map(({ index }) => index ?? 0)) + 1);
+          if (viewableItems.length > 0) onSight(viewableItems.map(({ index }) => index ?? 0));
         }}
         renderItem={({ item }) => (
           <View style={styles.cell}>
@@ -59,5 +59,5 @@ export function KitchenGrid({ orders, stations, onReach, ref }: KitchenGridProps
 
 const styles = StyleSheet.create({
   grid: { flex: 1, marginHorizontal: GAP },
-  cell: { flexGrow: 1, paddingHorizontal: GAP / 2, paddingBottom: GAP },
+  cell: { paddingHorizontal: GAP / 2, paddingBottom: GAP },
 });

@@ -1,4 +1,4 @@
-import { routes } from '@roq/domain';
+import { isoOf, routes } from '@roq/domain';
 import { server } from '@test/fakeServer';
 import { touch } from '@test/finger';
 import { openKitchen } from '@test/kitchen';
@@ -32,9 +32,16 @@ const dish = (number, lineNo) =>
 const marksSent = () =>
   server.sentTo(routes.orders.markLines).map(({ body }) => [body.lineNos, body.state]);
 
-test('with 60 orders, a tick shows before the answer, and renders only its own order', async () => {
-  const orders = Array.from({ length: 60 }, (_, at) => order(at + 1));
+/** Past the moment in which a control that has just come ignores a tap. */
+async function openView(orders) {
   const kitchen = await openKitchen('/kitchen', orders);
+  await pass(1000);
+  return kitchen;
+}
+
+test('with 60 orders, a tick shows before the answer, and renders only its own order', async () => {
+  const orders = Array.from({ length: 60 }, (_, at) => order(at + 1, { dueAt: isoOf(at) }));
+  const kitchen = await openView(orders);
   expect(screen.getAllByTestId(/^kitchen-/).length).toBeGreaterThan(3);
   let answer;
   server.on(routes.orders.markLines, () => new Promise((resolve) => (answer = resolve)));
@@ -51,7 +58,7 @@ test('with 60 orders, a tick shows before the answer, and renders only its own o
 });
 
 test('a double tap ticks once, and a tick that gets no answer is taken back and told', async () => {
-  await openKitchen('/kitchen', [order(1)]);
+  await openView([order(1)]);
   await touch(dish(1, 1));
   await touch(dish(1, 1));
   expect(marksSent()).toEqual([[[1], 'done']]);
@@ -61,7 +68,7 @@ test('a double tap ticks once, and a tick that gets no answer is taken back and 
 
 test('a finished order keeps its place under the finger, then leaves, and can be recalled', async () => {
   const first = order(1, { lines: lines('waiting', 'waiting', 'served') });
-  const kitchen = await openKitchen('/kitchen', [first, order(2)]);
+  const kitchen = await openView([first, order(2)]);
   server.on(routes.orders.markLines, ({ body: { state } }) =>
     kitchen.save(first, {
       state: state === 'done' ? 'ready' : 'preparing',
@@ -83,8 +90,7 @@ test('a finished order keeps its place under the finger, then leaves, and can be
 
 test('a tap aimed at Done does not dismiss the change that has just come', async () => {
   const first = order(1);
-  const kitchen = await openKitchen('/kitchen', [first]);
-  await pass(1000);
+  const kitchen = await openView([first]);
   const removal = {
     id: 'removal',
     station: 'Kitchen',

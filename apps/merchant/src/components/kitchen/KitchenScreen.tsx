@@ -1,7 +1,6 @@
 import type { Order } from '@roq/domain';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useIsFocused, useNavigation } from 'expo-router';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Ban from 'lucide-react-native/icons/ban';
 import CookingPot from 'lucide-react-native/icons/cooking-pot';
@@ -9,7 +8,7 @@ import { use, useEffect, useEffectEvent, useRef, useState, type ReactElement } f
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOpenOrders } from '@/api/lists';
-import { arrangeCards, isNew } from '@/components/orders/board';
+import { arrangeCards } from '@/components/orders/board';
 import { latestOf, useLater } from '@/components/orders/liveOrders';
 import { Button, EmptyState, IconButton, Loaded, Row, Text, useSteady } from '@/components/ui';
 import { ConnectionLabel } from '@/components/ui/ConnectionLabel';
@@ -19,10 +18,11 @@ import { goBack } from '@/lib/navigation';
 import { size, space, useLargeText, useWidthClass } from '@/theme';
 import { useKitchenInFront } from './inFront';
 import { KitchenGrid } from './KitchenGrid';
+import { MoreOrders } from './MoreOrders';
 import { Recall } from './Recall';
 import { SoldOutSheet } from './SoldOutSheet';
 import { StationChoices } from './StationChoices';
-import { changesAt, isInKitchen, kitchenSequence } from './stations';
+import { isInKitchen, kitchenSequence } from './stations';
 import { dishesToCook } from './toCook';
 import { ToCookBar } from './ToCookBar';
 import { useAllStations, useStations } from './useStations';
@@ -40,7 +40,7 @@ export function KitchenScreen(): ReactElement {
   const stations = useStations();
   const later = useLater(orders);
   const grid = useRef<FlashListRef<Order>>(null);
-  const [reach, setReach] = useState(Infinity);
+  const [inSight, setInSight] = useState<number[]>([]);
 
   const here = (all: Order[]): Order[] => all.filter((order) => isInKitchen(order, stations));
   // A card keeps its place under a finger, even once it is done.
@@ -53,20 +53,20 @@ export function KitchenScreen(): ReactElement {
   const counted = here(orders).filter(({ id }) => !later.includes(id));
   const dishes = dishesToCook(counted, stations);
 
-  const scrollTo = (index: number): unknown =>
-    grid.current?.scrollToIndex({ index, animated: true });
-  const reveal = useEffectEvent((orderId: string) => {
+  function reveal(orderId: string): boolean {
     const index = cards.findIndex(({ id }) => id === orderId);
-    if (index >= 0) scrollTo(index);
+    if (index >= 0) void grid.current?.scrollToIndex({ index, animated: true });
     return index >= 0;
-  });
+  }
+  const revealFromStrip = useEffectEvent(reveal);
   useEffect(() => {
     if (!focused) return;
-    useKitchenInFront.setState({ reveal: (orderId) => reveal(orderId) }, true);
+    useKitchenInFront.setState({ reveal: (orderId) => revealFromStrip(orderId) }, true);
     return () => useKitchenInFront.setState(null, true);
   }, [focused]);
 
-  const beyond = cards.slice(reach);
+  const top = Math.min(...inSight);
+  const below = cards.filter((_, place) => place > top && !inSight.includes(place));
   const inert = { inert: !focused };
   return (
     <InReach value={() => uncovered() && navigation.isFocused()}>
@@ -74,14 +74,12 @@ export function KitchenScreen(): ReactElement {
         <Header orders={orders} later={later} cooking={dishes.map(({ key }) => key)} />
         <Row style={styles.counts}>
           <ToCookBar dishes={dishes} />
-          {beyond.length > 0 && (
-            <More orders={beyond} stations={stations} onPress={() => scrollTo(reach)} />
-          )}
+          <MoreOrders orders={below} stations={stations} onReveal={reveal} />
         </Row>
         <Loaded query={query}>
           {() =>
             cards.length > 0 ? (
-              <KitchenGrid ref={grid} orders={cards} stations={stations} onReach={setReach} />
+              <KitchenGrid ref={grid} orders={cards} stations={stations} onSight={setInSight} />
             ) : (
               <EmptyState
                 icon={CookingPot}
@@ -158,30 +156,6 @@ function Header({ orders, later, cooking }: HeaderProps): ReactElement {
   );
 }
 
-/** Says what is out of sight below, and turns amber if any of it needs a hand. */
-function More({
-  orders,
-  stations,
-  onPress,
-}: {
-  orders: Order[];
-  stations: string[];
-  onPress: () => void;
-}): ReactElement {
-  const changed = orders.filter((order) => changesAt(order, stations).length > 0).length;
-  const fresh = orders.filter(isNew).length;
-  const news = (changed > 0 && `${changed} changed`) || (fresh > 0 && `${fresh} new`);
-  return (
-    <Button
-      variant={news ? 'primary' : 'outline'}
-      icon={ArrowDown}
-      label={[`${orders.length} more`, news].filter(Boolean).join(', ')}
-      style={styles.more}
-      onPress={onPress}
-    />
-  );
-}
-
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   header: { paddingTop: space.sm, paddingLeft: space.xs, paddingRight: space.md },
@@ -191,7 +165,7 @@ const styles = StyleSheet.create({
   choices: { gap: space.sm, alignItems: 'center' },
   choicesBelow: { flexGrow: 0, flexShrink: 0, marginTop: space.sm, marginHorizontal: space.md },
   counts: { paddingHorizontal: space.md, paddingVertical: space.xs },
-  more: { minHeight: size.target },
+
   notices: {
     position: 'absolute',
     top: 0,

@@ -43,7 +43,8 @@ export function BoardToolbar({ orders }: { orders: Order[] }): ReactElement {
   const query = useBoard((board) => board.query);
   const segment = useSegment();
   const segments = useSegments();
-  const oneRow = useWidthClass() === 'expanded';
+  const width = useWidthClass();
+  const oneRow = width === 'expanded';
 
   if (query !== null) {
     return (
@@ -67,28 +68,39 @@ export function BoardToolbar({ orders }: { orders: Order[] }): ReactElement {
     const label = value === 'all' ? 'All' : CHANNEL_LABELS[value];
     return { value, label, count: inside.length, waiting: inside.filter(isNew).length };
   });
+  const tabs = (
+    <Segments
+      tight={width === 'compact' && options.length > 3}
+      label="Channel"
+      options={options}
+      value={segment}
+      onChange={turnBoardTo}
+    />
+  );
+  // The tables need the second row's room.
+  const showsTools = oneRow || segment !== 'tables';
   const Parts = oneRow ? Row : Column;
   return (
     <Parts gap={oneRow ? 'lg' : 'none'}>
-      <Column grow={oneRow}>
-        <Segments label="Channel" options={options} value={segment} onChange={turnBoardTo} />
-      </Column>
-      <Row gap={oneRow ? 'lg' : 'sm'} style={!oneRow && styles.tools}>
-        <Tappable onPress={() => router.navigate('/kitchen')} style={styles.kitchen}>
-          <Icon glyph={ChefHat} tone="quiet" size={16} />
-          <Text tone="quiet" maxFontSizeMultiplier={1.4}>
-            Kitchen view
-          </Text>
-        </Tappable>
-        <PauseControl compact />
-        <IconButton
-          plain
-          icon={Search}
-          tone="quiet"
-          label="Search orders"
-          onPress={() => useBoard.setState({ query: '' })}
-        />
-      </Row>
+      <Column grow={oneRow}>{tabs}</Column>
+      {showsTools && (
+        <Row gap={oneRow ? 'lg' : 'sm'} style={!oneRow && styles.tools}>
+          <Tappable onPress={() => router.navigate('/kitchen')} style={styles.kitchen}>
+            <Icon glyph={ChefHat} tone="quiet" size={16} />
+            <Text tone="quiet" maxFontSizeMultiplier={1.4}>
+              Kitchen view
+            </Text>
+          </Tappable>
+          <PauseControl compact />
+          <IconButton
+            plain
+            icon={Search}
+            tone="quiet"
+            label="Search orders"
+            onPress={() => useBoard.setState({ query: '' })}
+          />
+        </Row>
+      )}
     </Parts>
   );
 }

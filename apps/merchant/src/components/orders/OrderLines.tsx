@@ -22,7 +22,7 @@ export function optionsText({ options }: PricedLine): string {
 
 /** "2× Beef noodle soup, 1× Jasmine tea" */
 export function linesText(lines: PricedLine[]): string {
-  return lines.map(({ qty, name }) => `${qty}× ${name}`).join(', ');
+  return lines.map(({ qty, name }) => `${qty}×\u00a0${name}`).join(', ');
 }
 
 /** Works out a selection once for a list, however many cards ask for it. */

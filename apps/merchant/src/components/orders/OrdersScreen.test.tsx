@@ -27,7 +27,9 @@ const order = (number, changes = {}) =>
 const card = (number) => within(screen.getByTestId(`order-${number}`));
 
 test('an event renders only its own card, and the tick only the ages', async () => {
-  const orders = Array.from({ length: 200 }, (_, at) => order(at + 1, { state: 'accepted' }));
+  const orders = Array.from({ length: 200 }, (_, at) =>
+    order(at + 1, { state: 'accepted', dueAt: inMinutes(10 + at / 100) }),
+  );
   const kitchen = await openKitchen('/orders', orders);
   expect(screen.getAllByTestId(/^order-/).length).toBeLessThan(30);
 
@@ -37,7 +39,7 @@ test('an event renders only its own card, and the tick only the ages', async () 
   expect(new Set(mockRendered.mock.calls.flat())).toEqual(new Set(['3']));
 
   mockRendered.mockClear();
-  await kitchen.change(order(201, { state: 'accepted' }));
+  await kitchen.change(order(201, { state: 'accepted', dueAt: inMinutes(14) }));
   await kitchen.emit('menuItem', { id: 'other', version: 1, sort: 0, onSale: false });
   const age = card(1).getByText(/^0:\d\d$/).props.children;
   await pass(11_000);
@@ -64,7 +66,7 @@ test('a card says Later, Paid, Packed or an earlier day, and a served round has 
     order(5, { state: 'preparing', channel: 'delivery', ...cooked('done') }),
   ]);
   const shown = () => screen.getAllByTestId(/^order-/).map(({ props }) => props.testID);
-  expect(shown().sort()).toEqual(['order-1', 'order-2', 'order-3']);
+  expect(shown().sort()).toEqual(['order-1', 'order-2', 'order-3', 'order-5']);
   expect(screen.getByRole('heading', { name: 'Later' })).toBeOnTheScreen();
   expect(card(2).getByText('Paid')).toBeOnTheScreen();
   expect(card(2).getByRole('button', { name: 'Hand over' })).toBeEnabled();
@@ -73,7 +75,6 @@ test('a card says Later, Paid, Packed or an earlier day, and a served round has 
   await pass(MINUTE + 2000);
   expect(screen.queryByText('Later')).toBeNull();
 
-  await tap('Delivery 1', 'tab');
   expect(card(5).getByText('Packed')).toBeOnTheScreen();
   expect(card(5).getByRole('button', { name: 'Out for delivery' })).toBeEnabled();
 });

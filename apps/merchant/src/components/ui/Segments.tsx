@@ -22,6 +22,8 @@ interface SegmentsProps<T> {
   onChange: (value: T) => void;
   /** Words alone, for a second level under the boxed one. */
   plain?: boolean;
+  /** Fits four on a narrow phone. */
+  tight?: boolean;
 }
 
 /** One of a few views. It is a bar, so large text stops early and puts each count under its word. */
@@ -31,13 +33,18 @@ export function Segments<T extends string | number>({
   value,
   onChange,
   plain,
+  tight,
 }: SegmentsProps<T>): ReactElement {
   const styles = useStyles();
   const look = useOptionStyles();
   const stacked = useLargeText();
   const largest = plain ? 1.2 : 1.4;
   return (
-    <View role="tablist" aria-label={label} style={[styles.group, plain && styles.plainGroup]}>
+    <View
+      role="tablist"
+      aria-label={label}
+      style={[styles.group, plain && styles.plainGroup, tight && styles.tightGroup]}
+    >
       {options.map((option) => {
         const selected = option.value === value;
         const plainTone = selected ? 'accent' : 'quiet';
@@ -55,11 +62,13 @@ export function Segments<T extends string | number>({
             style={[
               look.option,
               !plain && [look.box, look.share, stacked && styles.stacked, selected && look.chosen],
+              tight && styles.tight,
             ]}
           >
             <Text
               variant={plain && !selected ? 'body' : 'strong'}
               tone={plain ? plainTone : 'text'}
+              style={tight && styles.tightLabel}
               maxFontSizeMultiplier={largest}
             >
               {option.label}
@@ -89,6 +98,9 @@ export function Segments<T extends string | number>({
 const useStyles = makeStyles((colors) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   plainGroup: { columnGap: space.lg, rowGap: 0 },
+  tightGroup: { gap: space.xs },
+  tight: { columnGap: space.xs, paddingHorizontal: space.xxs },
+  tightLabel: { fontSize: 14 },
   stacked: { flexDirection: 'column', gap: 0, paddingTop: space.sm, paddingBottom: space.xs },
   flag: {
     position: 'absolute',
