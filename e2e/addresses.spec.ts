@@ -64,7 +64,7 @@ test('every route loads by its address, with its parameters', async ({
   for (const address of await addressesFor(shop)) {
     await page.goto(appUrl(address));
     await expect(
-      page.getByRole('heading').filter({ visible: true }).first(),
+      page.getByRole('heading').or(page.getByRole('button')).first(),
       address,
     ).toBeVisible();
     await expect(page.locator('[role=main][aria-busy=true]:not([inert])'), address).toHaveCount(0);

@@ -21,7 +21,7 @@ async function giveJob(page: Page, job: string, station?: string) {
   if (station) await page.getByRole('checkbox', { name: station }).click();
   await page.goto(page.url().replace(/job$/, ''));
   // A browser plays nothing before a tap.
-  await words(page, 'Live').click();
+  await words(page, 'Live').last().click();
   return { page, socket, chimes: ear.singleSounds };
 }
 

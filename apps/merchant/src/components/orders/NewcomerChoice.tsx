@@ -24,8 +24,8 @@ export function NewcomerChoice({ order, style }: NewcomerChoiceProps): ReactElem
     <Row wrap justify="flex-end" style={style}>
       <Text grow variant="caption" style={styles.words}>
         {running
-          ? `A new guest. Accepting adds this to the table's bill of ${money(running)}.`
-          : 'A new guest. Accepting adds this to the party at the table.'}
+          ? `A new guest, at a table that already owes ${money(running)}.`
+          : 'A new guest, at a table that was taken.'}
       </Text>
       <Button
         variant="outline"

@@ -10,7 +10,7 @@ import { SentLineSheet } from '@/components/entry/SentLineSheet';
 import { Banner, Button, Loaded, Row, Screen } from '@/components/ui';
 import { useOffline } from '@/state/connection';
 import { usePreferences } from '@/state/preferences';
-import { isNew } from './board';
+
 import { CancelSheet, WriteOffSheet } from './CorrectionSheets';
 import { DueTimeSheet } from './DueTimeSheet';
 import { NewcomerChoice } from './NewcomerChoice';
@@ -64,7 +64,7 @@ function Details({ order, onOpen }: PartProps): ReactElement {
         testID="order-detail"
         onLinePress={isEditable(order) ? ({ lineNo }) => onOpen(lineNo) : undefined}
       />
-      {order.newcomer && isNew(order) && <NewcomerChoice order={order} />}
+      {order.newcomer && isEditable(order) && <NewcomerChoice order={order} />}
       <OrderTools order={order} onOpen={onOpen} />
       <UndoButton order={order} />
       {order.changes.length > 0 && !order.archivedAt && <UnseenChanges order={order} />}

@@ -85,7 +85,7 @@ test("a stranger's round shows the running bill, and can start a new party", asy
   server.on(routes.bills.list, () => page([bill]));
   const kitchen = await openKitchen('/orders', [round]);
   server.on(routes.orders.newParty, () => kitchen.save(round, { newcomer: false }));
-  expect(card(1).getByText(/the table's bill of \$24\.00/)).toBeOnTheScreen();
+  expect(card(1).getByText(/already owes \$24\.00/)).toBeOnTheScreen();
   await tap('New party');
   expect(card(1).getAllByRole('button')).toHaveLength(1);
 });
