@@ -2,7 +2,7 @@
 // It knows no rules: the browser tests and `flows/` cover the app against the real one.
 import { ERROR_STATUS, Refusal, routes, type Route } from '@roq/domain';
 import axios, { AxiosError } from 'axios';
-import { aMe, aStatus } from './records';
+import { aMe, aSalesReport, aStatus } from './records';
 
 interface Request {
   route: Route | undefined;
@@ -57,6 +57,7 @@ export const server = {
     server.on(routes.auth.me, () => aMe());
     server.on(routes.devices.register, ({ body }) => ({ ...body, relay: false }));
     server.on(routes.stores.status, () => aStatus());
+    server.on(routes.reports.sales, ({ query }) => aSalesReport(query));
     server.on(routes.tickets.outlook, () => ({
       mealLengths: [50, 60, 70],
       patienceMinutes: 120,

@@ -232,3 +232,8 @@ export function aTable(changes: Partial<Table> = {}): Table {
     ...changes,
   };
 }
+
+/** Only what the Dashboard reads. */
+export function aSalesReport(changes: object = {}) {
+  return { totalCents: 0, bills: 0, guests: 0, weekBeforeCents: null, ...changes };
+}

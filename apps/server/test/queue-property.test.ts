@@ -122,6 +122,8 @@ async function playEvening(moments: { pause: number; acts: Act[] }[]) {
           acknowledged.set(ticket.id, ticket);
       }),
     );
+    // Keeps the day's sums, which the next change to a ticket must then empty.
+    await shop.api.reports.queueSpend();
   }
   return { api: shop.api, guests, calls, tickets: [...acknowledged.values()] };
 }

@@ -55,6 +55,14 @@ test.for([
   }
   const range = { from: '2027-01-07', to: '2027-01-09' };
   expect(await api.reports.queueSpend({ query: range })).toMatchObject(shown.report);
+  const sales = await api.reports.sales({ query: range });
+  for (const { date, totalCents } of sales.byDay) {
+    expect(totalCents).toBe((await history(date)).totalCents);
+  }
+  expect(sumOfTotals(sales.dishes)).toBe(sales.subtotalCents);
+  expect(sales.takenOff.every(({ reason, byEmail }) => reason && byEmail)).toBe(true);
+  expect(Math.min(sales.bills, sales.takenOff.length)).toBeGreaterThan(0);
+  expect((await api.reports.queueSpend({ query: range })).byWait).not.toEqual([]);
   const open = (await api.orders.list()).items;
   expect(open).toMatchObject(shown.open);
   expect(sumOfTotals((await api.bills.list()).items)).toBe(sumOfTotals(open));

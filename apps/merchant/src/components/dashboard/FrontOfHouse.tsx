@@ -1,10 +1,11 @@
-import { countOf, ticketsMissingSpend, waitingLine } from '@roq/domain';
+import { countOf, waitingLine } from '@roq/domain';
 import Banknote from 'lucide-react-native/icons/banknote';
 import type { ReactElement } from 'react';
+import { useTicketsMissingSpend } from '@/api/floor';
 import { useTickets } from '@/api/lists';
 import { useReservationDay } from '@/api/reservations';
 import { useCurrentTicket } from '@/api/tickets';
-import { useToday } from '@/api/time';
+import { useServiceDate } from '@/api/time';
 import { Banner, Figure, Row } from '@/components/ui';
 import { goToTab } from '@/lib/navigation';
 
@@ -13,7 +14,7 @@ const UNKNOWN = '–';
 export function FrontOfHouse(): ReactElement {
   const tickets = useTickets().data;
   const current = useCurrentTicket();
-  const bookings = useReservationDay(useToday()).data;
+  const bookings = useReservationDay(useServiceDate()).data;
   const toQueue = (): void => goToTab('/queue');
   return (
     <Row wrap align="stretch">
@@ -40,7 +41,10 @@ export function FrontOfHouse(): ReactElement {
 }
 
 export function MissingSpendBanner(): ReactElement | null {
-  const missing = useTickets((tickets) => ticketsMissingSpend(tickets).length).data;
+  const today = useServiceDate();
+  const missing = useTicketsMissingSpend().filter(
+    ({ serviceDate }) => serviceDate === today,
+  ).length;
   if (!missing) return null;
   return (
     <Banner

@@ -1,7 +1,7 @@
 import { Refusal, routes } from '@roq/domain';
 import { page, server } from '@test/fakeServer';
-import { anOrder, aStatus, aStore } from '@test/records';
-import { pass, renderApp } from '@test/renderApp';
+import { aBill, aMe, anOrder, aSalesReport, aStatus, aStore, aTicket } from '@test/records';
+import { pass, renderApp, tap } from '@test/renderApp';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 test("times are the store's, whatever this device's clock and zone say", async () => {
@@ -64,4 +64,52 @@ test('three quick taps on a switch reach a slow server one by one', async () => 
   await pass(3000);
   expect(sent()).toEqual([false, true, false]);
   expect(screen.getByRole('switch', { name: 'Queue' })).not.toBeChecked();
+});
+
+test("at 02:30 the figures are last night's, and at noon nothing is left of it", async () => {
+  const hours = [{ weekday: 5, open: '18:00', close: '02:00' }];
+  const [friday, saturday] = ['2027-01-08', '2027-01-09'];
+  let now = `${saturday}T02:30:00.000Z`;
+  const served = { date: saturday, serviceDate: friday, state: 'served', closedAt: now } as const;
+  server.on(routes.auth.me, () => ({ ...aMe(), store: aStore({ hours }) }));
+  server.on(routes.stores.status, () => aStatus({ now, today: saturday }));
+  server.on(routes.tickets.list, () => page([aTicket(served)]));
+  server.on(routes.reports.sales, ({ query }) =>
+    aSalesReport({ ...query, totalCents: query.to === friday ? 341_280 : 0 }),
+  );
+  await renderApp();
+  await pass(2000);
+  await screen.findByText('$3,412.80');
+  await screen.findByText('1 served party has no spend');
+  expect(server.sentTo(routes.reservations.list).at(-1).query.date).toBe(friday);
+
+  now = `${saturday}T12:00:00.000Z`;
+  // Connecting reads the server's clock again.
+  await act(() => server.sockets[0].accept());
+  await pass(2000);
+  await screen.findByText('$0.00');
+  expect(screen.queryByText(/no spend/)).toBeNull();
+});
+
+test('the takings follow each bill, but are not asked for behind another screen', async () => {
+  let totalCents = 1000;
+  server.on(routes.reports.sales, ({ query }) => aSalesReport({ ...query, totalCents }));
+  await renderApp();
+  await act(() => server.sockets[0].accept());
+  await screen.findByText('$10.00');
+  const payAnother = async () => {
+    totalCents += 1000;
+    const data = aBill({ id: `bill-${totalCents}`, state: 'paid' });
+    await act(() => server.sockets[0].receive({ type: 'bill', data }));
+    await pass(1000);
+  };
+  await payAnother();
+  await screen.findByText('$20.00');
+
+  await tap('More', 'tab');
+  const asked = server.sentTo(routes.reports.sales).length;
+  await payAnother();
+  expect(server.sentTo(routes.reports.sales)).toHaveLength(asked);
+  await tap(/Dashboard$/, 'link');
+  await screen.findByText('$30.00');
 });

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactElement } from 'react';
+import { useFreeTable } from '@/api/sittingActions';
 import { useMoney } from '@/api/store';
 import { useStoreTime } from '@/api/time';
-import { useAction } from '@/api/useAction';
 import { SpendSheet } from '@/components/spend/SpendSheet';
+import { openBill } from '@/components/tables/links';
 import { Button, Column, ListRow, RowGroup, SectionHeading, TapSubject } from '@/components/ui';
 import { goToTab } from '@/lib/navigation';
-import { api } from '@/sync/client';
 import type { LooseEnd } from './looseEnds';
 import { useLooseEnds } from './useLooseEnds';
 
@@ -20,16 +20,13 @@ export function StillOpen({ lastDay }: { lastDay: string }): ReactElement | null
   const { when } = useStoreTime();
   const [showAll, setShowAll] = useState(false);
   const [spendId, setSpendId] = useState<string | null>(null);
-  const free = useAction({
-    send: (id: string, once) => api.sittings.leave({ params: { id }, body: {}, ...once }),
-    saves: 'sitting',
-  });
+  const free = useFreeTable();
   if (!ends) return null;
 
   const settle: Record<LooseEnd['kind'], [label: string, action: (id: string) => unknown]> = {
-    bill: ['Open the bill', (id) => router.push(`/bills/${id}`)],
+    bill: ['Open the bill', openBill],
     order: ['Open the order', (id) => router.push(`/orders/${id}`)],
-    table: ['Free table', free.run],
+    table: ['Free table', (id) => free.run({ id })],
     spend: ['Record spend', setSpendId],
     line: ['Open the queue', () => goToTab('/queue')],
   };

@@ -70,7 +70,7 @@ export function TakingsBody({
       <AmountCard
         title="Charges and tips"
         amounts={charges.filter(({ cents }) => cents > 0)}
-        note={tipCents > 0 && 'Tips are on top of the takings, and of the till’s figures above.'}
+        note={tipCents > 0 && 'Tips are on top of the takings and the till’s figures.'}
       />
       <AmountCard
         title="By channel"

@@ -5,7 +5,6 @@ import {
   countOf,
   isInLine,
   tableLabel,
-  ticketsMissingSpend,
   type Bill,
   type Order,
   type QueueTicket,
@@ -17,6 +16,7 @@ export interface OpenRecords {
   orders: Order[];
   sittings: Sitting[];
   tickets: QueueTicket[];
+  missingSpend: QueueTicket[];
 }
 
 export interface LooseEnd {
@@ -42,7 +42,6 @@ export function looseEnds(open: OpenRecords, lastDay: string): LooseEnd[] {
     ...due(open.orders).filter(({ paid, state }) => paid && state !== 'new'),
   ];
   const busy = new Set([...open.bills, ...open.orders].map(({ sittingId }) => sittingId));
-  const owing = new Set(open.bills.flatMap(({ sittingId }) => sittingId ?? []));
   const inLine = due(open.tickets).filter(isInLine);
 
   return [
@@ -70,18 +69,15 @@ export function looseEnds(open: OpenRecords, lastDay: string): LooseEnd[] {
           since: seatedAt,
         };
       }),
-    // A party that owes gets its spend from its bill.
-    ...ticketsMissingSpend(due(open.tickets))
-      .filter(({ sittingId }) => !sittingId || !owing.has(sittingId))
-      .map(({ id, number, takenAt }): LooseEnd => {
-        return {
-          kind: 'spend',
-          id,
-          title: `Queue no. ${number}`,
-          state: 'No spend',
-          since: takenAt,
-        };
-      }),
+    ...due(open.missingSpend).map(({ id, number, takenAt }): LooseEnd => {
+      return {
+        kind: 'spend',
+        id,
+        title: `Queue no. ${number}`,
+        state: 'No spend',
+        since: takenAt,
+      };
+    }),
     ...inLine.slice(0, 1).map(({ takenAt }): LooseEnd => {
       const state = `${countOf(inLine.length, 'party', 'parties')} in line`;
       return { kind: 'line', id: 'line', title: 'The queue', state, since: takenAt };

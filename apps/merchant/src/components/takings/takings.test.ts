@@ -14,7 +14,6 @@ const order = (id, state, more = {}) =>
   });
 
 test('each thing that is still open is listed once, at the step that settles it', () => {
-  const served = { state: 'served', spendCents: null };
   const ends = looseEnds(
     {
       bills: [
@@ -28,12 +27,8 @@ test('each thing that is still open is listed once, at the step that settles it'
         order('paid first', 'ready', { paid: true }),
       ],
       sittings: [record('eating'), record('lingering', { table: '4' })],
-      tickets: [
-        record('will be billed', { ...served, sittingId: 'eating' }),
-        record('at the counter', served),
-        record('first', { state: 'called' }),
-        record('second', { state: 'waiting' }),
-      ],
+      missingSpend: [record('at the counter')],
+      tickets: [record('first', { state: 'called' }), record('second', { state: 'waiting' })],
     },
     DAY,
   );

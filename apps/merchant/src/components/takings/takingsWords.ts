@@ -68,5 +68,5 @@ export function otherDayWords(bill: SalesReport['closedOnOtherDays'][number]): s
   const { state, serviceDate, closedOn, payments } = bill;
   const ways = [...new Set(payments.map(({ method }) => PAYMENT_METHOD_LABELS[method]))];
   const closed = `${state === 'paid' ? 'Paid' : 'Written off'} ${formatDate(closedOn ?? '')}`;
-  return [closed, ...ways, `counts on ${formatDate(serviceDate)}`].join(' · ');
+  return `${[closed, ...ways].join(' · ')}\nCounts on ${formatDate(serviceDate)}`;
 }

@@ -1,3 +1,4 @@
+import { useTicketsMissingSpend } from '@/api/floor';
 import { useOpenBills, useOpenOrders, useSittings, useTickets } from '@/api/lists';
 import { looseEnds, type LooseEnd } from './looseEnds';
 
@@ -7,6 +8,7 @@ export function useLooseEnds(lastDay: string): LooseEnd[] | undefined {
   const orders = useOpenOrders().data;
   const sittings = useSittings().data;
   const tickets = useTickets().data;
+  const missingSpend = useTicketsMissingSpend();
   if (!bills || !orders || !sittings || !tickets) return undefined;
-  return looseEnds({ bills, orders, sittings, tickets }, lastDay);
+  return looseEnds({ bills, orders, sittings, tickets, missingSpend }, lastDay);
 }
