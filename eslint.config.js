@@ -36,6 +36,7 @@ const SERVER_ORDER = [
   'announcements',
   'menu',
   'menu-import',
+  'unanswered',
   'tickets',
   'sittings',
   'bills',
@@ -48,6 +49,7 @@ const SERVER_ORDER = [
   // What spans several areas
   'floor',
   'checkout',
+  'junk',
   'store-setup',
   'reports',
   'history',

@@ -11,6 +11,7 @@ import { floorRoutes } from './floor/routes';
 import { historyRoutes } from './history/routes';
 import type { Endpoints } from './http/endpoints';
 import { intakeRoutes } from './intake/routes';
+import { junkRoutes } from './junk/routes';
 import { kitchenRoutes } from './kitchen/routes';
 import { mediaRoutes } from './media/routes';
 import { menuImportRoutes } from './menu-import/routes';
@@ -43,6 +44,7 @@ const AREAS: ((api: Endpoints, services: Services) => void)[] = [
   historyRoutes,
   reservationRoutes,
   announcementRoutes,
+  junkRoutes,
   customerRoutes,
 ];
 

@@ -5,6 +5,7 @@ export const keys = {
   me: ['me'],
   status: ['status'],
   serverWarnings: ['serverWarnings'],
+  unanswered: ['unanswered'],
   bookedDays: ['bookedDays'],
   testAlerts: ['testAlerts'],
   passkeys: ['passkeys'],

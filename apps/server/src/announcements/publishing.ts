@@ -104,12 +104,15 @@ export async function sendStartedAnnouncements({ database, clock }: Services): P
     // No zone is more than a day ahead of UTC.
     .where('startsOn', '<=', addDays(isoOf(now).slice(0, 10), 1))
     .execute();
-  for (const { timeZone, hours, ...announcement } of unsent) {
+  const due = unsent.filter(({ timeZone, hours, ...announcement }) => {
     const zone = zoneNamed(timeZone);
-    if (!isOwed(announcement, localDate(now, zone))) continue;
-    if (now < scheduledPushAt(announcement.startsOn, { hours, zone })) continue;
-    await database.writeStore(announcement.storeId, async (writer) =>
-      sendIfOwed(writer, await writer.find('announcement', announcement.id)),
-    );
-  }
+    const pushAt = scheduledPushAt(announcement.startsOn, { hours, zone });
+    return now >= pushAt && isOwed(announcement, localDate(now, zone));
+  });
+  await database.writeEach(due, async (writer) => {
+    for (const { id, storeId } of due) {
+      if (storeId === writer.store.id)
+        await sendIfOwed(writer, await writer.find('announcement', id));
+    }
+  });
 }

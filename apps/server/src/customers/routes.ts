@@ -7,7 +7,7 @@ import {
   type StoreFront,
 } from '@roq/domain';
 import { newId } from '../db/ids';
-import { readPage } from '../db/paging';
+import { readPage, wholeList } from '../db/paging';
 import type { StoreReader } from '../db/store-reader';
 import { bearerToken } from '../http/bearer';
 import type { Endpoints } from '../http/endpoints';
@@ -15,6 +15,7 @@ import { asPush } from '../outbox/enqueue';
 import { newToken } from '../secrets';
 import type { Services } from '../services';
 import { calendarOf, closureOf, openStatus } from '../stores/opening';
+import { eraseGuest, findGuests } from './erasure';
 
 async function storeFront(reader: StoreReader): Promise<StoreFront> {
   const [calendar, tables] = await Promise.all([calendarOf(reader), reader.count('table')]);
@@ -30,9 +31,17 @@ async function storeFront(reader: StoreReader): Promise<StoreFront> {
   };
 }
 
-/** The customer's own routes. Those for orders, tickets and the like are with their areas. */
+/** The customer's own routes, and erasing one. Those for orders, tickets and the like are with their areas. */
 export function customerRoutes(api: Endpoints, { database, clock }: Services): void {
-  const { customer } = routes;
+  const { customer, guests } = routes;
+
+  api.read(guests.search, async (reader, { query }) =>
+    wholeList(await findGuests(reader, query.search)),
+  );
+  api.read(guests.erase, async (reader, { body, attempt }) => {
+    const erasure = await eraseGuest(database, reader, body.key);
+    return api.writeOnce(reader.store.id, attempt, () => erasure);
+  });
 
   api.on(customer.startSession, async ({ body }) => {
     const [id, { token, tokenHash }] = [newId(), newToken('customer')];

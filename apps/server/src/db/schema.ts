@@ -9,6 +9,8 @@ export interface StoreRow extends Store {
   emptiedAt: string | null;
   /** The owner has been mailed about the present run of unanswered orders. */
   ownerWasMailed: boolean;
+  /** `rounds` counts from when that order became the newest one waiting. */
+  lastReminder: { at: string; newestId: string; rounds: number } | null;
 }
 
 export interface OutboxRow {
@@ -92,7 +94,6 @@ export type Tables = {
     unusedSince: string | null;
   };
   deleted_dishes: { id: string; storeId: string; name: string; createdAt: string };
-  order_reminders: { orderId: string; storeId: string; count: number; lastAt: string };
   /** The sums are null from a change to one of the day's records until they are rebuilt. */
   day_sums: {
     storeId: string;
@@ -101,6 +102,13 @@ export type Tables = {
     sales: StoredTally | null;
     queue: StoredTally | null;
     takenOff: TakenOff[] | null;
+  };
+  request_origins: {
+    recordId: string;
+    storeId: string;
+    network: string;
+    drainedIds: string[];
+    createdAt: string;
   };
   display_tokens: { tokenHash: string; storeId: string; displayId: string };
   subscriptions: { storeId: string; customerId: string };

@@ -24,6 +24,7 @@ import type { Fields } from '../db/store-writer';
 import { checkedDueTime } from '../orders/progress';
 import { promisedTime, runStates } from '../orders/steps';
 import { requireOpen } from '../stores/opening';
+import type { Origin } from '../unanswered/caps';
 import { linesFor, type MenuPart, type Moment } from './menu-lines';
 
 /** An order from a customer or from staff. */
@@ -31,6 +32,7 @@ export interface Placement {
   request: OrderRequest;
   attempt: Attempt | undefined;
   customer?: Customer;
+  origin?: Origin;
   staff?: MemberCaller;
 }
 

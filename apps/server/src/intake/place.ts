@@ -3,6 +3,7 @@ import { Refusal, type Order } from '@roq/domain';
 import type { Database } from '../db/database';
 import { GroupCommit } from '../db/group-commit';
 import { keep, keptAnswers, replay } from '../db/idempotency';
+import { orderWithinCaps } from '../unanswered/caps';
 import { decideOrder, type Placement } from './decide';
 import { openDesk } from './order-desk';
 import { writeOrder } from './write';
@@ -37,7 +38,11 @@ function placeOrders(
       const decision = orRefusal(() => decideOrder(desk, placement));
       if (decision instanceof Refusal) return decision;
       writer.actor = placement.staff ?? null;
-      const order = await writeOrder(writer, desk, decision.order, decision.seat);
+      const cart = { lines: decision.order.lines, dishes: desk.menu.items };
+      const order = await orderWithinCaps(writer, placement.origin, cart, () =>
+        writeOrder(writer, desk, decision.order, decision.seat),
+      );
+      if (order instanceof Refusal) return order;
       if (attempt) answers.set(attempt.keyHash, keep(keeper, attempt, order));
       return order;
     }

@@ -14,6 +14,7 @@ const RETENTION: [table: keyof Tables, column: string, keptFor: number][] = [
   ['idempotency_keys', 'createdAt', 2 * DAY],
   ['outbox', 'createdAt', 3 * DAY],
   ['deleted_dishes', 'createdAt', 7 * DAY],
+  ['request_origins', 'createdAt', 7 * DAY],
   ['invites', 'expiresAt', 30 * DAY],
   // By then its deleted rows are vacuumed, and the cascade has none to walk.
   ['stores', 'emptiedAt', 7 * DAY],
@@ -25,7 +26,4 @@ export async function* prune({ database, clock }: Services): Steps {
     yield* deleteInSteps(db, table, column, sql`< ${isoOf(clock.now() - keptFor)}`);
     yield;
   }
-  await sql`
-    DELETE FROM order_reminders
-    WHERE (SELECT state FROM orders WHERE id = "orderId") <> 'new'`.execute(db);
 }

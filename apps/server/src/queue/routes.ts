@@ -4,6 +4,7 @@ import { changeOwnRecord, ownRecord } from '../db/own-record';
 import { bearerToken } from '../http/bearer';
 import type { Endpoints } from '../http/endpoints';
 import type { Services } from '../services';
+import { originOf, requireWithinCaps } from '../unanswered/caps';
 import { callAgain, callNext, moveTicket } from './calling';
 import { addDisplay, revokeDisplay } from './displays';
 import { readOutlook } from './forecast';
@@ -12,7 +13,8 @@ import { skip } from './steps';
 import { correctParty, requireQueueCode, takeTicket } from './tickets';
 import { undoTicket } from './undo';
 
-export function queueRoutes(api: Endpoints, { database }: Services): void {
+export function queueRoutes(api: Endpoints, services: Services): void {
+  const { database } = services;
   const { tickets, displays, customer } = routes;
 
   api.read(tickets.list, (reader, { query }) => listTickets(reader, query.cursor));
@@ -41,10 +43,12 @@ export function queueRoutes(api: Endpoints, { database }: Services): void {
     return readBoard(reader, await readLine(reader));
   });
 
-  api.on(customer.takeTicket, ({ caller, params, body, attempt }) =>
+  api.on(customer.takeTicket, ({ caller, params, body, attempt, request }) =>
     api.writeOnce(params.id, attempt, async (writer) => {
       requireQueueCode(writer, body.code);
-      return readCustomerTicket(writer, await takeTicket(writer, body, caller));
+      const ticket = await takeTicket(writer, body, caller);
+      await requireWithinCaps(writer, originOf(services, { caller, request }), 'ticket', ticket);
+      return readCustomerTicket(writer, ticket);
     }),
   );
   api.on(customer.ticket, async (call) => {

@@ -11,6 +11,7 @@ import { changeOwnRecord, ownRecord } from '../db/own-record';
 import { readPage } from '../db/paging';
 import type { Endpoints } from '../http/endpoints';
 import type { Services } from '../services';
+import { originOf, requireWithinCaps } from '../unanswered/caps';
 import { changeBooking, enterBooking, requestReservation } from './bookings';
 import { occupancyOn } from './capacity';
 import { moveReservation, undoReservation } from './moves';
@@ -19,7 +20,8 @@ function customerView(reservation: Reservation): CustomerReservation {
   return narrow(customerReservationSchema, reservation);
 }
 
-export function reservationRoutes(api: Endpoints, { database }: Services): void {
+export function reservationRoutes(api: Endpoints, services: Services): void {
+  const { database } = services;
   const { reservations, customer } = routes;
 
   api.read(reservations.list, async (reader, { query: { date = reader.today, cursor } }) => {
@@ -51,10 +53,17 @@ export function reservationRoutes(api: Endpoints, { database }: Services): void 
     undoReservation(writer, params.id, body),
   );
 
-  api.on(customer.reserve, ({ caller, params, body, attempt }) =>
-    api.writeOnce(params.id, attempt, async (writer) =>
-      customerView(await requestReservation(writer, body, caller)),
-    ),
+  api.on(customer.reserve, ({ caller, params, body, attempt, request }) =>
+    api.writeOnce(params.id, attempt, async (writer) => {
+      const booking = await requestReservation(writer, body, caller);
+      await requireWithinCaps(
+        writer,
+        originOf(services, { caller, request }),
+        'reservation',
+        booking,
+      );
+      return customerView(booking);
+    }),
   );
   api.on(customer.reservation, async (call) =>
     customerView(await ownRecord(database, 'reservation', call)),

@@ -4,10 +4,10 @@ import { listTables, quote } from '../../src/backup/catalog';
 
 /** A store has a limited number of these. Any other table is taken to grow. */
 const BOUNDED =
-  /^(stores|members|holidays|categories|option_groups|menu_items|dining_tables|displays|display_tokens|announcements|media|order_reminders)$/;
+  /^(stores|members|holidays|categories|option_groups|menu_items|dining_tables|displays|display_tokens|announcements|media)$/;
 /** Old rows of these are pruned, so their copies stay recent. */
 const SHORT_LIVED =
-  /^(sessions|customers|sign_in_codes|passkey_challenges|idempotency_keys|outbox|deleted_dishes|invites)$/;
+  /^(sessions|customers|sign_in_codes|passkey_challenges|idempotency_keys|outbox|deleted_dishes|request_origins|invites)$/;
 const UNIQUE_TEXT = /Hash$|^(email|address|credentialId)$/;
 
 /** Each copy is a day older than the last, and its rows refer to each other. */

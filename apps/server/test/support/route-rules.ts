@@ -42,6 +42,10 @@ export function routeRules(shop: Furnished): Record<string, [Rule, RawRequest?]>
     'POST /auth/sign-out': ['account'],
     'GET /me': ['account'],
     'POST /devices': ['account', body({ pushToken: 'device' })],
+    'GET /unanswered': ['staff'],
+    'POST /unanswered/dismiss': ['staff', body({ ids: [shop.passkey.id] })],
+    'GET /guests': ['owner', { query: { search: 'nobody' } }],
+    'POST /guests/erase': ['owner', body({ key: 'nobody' })],
     'POST /alerts/test': ['staff'],
     'GET /alerts/test': ['staff'],
 

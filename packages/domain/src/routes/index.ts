@@ -2,6 +2,7 @@ import * as accounts from './accounts';
 import { bills } from './bills';
 import { customer } from './customer';
 import * as floor from './floor';
+import * as guests from './guests';
 import * as menu from './menu';
 import { orders } from './orders';
 import * as queue from './queue';
@@ -20,6 +21,7 @@ export const routes = {
   ...queue,
   reports,
   reservations,
+  ...guests,
   customer,
 };
 export type Routes = typeof routes;

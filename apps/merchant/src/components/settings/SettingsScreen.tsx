@@ -7,6 +7,7 @@ import Percent from 'lucide-react-native/icons/percent';
 import Store from 'lucide-react-native/icons/store';
 import Trash from 'lucide-react-native/icons/trash-2';
 import UserPlus from 'lucide-react-native/icons/user-plus';
+import UserX from 'lucide-react-native/icons/user-x';
 import { useState, type ReactElement } from 'react';
 import { useStore } from '@/api/store';
 import { ReplaceCodeRow } from '@/components/queue/ReplaceCodeRow';
@@ -67,6 +68,12 @@ export function SettingsScreen(): ReactElement {
         <ReplaceCodeRow />
       </RowGroup>
       <RowGroup>
+        <ListRow
+          icon={UserX}
+          title="Erase a customer"
+          detail="Their name, phone and address"
+          onPress={() => router.push('/settings/erase')}
+        />
         <ListRow
           icon={Trash}
           tone="late"

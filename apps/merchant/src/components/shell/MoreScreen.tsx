@@ -6,6 +6,7 @@ import History from 'lucide-react-native/icons/history';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Settings from 'lucide-react-native/icons/settings';
+import ShieldX from 'lucide-react-native/icons/shield-x';
 import Tablet from 'lucide-react-native/icons/tablet';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
@@ -49,6 +50,12 @@ const STORE: Place[] = [
     icon: Megaphone,
     title: 'Announcements',
     detail: 'News for your customers',
+  },
+  {
+    href: '/junk',
+    icon: ShieldX,
+    title: 'Dismiss junk',
+    detail: 'Clear many false orders or bookings at once',
   },
   {
     href: '/settings',

@@ -1,0 +1,1 @@
+export { JunkScreen as default } from '@/components/junk/JunkScreen';
