@@ -146,7 +146,7 @@ test('each change after sending takes three taps, and the last line offers Cance
   const lines = [{ ...line(noodles), optionIds: [regular.id] }, line(shop.dishes.tea, 3)];
   const params = await shop.api.orders.create({ body: { channel: 'dine_in', table: '4', lines } });
   const page = await openConsole(`/orders/${params.id}`);
-  const sent = (name: string) => button(page, new RegExp(name));
+  const sent = (name: string) => button(page, new RegExp(`^\\d+× ${name}`));
   async function change(name: string, ...taps: ReturnType<Page['locator']>[]) {
     await sent(name).click();
     for (const target of taps) await target.click();

@@ -8,7 +8,8 @@ import {
   type OrderLine,
   type StaffLine,
 } from '@roq/domain';
-import { Customer, pick, playVisit } from '@roq/stand-in';
+import { Customer, pick } from '@roq/stand-in';
+import { takeNumber } from './passersBy';
 import type { Restaurant } from './restaurant';
 import type { Story } from './timeline';
 
@@ -27,12 +28,12 @@ export interface Party {
 }
 
 async function* arrive(restaurant: Restaurant, party: Party): Story<string> {
-  const { api, venue } = restaurant;
+  const { api } = restaurant;
   const tableIds = party.tables.map((number) => restaurant.table(number).id);
   if (party.waits === undefined) {
     return (await api.sittings.create({ body: { tableIds, guests: party.guests } })).id;
   }
-  const params = { id: await playVisit(venue, 'queue', { partySize: party.guests }) };
+  const params = await takeNumber(restaurant, party.guests, party.waits);
   yield party.waits;
   await api.tickets.transition({ params, body: { expectedState: 'waiting', next: 'called' } });
   yield 1;

@@ -54,6 +54,17 @@ export async function* bookingRequest({ venue }: Restaurant, now: number): Story
   await playVisit(venue, 'reservation', { now });
 }
 
+/** The host gives a quote, since the played room is emptier than the line at its door suggests. */
+export async function takeNumber(
+  { api, venue }: Restaurant,
+  partySize: number,
+  waits: number,
+): Promise<{ id: string }> {
+  const params = { id: await playVisit(venue, 'queue', { partySize }) };
+  const quotedWaitMinutes = 5 * Math.max(1, Math.round(waits / 5) + pick([-1, 0, 0, 1]));
+  return api.tickets.update({ params, body: { quotedWaitMinutes } });
+}
+
 interface Queueing {
   guests: number;
   waits: number;
@@ -61,8 +72,9 @@ interface Queueing {
   outcome: 'leaves' | 'noShow' | 'counter' | 'counterWithNoSpend';
 }
 
-export async function* queueing({ api, venue }: Restaurant, party: Queueing): Story {
-  const params = { id: await playVisit(venue, 'queue', { partySize: party.guests }) };
+export async function* queueing(restaurant: Restaurant, party: Queueing): Story {
+  const { api } = restaurant;
+  const params = await takeNumber(restaurant, party.guests, party.waits);
   yield party.waits;
   if (party.outcome === 'leaves') {
     const body = { expectedState: 'waiting', next: 'skipped', skipReason: 'left' } as const;

@@ -44,7 +44,7 @@ const TONIGHT: [minutesAgo: number, Party][] = [
   [90, { tables: [6], guests: 4, waits: 5 }],
   [75, { tables: [3], guests: 2, waits: 7 }],
   // These are still at their tables.
-  [58, { tables: [10], guests: 5, waits: 10, twists: ['comp', 'discount', 'splits'] }],
+  [55, { tables: [10], guests: 5, waits: 10, twists: ['comp', 'discount', 'splits'] }],
   [30, { tables: [11], guests: 2, movesTo: 4 }],
   [42, { tables: [5], guests: 4, waits: 14 }],
   [21, { tables: [8, 9], guests: 7, twists: ['holds'] }],
@@ -68,7 +68,7 @@ function tonight(restaurant: Restaurant, now: number): Cue[] {
   return [
     ...TONIGHT.map(([minutes, party]) => ago(minutes, dinner(restaurant, party))),
     ...IN_LINE.map(([minutes, guests]) =>
-      ago(minutes, queueing(restaurant, { guests, waits: Infinity, outcome: 'leaves' })),
+      ago(minutes, queueing(restaurant, { guests, waits: 30, outcome: 'leaves' })),
     ),
     ago(120, collectedOrder(restaurant, 'delivery')),
     ago(100, queueing(restaurant, { guests: 2, waits: 6, outcome: 'counter' })),
