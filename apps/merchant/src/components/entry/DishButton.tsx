@@ -53,14 +53,15 @@ export const DishButton = memo(function DishButton({
         <AvailabilityLabel dish={dish} />
       </Row>
       {dish.description !== '' && (
-        <Text variant="caption" tone="quiet" numberOfLines={tile ? 2 : 1} style={styles.words}>
+        <Text variant="caption" tone="quiet" numberOfLines={1} style={styles.words}>
           {dish.description}
         </Text>
       )}
     </Column>
   );
+  const fill = count > 0 ? styles.filled : dish.onSale && styles.empty;
   const disc = (
-    <View style={[styles.disc, tile && styles.corner, count > 0 && styles.filled]}>
+    <View style={[styles.disc, tile && styles.corner, fill]}>
       {count > 0 ? (
         <Text variant="numberStrong" tone="onAccent" maxFontSizeMultiplier={1.2}>
           {count}
@@ -134,7 +135,7 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.card,
   },
   chosen: { borderColor: colors.accentFill },
-  tile: { flexGrow: 1, padding: space.md, paddingBottom: BUTTON + space.sm },
+  tile: { flexGrow: 1, padding: space.md, paddingBottom: BUTTON + space.xs },
   words: { textAlign: 'left' },
   disc: {
     width: DISC,
@@ -142,8 +143,8 @@ const useStyles = makeStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,
-    backgroundColor: colors.page,
   },
+  empty: { backgroundColor: colors.page },
   corner: { position: 'absolute', left: space.md, bottom: space.md },
   filled: { backgroundColor: colors.accentFill },
   buttons: { position: 'absolute', right: space.xs },

@@ -4,7 +4,7 @@ import SquarePen from 'lucide-react-native/icons/square-pen';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Soup from 'lucide-react-native/icons/soup';
 import { useDeferredValue, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { menuRows, type MenuRow, type MenuSection } from '@/components/menu/menuRows';
 import {
   CardRow,
@@ -21,6 +21,10 @@ import { space, useColumns } from '@/theme';
 import { DishButton, type DishActions } from './DishButton';
 import { Strip } from './Strip';
 import type { LiveMenu } from './useLiveMenu';
+
+const TILE = 160;
+/** The rail and the draft. */
+const BESIDE_GRID = 520;
 
 interface DishPickerProps extends DishActions {
   menu: LiveMenu;
@@ -52,7 +56,8 @@ export function DishPicker({
   onOffMenu,
   ...actions
 }: DishPickerProps): ReactElement {
-  const columns = useColumns({ compact: 1, medium: 2, expanded: 3 });
+  const expanded = Math.floor((useWindowDimensions().width - BESIDE_GRID) / TILE);
+  const columns = useColumns({ compact: 1, medium: 2, expanded });
   const grid = columns > 1;
   const [typed, setTyped] = useState('');
   const [categoryId, setCategoryId] = useState<string | null>(null);
