@@ -1,4 +1,6 @@
+import { readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
+import { query } from './support/raw';
 import { everyDay, line, openShop, type Shop } from './support/shop';
 import { outcomeOf, refusal, useWorld } from './support/suite';
 
@@ -179,4 +181,23 @@ test("outside its category's hours a dish is refused, and the menu says when it 
   });
   expect(await returnsAt('2027-01-11T10:00:00Z')).toBeNull();
   expect(await outcomeOf(shop.order())).toBe('ok');
+});
+
+test('an upgrade sells out the dishes whose required choices already were', async () => {
+  const shop = await openShop(world);
+  const choices = [{ name: 'Thin', priceCents: 0, onSale: false }];
+  for (const minChoices of [0, 1]) {
+    const name = `At least ${minChoices}`;
+    const { id } = await shop.api.optionGroups.create({
+      body: { name, minChoices, maxChoices: 1, choices },
+    });
+    await shop.addDish(name, 900, { optionGroupIds: [id] });
+  }
+  const asReleased = `UPDATE menu_items SET "onSale" = true, "offSaleReason" = NULL`;
+  await query(world, `${asReleased} WHERE "storeId" = '${shop.id}'`);
+
+  const file = new URL('../migrations/0006_dish_availability.sql', import.meta.url);
+  await query(world, /UPDATE menu_items dish[^;]+/.exec(readFileSync(file, 'utf8'))[0]);
+  const offSale = (await shop.api.menuItems.list()).items.filter(({ onSale }) => !onSale);
+  expect(offSale).toMatchObject([{ name: 'At least 1', offSaleReason: 'no_choice' }]);
 });

@@ -30,8 +30,13 @@ function* badRequests(route: Route, operation: any, good: RawRequest = {}): Gene
     if (Object.values(params).every((part) => part !== '' && part !== undefined))
       yield { ...good, params } as RawRequest;
   }
-  for (const query of variantsOf(parametersIn('query', operation), good.query))
-    yield { ...good, query } as RawRequest;
+  for (const query of variantsOf(parametersIn('query', operation), good.query)) {
+    // Null and an empty list cannot be put in an address, so the request would be a good one.
+    if (
+      Object.values(query).every((value) => [value ?? []].flat().length > 0 || value === undefined)
+    )
+      yield { ...good, query } as RawRequest;
+  }
   if (route.body) {
     for (const body of variantsOf(bodyOf(operation), good.body))
       yield { ...good, body: asJson(body) };
