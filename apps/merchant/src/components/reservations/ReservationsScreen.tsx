@@ -7,6 +7,7 @@ import { useReservationDay } from '@/api/reservations';
 import { useStore } from '@/api/store';
 import { useToday } from '@/api/time';
 import { useLastKnown } from '@/components/forms/useLastKnown';
+import { PausedBanner } from '@/components/store/PauseControl';
 import {
   Button,
   DayPicker,
@@ -85,6 +86,7 @@ export function ReservationsScreen(): ReactElement {
       }
       toolbar={
         <>
+          <PausedBanner of="reservations" />
           <DayPicker value={date} onChange={show} />
           {pinned && booked}
         </>
