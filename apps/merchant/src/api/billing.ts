@@ -1,7 +1,15 @@
 // What a bill's screen shows. Open records come from the live lists, so that it opens at once and
 // offline too. Closed ones are asked for.
-import { billLinesOf, type Bill, type ItemizedBill, type Order, type Sitting } from '@roq/domain';
-import { skipToken, useQueries, useQuery } from '@tanstack/react-query';
+import {
+  billIdsOf,
+  billLinesOf,
+  type Bill,
+  type ItemizedBill,
+  type Order,
+  type Sitting,
+} from '@roq/domain';
+import { skipToken, useQueries, useQuery, type UseQueryOptions } from '@tanstack/react-query';
+import { useState } from 'react';
 import { api } from '@/sync/client';
 import { keys } from '@/sync/queryKeys';
 import { POLL_EVERY, useOpenBills, useOpenOrders, useSittings } from './lists';
@@ -26,6 +34,18 @@ const ASKED_FOR = {
   meta: { refreshOn: ['bill' as const, 'sitting' as const] },
 };
 
+function billQuery(id: string | undefined): UseQueryOptions<ItemizedBill> {
+  return {
+    ...ASKED_FOR,
+    queryKey: keys.itemized('bill', id),
+    queryFn: id ? ({ signal }) => api.bills.get({ params: { id }, signal }) : skipToken,
+  };
+}
+
+function dataOf<Data>(answers: { data?: Data }[]): (Data | undefined)[] {
+  return answers.map(({ data }) => data);
+}
+
 function itemize(bill: Bill, orders: Order[]): ItemizedBill {
   return { ...bill, lines: billLinesOf(bill.id, orders) };
 }
@@ -38,11 +58,7 @@ function useOpenItemized(picks: (bill: Bill) => boolean): ItemizedBill[] | undef
 
 export function useBill(id: string | undefined): Loading<ItemizedBill> {
   const [open] = useOpenItemized((bill) => bill.id === id) ?? [];
-  const { data, error, refetch } = useQuery({
-    ...ASKED_FOR,
-    queryKey: keys.itemized('bill', id),
-    queryFn: id ? ({ signal }) => api.bills.get({ params: { id }, signal }) : skipToken,
-  });
+  const { data, error, refetch } = useQuery(billQuery(id));
   return { data: error?.status === 404 ? open : newest([data, open])[0], error, refetch };
 }
 
@@ -68,16 +84,29 @@ function useRounds(sittingId: string | undefined, bills: ItemizedBill[]): Order[
         queryFn: () => api.orders.get({ params: { id } }),
         gcTime: POLL_EVERY,
       })),
-    combine: (answers) => answers.map(({ data }) => data),
+    combine: dataOf,
   });
   return newest([...archived, ...(open ?? [])]);
+}
+
+/** The closed parts of an order's split bill, which no sitting brings along. */
+function useOtherParts(order: Order | undefined, known: Bill[]): (ItemizedBill | undefined)[] {
+  const ids = order ? billIdsOf(order) : [];
+  return useQueries({
+    queries: ids.filter((id) => !known.some((bill) => bill.id === id)).map(billQuery),
+    combine: dataOf,
+  });
 }
 
 /** All that belongs with a sitting or with a bill. */
 export function useBilling(of: { sittingId?: string; billId?: string }): Loading<Billing> {
   const named = useBill(of.billId);
-  const id = of.sittingId ?? named.data?.sittingId ?? undefined;
-  const orderId = named.data?.orderId ?? undefined;
+  // A bill that is merged or emptied is gone, and what it belonged with stays on show.
+  const [owner, setOwner] = useState(named.data);
+  if (named.data && named.data.sittingId !== owner?.sittingId) setOwner(named.data);
+  const id = of.sittingId ?? owner?.sittingId ?? undefined;
+  const orderId = owner?.orderId ?? undefined;
+
   const listed = useSittings((all) => all.find((each) => each.id === id)).data;
   const { data, error, refetch } = useQuery({
     ...ASKED_FOR,
@@ -86,11 +115,15 @@ export function useBilling(of: { sittingId?: string; billId?: string }): Loading
   });
   const open = useOpenItemized((bill) => bill.sittingId === id || bill.orderId === orderId);
   const [sitting = null] = newest<Sitting>([data, listed]);
-  const bills = newest([named.data, ...(data?.bills ?? []), ...(open ?? [])]);
-  const orders = useRounds(id, bills);
-  const known = id ? data || (listed && open) : named.data;
+  const found = newest([named.data, ...(data?.bills ?? []), ...(open ?? [])]);
+  const orders = useRounds(id, found);
+  const parts = useOtherParts(
+    orders.find((order) => order.id === orderId),
+    found,
+  );
+  const known = id ? data || (listed && open) : found.length > 0;
   return {
-    data: known ? { sitting, bills, orders } : undefined,
+    data: known ? { sitting, bills: newest([...found, ...parts]), orders } : undefined,
     error: named.error ?? error,
     refetch: id ? refetch : named.refetch,
   };

@@ -140,3 +140,24 @@ test('a host rings a party, calls it for the free table, and seats it from the r
   await until(async () => (await shop.api.tickets.get({ params })).tableId === table.id);
   await see('4/4');
 });
+
+test("a table's bill is printed, shared and checked out", async () => {
+  const shop = await openShop();
+  const { id: tableId } = await shop.api.tables.create({ body: { name: '4' } });
+  const lines = [{ name: '<i>Corkage</i>', priceCents: 1000, qty: 1 }];
+  const { id, sittingId } = await shop.api.orders.create({
+    body: { channel: 'dine_in', tableId, lines },
+  });
+  await openApp(`/sittings/${sittingId}`, shop.owner);
+  await press('Show');
+  await press('Print');
+  await press('Share');
+  await until(() => phone.printed.length > 0 && phone.shared.length > 0);
+  expect(JSON.stringify(phone.printed)).toContain('1× &#60;i&#62;Corkage');
+  expect(phone.shared[0].text).toContain('1× <i>Corkage</i>  10.00');
+  await until(async () => (await shop.api.sittings.list()).items[0].billShown);
+
+  await press('Back');
+  await press('Check out · $10.00');
+  await until(async () => (await shop.api.orders.bill({ params: { id } })).state === 'paid');
+});

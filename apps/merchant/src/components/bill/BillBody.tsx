@@ -11,7 +11,7 @@ import type { BillDesk } from './BillView';
 import { BillFacts, QueueParty, UndoLastStep } from './PartyFacts';
 import { Steps } from './Steps';
 
-function Parts({ desk: { bills, bill, choose } }: { desk: BillDesk }): ReactElement {
+function Parts({ desk: { bills, bill, choose, begin } }: { desk: BillDesk }): ReactElement {
   const { amount } = useMoney();
   return (
     <Row wrap role="radiogroup" aria-label="Bills">
@@ -22,7 +22,10 @@ function Parts({ desk: { bills, bill, choose } }: { desk: BillDesk }): ReactElem
           label={`Bill ${index + 1}`}
           detail={state === 'open' ? amount(totalCents) : BILL_STATE_LABELS[state]}
           selected={id === bill?.id}
-          onPress={() => choose(id)}
+          onPress={() => {
+            begin();
+            choose(id);
+          }}
         />
       ))}
     </Row>

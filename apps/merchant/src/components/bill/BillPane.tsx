@@ -16,9 +16,11 @@ function Frame({ title, actions, footer, children }: BillFrameProps): ReactEleme
         {actions}
       </Row>
       <ScrollView contentContainerStyle={[listPadding, styles.body]}>{children}</ScrollView>
-      <Column gap="sm" style={styles.footer}>
-        {footer}
-      </Column>
+      {footer ? (
+        <Column gap="sm" style={styles.footer}>
+          {footer}
+        </Column>
+      ) : null}
     </>
   );
 }
@@ -57,5 +59,10 @@ const useStyles = makeStyles((colors) => ({
   pane: { width: '42%', maxWidth: size.panel, borderLeftWidth: 1, borderColor: colors.hairline },
   header: { minHeight: size.control, paddingHorizontal: space.lg },
   body: { flexGrow: 1, gap: space.md, paddingTop: 0 },
-  footer: { paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.md },
+  footer: {
+    padding: space.lg,
+    paddingTop: space.sm,
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+  },
 }));

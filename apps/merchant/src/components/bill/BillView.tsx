@@ -61,7 +61,7 @@ export function BillView({ sittingId, billId, Frame, onShow }: BillViewProps): R
     bills.find(({ id }) => id === (opened?.billId ?? chosenId)) ??
     bills.find(({ state }) => state === 'open') ??
     bills.at(-1);
-  const task = opened?.billId === bill?.id ? opened?.task : undefined;
+  const task = (opened?.billId ?? bill?.id) === bill?.id ? opened?.task : undefined;
   const begin: BillDesk['begin'] = (next) => setOpened(next && { task: next, billId: bill?.id });
   const desk = {
     ...query.data,
@@ -75,12 +75,12 @@ export function BillView({ sittingId, billId, Frame, onShow }: BillViewProps): R
   };
   const title = sitting ? tableLabel(sitting.table) : (bill?.heading ?? 'Bill');
   const joinedIntoId = sitting?.joinedIntoId;
-  const hasMore = bill?.state === 'open' || sitting?.endedAt === null;
+  const isOpen = bill?.state === 'open' || sitting?.endedAt === null;
   return (
     <Frame
       title={title}
-      actions={hasMore && <IconButton icon={Ellipsis} label="More" onPress={() => begin('more')} />}
-      footer={!joinedIntoId && <BillFooter desk={desk} />}
+      actions={isOpen && <IconButton icon={Ellipsis} label="More" onPress={() => begin('more')} />}
+      footer={isOpen && <BillFooter desk={desk} />}
     >
       {joinedIntoId && (
         <Banner

@@ -51,6 +51,7 @@ function LargeRow({ label, cents, qty }: AmountRow & { qty?: number }): ReactEle
 
 function LargeBill({ bill }: { bill: ItemizedBill }): ReactElement {
   const { money } = useMoney();
+  const sums = [...chargeRows(bill), ...paymentRows(bill.payments, bill.tipCents)];
   const rows = (list: AmountRow[]): ReactElement[] =>
     list.map((row, index) => <LargeRow key={index} {...row} />);
   return (
@@ -63,7 +64,8 @@ function LargeBill({ bill }: { bill: ItemizedBill }): ReactElement {
       </Column>
       <TearLine />
       {rows(guestRows(bill.lines))}
-      {rows([...chargeRows(bill), ...paymentRows(bill.payments, bill.tipCents)])}
+      {sums.length > 0 && <TearLine />}
+      {rows(sums)}
     </Card>
   );
 }

@@ -25,6 +25,8 @@ export function useCloseBill(bill: ItemizedBill, { bills, choose, leave }: BillD
   }
 
   const close: CloseBill['close'] = async (terms) => {
+    // If the answer is lost, the next part must not slip under a second try.
+    choose(id);
     const closed = await run({ id, expectedTotalCents: totalCents, ...terms });
     if (!closed) return false;
     haptics.success();

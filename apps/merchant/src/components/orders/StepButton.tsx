@@ -9,8 +9,6 @@ import { isNew } from './board';
 
 interface StepButtonProps extends Pick<ButtonProps, 'large' | 'grow' | 'style'> {
   order: Order;
-  /** In place of the step's own word, when that step archives the order. */
-  checkoutLabel?: string;
   /** A party's ready round is served, since checking it out would take it off the party's bill. */
   staysOnBill?: boolean;
 }
@@ -28,7 +26,6 @@ function marksDue(order: Order, staysOnBill = false): Marks | null {
 /** Moves an order one step on. */
 export function StepButton({
   order,
-  checkoutLabel,
   staysOnBill,
   ...look
 }: StepButtonProps): ReactElement {
@@ -46,7 +43,7 @@ export function StepButton({
   }
   const marks = marksDue(order, staysOnBill);
   const handsOver = order.paid && order.state === 'ready';
-  const stepLabel = (step.checksOut && checkoutLabel) || (handsOver ? 'Hand over' : step.label);
+  const stepLabel = handsOver ? 'Hand over' : step.label;
   return (
     <Button
       {...look}

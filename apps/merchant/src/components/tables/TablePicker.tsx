@@ -1,10 +1,14 @@
 import { countOf } from '@roq/domain';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useFloor, type FloorTable } from '@/api/floor';
 import { keepingOf, useStand } from '@/api/room';
 import { useTicketLabel } from '@/api/tickets';
 import { useStoreTime } from '@/api/time';
-import { Choice, Loaded, Row, Text } from '@/components/ui';
+import { Loaded, Row, Tappable, Text } from '@/components/ui';
+import { useOptionStyles } from '@/components/ui/useOptionStyles';
+import { haptics } from '@/device/haptics';
+import { size, space } from '@/theme';
 
 interface TablePickerProps {
   selectedIds?: string[];
@@ -25,6 +29,7 @@ export function TablePicker(props: TablePickerProps): ReactElement {
   const stand = useStand();
   const labelOf = useTicketLabel();
   const { time } = useStoreTime();
+  const look = useOptionStyles();
   const isTaken = ({ party }: FloorTable): boolean =>
     party !== null && party.sitting.id !== sittingId;
 
@@ -44,19 +49,25 @@ export function TablePicker(props: TablePickerProps): ReactElement {
           {freeOnly && floor.every(isTaken) && (
             <Text tone="quiet">No table is free right now.</Text>
           )}
-          <Row wrap role={several ? 'group' : 'radiogroup'} aria-label="Table">
+          <Row wrap align="stretch" role={several ? 'group' : 'radiogroup'} aria-label="Table">
             {floor.map((place) => {
               const selected = selectedIds.includes(place.table.id);
-              return (
-                <Choice
-                  key={place.table.id}
-                  role={several ? 'checkbox' : 'radio'}
-                  label={place.table.name}
-                  detail={detailOf(place)}
-                  selected={selected}
-                  disabled={disabled || (freeOnly && isTaken(place) && !selected)}
-                  onPress={() => onPick(place)}
-                />
+const detail = detailOf(place);
+ return (
+<Tappable
+  key={place.table.id}
+  role={several ? 'checkbox' : 'radio'}
+  aria-checked={selected}
+  disabled={disabled || (freeOnly && isTaken(place) && !selected)}
+  onPress={() => {
+    haptics.tap();
+    onPick(place);
+  }}
+  style={[look.box, styles.table, selected && look.chosen]}
+>
+  <Text variant="heading" align="center">{place.table.name}</Text>
+  {detail && <Text variant="caption" tone="quiet">{detail}</Text>}
+</Tappable>
               );
             })}
           </Row>
@@ -69,3 +80,8 @@ export function TablePicker(props: TablePickerProps): ReactElement {
 export function toggled(ids: string[], id: string): string[] {
   return ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id];
 }
+
+const styles = StyleSheet.create({
+  // Five in a row on a phone, so that a table is found where it was the last time.
+  table: { minWidth: 64, maxWidth: '100%', minHeight: size.mainAction, paddingHorizontal: space.xs, alignItems: 'center', justifyContent: 'center' },
+});
