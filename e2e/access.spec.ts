@@ -94,7 +94,11 @@ test('orders and tables are accessible', async ({ shop, openConsole }) => {
   await visit(page, '/job', "This device's job");
   await visit(page, `/orders/${order.id}`, `Order ${order.number}`);
   await scanSheet(page, button(page, 'Cancel'));
-  await visit(page, `/tables/${table.id}`, 'Table 1');
+  const bill = await shop.api.orders.bill({ params: order });
+  await visit(page, `/guest-bills/${bill.id}`, 'Table 1');
+  await visit(page, `/bills/${bill.id}`, 'Table 1');
+  for (const tool of ['Discount', 'Split', 'Move']) await scanSheet(page, button(page, tool));
+  await scanSheet(page, page.getByRole('checkbox', { name: 'Several' }));
   await visit(page, '/orders/new?channel=takeout', /order/i);
   await scanSheet(page, dishButton(page, 'Dan dan noodles'));
   await visit(page, '/scan', 'Scan');
@@ -140,6 +144,7 @@ test('the menu and the settings are accessible', async ({ shop, openConsole }) =
   await visit(page, '/account', 'Account');
   await visit(page, '/settings', 'Settings');
   await visit(page, '/settings/store', 'Store details');
+  await visit(page, '/settings/charges', 'Charges and timing');
   await visit(page, '/settings/hours', 'Opening hours');
   await visit(page, '/settings/holidays', 'Holidays');
   await visit(page, '/settings/staff', 'Staff');
@@ -149,6 +154,6 @@ test('an address that leads nowhere is accessible', async ({ openConsole }) => {
   const page = await openConsole('/no-such-screen');
   await expect(page.getByRole('heading', { name: 'Dashboard' })).toBeVisible();
   await scan(page, 'unknown address');
-  await visit(page, `/tables/${crypto.randomUUID()}`, 'Table');
-  await expect(words(page, 'This table no longer exists')).toBeVisible();
+  await visit(page, `/bills/${crypto.randomUUID()}`, 'Bill');
+  await expect(words(page, 'That bill was not found.')).toBeVisible();
 });

@@ -222,11 +222,11 @@ test('checkout asks about held dishes, refuses an unseen round, and survives a l
 
   // A round comes in between the tap and its arrival at the server.
   const checkout = '**/bills/*/checkout';
-  const lateRound = async (route) => {
-    await servedRound(shop, one, line(dumplings));
+  let late: Promise<unknown> | undefined;
+  await page.route(checkout, async (route) => {
+    await (late ??= servedRound(shop, one, line(dumplings)));
     await route.continue();
-  };
-  await page.route(checkout, lateRound, { times: 1 });
+  });
   await button(page, 'Check out · $3.50').click();
   await expect(words(page, 'The bill has changed. Check it again.')).toBeVisible();
   expect(await bills()).toMatchObject([{ state: 'open', totalCents: 1250 }]);
@@ -237,7 +237,7 @@ test('checkout asks about held dishes, refuses an unseen round, and survives a l
   await expect(tile(page, '1')).toContainText('12.50');
 
   await tile(page, '1').click();
-  await page.route(checkout, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await page.route(checkout, (route) => route.fetch().then(() => route.abort()));
   await button(page, 'Check out · $12.50').click();
   await expect(page.getByRole('group', { name: 'The bill' })).toContainText('TotalPaid$12.50');
   await button(page, 'Still seated').click();

@@ -15,7 +15,7 @@ test('a very long word stays on the screen, and a large bill on one line', async
   const [table] = await addTables(shop);
   const dish = await shop.addDish(name, 9_875_000);
   await shop.order({ channel: 'dine_in', tableCode: table.code, lines: [line(dish, 99)] });
-  const page = await openConsole(`/tables/${table.id}`);
+  const page = await openConsole(`/sittings/${(await shop.api.sittings.list()).items[0].id}`);
 
   const { x, width } = await boxOf(words(page, name));
   expect(x + width).toBeLessThan(SMALL_PHONE.width);

@@ -77,7 +77,7 @@ try {
     await shoot(phone, `/orders/new?tableId=${order!.tableId}`, () =>
       shown(phone, 'Pork dumplings').click(),
     ),
-    await shoot(phone, `/tables/${order!.tableId}`),
+    await shoot(phone, `/sittings/${order!.sittingId}`),
   );
 } finally {
   await browser.close();

@@ -11,22 +11,30 @@ async function tapKeys(page: Page, keys: string) {
 test('a party goes from the scan to the report and the CSV', async ({ shop, openConsole }) => {
   const [table] = await addTables(shop);
   const customer = await shop.customer('=牛肉麵');
-  await shop.takeNumber(4, customer);
-  const page = await openConsole('/queue');
-  await button(page, 'Call next · 1').click();
-  await button(page, 'Served, No. 1').click();
-  await page.getByRole('radio', { name: '1' }).click();
-  await expect(words(page, '1 served party has no spend')).toBeVisible();
+  const { id } = await shop.takeNumber(4, customer);
+  await shop.api.tickets.callNext();
+  const body = { expectedState: 'called', next: 'served', tableId: table.id } as const;
+  await shop.api.tickets.transition({ params: { id }, body });
   const lines = [line(shop.dishes.noodles, 2)];
   const order = await shop.order({ channel: 'dine_in', tableCode: table.code, lines }, customer);
-  await shop.advance(order, 'accepted');
-  await shop.servedParty(1);
+  await shop.advance(order, 'ready');
+  await shop.api.orders.checkout({ params: order, body: { expectedState: 'ready' } });
 
-  await button(page, /^2 served parties have no spend/).click();
-  await button(page, /^Use Table 1's bill/).click();
-  await expect(words(page, '$6.25 a guest')).toBeVisible();
+  // Its bill filled the spend in, so the keypad only corrects it.
+  const page = await openConsole(`/tickets/${id}`);
+  await expect(words(page, /^\d\d:\d\d · from the bill$/)).toBeVisible();
+  await button(page, 'Correct spend').click();
+  await expect(words(page, /^Their bills come to \$25\.00/)).toBeVisible();
   await tapKeys(page, '40');
-  await button(page, 'Save and next · 1 left').click();
+  await button(page, 'Save').click();
+  await expect(words(page, 'Corrected $25.00 to $40.00')).toBeVisible();
+
+  await shop.servedParty(1);
+  await shop.servedParty(1);
+  await button(page, 'Back').click();
+  await page.getByRole('link', { name: /^Queue/ }).or(page.getByRole('tab', { name: /^Queue/ })).first().click();
+  await button(page, /^2 served parties have no spend/).click();
+  await button(page, 'Next party, without saving').click();
   await expect(words(page, 'Not recorded')).toBeVisible();
   await page.keyboard.type('30,00');
   await page.keyboard.press('Enter');

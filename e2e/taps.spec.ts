@@ -78,13 +78,14 @@ test('a double tap in the Move sheet moves once, and leaves the bill unpaid', as
   openConsole,
 }) => {
   const [one, two] = await addTables(shop);
-  await shop.advance(await shop.order({ channel: 'dine_in', tableCode: one.code }), 'ready');
-  const page = await atRest(await openConsole(`/tables/${one.id}`));
+  const order = await shop.order({ channel: 'dine_in', tableCode: one.code });
+  const { sittingId } = await shop.advance(order, 'accepted');
+  const page = await atRest(await openConsole(`/sittings/${sittingId}`));
   await button(page, /^Move/).click();
   const target = page.getByRole('radio', { name: /^2/ });
 
   expect(await tapTooLate(target, () => target.click())).toMatchObject({ ignored: true });
-  expect((await shop.api.orders.list()).items).toMatchObject([{ tableId: two.id, state: 'ready' }]);
+  expect((await shop.api.orders.list()).items).toMatchObject([{ tableId: two.id, paid: false }]);
 });
 
 test('a double tap on a free tile, on minus or on "1 unsent" is one action', async ({
