@@ -214,7 +214,8 @@ test('checkout asks about held dishes, refuses an unseen round, and survives a l
   const { sittingId } = await servedRound(shop, one, line(tea));
   await round(shop, one, { ...line(noodles), held: true });
   const bills = async () => (await shop.api.sittings.get({ params: { id: sittingId! } })).bills;
-  await openConsole(`/sittings/${sittingId}`);
+  await showTables(await openConsole('/orders'));
+  await tile(page, '1').click();
 
   await button(page, 'Check out · $16.00').click();
   await expect(words(page, 'Still held: 1× Beef noodle soup.')).toBeVisible();
@@ -232,8 +233,8 @@ test('checkout asks about held dishes, refuses an unseen round, and survives a l
   expect(await bills()).toMatchObject([{ state: 'open', totalCents: 1250 }]);
 
   await button(page, 'Check out · $12.50').click();
+  await expect(tile(page, '1')).toContainText('Free');
   await button(page, 'Undo').click();
-  await showTables(page);
   await expect(tile(page, '1')).toContainText('12.50');
 
   await tile(page, '1').click();

@@ -29,7 +29,7 @@ test('a day is listed by channel, and its total counts no money twice', async ({
   await checkOut(shop, await shop.order({ channel: 'dine_in', tableCode: table.code, lines }));
   await api.tickets.setSpend({
     params: { id: party.id },
-    body: { spendCents: 5500, expectedSpendCents: null },
+    body: { spendCents: 5500, expectedSpendCents: 5000 },
   });
 
   await expect(total(page)).toContainText('$67.50Bills$62.50Adjustment$5.00');

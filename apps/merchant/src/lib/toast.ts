@@ -13,7 +13,6 @@ export interface Notice extends NoticeOptions {
   message: string;
 }
 
-/** At most one with an action and one without, so that passing news never cuts an Undo short. */
 export const useNotices = create<Notice[]>(() => []);
 
 function keepOnly(stays: (notice: Notice) => boolean, ...added: Notice[]): void {
@@ -28,9 +27,15 @@ export function dismissNotice(notice: Notice): void {
 const SHOWN_FOR = { success: 3_000, info: 3_000, error: 6_000, action: 10_000 };
 let lastId = 0;
 
+/** Passing news never cuts an Undo short, nor hides that something has just failed. */
+function outlasts(shown: Notice, next: Notice): boolean {
+  if (next.action) return false;
+  return Boolean(shown.action) || (shown.tone === 'error' && next.tone === 'info');
+}
+
 function show(tone: Notice['tone'], message: string, options?: NoticeOptions): void {
   const notice = { ...options, id: ++lastId, tone, message };
-  keepOnly((other) => !notice.action && Boolean(other.action), notice);
+  keepOnly((other) => outlasts(other, notice), notice);
   setTimeout(() => dismissNotice(notice), SHOWN_FOR[notice.action ? 'action' : tone]);
 }
 

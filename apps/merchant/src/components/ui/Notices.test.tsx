@@ -32,6 +32,14 @@ test('Undo is offered for ten seconds, whatever news comes meanwhile', async () 
   expect(screen.queryByText('Undo')).toBeNull();
 });
 
+test('a refusal outlasts the news that caused it, but not the success of a second try', async () => {
+  await act(() => toast.error('The bill has changed'));
+  await act(() => toast.info('Order 3 entered'));
+  expect(screen.getByText('The bill has changed')).toBeOnTheScreen();
+  await act(() => toast.success('Saved'));
+  expect(screen.queryByText('The bill has changed')).toBeNull();
+});
+
 test('a notice leaves with its action', async () => {
   await act(() => toast.success('Skipped', { action: undo }));
   await fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
