@@ -24,11 +24,7 @@ function marksDue(order: Order, staysOnBill = false): Marks | null {
 }
 
 /** Moves an order one step on. */
-export function StepButton({
-  order,
-  staysOnBill,
-  ...look
-}: StepButtonProps): ReactElement {
+export function StepButton({ order, staysOnBill, ...look }: StepButtonProps): ReactElement {
   const offline = useOffline();
   const advance = useAdvanceOrder();
   const mark = useMarkLines();

@@ -52,22 +52,28 @@ export function TablePicker(props: TablePickerProps): ReactElement {
           <Row wrap align="stretch" role={several ? 'group' : 'radiogroup'} aria-label="Table">
             {floor.map((place) => {
               const selected = selectedIds.includes(place.table.id);
-const detail = detailOf(place);
- return (
-<Tappable
-  key={place.table.id}
-  role={several ? 'checkbox' : 'radio'}
-  aria-checked={selected}
-  disabled={disabled || (freeOnly && isTaken(place) && !selected)}
-  onPress={() => {
-    haptics.tap();
-    onPick(place);
-  }}
-  style={[look.box, styles.table, selected && look.chosen]}
->
-  <Text variant="heading" align="center">{place.table.name}</Text>
-  {detail && <Text variant="caption" tone="quiet">{detail}</Text>}
-</Tappable>
+              const detail = detailOf(place);
+              return (
+                <Tappable
+                  key={place.table.id}
+                  role={several ? 'checkbox' : 'radio'}
+                  aria-checked={selected}
+                  disabled={disabled || (freeOnly && isTaken(place) && !selected)}
+                  onPress={() => {
+                    haptics.tap();
+                    onPick(place);
+                  }}
+                  style={[look.box, styles.table, selected && look.chosen]}
+                >
+                  <Text variant="heading" align="center">
+                    {place.table.name}
+                  </Text>
+                  {detail && (
+                    <Text variant="caption" tone="quiet">
+                      {detail}
+                    </Text>
+                  )}
+                </Tappable>
               );
             })}
           </Row>
@@ -83,5 +89,12 @@ export function toggled(ids: string[], id: string): string[] {
 
 const styles = StyleSheet.create({
   // Five in a row on a phone, so that a table is found where it was the last time.
-  table: { minWidth: 64, maxWidth: '100%', minHeight: size.mainAction, paddingHorizontal: space.xs, alignItems: 'center', justifyContent: 'center' },
+  table: {
+    minWidth: 64,
+    maxWidth: '100%',
+    minHeight: size.mainAction,
+    paddingHorizontal: space.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });
