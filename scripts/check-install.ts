@@ -47,11 +47,14 @@ async function check(name: string, command: string[], cwd: string): Promise<void
     await addPhoto(shop);
     const served = await visit(shop, 3000);
     assert.deepEqual(await recorded(shop.api, served), whole(served));
+    assert.equal((await shop.api.orders.bill({ params: { id: served.orderId } })).state, 'paid');
     assert.match((await start('backup').ended).output, /^Saved \d+ records/);
   } finally {
     await server.stop();
   }
-  console.error(`${name}: serves the console, takes an order and backs it up.`);
+  console.error(
+    `${name}: serves the console, takes an order through to a paid bill and backs it up.`,
+  );
 }
 
 async function inEmptyFolder(work: (folder: string) => Promise<void>): Promise<void> {

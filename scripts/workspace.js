@@ -21,7 +21,7 @@ export function install() {
   const { packageManager } = JSON.parse(readFileSync(join(root, 'package.json'), 'utf8'));
   run(
     'Installing dependencies',
-    `npx --yes ${packageManager} install --frozen-lockfile --prod=false`,
+    `npx --yes ${packageManager} install --frozen-lockfile --prod=false --loglevel=warn`,
   );
   writeFileSync(stamp, wanted);
   // With no lockfile of its own, a later `npm install` would read pnpm's links, and crash on them.
@@ -35,6 +35,6 @@ export function install() {
 export function build() {
   run(
     'Building what has changed (the first build takes a minute or two)',
-    'turbo run build build:web --output-logs=new-only',
+    'turbo run build build:web --output-logs=errors-only',
   );
 }
