@@ -77,7 +77,7 @@ test("a cook, a bartender and a waiter see one table's meal through", async ({
     cook.socket.dead = true;
     const before = await cook.chimes();
     await button(waiter.page.getByTestId('order-detail'), /Pork dumplings/).click();
-    await button(waiter.page, /^One more/).click();
+    await button(waiter.page, 'Increase quantity').click();
     await button(waiter.page, 'Save').click();
     await expect(atWok).toContainText(/Changed at.*2Pork dumplingsWas 1/, { timeout: 30_000 });
     await expect.poll(cook.chimes).toBe(before + 1);

@@ -103,7 +103,7 @@ test('the order that took the last portion gets no warning, and one that lacks i
   await kitchen.emit('menuItem', { ...dish, version: 1, offSaleReason: 'sold_out' });
   expect(screen.queryByText(/off sale/)).toBeNull();
   await kitchen.emit('menuItem', { ...dish, version: 2, offSaleReason: 'taken_off' });
-  expect(screen.getByText('This dish is now off sale')).toBeOnTheScreen();
+  await screen.findByText('This dish is now off sale');
 });
 
 test('a second tap takes no second step, however soon the server answers', async () => {
