@@ -124,6 +124,8 @@ test('the queue and reservations are accessible', async ({ shop, openConsole }) 
   await shop.api.tickets.setSpend({ params: { id: served.id }, body: spend });
   await visit(page, `/tickets/${served.id}`, /1/);
   await visit(page, '/reports/queue-spend', 'Queue spend');
+  await visit(page, '/reports/sales', /day \d+ \w+$/);
+  await visit(page, '/reports/dishes', 'Dishes sold');
   await visit(page, '/displays', /displays/i);
   await visit(page, '/reservations', 'Reservations');
 });

@@ -1,9 +1,9 @@
-import type { SalesReport } from '@roq/domain';
+import { localDate, type SalesReport } from '@roq/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMoney } from '@/api/store';
 import { useStoreStatus } from '@/api/storeStatus';
-import { useServiceDate } from '@/api/time';
+import { useServiceDate, useStoreTime } from '@/api/time';
 import { Card, FittedNumber, Text } from '@/components/ui';
 import { space } from '@/theme';
 import { takingsCaption } from './takingsWords';
@@ -20,7 +20,10 @@ export function TakingsCard({ report, title, onPress, children }: TakingsCardPro
   const { money, currency } = useMoney();
   const today = useServiceDate();
   const status = useStoreStatus().data;
-  const isOver = report && (report.to < today || (status?.open === false && report.totalCents > 0));
+  const { zone } = useStoreTime();
+  // Between lunch and dinner it is closed, and the day is not over.
+  const opensNextOn = status?.nextOpenAt && localDate(Date.parse(status.nextOpenAt), zone);
+  const isOver = report && (report.to < today || (status?.open === false && opensNextOn !== today));
   return (
     <Card
       {...(!onPress && { role: 'group', 'aria-label': 'Takings' })}
