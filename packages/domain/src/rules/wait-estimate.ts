@@ -62,27 +62,40 @@ function quoteFrom(calls: number[], joined: number, patience: number): number {
   return minutes && Math.max(1, Math.round(minutes));
 }
 
+/** By halving, since a large room spends most of a play here. */
+function putBack<Table extends { freeAt: number }>(soonestLast: Table[], table: Table): void {
+  let [low, high] = [0, soonestLast.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if ((soonestLast[middle] as Table).freeAt < table.freeAt) high = middle;
+    else low = middle + 1;
+  }
+  soonestLast.splice(low, 0, table);
+}
+
 /** When each place in the line is called, in one way that the evening could go. */
 function playForward(scene: Scene, draw: () => number): number[] {
   const { sizes, parties, mealLengths, patience } = scene;
   const mealLeft = (guests: number | null, eaten = 0): number => {
     const middle = usualMealMinutes(mealLengths, guests) * MEDIAN_OVER_MEAN;
-    const [share, luck] = [Math.min(eaten / middle, OVERDUE), draw()];
+    const share = Math.min(eaten / middle, OVERDUE);
+    const luck = draw();
     return middle * (((share ** MEAL_SHAPE + luck) / (1 - luck)) ** (1 / MEAL_SHAPE) - share);
   };
 
-  const soonestFirst = scene.tables
+  const soonestLast = scene.tables
     .map(({ seats, guests, eaten, bookings }) => ({
       seats,
       bookings,
       freeAt: eaten === null ? 0 : mealLeft(guests, eaten),
     }))
-    .sort((a, b) => a.freeAt - b.freeAt || a.seats - b.seats);
+    .sort((a, b) => a.freeAt - b.freeAt || a.seats - b.seats)
+    .reverse();
   const line: Party[] = [];
   const calledAt: number[] = [];
   let uncalled = parties.filter(({ place }) => place !== undefined).length;
 
-  for (let arrived = 0, table; uncalled > 0 && (table = soonestFirst.shift());) {
+  for (let arrived = 0, table; uncalled > 0 && (table = soonestLast.pop());) {
     const now = table.freeAt;
     for (let party; (party = parties[arrived]) && party.at <= now; arrived++) {
       if (party.booked) line.unshift(party);
@@ -107,8 +120,7 @@ function playForward(scene: Scene, draw: () => number): number[] {
       if (!next) continue;
       table.freeAt = next.at;
     }
-    const { freeAt } = table;
-    soonestFirst.splice(soonestFirst.findLastIndex((one) => one.freeAt < freeAt) + 1, 0, table);
+    putBack(soonestLast, table);
   }
   return calledAt;
 }

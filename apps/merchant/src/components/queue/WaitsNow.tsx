@@ -1,5 +1,5 @@
 import { quoteFor, sizeBands } from '@roq/domain';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useStand } from '@/api/room';
 import { Row, Text } from '@/components/ui';
 import { makeStyles, radius, space } from '@/theme';
@@ -8,7 +8,8 @@ import { waitWords } from './ticketWords';
 /** What a party of each size would be told now. */
 export function WaitsNow({ titled }: { titled?: boolean }): ReactElement | null {
   const styles = useStyles();
-  const { room, forecast, parties, now } = useStand();
+  // A long line takes a while to play forward, and the tap that moved it must not wait for that.
+  const { room, forecast, parties, now } = useDeferredValue(useStand());
   const bands = sizeBands(room?.tables ?? []);
   if (bands.length === 0) return null;
   return (
