@@ -69,7 +69,7 @@ describe.runIf(cluster)('two servers on one PostgreSQL', () => {
           .map(({ type }) => type)
           .sort()
           .join(),
-      ).toBe('order,order,push,ticket,ticket');
+      ).toBe('bill,order,order,push,ticket,ticket');
     }
   });
 
