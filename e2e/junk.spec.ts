@@ -16,6 +16,7 @@ test('a waiter dismisses a flood at once, but for one real order and one that ca
   await button(page, 'Dismiss').click();
   await expect(words(page, '28 dismissed')).toBeVisible();
   await expect(words(page, '2 new orders')).toBeVisible();
+  await expect(page.getByText(/Stop cooking/)).toHaveCount(0);
   expect((await shop.api.unanswered.list()).items).toMatchObject([
     { id: honest.id },
     { id: late.id },

@@ -7,6 +7,7 @@ import { forgetDepartures, noteDepartures, useDepartures } from '@/state/departu
 import { api } from '@/sync/client';
 import { queryClient } from '@/sync/queryClient';
 import { keys } from '@/sync/queryKeys';
+import { changeLogOf } from '@/sync/records';
 import { shownList } from './lists';
 
 /**
@@ -29,7 +30,9 @@ export function watchOpenOrders(handler: (orders: Order[], before: Order[]) => v
 function noteWhatLeftTheKitchen(orders: Order[], before: Order[]): void {
   const open = new Set(orders.map(({ id }) => id));
   const left = before.filter((order) => isCooking(order) && !open.has(order.id));
-  noteDepartures(left.map(({ id }) => id));
+  // A flood of junk that has been heard of must not cost a request for each order.
+  const real = left.filter((order) => !changeLogOf('order').newest(order).junk);
+  noteDepartures(real.map(({ id }) => id));
 }
 
 /** Past this, nobody is still cooking it. */
@@ -42,7 +45,7 @@ async function readCancellation(id: string): Promise<Order | null> {
     throw error;
   });
   const age = serverNow() - Date.parse(order?.archivedAt ?? '');
-  if (order?.state === 'cancelled' && age < WORTH_TELLING) return order;
+  if (order?.state === 'cancelled' && !order.junk && age < WORTH_TELLING) return order;
   forgetDepartures([id]);
   return null;
 }

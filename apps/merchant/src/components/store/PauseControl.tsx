@@ -8,7 +8,7 @@ import { Banner, Button, Choice, Icon, Row, Sheet, Tappable, Text } from '@/comp
 import { useLargeText } from '@/theme';
 import { PAUSABLE_LABELS, pausableWords, usePause } from './pause';
 
-/** With `of`, it shows only while that is paused. */
+/** With `of`, it speaks of that alone. */
 export function PausedBanner({ of }: { of?: Pausable }): ReactElement | null {
   const { pausedUntil } = useStore();
   const { paused } = usePause();
@@ -19,7 +19,7 @@ export function PausedBanner({ of }: { of?: Pausable }): ReactElement | null {
     <Banner
       icon={Pause}
       tone="accent"
-      title={`${pausableWords(paused)} paused until ${time(pausedUntil)}`}
+      title={`${pausableWords(of ? [of] : paused)} paused until ${time(pausedUntil)}`}
       detail="Staff can still enter them."
       action={{ label: 'Resume', disabled: setPause.disabled, onPress: () => setPause.run(null) }}
     />

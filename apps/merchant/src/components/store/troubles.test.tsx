@@ -38,6 +38,17 @@ test('orders that fail to load are neither empty nor Live, and one from the sock
   await screen.findByText('Live');
 });
 
+test('a board that was empty does not say so once its list fails', async () => {
+  await renderApp('/orders');
+  await screen.findByText(/^No .*orders/);
+  server.on(routes.orders.list, () => {
+    throw new Refusal('internal', 'Something went wrong.');
+  });
+  await pass(15_000);
+  expect(screen.getByText('This could not be loaded')).toBeOnTheScreen();
+  expect(screen.queryByText(/^No .*orders/)).toBeNull();
+});
+
 test('the Dashboard warns the owner of the disk, and is not Open while paused', async () => {
   const store = aStore({
     pausedUntil: '2099-01-01T00:00:00.000Z',

@@ -1,7 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
+import { useOffline } from '@/state/connection';
 import { makeStyles, radius, space, useLargeText } from '@/theme';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type Glyph } from './Icon';
@@ -16,7 +17,16 @@ interface EmptyStateProps {
   action?: ButtonProps;
 }
 
-export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactElement {
+/** Set while the data above is from before a load that failed. */
+const FailedLoad = createContext<ErrorStateProps | null>(null);
+
+/** Old data cannot show that there is nothing, so after a failed load this shows the failure. */
+export function EmptyState(props: EmptyStateProps): ReactElement {
+  const failure = use(FailedLoad);
+  return failure ? <ErrorState {...failure} /> : <StateMessage {...props} />;
+}
+
+function StateMessage({ icon, title, message, action }: EmptyStateProps): ReactElement {
   const styles = useStyles();
   const largeText = useLargeText();
   const state = (
@@ -66,7 +76,7 @@ interface ErrorStateProps {
 
 export function ErrorState({ message, onRetry }: ErrorStateProps): ReactElement {
   return (
-    <EmptyState
+    <StateMessage
       icon={CircleAlert}
       title="This could not be loaded"
       message={message}
@@ -82,9 +92,10 @@ interface LoadedProps<T> {
 
 /** A query's data, or its loading or error state. The last data beats a failed refresh. */
 export function Loaded<T>({ query, children }: LoadedProps<T>): ReactNode {
-  if (query.data !== undefined) return children(query.data);
-  if (query.error) return <ErrorState message={query.error.message} onRetry={query.refetch} />;
-  return <LoadingState />;
+  const offline = useOffline();
+  const failure = query.error && { message: query.error.message, onRetry: query.refetch };
+  if (query.data === undefined) return failure ? <ErrorState {...failure} /> : <LoadingState />;
+  return <FailedLoad value={offline ? null : failure}>{children(query.data)}</FailedLoad>;
 }
 
 const useStyles = makeStyles((colors) => ({
