@@ -51,7 +51,7 @@ async function save(name: string, ...shots: Buffer[]) {
 
 try {
   mkdirSync(folder, { recursive: true });
-  const [order] = (await demo.api.orders.list()).items;
+  const order = (await demo.api.orders.list()).items.find(({ table }) => table === '7');
   const [phone, tablet] = [await openDevice(PHONE, 'light'), await openDevice(TABLET, 'dark')];
   await save('board', await shoot(tablet, '/orders'));
   const board = await shoot(phone, '/orders');
@@ -74,8 +74,8 @@ try {
   await save(
     'tables',
     await shoot(phone, '/orders', () => shown(phone, 'Tables').click()),
-    await shoot(phone, `/orders/new?tableId=${order!.tableId}`, () =>
-      shown(phone, 'Pork dumplings').click(),
+    await shoot(phone, `/orders/new?sittingId=${order!.sittingId}`, () =>
+      shown(phone, 'Dan dan noodles').click(),
     ),
     await shoot(phone, `/sittings/${order!.sittingId}`),
   );

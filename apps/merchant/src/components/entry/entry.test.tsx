@@ -1,7 +1,7 @@
 import { Refusal, routes } from '@roq/domain';
 import { pressBack, testOnAndroid } from '@test/backButton';
 import { page, server } from '@test/fakeServer';
-import { aMe, anOrder, aStore } from '@test/records';
+import { aLine, aMe, anOrder, aStore } from '@test/records';
 import { pass, renderApp } from '@test/renderApp';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
@@ -113,6 +113,27 @@ it('takes a dish off sale when the hours of its category end', async () => {
   expect(screen.getByText('Back tomorrow')).toBeTruthy();
   expect(screen.getByText('Jasmine tea is not available.')).toBeTruthy();
   expect(screen.getByRole('button', { name: /^Send/ })).toBeDisabled();
+});
+
+it('offers Cancel when another device has removed the other line unseen', async () => {
+  const lines = [aLine(), aLine({ lineNo: 2, name: 'Jasmine tea' })];
+  let order = anOrder({ state: 'accepted', lines });
+  server.on(routes.orders.get, () => order);
+  server.on(routes.orders.removeLine, () => {
+    order = { ...order, lines: lines.slice(1), version: 2 };
+    throw new Refusal('last_line', 'This is the only line. Cancel the order instead.');
+  });
+  server.on(routes.orders.transition, () => ({ ...order, state: 'cancelled', version: 3 }));
+  await renderApp(`/orders/${order.id}`);
+  await pass(500);
+  await press(/Jasmine tea/);
+  await press('Remove');
+  await press('Customer asked');
+  expect(screen.getByText('That is all of order 1. Cancel the order? Say why.')).toBeTruthy();
+  await press('Customer asked');
+  expect(server.sentTo(routes.orders.transition)).toMatchObject([
+    { body: { next: 'cancelled', reason: 'Customer asked' } },
+  ]);
 });
 
 it('wipes drafts at sign-out', async () => {

@@ -70,3 +70,16 @@ describe('begun at a free table', () => {
     expect([at('2'), at('3')].map(offeredAt)).toEqual([false, true]);
   });
 });
+
+it('opens a draft that the first release left under its table', () => {
+  jest.isolateModules(() => {
+    const texts = { tableName: '', customerName: '', deliveryAddress: '', note: 'Quick' };
+    const draft = { ...texts, channel: 'dine_in', tableId: '2', lines: [tea], attempt: null };
+    const stored = { version: 0, state: { 2: { draft, savedAt: Date.now() } } };
+    jest
+      .requireActual('@/device/storage')
+      .accountStorage.set('orderDrafts', JSON.stringify(stored));
+    const drafts = jest.requireActual('./savedDrafts');
+    expect(drafts.savedDraft(drafts.slotAt(at('2')))).toMatchObject({ ...draft, phone: '' });
+  });
+});
