@@ -1,36 +1,15 @@
-import { BILL_STATE_LABELS, type Step } from '@roq/domain';
+import { type Step } from '@roq/domain';
 import { router } from 'expo-router';
 import Utensils from 'lucide-react-native/icons/utensils';
 import type { ReactElement } from 'react';
-import { useIsOwner, useMoney } from '@/api/store';
+import { useIsOwner } from '@/api/store';
 import { useCanStillUndo } from '@/api/time';
-import { Button, Choice, EmptyState, Row, RowGroup, SwitchRow } from '@/components/ui';
+import { Button, EmptyState, Row, RowGroup, SwitchRow } from '@/components/ui';
 import { useOffline } from '@/state/connection';
 import { BillCard } from './BillCard';
 import type { BillDesk } from './BillView';
 import { BillFacts, QueueParty, UndoLastStep } from './PartyFacts';
 import { Steps } from './Steps';
-
-function Parts({ desk: { bills, bill, choose, begin } }: { desk: BillDesk }): ReactElement {
-  const { amount } = useMoney();
-  return (
-    <Row wrap role="radiogroup" aria-label="Bills">
-      {bills.map(({ id, state, totalCents }, index) => (
-        <Choice
-          key={id}
-          role="radio"
-          label={`Bill ${index + 1}`}
-          detail={state === 'open' ? amount(totalCents) : BILL_STATE_LABELS[state]}
-          selected={id === bill?.id}
-          onPress={() => {
-            begin();
-            choose(id);
-          }}
-        />
-      ))}
-    </Row>
-  );
-}
 
 function Tools({ desk: { bill, sitting, begin } }: { desk: BillDesk }): ReactElement {
   const offline = useOffline();
@@ -57,7 +36,7 @@ function Tools({ desk: { bill, sitting, begin } }: { desk: BillDesk }): ReactEle
 const ON_THE_BILL: Step['kind'][] = ['added', 'changed', 'removed', 'moved'];
 
 export function BillBody({ desk }: { desk: BillDesk }): ReactElement {
-  const { sitting, bills, bill, orders, begin } = desk;
+  const { sitting, bill, orders, begin } = desk;
   const steps = [
     ...(bill?.steps ?? []),
     ...orders.flatMap((order) => order.steps.filter(({ kind }) => ON_THE_BILL.includes(kind))),
@@ -66,7 +45,6 @@ export function BillBody({ desk }: { desk: BillDesk }): ReactElement {
   return (
     <>
       <BillFacts desk={desk} />
-      {bills.length > 1 && <Parts desk={desk} />}
       {bill && <BillCard bill={bill} orders={orders} onLine={begin} />}
       {!bill && !sitting?.joinedIntoId && (
         <EmptyState

@@ -5,7 +5,7 @@ import { Column, EmptyState, listPadding, Row, TapSubject, Text } from '@/compon
 import { makeStyles, size, space } from '@/theme';
 import { BillView, type BillFrameProps } from './BillView';
 
-function Frame({ title, actions, footer, children }: BillFrameProps): ReactElement {
+function Frame({ title, actions, toolbar, footer, children }: BillFrameProps): ReactElement {
   const styles = useStyles();
   return (
     <>
@@ -15,6 +15,7 @@ function Frame({ title, actions, footer, children }: BillFrameProps): ReactEleme
         </Text>
         {actions}
       </Row>
+      {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
       <ScrollView contentContainerStyle={[listPadding, styles.body]}>{children}</ScrollView>
       {footer ? (
         <Column gap="sm" style={styles.footer}>
@@ -58,6 +59,7 @@ export function BillPane({ sittingId, onShow }: BillPaneProps): ReactElement {
 const useStyles = makeStyles((colors) => ({
   pane: { width: '42%', maxWidth: size.panel, borderLeftWidth: 1, borderColor: colors.hairline },
   header: { minHeight: size.control, paddingHorizontal: space.lg },
+  toolbar: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   body: { flexGrow: 1, gap: space.md, paddingTop: 0 },
   footer: {
     padding: space.lg,

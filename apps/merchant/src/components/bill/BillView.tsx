@@ -6,11 +6,13 @@ import { useBilling, type Billing } from '@/api/billing';
 import { Banner, IconButton, Loaded } from '@/components/ui';
 import { BillBody } from './BillBody';
 import { BillFooter } from './BillFooter';
+import { BillParts } from './BillParts';
 import { BillSheets } from './BillSheets';
 
 export interface BillFrameProps {
   title: string;
   actions?: ReactNode;
+  toolbar?: ReactNode;
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -80,6 +82,7 @@ export function BillView({ sittingId, billId, Frame, onShow }: BillViewProps): R
     <Frame
       title={title}
       actions={isOpen && <IconButton icon={Ellipsis} label="More" onPress={() => begin('more')} />}
+      toolbar={bills.length > 1 && <BillParts desk={desk} />}
       footer={isOpen && <BillFooter desk={desk} />}
     >
       {joinedIntoId && (

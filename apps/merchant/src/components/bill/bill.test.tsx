@@ -27,6 +27,8 @@ async function openTables() {
 }
 
 beforeEach(() => hold());
+// A refresh that is still being gathered would block the next test's.
+afterEach(() => jest.advanceTimersByTime(1000));
 
 test('with no socket, a checkout frees the tile at once', async () => {
   server.on(routes.bills.checkout, () => {

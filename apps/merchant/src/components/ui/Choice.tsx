@@ -46,7 +46,7 @@ export function Choice({
         look.box,
         styles.choice,
         brief && styles.brief,
-        grow && look.share,
+        grow && [look.share, styles.sharing],
         selected && look.chosen,
       ]}
     >
@@ -75,6 +75,8 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     rowGap: 0,
   },
+  // It gets the row's spare width, so it need not ask for any.
+  sharing: { paddingHorizontal: space.sm },
   brief: { maxWidth: 240 },
   choiceLabel: { flexShrink: 1 },
 });
