@@ -245,3 +245,40 @@ test('checkout asks about held dishes, refuses an unseen round, and survives a l
   await expect(button(page, 'Free table')).toBeVisible();
   expect(await bills()).toMatchObject([{ state: 'paid', totalCents: 1250 }]);
 });
+
+test('each correction of a bill can be taken back, and held dishes fired at checkout', async ({
+  shop,
+  openConsole,
+}) => {
+  const [one] = await addTables(shop);
+  const order = await round(shop, one, { ...line(shop.dishes.noodles, 2), held: true });
+  const params = { id: order.sittingId! };
+  const page = await openConsole(`/sittings/${params.id}`);
+  async function change(...taps: (string | RegExp)[]) {
+    for (const name of taps) await button(page, name).click();
+  }
+
+  await change('Discount');
+  await radio(page, '$').click();
+  await field(page, 'Amount off').fill('5');
+  await giveReason(page, 'Voucher', 'Give the discount');
+  await change('Split', 'Increase Beef noodle soup', 'Split off $10.00');
+  await change('More', 'Put bill 2 back on bill 1');
+  await expect(total(page)).toHaveText('$20.00');
+  await change('Discount', 'Take the discount off', /^2× Beef/, 'On the house');
+  await giveReason(page, 'Birthday', 'Put it on the house');
+  await expect(total(page)).toHaveText('$12.50');
+  await change(/On the house · Birthday/, 'Charge for it again');
+  await change('More', /^Guests/, 'Increase guests', 'Save');
+  await change('More', /^Something not on the menu/);
+  await expect(page.getByRole('dialog', { name: 'Not on the menu' })).toBeVisible();
+  await change('Close');
+  await back(page);
+
+  await change('Check out · $25.00', 'Fire and check out');
+  await expect(words(page, 'Table 1 paid')).toBeVisible();
+  expect(await shop.api.sittings.get({ params })).toMatchObject({ guests: 3, endedAt: null });
+  expect((await shop.api.orders.list()).items).toMatchObject([
+    { paid: true, lines: [{ state: 'waiting', qty: 2 }] },
+  ]);
+});
