@@ -1,6 +1,12 @@
 // Random evenings, each step perhaps raced by a second device, against a ledger that knows only
 // what was asked for and what was answered with success.
-import { MINUTE, type BilledSitting, type ItemizedBill, type Order } from '@roq/domain';
+import {
+  MINUTE,
+  undoableStep,
+  type BilledSitting,
+  type ItemizedBill,
+  type Order,
+} from '@roq/domain';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { diningRoom } from './support/dining-room';
@@ -16,6 +22,7 @@ const reason = 'Asked for';
 const ACTS = [
   'seat', 'seat', 'order', 'order', 'order', 'order', 'add', 'moveParty', 'moveRound', 'join', 'undoParty', 'split', 'split',
   'merge', 'remove', 'cancel', 'comp', 'discount', 'pay', 'pay', 'payRound', 'writeOff', 'reopen', 'leave',
+  'undoRound', 'undoRound', 'serve', 'resize',
 ] as const;
 const stepOf = fc.record({
   act: fc.constantFrom(...ACTS),
@@ -42,6 +49,9 @@ async function openEvening() {
   /** Portions that should be on a bill, by order and line; and the till, by bill. */
   const [portions, till] = [new Map<string, number>(), new Map<string, number>()];
   const count = (key: string, qty: number) => portions.set(key, (portions.get(key) ?? 0) + qty);
+  const forget = ({ id }: Order) => {
+    for (const key of portions.keys()) if (key.startsWith(id)) portions.delete(key);
+  };
   const outcomes = new Set<string>();
 
   function actOf({ act, a, b }: { act: (typeof ACTS)[number]; a: number; b: number }) {
@@ -134,7 +144,7 @@ async function openEvening() {
             params: order,
             body: { expectedState: order.state, next: 'cancelled', reason },
           });
-          for (const key of portions.keys()) if (key.startsWith(order.id)) portions.delete(key);
+          forget(order);
         }),
       comp:
         portion && (() => api.bills.comp({ params: bill, body: { ...portion, qty: 1, reason } })),
@@ -162,6 +172,28 @@ async function openEvening() {
             const { state, totalCents } = await api.bills.get({ params: { id } });
             if (state === 'paid' && !till.has(id)) till.set(id, totalCents);
           }
+        }),
+      serve:
+        order &&
+        (() =>
+          api.orders.markLines({
+            params: order,
+            body: { lineNos: [pick(order.lines, b)!.lineNo], state: 'served' },
+          })),
+      resize:
+        order &&
+        (async () => {
+          const [{ lineNo }, qty] = [pick(order.lines, b)!, 1 + (a % 3)];
+          await api.orders.changeLine({ params: { id: order.id, lineNo }, body: { qty } });
+          portions.set(`${order.id} ${lineNo}`, qty);
+        }),
+      undoRound:
+        order &&
+        (async () => {
+          const body = { expectedState: order.state, stepNo: undoableStep(order.steps)?.stepNo };
+          const undone = await api.orders.undo({ params: order, body });
+          forget(order);
+          for (const { lineNo, qty } of undone.lines) count(`${order.id} ${lineNo}`, qty);
         }),
       reopen:
         closed &&

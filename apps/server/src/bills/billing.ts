@@ -29,13 +29,18 @@ function chargedTotal(bills: Bill[]): number {
 }
 
 export class Billing {
+  /** As it was read, since `bills` also gains those that a use case opens. */
+  private readonly chargedBefore: number;
+
   private constructor(
     readonly writer: StoreWriter,
     private readonly owner: Owner,
     readonly sitting: Sitting | null,
     readonly orders: Order[],
     readonly bills: Bill[],
-  ) {}
+  ) {
+    this.chargedBefore = chargedTotal(bills);
+  }
 
   private static async read(writer: StoreWriter, owner: Owner): Promise<Billing> {
     const orders = writer.select('order').orderBy('id');
@@ -102,6 +107,17 @@ export class Billing {
     return this.openBills.some(({ id }) => id === billId);
   }
 
+  /** They are on bills, and none of those is open. */
+  arePaid(lines: Order['lines']): boolean {
+    const billIds = billIdsOf({ lines });
+    return billIds.length > 0 && !billIds.some((billId) => this.isOpen({ billId }));
+  }
+
+  /** A bill of a party that has gone would show at no table. */
+  requirePresent(): void {
+    if (this.sitting?.endedAt) throw new Refusal('bill_closed', 'This party has paid and left.');
+  }
+
   /** Refuses unless all of these lines can still be changed. */
   requireUnpaid(lines: Order['lines']): void {
     if (!lines.every(({ shares }) => shares.every((share) => this.isOpen(share)))) {
@@ -126,8 +142,7 @@ export class Billing {
     const bills = read.bills.flatMap((bill) => read.reprice(bill) ?? []);
     const now = new Billing(writer, this.owner, read.sitting, read.orders, bills);
     for (const order of now.orders) {
-      const billIds = billIdsOf(order);
-      const paid = billIds.length > 0 && !billIds.some((billId) => now.isOpen({ billId }));
+      const paid = now.arePaid(order.lines);
       if (paid !== order.paid) writer.update('order', order, { paid });
     }
     if (!now.sitting) return now;
@@ -137,7 +152,7 @@ export class Billing {
     );
     const changed =
       reopened ||
-      chargedTotal(bills) !== chargedTotal(this.bills) ||
+      chargedTotal(bills) !== this.chargedBefore ||
       String(now.sitting.ticketIds) !== String(this.sitting?.ticketIds);
     await followBills(writer, now.sitting, bills, changed);
     if (now.isOver(now.sitting)) await endSitting(writer, now.sitting);

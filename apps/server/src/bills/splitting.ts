@@ -12,6 +12,7 @@ import {
   type Bill,
   type BillTotals,
   type Discount,
+  type Order,
   type Portions,
 } from '@roq/domain';
 import type { Billing } from './billing';
@@ -64,6 +65,19 @@ export function split(billing: Billing, bill: Bill, wanted: Portions[]): Bill {
   );
   billing.bills.push(added);
   return added;
+}
+
+/** The part of a bill that is these orders', split off if others are on it too. */
+export function partFor(billing: Billing, bill: Bill, orders: Order[]): Bill {
+  const onIt = billing.ordersOn(bill);
+  const own = onIt.filter((order) => orders.some(({ id }) => id === order.id));
+  if (own.length === onIt.length) return bill;
+  const lines = billLinesOf(bill.id, own);
+  return split(
+    billing,
+    bill,
+    lines.map((line) => ({ ...line, onTheHouse: line.compReason !== null })),
+  );
 }
 
 /** Nobody's discount is lost, and none spreads to the other's dishes. */

@@ -21,7 +21,7 @@ import {
 import { Billing } from '../bills/billing';
 import { readBill, type Closing } from '../bills/records';
 import { billOfTicket } from '../bills/spend';
-import { split } from '../bills/splitting';
+import { partFor } from '../bills/splitting';
 import type { StoreWriter } from '../db/store-writer';
 import { markLines } from '../kitchen/marking';
 import { archive, payBill } from '../orders/payment';
@@ -60,22 +60,11 @@ export async function checkOutBill(
   for (const order of markServed ? billing.ordersOn(bill) : []) {
     if (order.channel !== 'dine_in' || order.state === 'new') continue;
     const lineNos = billLinesOf(id, [order]).map(({ lineNo }) => lineNo);
-    markLines(writer, order, { lineNos, state: 'served' });
+    markLines(writer, order, { lineNos, state: 'served' }, { paidBillId: id });
   }
   payBill(billing, bill, closing);
   keepSeat(billing, stillSeated);
   await billing.settle();
-}
-
-/** The part of a bill that is this order's, split off if other orders are on it too. */
-function partFor(billing: Billing, bill: Bill, order: Order): Bill {
-  if (billing.ordersOn(bill).length === 1) return bill;
-  const lines = billLinesOf(bill.id, [billing.writer.latest(order)]);
-  return split(
-    billing,
-    bill,
-    lines.map((line) => ({ ...line, onTheHouse: line.compReason !== null })),
-  );
 }
 
 /** Pays what is left of this order alone, and hands it over. */
@@ -93,7 +82,7 @@ export async function checkOutOrder(
   const billing = await Billing.ofOrder(writer, order);
   const owed = billing.openBills.filter(({ id }) => billIdsOf(order).includes(id));
   for (const [index, whole] of owed.entries()) {
-    const bill = partFor(billing, whole, order);
+    const bill = partFor(billing, whole, [order]);
     const payments = method ? [{ method, cents: bill.totalCents }] : [];
     const closing = { payments, tipCents: index === 0 ? tipCents : 0, writeOffReason };
     checkClosing(writer, bill, closing);

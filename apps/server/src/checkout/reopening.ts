@@ -7,21 +7,24 @@ import { isRecent } from '../orders/undoing';
 import { historyWith, restoredLines, withUndo } from '../orders/steps';
 import { bringBack } from '../tables/relocate';
 
-/** As it was before it was handed over, and with no push. */
-function unarchive(writer: StoreWriter, order: Order): void {
-  const step = undoableStep(order.steps);
-  // Otherwise it was serving or removing its last line that archived it, and that stands.
-  const handover = step?.kind === 'handed_over' ? step : undefined;
-  const state = handover?.before.state ?? 'ready';
+/** The order as it was before the bill's checkout served it or handed it over, with no push. */
+function restore(writer: StoreWriter, order: Order, billId: string): void {
+  let { state, lines, steps } = order;
+  for (let step; (step = undoableStep(steps)); steps = withUndo(writer, steps, step.stepNo)) {
+    if (step.kind !== 'handed_over' && step.before.paidBillId !== billId) break;
+    state = step.before.state;
+    lines = restoredLines(lines, step.before);
+  }
+  // Then it was serving or removing its last line that archived it, and that stands.
+  if (state === 'archived') state = order.channel === 'delivery' ? 'out_for_delivery' : 'ready';
+  if (state === order.state && steps === order.steps) return;
   writer.update('order', order, {
     state,
-    history: historyWith(writer, order, [state]),
+    lines,
+    steps,
+    history: historyWith(writer, order, state === order.state ? [] : [state]),
     archivedAt: null,
     writeOffReason: null,
-    ...(handover && {
-      lines: restoredLines(order.lines, handover.before),
-      steps: withUndo(writer, order.steps, handover.stepNo),
-    }),
   });
 }
 
@@ -47,7 +50,7 @@ export async function reopenBill(writer: StoreWriter, id: string, reason: string
     lines: null,
     steps: [...bill.steps, step],
   });
-  for (const order of orders) if (order.archivedAt) unarchive(writer, order);
+  for (const order of orders) restore(writer, order, id);
   if (bill.sittingId) await bringBack(writer, bill.sittingId);
   await billing.settle();
 }

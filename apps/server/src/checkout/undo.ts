@@ -57,6 +57,25 @@ function linesBefore(billing: Billing, order: Order, before: Before): Promise<Ch
   return before.line ? withLineBack(billing, order, before.line, before.returnedPortions) : {};
 }
 
+async function moveBack(
+  writer: StoreWriter,
+  order: Order,
+  sittingId: string,
+  steps: Order['steps'],
+): Promise<void> {
+  const [sitting] = await writer.findAll('sitting', [sittingId]);
+  if (!sitting || sitting.joinedIntoId) {
+    const cause = sitting ? 'has joined another' : 'is no longer seated';
+    throw new Refusal('cannot_undo', `Its party ${cause}. Move it to the right table.`);
+  }
+  await handRoundTo(writer, order, sittingId, (changes) =>
+    writer.update('order', order, { ...changes, steps }),
+  );
+  await bringBack(writer, sittingId);
+  // "New party" set it aside to take its table.
+  await bringBack(writer, sittingId, 'set_aside');
+}
+
 export async function undoOrder(
   writer: StoreWriter,
   order: Order,
@@ -65,19 +84,12 @@ export async function undoOrder(
   if (order.state === 'cancelled') {
     throw new Refusal('cannot_undo', 'A cancelled order stays cancelled. Enter it again.');
   }
-  const { before, stepNo, text } = stepToUndo(writer, order, shownStepNo);
-  if (before.paidBillId) return reopenBill(writer, before.paidBillId, 'Checked out by mistake');
-  const steps = withUndo(writer, order.steps, stepNo);
-
-  if (before.sittingId) {
-    const { id, joinedIntoId } = await writer.find('sitting', before.sittingId);
-    if (joinedIntoId)
-      throw new Refusal('cannot_undo', 'Its party has joined another. Move it there.');
-    await handRoundTo(writer, order, id, (changes) =>
-      writer.update('order', order, { ...changes, steps }),
-    );
-    return bringBack(writer, id);
+  const { before, stepNo, kind, text } = stepToUndo(writer, order, shownStepNo);
+  if (kind === 'handed_over' && before.paidBillId) {
+    return reopenBill(writer, before.paidBillId, 'Checked out by mistake');
   }
+  const steps = withUndo(writer, order.steps, stepNo);
+  if (before.sittingId) return moveBack(writer, order, before.sittingId, steps);
 
   const billing = await Billing.ofOrder(writer, order);
   const changes = await linesBefore(billing, order, before);
@@ -97,7 +109,7 @@ export async function undoOrder(
   if (!order.archivedAt) for (const state of states) pushStage(writer, undone, state);
   if (changes.lines) pushChange(writer, undone, `Taken back: ${text}.`);
   if (before.serviceDate) await countOnDay(writer, undone, before.serviceDate);
-  const isBack = order.archivedAt || billing.openBills.length > 0;
-  if (isBack && billing.sitting?.endedAt) await bringBack(writer, billing.sitting.id);
+  const owesAgain = billing.sitting?.endedAt && billing.openBills.length > 0;
+  if (order.sittingId && (order.archivedAt || owesAgain)) await bringBack(writer, order.sittingId);
   await billing.settle();
 }

@@ -1,4 +1,5 @@
 // Two parties becoming one, and taking that back.
+import { isDeepStrictEqual } from 'node:util';
 import {
   billIdsOf,
   billTotals,
@@ -11,12 +12,12 @@ import {
   type SittingStep,
 } from '@roq/domain';
 import { Billing, type SittingBilling } from '../bills/billing';
-import { reshare, sharesOn } from '../bills/portions';
-import { openBill, receivingBillOf } from '../bills/records';
-import { mergeBills } from '../bills/splitting';
+import { carryReasons } from '../bills/reasons';
+import { receivingBillOf } from '../bills/records';
+import { mergeBills, partFor } from '../bills/splitting';
 import type { Fields, StoreWriter } from '../db/store-writer';
 import { holdTables, withStep } from '../sittings/place';
-import { relocate } from '../tables/relocate';
+import { relocate, requireFree } from '../tables/relocate';
 import { saveTicket } from '../tickets/save';
 
 type Joined = NonNullable<NonNullable<SittingStep['before']>['joined']>;
@@ -78,7 +79,9 @@ export async function joinParties(from: SittingBilling, into: SittingBilling): P
     sittingId: other.id,
     tableIds: other.tableIds,
     orderIds: from.orders.map(({ id }) => id),
-    discounts: [ours?.discount ?? null, theirs?.discount ?? null],
+    discounts: [ours, theirs, ours ? writer.latest(ours) : theirs].map(
+      (bill) => bill?.discount ?? null,
+    ),
   };
   const step = writer.step('joined', `Joined by ${tableLabel(other.table)}`);
   await regroup(into, [...sitting.tableIds, ...other.tableIds], {
@@ -99,6 +102,27 @@ function restoreDiscount(writer: StoreWriter, bill: Bill, discount: Discount | n
   writer.update('bill', bill, { ...totals, discount });
 }
 
+/** Answers with the other party's bills. A discount that has changed since is shared, as in a split. */
+function divideBills(billing: Billing, orders: Order[], { discounts }: Joined): Bill[] {
+  const { writer } = billing;
+  const [ourDiscount = null, theirDiscount = null, jointDiscount] = discounts;
+  const billIds = orders.flatMap(billIdsOf);
+  return billing.bills
+    .filter(({ id }) => billIds.includes(id))
+    .map((bill) => {
+      const part = partFor(billing, bill, orders);
+      if (part === bill) return bill;
+      if (bill.state !== 'open') {
+        throw new Refusal('cannot_undo', 'The parties have paid a bill together. Reopen it first.');
+      }
+      if (!bill.splitFromId && isDeepStrictEqual(bill.discount, jointDiscount)) {
+        restoreDiscount(writer, writer.latest(bill), ourDiscount);
+        restoreDiscount(writer, part, theirDiscount);
+      }
+      return writer.update('bill', part, { splitFromId: bill.splitFromId });
+    });
+}
+
 export async function partAgain(
   billing: SittingBilling,
   tableIds: string[],
@@ -106,35 +130,13 @@ export async function partAgain(
   steps: SittingStep[],
 ): Promise<void> {
   const { writer, sitting } = billing;
+  const tables = await writer.findAll('table', [...tableIds, ...joined.tableIds]);
+  await requireFree(writer, tables, sitting.id);
   const other = await Billing.ofSitting(writer, joined.sittingId);
-  const isTheirs = ({ id }: Order): boolean => joined.orderIds.includes(id);
-  const orders = billing.orders.filter(isTheirs);
-  const billIds = orders.flatMap(billIdsOf);
-  const bills = billing.bills.filter(({ id }) => billIds.includes(id));
-  const shared = bills.filter((bill) => !billing.ordersOn(bill).every(isTheirs));
-  if (shared.some(({ state }) => state !== 'open')) {
-    throw new Refusal('cannot_undo', 'The parties have paid a bill together. Reopen it first.');
-  }
-
-  const [ourDiscount = null, theirDiscount = null] = joined.discounts;
-  const [first] = orders;
-  if (first && shared.length > 0) {
-    const bill = openBill(writer, first, other.sitting);
-    restoreDiscount(writer, bill, theirDiscount);
-    const isShared = ({ billId }: { billId: string }): boolean =>
-      shared.some(({ id }) => id === billId);
-    for (const order of orders)
-      reshare(writer, order, ({ shares }) => sharesOn(bill.id, shares, isShared));
-    const ours = receivingBillOf(shared);
-    if (ours) restoreDiscount(writer, ours, ourDiscount);
-  }
-  adopt(
-    writer,
-    other.sitting,
-    orders,
-    bills.filter((bill) => !shared.includes(bill)),
-    0,
-  );
+  const orders = billing.orders.filter(({ id }) => joined.orderIds.includes(id));
+  const bills = divideBills(billing, orders, joined);
+  for (const bill of bills) carryReasons(billing, bill, orders);
+  adopt(writer, other.sitting, orders, bills, 0);
 
   await regroup(billing, tableIds, {
     ticketIds: sitting.ticketIds.filter((id) => !other.sitting.ticketIds.includes(id)),

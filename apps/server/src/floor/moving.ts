@@ -1,14 +1,17 @@
 // Moving a party, or one of its rounds.
 import {
   alreadyUpdated,
+  isLeftOver,
   Refusal,
   tableLabel,
   type Order,
   type Sitting,
   type Step,
+  type Table,
 } from '@roq/domain';
 import { Billing, type SittingBilling } from '../bills/billing';
 import { sharesOn } from '../bills/portions';
+import { carryReasons } from '../bills/reasons';
 import type { Fields, StoreWriter } from '../db/store-writer';
 import { cannot, newsAbout, takeStep } from '../orders/steps';
 import { nextRound, openSitting, withStep } from '../sittings/place';
@@ -42,12 +45,12 @@ export async function handRoundTo(
     Billing.ofSitting(writer, sittingId),
   ]);
   from.requireUnpaid(order.lines);
-  const { id: billId } = to.receivingBill(order);
+  const bill = to.receivingBill(order);
   const was = tableLabel(order.table ?? 'the counter');
   save({
     ...nextRound(writer, to.sitting),
     newcomer: false,
-    lines: order.lines.map((line) => ({ ...line, shares: sharesOn(billId, line.shares) })),
+    lines: order.lines.map((line) => ({ ...line, shares: sharesOn(bill.id, line.shares) })),
     changes: newsAbout(
       writer,
       order,
@@ -56,6 +59,7 @@ export async function handRoundTo(
       was,
     ),
   });
+  carryReasons(from, bill, [order]);
   await from.settle();
   await to.settle();
 }
@@ -72,6 +76,17 @@ function moveRoundAs(
   );
 }
 
+/** As for a new order, a party that is left over from before the round's day makes way. */
+async function partyAt(writer: StoreWriter, table: Table, { serviceDate }: Order): Promise<string> {
+  if (table.sittingId) {
+    const present = await Billing.ofSitting(writer, table.sittingId);
+    const moment = { now: writer.now, serviceDate };
+    if (!isLeftOver(present.sitting, present.owedCents > 0, moment)) return table.sittingId;
+    await vacate(present);
+  }
+  return openSitting(writer, [table], { openedByOrder: true }).id;
+}
+
 export async function moveRound(
   writer: StoreWriter,
   order: Order,
@@ -83,7 +98,7 @@ export async function moveRound(
   if (order.archivedAt) throw cannot(order, 'be moved');
   const table = await writer.find('table', toTableId);
   if (table.sittingId && table.sittingId === order.sittingId) return;
-  const sittingId = table.sittingId ?? openSitting(writer, [table], { openedByOrder: true }).id;
+  const sittingId = await partyAt(writer, table, order);
   await moveRoundAs(
     writer,
     order,
@@ -106,7 +121,8 @@ export async function startNewParty(writer: StoreWriter, order: Order): Promise<
       id === order.id || (id > order.id && customerId && !oldGuests.includes(customerId) && !paid),
   );
   const table = await writer.find('table', order.tableId);
-  await vacate(old);
+  const aside = writer.step('set_aside', 'Set aside for a new party');
+  await relocate(old, [], { steps: withStep(old.sitting, aside) });
   const { id } = openSitting(writer, [table], { openedByOrder: true });
   for (const round of rounds) {
     await moveRoundAs(

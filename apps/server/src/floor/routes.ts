@@ -1,10 +1,11 @@
-import { Refusal, routes, tableLabel, type Table } from '@roq/domain';
+import { alreadyUpdated, Refusal, routes, tableLabel, type Table } from '@roq/domain';
 import { Billing, type SittingBilling } from '../bills/billing';
 import { readSitting, withBills } from '../bills/records';
 import { followBills } from '../bills/spend';
 import { afterCursor, pageOf } from '../db/paging';
 import type { Endpoints } from '../http/endpoints';
 import { stillOwes, vacate } from '../tables/leaving';
+import { requireFree } from '../tables/relocate';
 import { seatParty } from '../tables/seating';
 import { joinParties } from './joining';
 import { moveParty, moveRound, openParty, startNewParty } from './moving';
@@ -40,6 +41,7 @@ export function floorRoutes(api: Endpoints): void {
   );
   api.write(sittings.update, async (writer, { params, body }) => {
     const { sitting, bills } = await Billing.ofSitting(writer, params.id);
+    if (sitting.joinedIntoId) throw alreadyUpdated(sitting);
     const changed = writer.update('sitting', sitting, body);
     if (changed.guests !== sitting.guests) await followBills(writer, changed, bills, false);
     return readSitting(writer, params.id);
@@ -64,12 +66,7 @@ export function floorRoutes(api: Endpoints): void {
   api.write(tables.move, async (writer, { params, body }) => {
     const from = await writer.find('table', params.id);
     const to = await writer.find('table', body.toTableId);
-    if (to.sittingId) {
-      throw new Refusal(
-        'table_occupied',
-        `${tableLabel(to.name)} is occupied. Choose a free table.`,
-      );
-    }
+    await requireFree(writer, [to]);
     const billing = await Billing.ofSitting(writer, sittingAt(from));
     await moveParty(billing, [to.id]);
     return { from: writer.latest(from), to: writer.latest(to), orders: billing.openOrders };

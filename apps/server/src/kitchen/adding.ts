@@ -36,7 +36,7 @@ export async function addLines(
   request: z.infer<typeof addLinesSchema>,
 ): Promise<void> {
   const { writer, sitting } = billing;
-  if (sitting?.endedAt) throw new Refusal('bill_closed', 'This party has paid and left.');
+  billing.requirePresent();
   const menu = await readMenuPart(writer.db, writer.store.id, request.lines);
   const priced = linesFor(writer, menu, { ...request, channel: order.channel });
   const last = lastLineNo(order);

@@ -62,6 +62,7 @@ export async function changeLine(
     optionIds && (line.itemId || optionIds.length > 0) ? withOptions(line, optionIds, menu) : line;
   if (chosen.priceCents !== line.priceCents) billing.requireUnpaid([line]);
   const more = qty - line.qty;
+  if (more > 0) billing.requirePresent();
   if (more > 0 && line.itemId) {
     const lines = [{ itemId: line.itemId, qty: more, optionIds: optionIdsOf(chosen) }];
     linesFor(writer, menu, { channel: order.channel, lines });
@@ -83,7 +84,7 @@ export async function changeLine(
   const step = writer.step('changed', text, { cents, reason: more < 0 ? FEWER : undefined });
   const saved = takeStep(writer, order, step, {
     lines,
-    ...(more > 0 && { paid: false }),
+    paid: billing.arePaid(lines),
     ...(more < 0 && {
       removedLines: [...order.removedLines, removalOf(writer, line, -more, FEWER)],
     }),

@@ -9,7 +9,7 @@ import {
   type OrderLine,
 } from '@roq/domain';
 import type { StoreWriter } from '../db/store-writer';
-import { cannot, marked, newsAbout, takeStep } from '../orders/steps';
+import { cannot, marked, newsAbout, takeStep, type Before } from '../orders/steps';
 
 export function lineOf(order: Order, lineNo: number): OrderLine {
   const line = order.lines.find((each) => each.lineNo === lineNo);
@@ -40,6 +40,7 @@ export function markLines(
   writer: StoreWriter,
   order: Order,
   { lineNos, state, expectedStates }: Marking,
+  before?: Pick<Before, 'paidBillId'>,
 ): Order {
   const changing = [...new Set(lineNos)]
     .map((lineNo) => lineOf(order, lineNo))
@@ -60,5 +61,6 @@ export function markLines(
       changing.includes(line) ? marked(line, state, writer.at) : line,
     ),
     changes: newsAbout(writer, order, stopped, 'changed', 'not held'),
+    before,
   });
 }

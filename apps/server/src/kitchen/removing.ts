@@ -79,13 +79,13 @@ export async function removeLine(
   const what = `${qty}× ${line.name}`;
   const step = writer.step('removed', `Removed ${what}`, { cents: qty * line.priceCents, reason });
   // A ready order cannot be cancelled, so one that is left with nothing to pay is archived.
+  const paid = billing.arePaid(lines);
   const isFinished =
-    !isCooking(order) &&
-    lines.every(({ shares }) => !shares.some((share) => billing.isOpen(share)));
+    !isCooking(order) && (lines.length === 0 || (paid && order.state !== 'out_for_delivery'));
   const changed = takeStep(writer, order, step, {
     lines,
-    states:
-      isFinished && (lines.length === 0 || order.state !== 'out_for_delivery') ? ['archived'] : [],
+    paid,
+    states: isFinished ? ['archived'] : [],
     removedLines: [...order.removedLines, removalOf(writer, line, qty, reason)],
     changes:
       qty < line.qty

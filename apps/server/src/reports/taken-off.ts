@@ -1,5 +1,6 @@
 // Everything that was taken off a day's bills, with who and why.
-import { billHeading, type Order, type Step, type StepKind, type TakenOff } from '@roq/domain';
+import { billHeading, type Order, type Step, type TakenOff } from '@roq/domain';
+import { stepBehind } from '../bills/reasons';
 import type { BillRow, DayRecords } from './day-records';
 
 /** A discount or a dish on the house can still change while its bill is open, so it waits. */
@@ -13,12 +14,8 @@ function offBill(bill: BillRow, partyBills: BillRow[]): TakenOff[] {
     const { at = bill.closedAt ?? bill.openedAt, byEmail = null } = step ?? {};
     return { kind, at, heading, ...details, byEmail, billId: bill.id, orderId: null };
   };
-  // A split or a move leaves the step on the bill where it was taken.
-  const stepFor = (kind: StepKind, reason: string, naming = ''): Step | undefined =>
-    [...partyBills.flatMap((each) => each.steps), ...steps].findLast(
-      (step) =>
-        step.kind === kind && reason.includes(step.reason ?? '') && step.text.includes(naming),
-    );
+  // A split leaves the step on the bill where it was taken.
+  const partySteps = [...partyBills.flatMap((each) => each.steps), ...steps];
 
   const entries = steps
     .filter(({ kind }) => kind === 'reopened')
@@ -32,13 +29,17 @@ function offBill(bill: BillRow, partyBills: BillRow[]): TakenOff[] {
     const { percent, reason } = discount;
     const what = percent ? `${percent}%` : null;
     entries.push(
-      entry('discount', stepFor('discounted', reason), { what, cents: discountCents, reason }),
+      entry('discount', stepBehind(partySteps, 'discounted', reason), {
+        what,
+        cents: discountCents,
+        reason,
+      }),
     );
   }
   for (const { name, qty, priceCents, compReason: reason } of bill.lines ?? []) {
     if (reason === null) continue;
     const details = { what: `${qty}× ${name}`, cents: qty * priceCents, reason };
-    entries.push(entry('on_the_house', stepFor('comped', reason, name), details));
+    entries.push(entry('on_the_house', stepBehind(partySteps, 'comped', reason, name), details));
   }
   if (state === 'written_off' && bill.totalCents > 0) {
     const details = { what: null, cents: bill.totalCents, reason: bill.writeOffReason ?? '' };

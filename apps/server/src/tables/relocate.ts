@@ -1,6 +1,6 @@
 // Putting a party somewhere else, with all that names its table.
 import {
-  isSetAside,
+  holderOf,
   notFound,
   Refusal,
   tableLabel,
@@ -13,13 +13,23 @@ import type { StoreReader } from '../db/store-reader';
 import type { Fields, StoreWriter } from '../db/store-writer';
 import { newsAbout, withUndo } from '../orders/steps';
 import { holdTables } from '../sittings/place';
-import { claimFromHolders } from '../tickets/holds';
+import { claimFromHolders, ticketsBeingCalled } from '../tickets/holds';
 import { saveTicket } from '../tickets/save';
 
 export async function findTables(reader: StoreReader, ids: string[]): Promise<Table[]> {
   const tables = await reader.findAll('table', ids);
   if (tables.length < ids.length) throw notFound('table');
   return tables;
+}
+
+/** They all exist, and nobody sits at one or has been called for it. */
+export async function areFree(reader: StoreReader, tableIds: string[]): Promise<boolean> {
+  const [tables, called] = await Promise.all([
+    reader.findAll('table', tableIds),
+    ticketsBeingCalled(reader),
+  ]);
+  const free = tables.filter(({ id, sittingId }) => !sittingId && !holderOf(id, called));
+  return free.length === tableIds.length;
 }
 
 /** Nobody else may sit there, or have been called for it. */
@@ -58,20 +68,24 @@ export async function relocate(
   return sitting;
 }
 
-/** Brings back a party that had left or been set aside: to its tables, or aside if they are taken. */
-export async function bringBack(writer: StoreWriter, sittingId: string): Promise<void> {
+/**
+ * For a party that has something open again. If its last step was `from`, it returns to its tables,
+ * or is set aside if they are taken. Otherwise it stays, and what is open again takes its table's name.
+ */
+export async function bringBack(
+  writer: StoreWriter,
+  sittingId: string,
+  from: 'ended' | 'set_aside' = 'ended',
+): Promise<void> {
   const billing = await Billing.ofSitting(writer, sittingId);
-  const { sitting } = billing;
-  const step = undoableStep(sitting.steps);
-  if (!sitting.endedAt && !isSetAside(sitting)) return;
-
-  const hasLeft = step?.kind === 'ended' || step?.kind === 'set_aside';
-  const tables = await writer.findAll('table', hasLeft ? step.before.tableIds : []);
-  const free = tables.every((table) => table.sittingId === null);
-  if (!sitting.endedAt && !free) return;
-  await relocate(billing, free ? tables : [], {
-    endedAt: null,
-    lastActiveAt: writer.at,
-    steps: hasLeft ? withUndo(writer, sitting.steps, step.stepNo) : sitting.steps,
-  });
+  let { tableIds, steps } = billing.sitting;
+  const step = undoableStep(steps);
+  if (step?.kind === from && (await areFree(writer, step.before.tableIds))) {
+    tableIds = step.before.tableIds;
+    steps = withUndo(writer, steps, step.stepNo);
+  } else if (step?.kind === 'ended') {
+    const aside = writer.step('set_aside', 'Set aside, since its table is taken');
+    steps = [...withUndo(writer, steps, step.stepNo), { ...aside, before: step.before }];
+  }
+  await relocate(billing, await findTables(writer, tableIds), { endedAt: null, steps });
 }

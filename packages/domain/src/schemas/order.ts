@@ -49,7 +49,7 @@ const orderStepSchema = stepSchema.extend({
       returnedPortions: z.int().optional(),
       addedLineNos: z.array(z.int()).optional(),
       serviceDate: date.optional(),
-      paidBillId: id.optional().describe('The bill whose checkout archived it.'),
+      paidBillId: id.optional().describe('The bill whose checkout this step was part of.'),
       sittingId: id.optional().describe('The party that it was moved from.'),
     })
     .optional()

@@ -13,7 +13,9 @@ const sittingStepSchema = stepSchema.extend({
           sittingId: id,
           tableIds: z.array(id),
           orderIds: z.array(id),
-          discounts: z.array(discountSchema.nullable()).describe("This party's, then the other's."),
+          discounts: z
+            .array(discountSchema.nullable())
+            .describe("This party's, the other's, and then the joint bill's."),
         })
         .optional(),
     })
