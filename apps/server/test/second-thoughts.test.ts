@@ -209,3 +209,15 @@ describe('a round that is moved', () => {
     expect(await outcomeOf(room.undo(params))).toBe('422 cannot_undo');
   });
 });
+
+test('a bottle that needs no preparing returns with an undo or a cancellation, until it is served', async () => {
+  const room = await roomWithStations(world);
+  const bottle = await room.addDish('Wine', 3000, { categoryId: room.cola.categoryId, stock: 6 });
+  const params = await room.enter(room.one, [line(bottle), line(bottle, 2), line(room.beer)]);
+  await room.api.orders.addLines({ params, body: { lines: [line(bottle)] } });
+  await room.undo(params);
+  expect((await room.dishNow(bottle)).stock).toBe(3);
+  const { state: expectedState } = await room.mark(params, 'served', 1);
+  await room.api.orders.transition({ params, body: { expectedState, next: 'cancelled', reason } });
+  expect((await room.dishNow(bottle)).stock).toBe(5);
+});

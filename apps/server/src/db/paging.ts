@@ -2,7 +2,7 @@ import { fields, Refusal, type Page } from '@roq/domain';
 import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { z } from 'zod';
 
-export const PAGE_SIZE = 200;
+const PAGE_SIZE = 200;
 /** A page ends with the row that takes its JSON past this, so that it loads on a weak network. */
 export const PAGE_BYTES = 512 * 1024;
 

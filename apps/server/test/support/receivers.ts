@@ -62,4 +62,3 @@ export async function startMailServer() {
   return mail;
 }
 
-export type Relay = Awaited<ReturnType<typeof startRelay>>;

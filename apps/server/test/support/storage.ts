@@ -41,7 +41,7 @@ export function removeDir(path: string) {
   rmSync(path, { recursive: true, force: true });
 }
 
-export async function embeddedTemplate() {
+async function embeddedTemplate() {
   const template = join(cacheDir, templateName());
   if (existsSync(template)) return template;
 
@@ -70,7 +70,7 @@ function urlOf(cluster: string, database: string) {
   return Object.assign(new URL(cluster), { pathname: database }).href;
 }
 
-export async function postgresEnv(cluster: string): Promise<TestEnv> {
+async function postgresEnv(cluster: string): Promise<TestEnv> {
   const dataDir = tempDir();
   const template = templateName();
   const name = `roq_test_${randomUUID().replaceAll('-', '')}`;

@@ -65,7 +65,7 @@ export function overlappingWeekday(hours: WeekdayHours[]): number | null {
   return clash?.weekday ?? null;
 }
 
-export function holidayOn<Range extends DaysOff>(
+function holidayOn<Range extends DaysOff>(
   holidays: Range[],
   date: string,
 ): Range | undefined {

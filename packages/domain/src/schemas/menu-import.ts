@@ -46,7 +46,6 @@ const rowDraftSchema = z.object({
   description: z.string(),
   onSale: z.boolean(),
 });
-export type RowDraft = z.infer<typeof rowDraftSchema>;
 
 const importProblemSchema = z.object({
   row: z.int().describe('Counted from 1, as in a spreadsheet.'),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { id, instant } from './common';
 
-export const pushKindSchema = z.enum([
+const pushKindSchema = z.enum([
   'new_order',
   'order_reminder',
   'staff_order',

@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import { id, instant } from './common';
 
-export const stepKindSchema = z.enum([
+const stepKindSchema = z.enum([
   // An order's
   'advanced',
   'marked',

@@ -35,7 +35,7 @@ export const hoursSchema = arrayUpTo(weekdayHours, 28, 'spans').superRefine((hou
   if (weekday !== null) context.addIssue(`${WEEKDAYS[weekday]}'s hours overlap other hours.`);
 });
 
-export const servicesSchema = z.object({
+const servicesSchema = z.object({
   dineIn: z.boolean(),
   takeout: z.boolean(),
   delivery: z.boolean(),
