@@ -107,7 +107,7 @@ export function useSetDueTime({ id, dueAt: shown }: Order): Action<string, Order
   );
 }
 
-export function useMoveOrder(id: string): Action<string, Order> {
+export function useMoveRound(id: string): Action<string, Order> {
   return useOrderStep((toTableId: string, once) =>
     api.orders.move({ params: { id }, body: { toTableId }, ...once }),
   );

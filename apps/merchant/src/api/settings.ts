@@ -30,7 +30,7 @@ export function useWithdrawInvite(): Action<string, Invite> {
   return useAction({ send: (id) => api.invites.remove({ params: { id } }), removes: 'invite' });
 }
 
-export function useRemoveMember(): Action<string, Member> {
+export function useEndMembership(): Action<string, Member> {
   return useAction({ send: (id) => api.members.remove({ params: { id } }), saves: 'member' });
 }
 

@@ -26,7 +26,9 @@ export async function countPortions(
 /** For lines that are called off whole. One with no station is done though nobody has touched it. */
 export function returnPortions(writer: StoreWriter, lines: OrderLine[]): Promise<void> {
   const returned = lines
-    .filter((line) => (line.station === null ? line.counted && line.state !== 'served' : isReturnable(line)))
+    .filter((line) =>
+      line.station === null ? line.counted && line.state !== 'served' : isReturnable(line),
+    )
     .map(({ itemId, qty }) => ({ itemId, qty: -qty }));
   return countPortions(writer, returned);
 }

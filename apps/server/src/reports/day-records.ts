@@ -7,10 +7,10 @@ import type { StoreReader } from '../db/store-reader';
 /** A bill with its lines is several times the size of most rows. */
 const RECORDS_PER_STEP = 100;
 
-export type BillRow = Bill & { lines: BillLine[] | null };
+export type BillWithLines = Bill & { lines: BillLine[] | null };
 
 export interface DayRecords {
-  bills: BillRow[];
+  bills: BillWithLines[];
   tickets: QueueTicket[];
   sittings: Sitting[];
   /** Only those that were cancelled, or had something removed. */
@@ -44,7 +44,7 @@ async function* inParts<Row>(
   }
 }
 
-export function billsOn(reader: StoreReader, date: string): Parts<BillRow> {
+export function billsOn(reader: StoreReader, date: string): Parts<BillWithLines> {
   return inParts(reader, 'bill', date);
 }
 

@@ -13,7 +13,7 @@ import {
 import { letOthersIn } from '../db/steps';
 import type { StoreReader } from '../db/store-reader';
 import { csvHeader, csvRows } from '../http/csv';
-import { billsOn, ticketsOn, type BillRow } from './day-records';
+import { billsOn, ticketsOn, type BillWithLines } from './day-records';
 import { datesIn } from './day-sums';
 import { countedWait } from './queue-tally';
 
@@ -74,7 +74,7 @@ export const spendCsv = exportOf<QueueTicket, QueueTicket>(
   }),
 );
 
-export const salesCsv = exportOf<BillRow, { bill: BillRow; line: BillLine }>(
+export const salesCsv = exportOf<BillWithLines, { bill: BillWithLines; line: BillLine }>(
   billsOn,
   (bill) =>
     bill.state === COUNTED_BILL_STATE ? (bill.lines ?? []).map((line) => ({ bill, line })) : [],
@@ -93,12 +93,12 @@ export const salesCsv = exportOf<BillRow, { bill: BillRow; line: BillLine }>(
   }),
 );
 
-function paidBy({ payments }: BillRow, method: PaymentMethod): number | null {
+function paidBy({ payments }: BillWithLines, method: PaymentMethod): number | null {
   const paid = payments.filter((payment) => payment.method === method);
   return paid.length === 0 ? null : sumOf(paid, ({ cents }) => cents);
 }
 
-export const billsCsv = exportOf<BillRow, BillRow>(
+export const billsCsv = exportOf<BillWithLines, BillWithLines>(
   billsOn,
   (bill) => (bill.state === 'open' ? [] : [bill]),
   ({ time, amount }) => ({

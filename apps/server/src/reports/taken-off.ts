@@ -1,10 +1,10 @@
 // Everything that was taken off a day's bills, with who and why.
 import { billHeading, type Order, type Step, type TakenOff } from '@roq/domain';
 import { stepBehind } from '../bills/reasons';
-import type { BillRow, DayRecords } from './day-records';
+import type { BillWithLines, DayRecords } from './day-records';
 
 /** A discount or a dish on the house can still change while its bill is open, so it waits. */
-function offBill(bill: BillRow, partyBills: BillRow[]): TakenOff[] {
+function offBill(bill: BillWithLines, partyBills: BillWithLines[]): TakenOff[] {
   const { state, heading, discount, discountCents, steps } = bill;
   const entry = (
     kind: TakenOff['kind'],
@@ -83,8 +83,8 @@ function offOrder(order: Order, emails: DayRecords['emails']): TakenOff[] {
 
 /** The earliest first. */
 export function takenOffOn({ bills, orders, emails }: DayRecords): TakenOff[] {
-  const byParty = new Map<string | null, BillRow[]>();
-  const partyOf = ({ sittingId, orderId }: BillRow): string | null => sittingId ?? orderId;
+  const byParty = new Map<string | null, BillWithLines[]>();
+  const partyOf = ({ sittingId, orderId }: BillWithLines): string | null => sittingId ?? orderId;
   for (const bill of bills)
     byParty.set(partyOf(bill), [...(byParty.get(partyOf(bill)) ?? []), bill]);
   return [

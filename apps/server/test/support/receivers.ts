@@ -61,4 +61,3 @@ export async function startMailServer() {
   };
   return mail;
 }
-

@@ -65,10 +65,7 @@ export function overlappingWeekday(hours: WeekdayHours[]): number | null {
   return clash?.weekday ?? null;
 }
 
-function holidayOn<Range extends DaysOff>(
-  holidays: Range[],
-  date: string,
-): Range | undefined {
+function holidayOn<Range extends DaysOff>(holidays: Range[], date: string): Range | undefined {
   return holidays.find(({ startDate, endDate }) => startDate <= date && date <= endDate);
 }
 

@@ -7,7 +7,7 @@ import { useCanStillUndo } from '@/api/time';
 import { Button, EmptyState, Row, RowGroup, SwitchRow } from '@/components/ui';
 import { useOffline } from '@/state/connection';
 import { BillCard } from './BillCard';
-import type { BillDesk } from './BillView';
+import type { BillDesk } from './BillWorkspace';
 import { BillFacts, QueueParty, UndoLastStep } from './PartyFacts';
 import { Steps } from './Steps';
 

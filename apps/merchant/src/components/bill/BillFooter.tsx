@@ -3,7 +3,7 @@ import { useFreeTable } from '@/api/sittingActions';
 import { useUnsentPortions } from '@/components/entry/savedDrafts';
 import { openOrderEntry } from '@/components/tables/links';
 import { Button, Row } from '@/components/ui';
-import type { BillDesk } from './BillView';
+import type { BillDesk } from './BillWorkspace';
 import { CheckoutBar } from './CheckoutBar';
 
 /** Opens the menu for this party, or for the order that has no table. */

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Column, EmptyState, listPadding, Row, TapSubject, Text } from '@/components/ui';
 import { makeStyles, size, space } from '@/theme';
-import { BillView, type BillFrameProps } from './BillView';
+import { BillWorkspace, type BillFrameProps } from './BillWorkspace';
 
 function Frame({ title, actions, toolbar, footer, children }: BillFrameProps): ReactElement {
   const styles = useStyles();
@@ -38,7 +38,7 @@ export function BillPane({ sittingId, onShow }: BillPaneProps): ReactElement {
     <View role="complementary" aria-label="The table's bill" style={useStyles().pane}>
       {sittingId ? (
         <TapSubject value={sittingId}>
-          <BillView
+          <BillWorkspace
             key={sittingId}
             sittingId={sittingId}
             Frame={Frame}

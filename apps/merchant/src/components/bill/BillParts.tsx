@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { useMoney } from '@/api/store';
 import { Choice, Row } from '@/components/ui';
-import type { BillDesk } from './BillView';
+import type { BillDesk } from './BillWorkspace';
 
 /** Which of a party's bills is on show. It stays in view while that bill scrolls. */
 export function BillParts({

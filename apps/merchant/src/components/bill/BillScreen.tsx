@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Screen } from '@/components/ui';
 import { goBack } from '@/lib/navigation';
 import { useLeave } from '@/lib/useLeave';
-import { BillView, type BillFrameProps } from './BillView';
+import { BillWorkspace, type BillFrameProps } from './BillWorkspace';
 
 function Frame(props: BillFrameProps): ReactElement {
   return <Screen back="/orders" {...props} />;
@@ -13,7 +13,7 @@ function Frame(props: BillFrameProps): ReactElement {
 export function BillScreen(of: { sittingId?: string; billId?: string }): ReactElement {
   const leave = useLeave(() => goBack('/orders'));
   return (
-    <BillView
+    <BillWorkspace
       {...of}
       Frame={Frame}
       onShow={(id) => (id ? router.replace(`/sittings/${id}`) : leave())}

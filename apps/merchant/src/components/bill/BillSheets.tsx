@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { BillLineSheet } from './BillLineSheet';
-import type { BillDesk } from './BillView';
+import type { BillDesk } from './BillWorkspace';
 import { ReopenSheet, WriteOffSheet } from './ClosingSheets';
-import { DiscountSheet } from './DiscountSheet';
+import { ReductionSheet } from './ReductionSheet';
 import { GuestsSheet } from './GuestsSheet';
 import { MoreSheet } from './MoreSheet';
 import { MoveSheet } from './MoveSheet';
@@ -17,7 +17,7 @@ export function BillSheets({ desk }: { desk: BillDesk }): ReactElement | null {
   }
   if (sitting && task === 'guests') return <GuestsSheet sitting={sitting} onClose={onClose} />;
   if (!bill) return null;
-  if (task === 'discount') return <DiscountSheet bill={bill} onClose={onClose} />;
+  if (task === 'discount') return <ReductionSheet bill={bill} onClose={onClose} />;
   if (task === 'split') return <SplitSheet bill={bill} desk={desk} />;
   if (task === 'writeOff') return <WriteOffSheet bill={bill} desk={desk} />;
   if (task === 'reopen') return <ReopenSheet bill={bill} onClose={onClose} />;

@@ -4,7 +4,7 @@ import { useMoney } from '@/api/store';
 import { joinFacts } from '@/components/queue/ticketWords';
 import { Button, Choice, Row, TapSubject, Text } from '@/components/ui';
 import { toast } from '@/lib/toast';
-import type { BillDesk } from './BillView';
+import type { BillDesk } from './BillWorkspace';
 import { paymentRows } from './billWords';
 import { MethodChoices } from './MethodChoices';
 import { PaymentsSheet } from './PaymentsSheet';

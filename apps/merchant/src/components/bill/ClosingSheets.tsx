@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useReopenBill } from '@/api/billActions';
 import { useMoney } from '@/api/store';
 import { ReasonSheet } from '@/components/orders/ReasonSheet';
-import type { BillDesk } from './BillView';
+import type { BillDesk } from './BillWorkspace';
 import { useCloseBill } from './useCloseBill';
 
 export function WriteOffSheet({

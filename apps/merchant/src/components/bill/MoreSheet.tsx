@@ -9,7 +9,7 @@ import { useMergeBill } from '@/api/billActions';
 import { useFreeTable } from '@/api/sittingActions';
 import { ListRow, RowGroup, Sheet } from '@/components/ui';
 import { addDishes } from './BillFooter';
-import type { BillDesk } from './BillView';
+import type { BillDesk } from './BillWorkspace';
 
 /** What a bill needs less often. */
 export function MoreSheet({ desk }: { desk: BillDesk }): ReactElement {

@@ -10,7 +10,7 @@ import { useMoney } from '@/api/store';
 import { useCanStillUndo, useServiceDate, useStoreTime } from '@/api/time';
 import { joinFacts } from '@/components/queue/ticketWords';
 import { Banner, Button, ListRow, RowGroup, Text } from '@/components/ui';
-import type { BillDesk } from './BillView';
+import type { BillDesk } from './BillWorkspace';
 
 /** Whose bill this is, and anything unusual about it. */
 export function BillFacts({ desk }: { desk: BillDesk }): ReactElement {

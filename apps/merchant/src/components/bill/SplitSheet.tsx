@@ -17,7 +17,7 @@ import {
   Text,
 } from '@/components/ui';
 import { toast } from '@/lib/toast';
-import type { BillDesk } from './BillView';
+import type { BillDesk } from './BillWorkspace';
 import { keyOfLine } from './billWords';
 
 export function SplitSheet({ bill, desk }: { bill: ItemizedBill; desk: BillDesk }): ReactElement {

@@ -3,7 +3,7 @@ import { useCheckOutBill, useReopenBill } from '@/api/billActions';
 import { useMoney } from '@/api/store';
 import { haptics } from '@/device/haptics';
 import { toast } from '@/lib/toast';
-import type { BillDesk } from './BillView';
+import type { BillDesk } from './BillWorkspace';
 
 interface CloseBill {
   /** Resolves to whether it went through. */

@@ -17,7 +17,7 @@ import {
   Segments,
 } from '@/components/ui';
 import { DayTotal, HISTORY_CHANNEL_LABELS } from './DayTotal';
-import { HistoryRow } from './HistoryRow';
+import { PastEntry } from './PastEntry';
 
 const FILTERS = [
   { value: 'all', label: 'All' } as const,
@@ -78,7 +78,7 @@ function Day({ date, channel }: { date: string; channel?: HistoryChannel }): Rea
             }
             renderItem={({ item, index }) => (
               <CardRow first={index === 0} last={index === entries.length - 1}>
-                <HistoryRow entry={item} />
+                <PastEntry entry={item} />
               </CardRow>
             )}
           />

@@ -1,7 +1,7 @@
 import { amountText, nameKey, type ImportedDish, type ImportProblem } from '@roq/domain';
 import type { ReactElement } from 'react';
 import { useMoney } from '@/api/store';
-import { CategoryForm } from './CategoryForm';
+import { RenameCategorySheet } from './RenameCategorySheet';
 import {
   changeDish,
   headingAsDish,
@@ -50,7 +50,7 @@ export function CorrectionSheet({
     const { category } = subject;
     const heading = review.headings.find(({ name }) => nameKey(name) === nameKey(category));
     return (
-      <CategoryForm
+      <RenameCategorySheet
         name={category}
         onSave={(name) => apply(renameCategory(review, category, name))}
         heading={

@@ -1,6 +1,6 @@
 import type { Order } from '@roq/domain';
 import type { ReactElement } from 'react';
-import { useMoveOrder } from '@/api/orderActions';
+import { useMoveRound } from '@/api/orderActions';
 import { TablePicker } from '@/components/tables/TablePicker';
 import { Sheet, Text } from '@/components/ui';
 
@@ -11,7 +11,7 @@ export function WrongTableSheet({
   order: Order;
   onClose: () => void;
 }): ReactElement {
-  const move = useMoveOrder(order.id);
+  const move = useMoveRound(order.id);
   return (
     <Sheet title={`Move order ${order.number}`} basis={order.sittingId} onClose={onClose}>
       <Text tone="quiet">This round alone goes to the table that you pick, and onto its bill.</Text>

@@ -12,7 +12,7 @@ import {
 } from '@roq/domain';
 import type { FloorTable, SeatedParty } from '@/api/floor';
 import { keepingOf, type Keeping, type Stand } from '@/api/room';
-import type { Tile } from '@/components/tables/TableTile';
+import type { Tile } from '@/components/tables/GridTile';
 
 export type TableUse =
   | { kind: 'seated'; party: SeatedParty }

@@ -4,7 +4,7 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { useLiveList } from '@/api/lists';
-import { useRemoveMember, useRenewInvite, useWithdrawInvite } from '@/api/settings';
+import { useEndMembership, useRenewInvite, useWithdrawInvite } from '@/api/settings';
 import { useMember } from '@/api/store';
 import { useFromNow, useStoreTime } from '@/api/time';
 import {
@@ -19,7 +19,7 @@ import {
   SectionHeading,
 } from '@/components/ui';
 import { toast } from '@/lib/toast';
-import { InviteSheet } from './InviteSheet';
+import { NewInviteSheet } from './NewInviteSheet';
 
 const MAIL_FAILED = 'The mail was not sent. Check the address, or tell them to sign in with it.';
 
@@ -54,14 +54,14 @@ export function StaffScreen(): ReactElement {
           </RowGroup>
         </>
       )}
-      {inviting && <InviteSheet onClose={() => setInviting(false)} />}
+      {inviting && <NewInviteSheet onClose={() => setInviting(false)} />}
     </Screen>
   );
 }
 
 function MemberRow({ member: { id, email, role } }: { member: Member }): ReactElement {
   const isMe = useMember().id === id;
-  const remove = useRemoveMember();
+  const remove = useEndMembership();
 
   async function removeMember(): Promise<void> {
     const agreed = await confirm({

@@ -2,7 +2,7 @@ import { useState, type ComponentType, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { List } from '@/components/ui';
 import { space, useWidthClass } from '@/theme';
-import { TableTile, type Tile } from './TableTile';
+import { GridTile, type Tile } from './GridTile';
 
 /** Three stand side by side on the narrowest phone. */
 const NARROWEST_TILE = { compact: 98, medium: 128, expanded: 128 };
@@ -17,7 +17,7 @@ interface TableGridProps<Each> {
 
 /** It scrolls itself, and has as many columns as its own width allows. */
 export function TableGrid<Each extends Tile>(props: TableGridProps<Each>): ReactElement {
-  const { tiles, header, footer, Drawing = TableTile } = props;
+  const { tiles, header, footer, Drawing = GridTile } = props;
   const { width: whole, fontScale } = useWindowDimensions();
   const widthClass = useWidthClass();
   const [measured, setMeasured] = useState<number>();

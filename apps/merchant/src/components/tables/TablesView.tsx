@@ -10,7 +10,7 @@ import { useWidthClass } from '@/theme';
 import { FloorHeader } from './FloorHeader';
 import { openSitting } from './links';
 import { TableGrid } from './TableGrid';
-import { TableTile } from './TableTile';
+import { GridTile } from './GridTile';
 import { useTiles, type FloorTile } from './useTiles';
 
 /** The dining room at a glance. A tablet shows the chosen party's bill beside it. */
@@ -51,7 +51,7 @@ function WithUnsent({ tile, width }: { tile: FloorTile; width: number }): ReactE
   const unsent = useUnsentPortions({ sittingId: tile.sittingId, tableId: tile.id });
   const shown: FloorTile =
     unsent > 0 ? { ...tile, status: `${unsent} unsent`, tone: 'accent' } : tile;
-  return <TableTile tile={shown} width={width} />;
+  return <GridTile tile={shown} width={width} />;
 }
 
 function NoTables(): ReactElement {

@@ -11,7 +11,7 @@ import {
   type Sitting,
 } from '@roq/domain';
 import type { SeatedParty } from '@/api/floor';
-import type { Tile } from './TableTile';
+import type { Tile } from './GridTile';
 
 /** "18m", "2h05". A party from an earlier service day shows that day. */
 export function stayWords(sitting: Sitting, serviceDate: string, now: number): string {

@@ -6,7 +6,7 @@ import { useTicketLabel } from '@/api/tickets';
 import { useFromNow, useServiceDate, useStoreTime } from '@/api/time';
 import { openOrderEntry } from './links';
 import { statusOf, stayWords } from './partyStatus';
-import type { Tile } from './TableTile';
+import type { Tile } from './GridTile';
 
 export type FloorTile = Tile & { sittingId: string | null };
 

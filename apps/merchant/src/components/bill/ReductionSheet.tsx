@@ -28,7 +28,7 @@ function readSize(typed: string, inMoney: boolean, bill: Bill, currency: string)
   return percent ? { percent, cents: null } : (error?.issues[0]?.message ?? 'Enter a percentage.');
 }
 
-export function DiscountSheet({
+export function ReductionSheet({
   bill,
   onClose,
 }: {

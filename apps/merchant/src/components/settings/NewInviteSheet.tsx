@@ -6,7 +6,7 @@ import { FormField, Text } from '@/components/ui';
 import { toast } from '@/lib/toast';
 import { api } from '@/sync/client';
 
-export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement {
+export function NewInviteSheet({ onClose }: { onClose: () => void }): ReactElement {
   const editor = useEditor({
     create: api.invites.create,
     update: api.invites.update,

@@ -2,7 +2,7 @@ import { fields } from '@roq/domain';
 import { useState, type ReactElement } from 'react';
 import { Button, Sheet, TextField } from '@/components/ui';
 
-interface CategoryFormProps {
+interface RenameCategorySheetProps {
   name: string;
   /** Each answers with why it could not be done. */
   onSave: (name: string) => string | undefined;
@@ -11,7 +11,12 @@ interface CategoryFormProps {
   onClose: () => void;
 }
 
-export function CategoryForm({ name, onSave, heading, onClose }: CategoryFormProps): ReactElement {
+export function RenameCategorySheet({
+  name,
+  onSave,
+  heading,
+  onClose,
+}: RenameCategorySheetProps): ReactElement {
   const [typed, setTyped] = useState(name);
   const [error, setError] = useState<string>();
 

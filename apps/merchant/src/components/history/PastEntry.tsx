@@ -16,7 +16,7 @@ function open(entry: HistoryEntry): void {
   else router.push(`/tickets/${entry.id}`);
 }
 
-export function HistoryRow({ entry }: { entry: HistoryEntry }): ReactElement {
+export function PastEntry({ entry }: { entry: HistoryEntry }): ReactElement {
   const { money } = useMoney();
   const { time } = useStoreTime();
   const { number, title, detail, at, cents, exception } = historyLine(entry);

@@ -35,7 +35,7 @@ export interface BillDesk extends Billing {
   leave: () => void;
 }
 
-interface BillViewProps {
+interface BillWorkspaceProps {
   sittingId?: string;
   billId?: string;
   /** A screen, or a pane. */
@@ -44,7 +44,12 @@ interface BillViewProps {
   onShow: (sittingId?: string) => void;
 }
 
-export function BillView({ sittingId, billId, Frame, onShow }: BillViewProps): ReactElement {
+export function BillWorkspace({
+  sittingId,
+  billId,
+  Frame,
+  onShow,
+}: BillWorkspaceProps): ReactElement {
   const query = useBilling({ sittingId, billId });
   const [chosenId, choose] = useState(billId);
   // A sheet stays with the bill that it was opened on, even if that is paid meanwhile.

@@ -20,7 +20,7 @@ export interface Tile {
 /** The margins, borders and padding around a tile's words. */
 const EDGES = 30;
 
-export function TableTile({ tile, width }: { tile: Tile; width: number }): ReactElement {
+export function GridTile({ tile, width }: { tile: Tile; width: number }): ReactElement {
   const styles = useStyles();
   const { name, corner, figure, status, tone, selected, label, onPress } = tile;
   const needsHand = tone === 'good' || tone === 'late' || tone === 'accent';
