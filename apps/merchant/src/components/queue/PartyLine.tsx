@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTicketLabel } from '@/api/tickets';
 import { Column, Row, Tappable, Text } from '@/components/ui';
+import { rowStyles } from '@/components/ui/ListRow';
 import { makeStyles, size, space } from '@/theme';
 import { partyWords } from './ticketWords';
 
@@ -23,7 +24,11 @@ export function PartyLine(props: PartyLineProps): ReactElement {
   const { tint } = useTint();
   return (
     <Row wrap tight justify="flex-end" style={[styles.slice, tinted && tint]}>
-      <Tappable testID="ticket-row" onPress={() => onPress(ticket)} style={styles.row}>
+      <Tappable
+        testID="ticket-row"
+        onPress={() => onPress(ticket)}
+        style={[rowStyles.row, styles.row]}
+      >
         <Text variant="numberLarge" style={styles.number}>
           {useTicketLabel()(ticket)}
         </Text>
@@ -48,15 +53,9 @@ const styles = StyleSheet.create({
   slice: { paddingHorizontal: space.lg },
   row: {
     flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    alignContent: 'center',
-    justifyContent: 'flex-end',
-    flexWrap: 'wrap',
-    columnGap: space.md,
     minWidth: '40%',
     minHeight: size.mainAction + space.xs,
-    paddingVertical: space.sm,
+    paddingHorizontal: 0,
   },
   number: { minWidth: space.xxl },
   // A figure that would leave the words less than this moves below them.

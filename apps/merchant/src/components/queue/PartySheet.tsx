@@ -9,6 +9,7 @@ import { FormField, LeaderRow, Row, Text } from '@/components/ui';
 import { haptics } from '@/device/haptics';
 import { toast } from '@/lib/toast';
 import { api } from '@/sync/client';
+import { GUEST_NAME, GUEST_PHONE } from './partyFields';
 import { PartySizePicker } from './PartySizePicker';
 import { waitWords } from './ticketWords';
 
@@ -94,24 +95,9 @@ export function PartySheet({ ticket, onClose }: PartySheetProps): ReactElement {
           <Text variant="strong">The wait</Text>
         </LeaderRow>
       )}
-      <FormField
-        control={control}
-        name="name"
-        label="Name (optional)"
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
-      />
+      <FormField control={control} {...GUEST_NAME} label="Name (optional)" />
       <Row wrap align="flex-start">
-        <FormField
-          grow
-          mono
-          control={control}
-          name="phone"
-          label="Phone (optional)"
-          inputMode="tel"
-          autoComplete="off"
-        />
+        <FormField grow control={control} {...GUEST_PHONE} />
         <FormField
           grow
           mono

@@ -13,6 +13,7 @@ import { useReservationDay, useWhyClosedAt } from '@/api/reservations';
 import { useStoreTime } from '@/api/time';
 import { EditorSheet } from '@/components/forms/EditorSheet';
 import { useEditor } from '@/components/forms/useEditor';
+import { GUEST_NAME, GUEST_PHONE } from '@/components/queue/partyFields';
 import { PartySizePicker } from '@/components/queue/PartySizePicker';
 import {
   Choice,
@@ -90,14 +91,7 @@ export function BookingSheet(props: BookingSheetProps): ReactElement {
       action={reservation ? undefined : { label: 'Book' }}
       onClose={onClose}
     >
-      <FormField
-        control={control}
-        name="name"
-        label="Name"
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
-      />
+      <FormField control={control} {...GUEST_NAME} label="Name" />
       <Row wrap align="flex-start">
         {(['date', 'time'] as const).map((name) => {
           const Picker = name === 'date' ? DateField : TimeField;
@@ -129,14 +123,7 @@ export function BookingSheet(props: BookingSheetProps): ReactElement {
         value={values.partySize}
         onChange={(size) => form.setValue('partySize', size, { shouldDirty: true })}
       />
-      <FormField
-        mono
-        control={control}
-        name="phone"
-        label="Phone (optional)"
-        inputMode="tel"
-        autoComplete="off"
-      />
+      <FormField control={control} {...GUEST_PHONE} />
       <FormField
         control={control}
         name="note"
