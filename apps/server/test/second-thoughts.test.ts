@@ -186,6 +186,14 @@ describe('a round that was paid first', () => {
     expect((await room.orderNow(params)).state).toBe('archived');
     expect((await room.tableNow(room.one)).sittingId).toBeNull();
   });
+
+  test('is no junk, and keeps nothing else from being dismissed', async () => {
+    const room = await diningRoom(world);
+    const [paid, junk] = [await room.order(), await room.order()];
+    await room.pay(paid);
+    const body = { ids: [paid.id, junk.id] };
+    expect(await room.api.unanswered.dismiss({ body })).toEqual({ dismissed: 1 });
+  });
 });
 
 describe('a round that is moved', () => {

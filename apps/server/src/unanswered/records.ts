@@ -6,7 +6,7 @@ import type { StoreReader } from '../db/store-reader';
 /** With literals, so that the planner can use each table's index of open records. */
 export function isUnanswered({ at }: StoreReader, type: UnansweredType): RawBuilder<SqlBool> {
   const conditions = {
-    order: sql<SqlBool>`"archivedAt" IS NULL AND state = 'new'`,
+    order: sql<SqlBool>`"archivedAt" IS NULL AND state = 'new' AND NOT paid`,
     ticket: sql<SqlBool>`"closedAt" IS NULL AND state = 'waiting'`,
     reservation: sql<SqlBool>`at >= ${at} AND state = 'pending'`,
   };
