@@ -1,5 +1,5 @@
 // Corrections that cross one another: an undo after a join, a reopening after the table has gone.
-import { DAY, MINUTE } from '@roq/domain';
+import { DAY, isoOf, MINUTE } from '@roq/domain';
 import { describe, expect, test } from 'vitest';
 import { diningRoom, roomWithStations } from './support/dining-room';
 import { line } from './support/shop';
@@ -194,6 +194,37 @@ describe('a round that was paid first', () => {
     const body = { ids: [paid.id, junk.id] };
     expect(await room.api.unanswered.dismiss({ body })).toEqual({ dismissed: 1 });
   });
+});
+
+test('a ticket and a reservation that were seated as one party can both be taken back', async () => {
+  const room = await diningRoom(world);
+  const ticket = await room.servedParty(2, room.one.id);
+  const at = isoOf(world.clock.now() + MINUTE);
+  const params = await room.api.reservations.create({ body: { name: 'Noor', partySize: 2, at } });
+  await room.api.reservations.transition({
+    params,
+    body: { expectedState: 'accepted', next: 'seated', tableId: room.one.id, occupied: 'join' },
+  });
+  await room.api.tickets.undo({ params: ticket, body: { expectedState: 'served' } });
+  const undone = await room.api.reservations.undo({ params, body: { expectedState: 'seated' } });
+  expect(undone.state).toBe('accepted');
+});
+
+test('junk at the tables is no meal for the estimate to learn from', async () => {
+  const room = await diningRoom(world);
+  const { mealLengths } = await room.api.tickets.outlook();
+  const ids = [(await room.orderAt(room.one)).id, (await room.orderAt(room.two)).id];
+  world.clock.advance(6 * MINUTE);
+  await room.api.unanswered.dismiss({ body: { ids } });
+  expect((await room.api.tickets.outlook()).mealLengths).toEqual(mealLengths);
+});
+
+test('a tip for an order that was paid before is refused, not lost', async () => {
+  const room = await diningRoom(world);
+  const params = await room.advance(await room.order({ channel: 'delivery' }), 'out_for_delivery');
+  await room.pay(params);
+  const body = { expectedState: 'out_for_delivery', tipCents: 200 } as const;
+  expect(await outcomeOf(room.api.orders.checkout({ params, body }))).toBe('422 bill_closed');
 });
 
 describe('a round that is moved', () => {

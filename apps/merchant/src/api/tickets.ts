@@ -2,7 +2,7 @@ import type { ApiError } from '@roq/client';
 import {
   currentTicket,
   MINUTE,
-  ticketLabel,
+  datedNumber,
   undoableStep,
   type QueueTicket,
   type ResponseOf,
@@ -108,5 +108,5 @@ export function useCurrentTicket(): QueueTicket | undefined {
 /** "14", or "Fri 14" once midnight has passed. */
 export function useTicketLabel(): (ticket: QueueTicket) => string {
   const today = useToday();
-  return (ticket) => ticketLabel(ticket, today);
+  return (ticket) => datedNumber(ticket, today);
 }

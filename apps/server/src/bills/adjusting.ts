@@ -2,6 +2,7 @@
 import {
   billTotals,
   formatMoney,
+  portionsOf,
   Refusal,
   takeShares,
   tidyShares,
@@ -43,7 +44,7 @@ export function putOnTheHouse(
   const { order, line, shares } = lineOn(billing, bill, place);
   const givesAway = qty > 0;
   const from = shares.filter(({ compReason }) => (compReason === null) === givesAway);
-  const count = givesAway ? qty : from.reduce((sum, share) => sum + share.qty, 0);
+  const count = givesAway ? qty : portionsOf(from);
   const moved = takeShares(line.shares, from, count);
   if (!moved) throw tooMany(line, from);
   if (count === 0) return;

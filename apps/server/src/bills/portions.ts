@@ -1,7 +1,7 @@
 // Finding a line's portions on a bill, and moving them to another.
 import {
+  portionsOf,
   Refusal,
-  sumOf,
   tidyShares,
   type Bill,
   type Order,
@@ -27,7 +27,7 @@ export function lineOn(
 }
 
 export function tooMany({ name }: OrderLine, available: Share[]): Refusal {
-  const most = sumOf(available, ({ qty }) => qty);
+  const most = portionsOf(available);
   return new Refusal(
     'invalid_request',
     `qty: That is more than the ${most}× ${name} left to take.`,

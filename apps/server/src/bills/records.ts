@@ -26,7 +26,6 @@ export function openBill(
   order: Billed,
   sitting: Sitting | null,
   subtotalCents = 0,
-  id?: string,
 ): Bill {
   const { charges, currency } = writer.store;
   const { channel } = order;
@@ -51,7 +50,7 @@ export function openBill(
     steps: [],
     ...billTotals({ channel, charges, discount: null, subtotalCents }, currency),
   };
-  return writer.insert('bill', fields, id);
+  return writer.insert('bill', fields);
 }
 
 export type Closing = Partial<Pick<Bill, 'payments' | 'tipCents'>> & { writeOffReason?: string };

@@ -15,7 +15,6 @@ import {
 import type { StoreReader } from '../db/store-reader';
 import type { StoreWriter } from '../db/store-writer';
 import { holdTables } from '../sittings/place';
-import { saveTicket } from '../tickets/save';
 
 /** Each ticket's guests over all the sitting's guests. */
 function sharesOf(
@@ -42,7 +41,7 @@ function saveSpend(
   ticket: QueueTicket,
   spendCents: number | null,
   source: 'bill' | 'typed',
-): Promise<QueueTicket> | QueueTicket {
+): QueueTicket {
   const spendSource = spendCents === null ? null : source;
   if (spendCents === ticket.spendCents && spendSource === ticket.spendSource) return ticket;
   const by = source === 'typed' ? writer.actor : null;
@@ -54,7 +53,7 @@ function saveSpend(
     toCents: spendCents,
   };
   const spendHistory = [...ticket.spendHistory, entry];
-  return saveTicket(writer, ticket, { spendCents, spendSource, spendHistory });
+  return writer.update('ticket', ticket, { spendCents, spendSource, spendHistory });
 }
 
 /** Notes on each paid bill how much of it the spends stand in for, so that no day counts it twice. */
@@ -83,7 +82,7 @@ export async function followBills(
   const shares = sharesOf(writer, sitting, tickets, bills.filter(isPaid));
   for (const [index, ticket] of tickets.entries()) {
     if (ticket.spendSource === 'typed' && !(changed && bills.length > 0)) continue;
-    tickets[index] = await saveSpend(writer, ticket, closed ? (shares[index] ?? 0) : null, 'bill');
+    tickets[index] = saveSpend(writer, ticket, closed ? (shares[index] ?? 0) : null, 'bill');
   }
   cover(writer, sitting, tickets, bills);
 }
@@ -104,7 +103,7 @@ export async function recordSpend(
   if (ticket.spendCents === spendCents) return ticket;
   if (ticket.spendCents !== expectedSpendCents) throw alreadyUpdated(ticket);
 
-  const saved = await saveSpend(writer, ticket, spendCents, 'typed');
+  const saved = saveSpend(writer, ticket, spendCents, 'typed');
   if (ticket.sittingId) {
     const sitting = await writer.find('sitting', ticket.sittingId);
     const tickets = await writer.findAll('ticket', sitting.ticketIds);

@@ -18,7 +18,7 @@ import {
   type ResponseOf,
   type Routes,
 } from '@roq/domain';
-import { Billing } from '../bills/billing';
+import { billClosed, Billing } from '../bills/billing';
 import { readBill, type Closing } from '../bills/records';
 import { billOfTicket } from '../bills/spend';
 import { partFor } from '../bills/splitting';
@@ -81,6 +81,7 @@ export async function checkOutOrder(
 
   const billing = await Billing.ofOrder(writer, order);
   const owed = billing.openBills.filter(({ id }) => billIdsOf(order).includes(id));
+  if (owed.length === 0 && tipCents) throw billClosed();
   for (const [index, whole] of owed.entries()) {
     const bill = partFor(billing, whole, [order]);
     const payments = method ? [{ method, cents: bill.totalCents }] : [];

@@ -3,8 +3,8 @@ import { alreadyUpdated, Refusal, undoableStep, type Order } from '@roq/domain';
 import { Billing } from '../bills/billing';
 import { readBill } from '../bills/records';
 import type { StoreWriter } from '../db/store-writer';
-import { isRecent } from '../orders/undoing';
-import { historyWith, restoredLines, withUndo } from '../orders/steps';
+import { historyWith } from '../orders/steps';
+import { isRecent, restoredLines, withUndo } from '../orders/undoing';
 import { bringBack } from '../tables/relocate';
 
 /** The order as it was before the bill's checkout served it or handed it over, with no push. */

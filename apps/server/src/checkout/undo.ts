@@ -3,14 +3,14 @@ import { Refusal, totalOf, type Order, type OrderLine } from '@roq/domain';
 import { Billing } from '../bills/billing';
 import type { Fields, StoreWriter } from '../db/store-writer';
 import { handRoundTo } from '../floor/moving';
-import { stepToUndo } from '../orders/undoing';
 import { formerly } from '../kitchen/changing';
 import { describeLines } from '../kitchen/marking';
 import { replacing, resized } from '../kitchen/removing';
 import { countOnDay } from '../orders/progress';
 import { pushChange, pushStage } from '../orders/pushes';
-import { historyWith, newsAbout, restoredLines, withUndo, type Before } from '../orders/steps';
+import { historyWith, newsAbout, type Before } from '../orders/steps';
 import { countPortions, returnPortions } from '../orders/stock';
+import { restoredLines, stepToUndo, withUndo } from '../orders/undoing';
 import { bringBack } from '../tables/relocate';
 import { reopenBill } from './reopening';
 

@@ -18,7 +18,6 @@ import { mergeBills, partFor } from '../bills/splitting';
 import type { Fields, StoreWriter } from '../db/store-writer';
 import { holdTables, withStep } from '../sittings/place';
 import { relocate, requireFree } from '../tables/relocate';
-import { saveTicket } from '../tickets/save';
 
 type Joined = NonNullable<NonNullable<SittingStep['before']>['joined']>;
 
@@ -58,8 +57,7 @@ async function regroup(
     changes,
   );
   for (const ticket of await writer.findAll('ticket', sitting.ticketIds)) {
-    if (ticket.sittingId !== sitting.id)
-      await saveTicket(writer, ticket, { sittingId: sitting.id });
+    if (ticket.sittingId !== sitting.id) writer.update('ticket', ticket, { sittingId: sitting.id });
   }
 }
 

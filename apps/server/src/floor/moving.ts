@@ -2,6 +2,7 @@
 import {
   alreadyUpdated,
   isLeftOver,
+  jointName,
   Refusal,
   tableLabel,
   type Order,
@@ -29,7 +30,7 @@ export async function moveParty(billing: SittingBilling, tableIds: string[]): Pr
   const tables = await findTables(writer, tableIds);
   await requireFree(writer, tables, sitting.id);
   if (String(tableIds) === String(sitting.tableIds)) return sitting;
-  const text = `Moved from ${sitting.table} to ${tables.map(({ name }) => name).join('+')}`;
+  const text = `Moved from ${sitting.table} to ${jointName(tables)}`;
   return relocate(billing, tables, { steps: withStep(sitting, writer.step('moved', text)) });
 }
 

@@ -2,8 +2,7 @@
 import { alreadyUpdated, Refusal } from '@roq/domain';
 import { Billing } from '../bills/billing';
 import type { StoreWriter } from '../db/store-writer';
-import { withUndo } from '../orders/steps';
-import { stepToUndo } from '../orders/undoing';
+import { stepToUndo, withUndo } from '../orders/undoing';
 import { relocate, requireFree } from '../tables/relocate';
 import { partAgain } from './joining';
 

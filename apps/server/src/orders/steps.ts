@@ -146,18 +146,3 @@ export function newsAbout(
   }
   return [...order.changes, ...news.values()];
 }
-
-/** A record's steps once the one at `stepNo` has been taken back. The history keeps both. */
-export function withUndo<Kept extends Step>(
-  writer: StoreWriter,
-  steps: Kept[],
-  stepNo: number,
-): Kept[] {
-  const undid = writer.step('undid', `Undid: ${steps[stepNo]?.text}`) as Kept;
-  return [...steps.map((step, no) => (no === stepNo ? { ...step, undone: true } : step)), undid];
-}
-
-export function restoredLines(lines: OrderLine[], { marks }: Before): OrderLine[] {
-  const byLineNo = new Map(marks.map((mark) => [mark.lineNo, mark]));
-  return lines.map((line) => ({ ...line, ...byLineNo.get(line.lineNo) }));
-}

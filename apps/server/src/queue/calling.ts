@@ -2,6 +2,7 @@
 import {
   alreadyUpdated,
   canMoveTicket,
+  jointName,
   partyForTable,
   Refusal,
   seatsOf,
@@ -14,13 +15,11 @@ import {
 } from '@roq/domain';
 import type { StoreWriter } from '../db/store-writer';
 import { requireFree } from '../tables/relocate';
-import { seatParty } from '../tables/seating';
-import { saveTicket } from '../tickets/save';
+import { seatParty, tablesChosen } from '../tables/seating';
 import { expireLeftOvers } from './expiry';
 import { fromWaiting } from './line';
 import { tellNear, tellTurn } from './pushes';
-import { tablesChosen, tablesLabel } from './seating';
-import { restore, skip, takeStep } from './steps';
+import { restore, skip, stepTicket } from './steps';
 
 async function announce(writer: StoreWriter, called: QueueTicket): Promise<QueueTicket> {
   tellTurn(writer, called);
@@ -29,8 +28,8 @@ async function announce(writer: StoreWriter, called: QueueTicket): Promise<Queue
 }
 
 async function call(writer: StoreWriter, ticket: QueueTicket, held: Table[]): Promise<QueueTicket> {
-  const text = held.length > 0 ? `Called for ${tablesLabel(held)}` : 'Called';
-  const called = await takeStep(writer, ticket, text, {
+  const text = held.length > 0 ? `Called for ${tableLabel(jointName(held))}` : 'Called';
+  const called = stepTicket(writer, ticket, text, {
     state: 'called',
     calls: ticket.calls + 1,
     heldTableIds: held.map(({ id }) => id),
@@ -73,7 +72,7 @@ export async function callAgain(
   const ticket = await writer.find('ticket', id);
   if (ticket.state !== 'called' || ticket.calls !== expectedCalls) throw alreadyUpdated(ticket);
   const changes = { calls: ticket.calls + 1, calledAt: writer.at };
-  return announce(writer, await saveTicket(writer, ticket, changes));
+  return announce(writer, writer.update('ticket', ticket, changes));
 }
 
 async function serve(
@@ -82,8 +81,8 @@ async function serve(
   seating: SeatingFields,
 ): Promise<QueueTicket> {
   const tables = await tablesChosen(writer, seating, ticket.heldTableIds);
-  const text = tables.length > 0 ? `Seated at ${tablesLabel(tables)}` : 'Served';
-  const served = await takeStep(writer, ticket, text, {
+  const text = tables.length > 0 ? `Seated at ${tableLabel(jointName(tables))}` : 'Served';
+  const served = stepTicket(writer, ticket, text, {
     state: 'served',
     heldTableIds: [],
     closedAt: writer.at,

@@ -17,6 +17,7 @@ import {
   type QueueTicket,
   type RoomOutlook,
 } from '@roq/domain';
+import { sql, type SqlBool } from 'kysely';
 import type { StoreReader } from '../db/store-reader';
 
 const HABITS_LAST = 60 * DAY;
@@ -35,6 +36,10 @@ export async function readOutlook(reader: StoreReader): Promise<RoomOutlook> {
       .select(['guests', 'seatedAt', 'endedAt'])
       .where('endedAt', '>', since)
       .where('joinedIntoId', 'is', null)
+      // One that an order opened, and that was left with no bill, was junk or a wrong table.
+      .where(
+        sql<SqlBool>`(NOT "openedByOrder" OR (SELECT true FROM bills WHERE "sittingId" = sittings.id LIMIT 1))`,
+      )
       .orderBy('endedAt', 'desc')
       .limit(HABITS_SAMPLE)
       .execute(),

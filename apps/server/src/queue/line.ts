@@ -8,7 +8,7 @@ import {
   narrow,
   SERVED_STAYS_LISTED,
   TICKET_LASTS,
-  ticketLabel,
+  datedNumber,
   waitingLine,
   waitsOf,
   type CustomerTicket,
@@ -118,10 +118,10 @@ export async function readBoard(
     storeName: store.name,
     code: closed ? null : formatCode({ kind: 'queue', id: store.id, secret: store.queueCode }),
     called: called.flatMap(({ number, date, calledAt }) =>
-      calledAt ? { number, label: ticketLabel({ number, date }, today), calledAt } : [],
+      calledAt ? { number, label: datedNumber({ number, date }, today), calledAt } : [],
     ),
     next: next.map(({ number }) => number),
-    nextLabels: next.map((ticket) => ticketLabel(ticket, today)),
+    nextLabels: next.map((ticket) => datedNumber(ticket, today)),
     waiting: waiting.length,
     version: store.revision,
   };

@@ -1,5 +1,5 @@
 // What a party in line is told.
-import { countOf, ticketLabel, type PushKind, type QueueTicket } from '@roq/domain';
+import { countOf, datedNumber, type PushKind, type QueueTicket } from '@roq/domain';
 import { withFieldsOf } from '../db/records';
 import type { StoreWriter } from '../db/store-writer';
 import { pushToCustomer } from '../outbox/enqueue';
@@ -14,7 +14,7 @@ function tell(
 ): void {
   pushToCustomer(writer, ticket.customerId, {
     title,
-    body: `Number ${ticketLabel(ticket, writer.today)}${afterNumber}`,
+    body: `Number ${datedNumber(ticket, writer.today)}${afterNumber}`,
     data: { kind, ticketId: ticket.id },
   });
 }

@@ -8,24 +8,23 @@ import {
   type QueueTicket,
 } from '@roq/domain';
 import type { Fields, StoreWriter } from '../db/store-writer';
-import { saveTicket } from '../tickets/save';
 import { ticketHeldBy } from './line';
 import { tellNear } from './pushes';
 
 type SkipReason = NonNullable<QueueTicket['skipReason']>;
 
 /** Only staff's own steps can be taken back. */
-export function takeStep(
+export function stepTicket(
   writer: StoreWriter,
   ticket: QueueTicket,
   text: string,
   changes: Partial<Fields<'ticket'>>,
-): Promise<QueueTicket> {
+): QueueTicket {
   const byStaff = writer.actor && changes.skipReason !== 'expired';
   const step = byStaff
     ? { ...writer.step('advanced', text), before: narrow(ticketStandingSchema, ticket) }
     : { ...writer.step('advanced', text), byMemberId: null, byEmail: null };
-  return saveTicket(writer, ticket, { ...changes, steps: [...ticket.steps, step] });
+  return writer.update('ticket', ticket, { ...changes, steps: [...ticket.steps, step] });
 }
 
 export async function skip(
@@ -33,7 +32,7 @@ export async function skip(
   ticket: QueueTicket,
   skipReason: SkipReason,
 ): Promise<QueueTicket> {
-  const skipped = await takeStep(writer, ticket, SKIP_REASON_LABELS[skipReason], {
+  const skipped = stepTicket(writer, ticket, SKIP_REASON_LABELS[skipReason], {
     state: 'skipped',
     skipReason,
     heldTableIds: [],
@@ -61,7 +60,7 @@ export async function requireMayReturn(writer: StoreWriter, ticket: QueueTicket)
 
 export async function restore(writer: StoreWriter, ticket: QueueTicket): Promise<QueueTicket> {
   await requireMayReturn(writer, ticket);
-  return takeStep(writer, ticket, 'Back in line', {
+  return stepTicket(writer, ticket, 'Back in line', {
     state: 'waiting',
     skipReason: null,
     junk: false,

@@ -2,7 +2,7 @@
 import {
   localTime,
   parseCode,
-  quoteFor,
+  waitOfNewParty,
   Refusal,
   type PartyFields,
   type QueueTicket,
@@ -13,7 +13,6 @@ import type { StoreReader } from '../db/store-reader';
 import type { StoreWriter } from '../db/store-writer';
 import { calendarOf, requireOpen } from '../stores/opening';
 import { ticketsBeingCalled } from '../tickets/holds';
-import { saveTicket } from '../tickets/save';
 import { expireLeftOvers } from './expiry';
 import { readForecast } from './forecast';
 import { fromWaiting, ticketHeldBy } from './line';
@@ -30,7 +29,12 @@ async function estimateFor(reader: StoreReader, partySize: number): Promise<numb
     ticketsBeingCalled(reader),
     fromWaiting(reader).select(['partySize', 'takenAt']).execute(),
   ]);
-  return quoteFor(await readForecast(reader, called), { called, waiting }, partySize, reader.now);
+  return waitOfNewParty(
+    await readForecast(reader, called),
+    { called, waiting },
+    partySize,
+    reader.now,
+  );
 }
 
 /** Without a customer, it is a walk-in. A customer who is already in line keeps that ticket. */
@@ -91,7 +95,7 @@ export async function correctParty(
   { name, phone, note, ...figures }: Partial<PartyFields>,
 ): Promise<QueueTicket> {
   const before = await writer.find('ticket', id);
-  const ticket = await saveTicket(writer, before, {
+  const ticket = writer.update('ticket', before, {
     ...figures,
     name: name === '' ? null : name,
     phone: phone === '' ? null : phone,

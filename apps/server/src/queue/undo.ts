@@ -1,30 +1,11 @@
 // Taking back staff's last step on a ticket.
-import {
-  alreadyUpdated,
-  holderOf,
-  isInLine,
-  Refusal,
-  type QueueTicket,
-  type TicketState,
-} from '@roq/domain';
+import { alreadyUpdated, isInLine, Refusal, type QueueTicket, type TicketState } from '@roq/domain';
 import type { StoreWriter } from '../db/store-writer';
-import { withUndo } from '../orders/steps';
-import { stepToUndo } from '../orders/undoing';
-import { ticketsBeingCalled } from '../tickets/holds';
-import { saveTicket } from '../tickets/save';
+import { stepToUndo, withUndo } from '../orders/undoing';
+import { areFree } from '../tables/relocate';
+import { unseat } from '../tables/unseating';
 import { tellNear, tellStillWaiting } from './pushes';
-import { unseat } from './seating';
 import { requireMayReturn } from './steps';
-
-/** A hold comes back only whole, and only if nobody has been given one of its tables since. */
-async function holdStillPossible(writer: StoreWriter, tableIds: string[]): Promise<boolean> {
-  const [tables, called] = await Promise.all([
-    writer.findAll('table', tableIds),
-    ticketsBeingCalled(writer),
-  ]);
-  const free = tables.filter(({ id, sittingId }) => !sittingId && !holderOf(id, called));
-  return free.length === tableIds.length;
-}
 
 export async function undoTicket(
   writer: StoreWriter,
@@ -40,9 +21,10 @@ export async function undoTicket(
   if (!isInLine(ticket)) await requireMayReturn(writer, ticket);
   if (ticket.sittingId) await unseat(writer, ticket.sittingId, ticket, at);
 
-  const undone = await saveTicket(writer, writer.latest(ticket), {
+  const undone = writer.update('ticket', ticket, {
     ...before,
-    heldTableIds: (await holdStillPossible(writer, before.heldTableIds)) ? before.heldTableIds : [],
+    // A hold comes back only whole.
+    heldTableIds: (await areFree(writer, before.heldTableIds)) ? before.heldTableIds : [],
     sittingId: null,
     tableId: null,
     table: null,

@@ -1,18 +1,19 @@
 // A reservation's steps from state to state, and back.
 import {
   alreadyUpdated,
+  jointName,
   Refusal,
   RESERVATION_MOVES,
   RESERVATION_STATE_LABELS,
+  tableLabel,
   type Reservation,
   type ReservationMove,
   type ReservationState,
 } from '@roq/domain';
 import type { StoreWriter } from '../db/store-writer';
-import { withUndo } from '../orders/steps';
-import { stepToUndo } from '../orders/undoing';
-import { tablesChosen, tablesLabel, unseat } from '../queue/seating';
-import { seatParty } from '../tables/seating';
+import { stepToUndo, withUndo } from '../orders/undoing';
+import { seatParty, tablesChosen } from '../tables/seating';
+import { unseat } from '../tables/unseating';
 import { requireCapacity } from './capacity';
 import { tellGuest } from './pushes';
 
@@ -51,7 +52,9 @@ export async function moveReservation(
   const sitting =
     tables[0] &&
     (await seatParty(writer, { tableIds, guests: partySize, occupied: seating.occupied }));
-  const text = sitting ? `Seated at ${tablesLabel(tables)}` : RESERVATION_STATE_LABELS[next];
+  const text = sitting
+    ? `Seated at ${tableLabel(jointName(tables))}`
+    : RESERVATION_STATE_LABELS[next];
   const step = { ...writer.step('advanced', text), ...(writer.actor && { before: { state } }) };
   const moved = writer.update('reservation', reservation, {
     state: next,

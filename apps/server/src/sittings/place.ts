@@ -1,5 +1,12 @@
 // Which tables a sitting holds. A table and its sitting name each other, and change together here.
-import { hasSeats, seatsOfAll, type Sitting, type SittingStep, type Table } from '@roq/domain';
+import {
+  hasSeats,
+  jointName,
+  seatsOfAll,
+  type Sitting,
+  type SittingStep,
+  type Table,
+} from '@roq/domain';
 import type { Fields, StoreWriter } from '../db/store-writer';
 
 type Changes = Partial<Fields<'sitting'>>;
@@ -8,7 +15,7 @@ function placeOf(tables: Table[]): Pick<Sitting, 'tableIds' | 'table' | 'seats'>
   const seats = seatsOfAll(tables);
   return {
     tableIds: tables.map(({ id }) => id),
-    table: tables.map(({ name }) => name).join('+'),
+    table: jointName(tables),
     seats: hasSeats(tables) && Number.isFinite(seats) ? seats : null,
   };
 }

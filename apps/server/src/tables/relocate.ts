@@ -11,10 +11,10 @@ import {
 import { Billing, type SittingBilling } from '../bills/billing';
 import type { StoreReader } from '../db/store-reader';
 import type { Fields, StoreWriter } from '../db/store-writer';
-import { newsAbout, withUndo } from '../orders/steps';
+import { newsAbout } from '../orders/steps';
+import { withUndo } from '../orders/undoing';
 import { holdTables } from '../sittings/place';
 import { claimFromHolders, ticketsBeingCalled } from '../tickets/holds';
-import { saveTicket } from '../tickets/save';
 
 export async function findTables(reader: StoreReader, ids: string[]): Promise<Table[]> {
   const tables = await reader.findAll('table', ids);
@@ -63,7 +63,7 @@ export async function relocate(
   }
   for (const bill of billing.openBills) writer.update('bill', bill, { heading: tableLabel(table) });
   for (const ticket of tableId ? await writer.findAll('ticket', sitting.ticketIds) : []) {
-    await saveTicket(writer, ticket, { sittingId, tableId, table });
+    writer.update('ticket', ticket, { sittingId, tableId, table });
   }
   return sitting;
 }

@@ -5,9 +5,12 @@ import {
   tableLabel,
   type OccupiedChoice,
   type QueueTicket,
+  type SeatingFields,
   type Sitting,
+  type Table,
 } from '@roq/domain';
 import { Billing, type SittingBilling } from '../bills/billing';
+import type { StoreReader } from '../db/store-reader';
 import type { StoreWriter } from '../db/store-writer';
 import { openSitting } from '../sittings/place';
 import { claimFromHolders } from '../tickets/holds';
@@ -24,6 +27,16 @@ interface Seating {
   /** It must be served already. */
   ticket?: QueueTicket;
   occupied?: OccupiedChoice;
+}
+
+/** The tables that a request names or, if it is silent, those of `keptIds` that still exist. */
+export function tablesChosen(
+  reader: StoreReader,
+  { tableId, tableIds }: SeatingFields,
+  keptIds: string[] = [],
+): Promise<Table[]> {
+  if (!tableIds && tableId === undefined) return reader.findAll('table', keptIds);
+  return findTables(reader, tableIds ?? (tableId ? [tableId] : []));
 }
 
 function requireUncontested(present: SittingBilling): void {

@@ -1,5 +1,5 @@
 // A table is held for as long as a called ticket names it, so a hold cannot outlive its call.
-import { Refusal, tableLabel, ticketLabel, type QueueTicket, type Table } from '@roq/domain';
+import { Refusal, tableLabel, datedNumber, type QueueTicket, type Table } from '@roq/domain';
 import type { StoreReader } from '../db/store-reader';
 import type { StoreWriter } from '../db/store-writer';
 
@@ -24,7 +24,7 @@ export async function claimFromHolders(
     if (!insisted) {
       throw new Refusal(
         'table_occupied',
-        `${tableLabel(wanted.name)} is held for number ${ticketLabel(holder, writer.today)}.`,
+        `${tableLabel(wanted.name)} is held for number ${datedNumber(holder, writer.today)}.`,
         { heldForTicketId: holder.id },
       );
     }

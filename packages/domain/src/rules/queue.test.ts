@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { currentTicket } from './queue';
-import { quoteFor, sizeBands } from './quotes';
+import { waitOfNewParty, sizeBands } from './quotes';
 import { guestsAround } from './reservations';
 import { roomOf } from './room';
 
@@ -21,7 +21,7 @@ test('a party that was called for no table is still ahead for one', () => {
       { tables, called, sittings: [], bookings: [], mealLengths: [50, 60, 70] },
       now,
     );
-    return quoteFor({ room, patienceMinutes: 600 }, { called, waiting: [] }, 2, now);
+    return waitOfNewParty({ room, patienceMinutes: 600 }, { called, waiting: [] }, 2, now);
   };
   const party = { partySize: 2, takenAt: '2027-01-08T18:59:00Z' };
   expect(quoteAfter([])).toBe(0);

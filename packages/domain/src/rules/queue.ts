@@ -47,7 +47,7 @@ export function isListed(ticket: QueueTicket, moment: ServiceMoment): boolean {
 }
 
 /** Numbers start again at midnight, so one from before it carries its weekday: "Fri 1". */
-export function ticketLabel(
+export function datedNumber(
   { date, number }: Pick<QueueTicket, 'date' | 'number'>,
   today: string,
 ): string {

@@ -34,7 +34,7 @@ export function waitsOf(forecast: Forecast, parties: Parties, now: number): (num
 }
 
 /** What to tell a party that joins the line now. */
-export function quoteFor(
+export function waitOfNewParty(
   forecast: Forecast,
   { called, waiting }: Parties,
   partySize: number,

@@ -1,5 +1,6 @@
 import type { Sitting } from '../schemas/sitting';
 import type { Table, TableRange } from '../schemas/table';
+import type { ServiceMoment } from './queue';
 import { HOUR } from './time';
 
 /** A sitting that owes nothing ends by itself after this long. */
@@ -10,7 +11,7 @@ const LEFT_OVER_AFTER = 3 * HOUR;
 export function isLeftOver(
   sitting: Sitting,
   owes: boolean,
-  { now, serviceDate }: { now: number; serviceDate: string },
+  { now, serviceDate }: ServiceMoment,
 ): boolean {
   const idle = now - Date.parse(sitting.lastActiveAt);
   if (!owes && idle >= SITTING_IDLES_FOR) return true;
@@ -19,6 +20,11 @@ export function isLeftOver(
 
 export function isSetAside({ endedAt, tableIds }: Sitting): boolean {
   return endedAt === null && tableIds.length === 0;
+}
+
+/** "4", or "13+14" for tables that one party has. */
+export function jointName(tables: Pick<Table, 'name'>[]): string {
+  return tables.map(({ name }) => name).join('+');
 }
 
 /** "Patio" gives "Patio 1"; a single letter gives "A1". */

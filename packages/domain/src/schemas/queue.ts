@@ -17,7 +17,7 @@ import {
 import { seatingFields } from './seating';
 import { stepNo, stepSchema } from './step';
 
-export const ticketStateSchema = z.enum(['waiting', 'called', 'served', 'skipped']);
+const ticketStateSchema = z.enum(['waiting', 'called', 'served', 'skipped']);
 export type TicketState = z.infer<typeof ticketStateSchema>;
 
 const spendCents = totalCents.nullable();
@@ -32,7 +32,6 @@ export const ticketStandingSchema = z.object({
   calledAt: instant.nullable().describe('The latest call.'),
   closedAt: instant.nullable().describe('When it was served or skipped.'),
 });
-export type TicketStanding = z.infer<typeof ticketStandingSchema>;
 
 export const queueTicketSchema = storeRecord
   .extend({

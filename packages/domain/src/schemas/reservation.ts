@@ -3,7 +3,7 @@ import { id, instant, name, note, partySize, phone, storeRecord } from './common
 import { seatingFields } from './seating';
 import { stepNo, stepSchema } from './step';
 
-export const reservationStateSchema = z.enum([
+const reservationStateSchema = z.enum([
   'pending',
   'accepted',
   'declined',

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { arrayUpTo, id } from './common';
 
-export const unansweredTypeSchema = z.enum(['order', 'ticket', 'reservation']);
+const unansweredTypeSchema = z.enum(['order', 'ticket', 'reservation']);
 export type UnansweredType = z.infer<typeof unansweredTypeSchema>;
 
 export const unansweredSchema = z

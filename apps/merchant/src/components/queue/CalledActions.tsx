@@ -1,10 +1,9 @@
-import type { QueueTicket, Table } from '@roq/domain';
+import { jointName, type QueueTicket, type Table } from '@roq/domain';
 import type { ReactElement } from 'react';
 import { useTables } from '@/api/lists';
 import { useHasTables } from '@/api/room';
 import { useTicketLabel } from '@/api/tickets';
 import { Button, Row, type ButtonProps } from '@/components/ui';
-import { tableNamesOf } from './ticketWords';
 import { useTicketActions } from './useTicketActions';
 
 export function useHeldTables({ heldTableIds }: QueueTicket): Table[] {
@@ -41,7 +40,7 @@ export function CalledActions({ ticket, inRow, onSeat }: CalledActionsProps): Re
       {!inRow && <Button {...step('Call again')} onPress={() => callAgain(ticket)} />}
       {ready ? (
         <Button
-          {...step(`Seat at ${tableNamesOf(held)}`)}
+          {...step(`Seat at ${jointName(held)}`)}
           variant="primary"
           onPress={() => serve(ticket, { tableIds: ticket.heldTableIds })}
         />

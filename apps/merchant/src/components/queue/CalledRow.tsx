@@ -1,11 +1,11 @@
-import { stopwatchText, tableLabel, type QueueTicket } from '@roq/domain';
+import { jointName, stopwatchText, tableLabel, type QueueTicket } from '@roq/domain';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useNow } from '@/api/time';
 import { Text } from '@/components/ui';
 import { CalledActions, useHeldTables } from './CalledActions';
 import { PartyLine } from './PartyLine';
-import { callsWords, joinFacts, tableNamesOf } from './ticketWords';
+import { callsWords, joinFacts } from './ticketWords';
 
 /** On a narrower screen it would not fit beside the buttons. */
 const STOPWATCH_FROM = 1100;
@@ -39,7 +39,7 @@ interface CalledRowProps {
 export function CalledRow({ ticket, onSeat, onOpen }: CalledRowProps): ReactElement {
   const held = useHeldTables(ticket);
   const roomy = useWindowDimensions().width >= STOPWATCH_FROM;
-  const place = held.length > 0 && `For ${tableLabel(tableNamesOf(held))}`;
+  const place = held.length > 0 && `For ${tableLabel(jointName(held))}`;
   return (
     <PartyLine
       ticket={ticket}

@@ -1,4 +1,5 @@
 import {
+  jointName,
   countOf,
   holderOf,
   seatsOfAll,
@@ -14,7 +15,6 @@ import { OccupiedChoice } from '@/components/tables/OccupiedChoice';
 import { TablePicker, toggled } from '@/components/tables/TablePicker';
 import { Button, Choice, confirm, Row, Sheet, Text } from '@/components/ui';
 import { toast } from '@/lib/toast';
-import { tableNamesOf } from './ticketWords';
 
 interface ChooseTablesSheetProps {
   title: string;
@@ -89,7 +89,7 @@ export function ChooseTablesSheet(props: ChooseTablesSheetProps): ReactElement {
             <Button
               large
               variant={short ? 'outline' : 'primary'}
-              label={`${verb} ${tableNamesOf(picked)}${short ? ' anyway' : ''}`}
+              label={`${verb} ${jointName(picked)}${short ? ' anyway' : ''}`}
               disabled={disabled}
               onPress={() => choose(picked)}
             />

@@ -1,4 +1,4 @@
-import { fields, quoteFor, type QueueTicket } from '@roq/domain';
+import { fields, waitOfNewParty, type QueueTicket } from '@roq/domain';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { useStand } from '@/api/room';
@@ -47,7 +47,7 @@ interface PartySheetProps {
 export function PartySheet({ ticket, onClose }: PartySheetProps): ReactElement {
   const { forecast, parties, now } = useStand();
   const estimateFor = (size: number): number | null =>
-    ticket ? null : quoteFor(forecast, parties, size, now);
+    ticket ? null : waitOfNewParty(forecast, parties, size, now);
   const editor = useEditor({
     saves: 'ticket',
     record: ticket,

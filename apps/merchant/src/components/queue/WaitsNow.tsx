@@ -1,4 +1,4 @@
-import { quoteFor, sizeBands } from '@roq/domain';
+import { waitOfNewParty, sizeBands } from '@roq/domain';
 import { useDeferredValue, type ReactElement } from 'react';
 import { useStand } from '@/api/room';
 import { Row, Text } from '@/components/ui';
@@ -25,7 +25,7 @@ export function WaitsNow({ titled }: { titled?: boolean }): ReactElement | null 
             {from === to ? to : `${from}–${to}`}
           </Text>
           <Text variant="numberSmall" tone="accent" maxFontSizeMultiplier={1.3}>
-            {waitWords(quoteFor(forecast, parties, to, now))}
+            {waitWords(waitOfNewParty(forecast, parties, to, now))}
           </Text>
         </Row>
       ))}

@@ -4,7 +4,6 @@ import {
   tableLabel,
   waitedMinutes,
   type QueueTicket,
-  type Table,
 } from '@roq/domain';
 import type { Tone } from '@/theme';
 
@@ -32,11 +31,6 @@ export function waitWords(minutes: number | null): string {
 
 export function quoteWords({ quotedWaitMinutes: minutes }: QueueTicket): string | null {
   return minutes === null ? null : `told ${minutes === 0 ? 'no wait' : `${minutes} min`}`;
-}
-
-/** "3", or "3+4". */
-export function tableNamesOf(tables: Table[]): string {
-  return tables.map(({ name }) => name).join('+');
 }
 
 export function callsWords({ calls }: QueueTicket): string | null {

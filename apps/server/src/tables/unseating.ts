@@ -1,24 +1,8 @@
-// The tables that a ticket or a reservation is called for or seated at, and leaving them again.
-import { Refusal, tableLabel, type SeatingFields, type Table } from '@roq/domain';
+// Taking back the seating of a ticket or a reservation.
+import { Refusal, tableLabel } from '@roq/domain';
 import { Billing } from '../bills/billing';
-import type { StoreReader } from '../db/store-reader';
 import type { StoreWriter } from '../db/store-writer';
 import { holdTables } from '../sittings/place';
-import { findTables } from '../tables/relocate';
-
-/** The tables that a request names or, if it is silent, those of `keptIds` that still exist. */
-export function tablesChosen(
-  reader: StoreReader,
-  { tableId, tableIds }: SeatingFields,
-  keptIds: string[] = [],
-): Promise<Table[]> {
-  if (!tableIds && tableId === undefined) return reader.findAll('table', keptIds);
-  return findTables(reader, tableIds ?? (tableId ? [tableId] : []));
-}
-
-export function tablesLabel(tables: Table[]): string {
-  return tableLabel(tables.map(({ name }) => name).join('+'));
-}
 
 /** Takes a party out of the sitting that it was put in at `at`. Others who sit there stay. */
 export async function unseat(
@@ -27,6 +11,8 @@ export async function unseat(
   party: { id: string; partySize: number },
   at: string,
 ): Promise<void> {
+  // A ticket and a reservation can be one party, whose sitting the other's undo has taken away.
+  if ((await writer.findAll('sitting', [sittingId])).length === 0) return;
   const { sitting, orders } = await Billing.ofSitting(writer, sittingId);
   const where = tableLabel(sitting.table);
   if (
