@@ -114,4 +114,15 @@ test.for([
     state: 'ready',
     paid: false,
   });
+
+  // Every old checkout can be taken back and made again, and its day's bills come to the same.
+  for (const date of Object.keys(shown.days)) {
+    const { items, ordersCents } = await history(date);
+    for (const params of items.filter((each: any) => each.paid && !each.writeOffReason)) {
+      const { id, totalCents: expectedTotalCents } = await api.orders.bill({ params });
+      await api.bills.reopen({ params: { id }, body: { reason: 'Checking' } });
+      await api.bills.checkout({ params: { id }, body: { expectedTotalCents, markServed: true } });
+    }
+    expect((await history(date)).ordersCents, date).toBe(ordersCents);
+  }
 });
