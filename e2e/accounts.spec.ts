@@ -144,7 +144,7 @@ test('an invitee joins as staff, and is signed out on being removed', async ({
   await signInByCode(page, world, email);
   await button(page, 'Join Juniper Noodle Bar').click();
   await expect(page.getByRole('switch', { name: 'Dine-in' })).toBeDisabled();
-  await expect(page.getByText('Live', { exact: true })).toBeVisible();
+  await expect(page.getByText('Live', { exact: true }).filter({ visible: true })).toBeVisible();
 
   const { items } = await shop.api.members.list();
   await shop.api.members.remove({ params: { id: items.find((one) => one.email === email).id } });
@@ -162,7 +162,7 @@ test('a sign-in link leaves the address bar, and asks before it replaces a sessi
   const page = await openConsole('/');
   expect(page.url()).not.toContain('token');
   await button(page, 'Resume').click();
-  await expect(page.getByText(/ paused until /)).toBeHidden();
+  await expect(page.getByText(/ paused until /).filter({ visible: true })).toBeHidden();
 
   const other = await world.signIn();
   await page.goto(`${appUrl()}#token=${other.token}`);

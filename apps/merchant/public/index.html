@@ -33,6 +33,10 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* A tab that is not in front lies under the one that is, and need not be painted. */
+      [role='main'][inert] {
+        visibility: hidden;
+      }
       ::selection {
         background: rgba(255, 168, 38, 0.3);
       }

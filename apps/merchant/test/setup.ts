@@ -5,7 +5,11 @@ import NativeFormData from 'react-native/Libraries/Network/FormData';
 import './native/linking';
 import { resetPhone } from './native/phone';
 
-Object.assign(globalThis, { FormData: NativeFormData });
+Object.assign(globalThis, {
+  FormData: NativeFormData,
+  requestIdleCallback: (work) => setTimeout(work),
+  cancelIdleCallback: (request) => clearTimeout(request),
+});
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));

@@ -1,5 +1,5 @@
 import { readAllPages } from '@roq/client';
-import type { Order, QueueTicket, Records, RecordType } from '@roq/domain';
+import { MINUTE, type Order, type QueueTicket, type Records, type RecordType } from '@roq/domain';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useConnection } from '@/state/connection';
 import { api } from '@/sync/client';
@@ -48,6 +48,8 @@ export function useLiveList<Type extends RecordType, Selected = Records[Type][]>
     queryKey: keys.list(type),
     queryFn: ({ signal }) => readList(type, signal),
     select,
+    // Each screen that comes into view refetches what is stale, and a menu can be long.
+    ...(socketLive && !listSources[type].polled && { staleTime: MINUTE }),
     refetchInterval: (listSources[type].polled || !socketLive || failed) && POLL_EVERY,
     // The alarm comes from the orders, and must ring in a hidden browser tab too.
     refetchIntervalInBackground: type === 'order',

@@ -20,15 +20,14 @@ export function useColors(): Colors {
   return palettes[useScheme()];
 }
 
-/** Builds a style sheet once for each scheme, and returns the hook that picks between them. */
+/** Builds a style sheet when a scheme first needs it, and returns the hook that picks it. */
 export function makeStyles<T extends StyleSheet.NamedStyles<T>>(
   build: (colors: Colors) => T,
 ): () => T {
-  const sheets = {
-    light: StyleSheet.create(build(palettes.light)),
-    dark: StyleSheet.create(build(palettes.dark)),
-  };
+  const sheets: Partial<Record<Scheme, T>> = {};
+  const sheetOf = (scheme: Scheme): T =>
+    (sheets[scheme] ??= StyleSheet.create(build(palettes[scheme])));
   return function useStyles(): T {
-    return sheets[useScheme()];
+    return sheetOf(useScheme());
   };
 }

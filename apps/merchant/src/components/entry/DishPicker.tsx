@@ -65,7 +65,14 @@ export function DishPicker({
   const search = useDeferredValue(typed.trim());
   const listedId = useDeferredValue(categoryId);
   const list = useRef<FlashListRef<MenuRow>>(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [search, listedId]);
+  // Effects also run when the picker comes back from behind the draft, and then it keeps its place.
+  const filter = `${listedId} ${search}`;
+  const scrolledFor = useRef(filter);
+  useEffect(() => {
+    if (scrolledFor.current !== filter)
+      list.current?.scrollToOffset({ offset: 0, animated: false });
+    scrolledFor.current = filter;
+  }, [filter]);
 
   // Left to the compiler, these would be worked out again at each tap.
   const offered = useMemo(() => offeredOn(channel, menu.sections), [channel, menu.sections]);

@@ -1,5 +1,5 @@
 import { portionsByItem, type MenuItem } from '@roq/domain';
-import { useState, type ReactElement } from 'react';
+import { Activity, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFromNow } from '@/api/time';
 import { Row } from '@/components/ui';
@@ -146,18 +146,20 @@ export function OrderComposer({
       <View style={[styles.fill, split && styles.menuPane]}>
         {!split && notice}
         {/* Hidden rather than removed, so that it keeps its search and its place. */}
-        <View style={!split && draftShown ? styles.hidden : styles.fill}>
-          <SameAgain rounds={destination.rounds} onAdd={addLines} />
-          <DishPicker
-            menu={menu}
-            channel={channel}
-            counts={portionsByItem(draft.lines)}
-            onAdd={add}
-            onRemove={remove}
-            onOpen={(dish) => setOpened({ line: lineOf(dish, menu) })}
-            onOffMenu={() => setNamingLine(true)}
-          />
-        </View>
+        <Activity mode={!split && draftShown ? 'hidden' : 'visible'}>
+          <View style={styles.fill}>
+            <SameAgain rounds={destination.rounds} onAdd={addLines} />
+            <DishPicker
+              menu={menu}
+              channel={channel}
+              counts={portionsByItem(draft.lines)}
+              onAdd={add}
+              onRemove={remove}
+              onOpen={(dish) => setOpened({ line: lineOf(dish, menu) })}
+              onOffMenu={() => setNamingLine(true)}
+            />
+          </View>
+        </Activity>
         {!split && draftShown && draftOrder}
         {!split && sendBar}
       </View>
@@ -192,7 +194,6 @@ export function OrderComposer({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  hidden: { display: 'none' },
   menuPane: { paddingBottom: space.md },
   draftPane: { width: '46%', maxWidth: 420 },
   sendBar: { paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.md },

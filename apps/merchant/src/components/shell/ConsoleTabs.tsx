@@ -5,6 +5,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { trackTabsInFront } from '@/lib/navigation';
 import { useWidthClass } from '@/theme';
 import { TabBar } from './NavigationBar';
+import { Rehearsal, useWarmUp } from './warmUp';
 
 /** The tab bar already keeps a screen clear of the home indicator. */
 function AboveTabBar({ children }: { children: ReactNode }): ReactElement {
@@ -16,12 +17,16 @@ function AboveTabBar({ children }: { children: ReactNode }): ReactElement {
 export function ConsoleTabs(): ReactElement {
   const expanded = useWidthClass() === 'expanded';
   useFocusEffect(trackTabsInFront);
+  const { begun, current } = useWarmUp();
   return (
-    <Tabs
-      backBehavior="history"
-      screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <AboveTabBar>{children}</AboveTabBar>}
-      tabBar={() => !expanded && <TabBar />}
-    />
+    <>
+      <Tabs
+        backBehavior="history"
+        screenOptions={({ route }) => ({ headerShown: false, lazy: !begun.includes(route.name) })}
+        screenLayout={({ children }) => <AboveTabBar>{children}</AboveTabBar>}
+        tabBar={() => !expanded && <TabBar />}
+      />
+      <Rehearsal step={current} />
+    </>
   );
 }

@@ -4,6 +4,7 @@ import { use, useCallback, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { revealFocusedField } from '@/device/focusedField';
+import { whenIdle } from '@/device/idle';
 import { size, space } from '@/theme';
 import { Column } from './Layout';
 import { NoticeSlot } from './Notices';
@@ -41,7 +42,13 @@ export function Screen({
   useFocusEffect(
     useCallback(() => {
       if (!filled) return;
-      void queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
+      return whenIdle(
+        () =>
+          void queryClient.refetchQueries(
+            { type: 'active', stale: true },
+            { cancelRefetch: false },
+          ),
+      );
     }, [filled, queryClient]),
   );
 
