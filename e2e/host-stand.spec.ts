@@ -27,7 +27,7 @@ test.describe('on a tablet', () => {
 
     await tile(page, '2').click();
     await button(page, 'Free table').click();
-    await expect(tile(page, '2')).toContainText('Call 3');
+    await expect(tile(page, '2')).toContainText('Call No. 3');
     await button(page, 'Call for 2, No. 3').click();
     await expect(tile(page, '2')).toContainText('No. 3');
     await button(page, 'Seat at 2, No. 3').click();
@@ -38,7 +38,7 @@ test.describe('on a tablet', () => {
     await expect(button(page, 'Seat at 2, No. 3')).toBeVisible();
     await page.getByTestId('ticket-row').filter({ hasText: 'For Table 2' }).click();
     await button(page, 'Undo “Called for Table 2”').click();
-    await expect(tile(page, '2')).toContainText('Call 3');
+    await expect(tile(page, '2')).toContainText('Call No. 3');
 
     await button(page, 'Seat Ito').click();
     await page.getByRole('radio', { name: '4 theirs' }).click();
@@ -56,7 +56,7 @@ test('on a phone, a large party is quoted, takes two tables, and another leaves'
   const page = await openConsole('/queue');
   const row = (text: string) => page.getByTestId('ticket-row').filter({ hasText: text });
 
-  await button(page, 'Add a party').click();
+  await button(page, 'Add a walk-in').last().click();
   await page.getByRole('radio', { name: '7' }).click();
   await expect(page.getByTestId('estimate')).toHaveText('Now');
   await field(page, 'Phone (optional)').fill('090 1234 5678');

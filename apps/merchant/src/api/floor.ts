@@ -9,6 +9,7 @@ import {
   type Table,
 } from '@roq/domain';
 import { useOpenBills, useOpenOrders, useSittings, useTables, useTickets } from './lists';
+import { useStore } from './store';
 
 /** An open sitting, with its open orders and bills. */
 export interface SeatedParty {
@@ -63,9 +64,12 @@ export function useFloor(): Floor {
   };
 }
 
-/** The served parties whose spend needs the keypad. An open bill will fill in its own party's. */
+/** The served parties whose spend needs the keypad. Those who order at a table get it from the bill. */
 export function useTicketsMissingSpend(): QueueTicket[] {
   const missing = useTickets(ticketsMissingSpend).data ?? [];
-  const owing = useOpenBills((bills) => bills.flatMap(({ sittingId }) => sittingId ?? [])).data;
-  return missing.filter(({ sittingId }) => !sittingId || !owing?.includes(sittingId));
+  const { dineIn } = useStore().services;
+  const ordering = useSittings((all) =>
+    all.filter(({ rounds }) => dineIn || rounds > 0).map(({ id }) => id),
+  ).data;
+  return missing.filter(({ sittingId }) => !sittingId || ordering?.includes(sittingId) === false);
 }

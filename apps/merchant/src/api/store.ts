@@ -1,8 +1,22 @@
-import { formatAmount, formatMoney, type Member, type Store } from '@roq/domain';
+import {
+  CHANNEL_SERVICES,
+  CHANNELS,
+  formatAmount,
+  formatMoney,
+  type Channel,
+  type Member,
+  type Store,
+} from '@roq/domain';
 import { useMembership } from '@/state/account';
 
 export function useStore(): Store {
   return useMembership(({ store }) => store);
+}
+
+/** The channels whose service is switched on. */
+export function useChannelsOn(): Channel[] {
+  const { services } = useStore();
+  return CHANNELS.filter((channel) => services[CHANNEL_SERVICES[channel]]);
 }
 
 export function useMember(): Member {

@@ -1,4 +1,11 @@
-import { canStillUndo, localDate, localTime, serviceDateAt, type Zone } from '@roq/domain';
+import {
+  canStillUndo,
+  localDate,
+  localTime,
+  serviceDateAt,
+  type WeekdayHours,
+  type Zone,
+} from '@roq/domain';
 import { useSyncExternalStore } from 'react';
 import { serverNow, useClock, zoneOf } from '@/state/clock';
 import { useStore } from './store';
@@ -45,11 +52,21 @@ export function useToday(): string {
   return useFromNow((now) => localDate(now, zone));
 }
 
+let lastService: { hours: WeekdayHours[]; zone: Zone; now: number; date: string } | undefined;
+
+/** Worked out once a tick, however many rows ask. */
+function serviceDateNow(hours: WeekdayHours[], zone: Zone, now: number): string {
+  if (lastService?.now !== now || lastService.hours !== hours || lastService.zone !== zone) {
+    lastService = { hours, zone, now, date: serviceDateAt({ hours, zone }, now) };
+  }
+  return lastService.date;
+}
+
 /** The service day, which stays on the date of an evening that runs past midnight. */
 export function useServiceDate(): string {
   const zone = useClock(zoneOf);
   const { hours } = useStore();
-  return useFromNow((now) => serviceDateAt({ hours, zone }, now));
+  return useFromNow((now) => serviceDateNow(hours, zone, now));
 }
 
 /** Whether a step that was taken at this time can still be taken back. */
@@ -67,16 +84,22 @@ interface StoreTime {
   time: (at: Instant) => string;
   /** "Fri 8 Jan, 18:42" */
   dateTime: (at: Instant) => string;
-  /** The time alone for today, and with its day otherwise. */
+  /** The time alone for today or this service, and with its day otherwise. */
   when: (at: Instant) => string;
 }
 
 export function useStoreTime(): StoreTime {
   const zone = useClock(zoneOf);
   const today = useToday();
+  const service = useServiceDate();
+  const { hours } = useStore();
   const time = (at: Instant): string => localTime(at, zone).format('HH:mm');
   const dateTime = (at: Instant): string => localTime(at, zone).format('ddd D MMM, HH:mm');
-  const when = (at: Instant): string =>
-    localDate(new Date(at).getTime(), zone) === today ? time(at) : dateTime(at);
+  const when = (at: Instant): string => {
+    const instant = new Date(at).getTime();
+    const current =
+      localDate(instant, zone) === today || serviceDateAt({ hours, zone }, instant) === service;
+    return current ? time(at) : dateTime(at);
+  };
   return { zone, time, dateTime, when };
 }

@@ -6,6 +6,7 @@ import { useMoney } from '@/api/store';
 import { SentLineSheet } from '@/components/entry/SentLineSheet';
 import { ReasonSheet } from '@/components/orders/ReasonSheet';
 import { Button, Row, Stepper, Text } from '@/components/ui';
+import { isolated } from '@/lib/isolated';
 
 interface BillLineSheetProps {
   bill: ItemizedBill;
@@ -30,7 +31,7 @@ export function BillLineSheet({ bill, order, line, onClose }: BillLineSheetProps
       <ReasonSheet
         title="On the house"
         basis={`${bill.state} ${charged}`}
-        consequence={`${qty}× ${name} stays on the bill at ${money(0)}, in place of ${money(qty * priceCents)}.`}
+        consequence={`${qty}× ${isolated(name)} stays on the bill at ${money(0)}, in place of ${money(qty * priceCents)}.`}
         suggestions={['Came cold', 'Long wait', 'Regular', 'Birthday']}
         harmless
         confirmLabel="Put it on the house"

@@ -13,10 +13,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMarkLines } from '@/api/orderActions';
 import { useMoney } from '@/api/store';
+import { useOffSale } from '@/components/orders/OrderLines';
 import { StepButton } from '@/components/orders/StepButton';
 import { joinFacts } from '@/components/queue/ticketWords';
 import { Button, Column, LeaderRow, Row, Tappable, TapSubject, Text } from '@/components/ui';
-import { size, space } from '@/theme';
+import { size, space, type Tone } from '@/theme';
 import { keyOfLine } from './billWords';
 
 export function roundName({ round, number }: Order): string {
@@ -37,7 +38,7 @@ function RoundAction({ order }: { order: Order }): ReactElement | null {
   if (order.archivedAt) return null;
   if (order.state === 'new') return <StepButton order={order} style={styles.action} />;
   const [up, held] = [linesUp(order), linesIn(order, 'held')];
-  const button = { variant: 'text', disabled: mark.disabled } as const;
+  const button = { variant: 'outline', disabled: mark.disabled, style: styles.action } as const;
   return (
     <>
       {held.length > 0 && (
@@ -60,7 +61,27 @@ function RoundAction({ order }: { order: Order }): ReactElement | null {
   );
 }
 
-function LineWords({ line, sent }: { line: BillLine; sent?: OrderLine }): ReactElement {
+interface Mark {
+  word: string;
+  tone: Tone;
+}
+
+/** What a waiter must know of a line that has not reached the table. */
+function markOf(order: Order, sent: OrderLine, offSale: string[]): Mark | undefined {
+  if (order.archivedAt || sent.state === 'served') return undefined;
+  if (linesUp(order).includes(sent)) return { word: 'Ready', tone: 'good' };
+  const ids = [sent.itemId ?? '', ...sent.options.map(({ id }) => id)];
+  const ranOut = sent.state !== 'done' && ids.some((id) => offSale.includes(id));
+  return ranOut ? { word: 'Now off sale', tone: 'late' } : undefined;
+}
+
+interface LineWordsProps {
+  line: BillLine;
+  sent?: OrderLine;
+  mark?: Mark;
+}
+
+function LineWords({ line, sent, mark }: LineWordsProps): ReactElement {
   const { amount } = useMoney();
   const detail = joinFacts(
     sent?.state === 'held' && 'Held',
@@ -75,6 +96,11 @@ function LineWords({ line, sent }: { line: BillLine; sent?: OrderLine }): ReactE
         <LeaderRow figure={<Text variant="number">{amount(line.totalCents)}</Text>}>
           <Text style={styles.words}>{line.name}</Text>
         </LeaderRow>
+        {mark && (
+          <Text variant="label" tone={mark.tone}>
+            {mark.word}
+          </Text>
+        )}
         {detail ? (
           <Text variant="caption" tone="quiet" style={styles.words}>
             {detail}
@@ -93,6 +119,7 @@ interface BillRoundProps {
 }
 
 export function BillRound({ order, lines, onLine }: BillRoundProps): ReactElement {
+  const offSale = useOffSale(order);
   return (
     <TapSubject value={order?.id ?? ''}>
       <Row wrap tight gap="xs" style={styles.heading}>
@@ -113,7 +140,8 @@ export function BillRound({ order, lines, onLine }: BillRoundProps): ReactElemen
       </Row>
       {lines.map((line) => {
         const sent = order?.lines.find(({ lineNo }) => lineNo === line.lineNo);
-        const words = <LineWords line={line} sent={sent} />;
+        const mark = order && sent && markOf(order, sent, offSale);
+        const words = <LineWords line={line} sent={sent} mark={mark} />;
         return onLine ? (
           <Tappable key={keyOfLine(line)} onPress={() => onLine(line)} style={styles.line}>
             {words}

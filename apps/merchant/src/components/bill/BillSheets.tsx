@@ -13,7 +13,7 @@ export function BillSheets({ desk }: { desk: BillDesk }): ReactElement | null {
   const onClose = (): void => begin();
   if (task === 'more') return <MoreSheet desk={desk} />;
   if (sitting && task === 'move') {
-    return <MoveSheet sitting={sitting} orders={orders} onClose={onClose} />;
+    return <MoveSheet sitting={sitting} orders={orders} onClose={onClose} onEmptied={desk.leave} />;
   }
   if (sitting && task === 'guests') return <GuestsSheet sitting={sitting} onClose={onClose} />;
   if (!bill) return null;

@@ -21,9 +21,11 @@ interface MoveSheetProps {
   sitting: Sitting;
   orders: Order[];
   onClose: () => void;
+  /** The only round has gone, from a table where nobody was seated. */
+  onEmptied: () => void;
 }
 
-export function MoveSheet({ sitting, orders, onClose }: MoveSheetProps): ReactElement {
+export function MoveSheet({ sitting, orders, onClose, onEmptied }: MoveSheetProps): ReactElement {
   const { money } = useMoney();
   const move = useMoveParty();
   const join = useJoinParty();
@@ -37,6 +39,12 @@ export function MoveSheet({ sitting, orders, onClose }: MoveSheetProps): ReactEl
 
   async function finish(action: Promise<unknown>): Promise<void> {
     if (await action) onClose();
+  }
+
+  async function moveRoundTo(orderId: string, toTableId: string): Promise<void> {
+    if (!(await moveRound.run({ id: orderId, toTableId }))) return;
+    onClose();
+    if (sitting.openedByOrder && orders.length === 1) onEmptied();
   }
 
   async function joinWith({ sitting: other, owedCents }: SeatedParty): Promise<void> {
@@ -55,7 +63,7 @@ export function MoveSheet({ sitting, orders, onClose }: MoveSheetProps): ReactEl
       else setTableIds(toggled(tableIds, table.id));
     } else if (own && (mode === 'round' || sitting.tableIds.length === 1)) onClose();
     else if (mode === 'party') void finish(move.run({ id, tableIds: [table.id] }));
-    else if (roundId) void finish(moveRound.run({ id: roundId, toTableId: table.id }));
+    else if (roundId) void moveRoundTo(roundId, table.id);
   }
 
   return (

@@ -7,9 +7,11 @@ import type { ReactElement } from 'react';
 import { useTicket, useTickets } from '@/api/lists';
 import { useUndoSitting } from '@/api/sittingActions';
 import { useMoney } from '@/api/store';
+import { useTicketLabel } from '@/api/tickets';
 import { useCanStillUndo, useServiceDate, useStoreTime } from '@/api/time';
 import { joinFacts } from '@/components/queue/ticketWords';
 import { Banner, Button, ListRow, RowGroup, Text } from '@/components/ui';
+import { isolated } from '@/lib/isolated';
 import type { BillDesk } from './BillWorkspace';
 
 /** Whose bill this is, and anything unusual about it. */
@@ -17,8 +19,9 @@ export function BillFacts({ desk }: { desk: BillDesk }): ReactElement {
   const { sitting, bill, orders } = desk;
   const { when } = useStoreTime();
   const today = useServiceDate();
+  const labelOf = useTicketLabel();
   const numbers = useTickets((all) =>
-    all.filter(({ id }) => sitting?.ticketIds.includes(id)).map(({ number }) => number),
+    all.filter(({ id }) => sitting?.ticketIds.includes(id)).map(labelOf),
   ).data;
   const since = sitting?.seatedAt ?? bill?.openedAt;
   const day = bill?.serviceDate ?? sitting?.serviceDate ?? today;
@@ -29,7 +32,7 @@ export function BillFacts({ desk }: { desk: BillDesk }): ReactElement {
         {joinFacts(
           numbers?.length ? `No. ${numbers.join(' and ')} in the queue` : null,
           sitting?.guests ? countOf(sitting.guests, 'guest') : null,
-          !sitting && orders[0]?.customerName && `\u2068${orders[0].customerName}\u2069`,
+          !sitting && orders[0]?.customerName && isolated(orders[0].customerName),
           since && (sitting?.endedAt === null ? `since ${when(since)}` : when(since)),
         )}
       </Text>
@@ -54,12 +57,13 @@ export function BillFacts({ desk }: { desk: BillDesk }): ReactElement {
 
 export function QueueParty({ ticketId }: { ticketId: string }): ReactElement | null {
   const { money } = useMoney();
+  const labelOf = useTicketLabel();
   const ticket = useTicket(ticketId).data;
   if (!ticket || ticket.spendCents === null) return null;
   return (
     <RowGroup>
       <ListRow
-        title={`No. ${ticket.number}'s spend: ${money(ticket.spendCents)}`}
+        title={`No. ${labelOf(ticket)}'s spend: ${money(ticket.spendCents)}`}
         detail={ticket.spendSource === 'bill' ? 'From the bill' : 'Typed by staff'}
         onPress={() => router.push(`/tickets/${ticketId}`)}
       />

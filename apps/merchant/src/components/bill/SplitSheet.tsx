@@ -16,6 +16,7 @@ import {
   Stepper,
   Text,
 } from '@/components/ui';
+import { isolated } from '@/lib/isolated';
 import { toast } from '@/lib/toast';
 import type { BillDesk } from './BillWorkspace';
 import { keyOfLine } from './billWords';
@@ -82,7 +83,7 @@ export function SplitSheet({ bill, desk }: { bill: ItemizedBill; desk: BillDesk 
       {bill.lines.map((line) => (
         <Row key={keyOfLine(line)} wrap justify="flex-end">
           <Column grow gap="none" style={styles.words}>
-            <Text variant="strong">{`${line.qty}× ${line.name}`}</Text>
+            <Text variant="strong">{`${line.qty}× ${isolated(line.name)}`}</Text>
             <Text variant="caption" tone="quiet">
               {joinFacts(
                 line.options.join(', '),

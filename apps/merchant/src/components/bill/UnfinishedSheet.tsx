@@ -4,6 +4,7 @@ import { useRemoveHeld, type HeldPortions } from '@/api/billActions';
 import { useMarkLines } from '@/api/orderActions';
 import { useMoney } from '@/api/store';
 import { Button, Sheet, Text } from '@/components/ui';
+import { isolated } from '@/lib/isolated';
 import { roundName } from './BillRound';
 
 /** The held portions that this bill would charge for. */
@@ -64,7 +65,9 @@ export function UnfinishedSheet(props: UnfinishedSheetProps): ReactElement {
   // The total falls, and the guests are to see that before they pay.
   const removeHeld = async (): Promise<unknown> => (await remove.run(held)) && onClose();
 
-  const dishes = held.flatMap(({ lines }) => lines.map(({ qty, name }) => `${qty}× ${name}`));
+  const dishes = held.flatMap(({ lines }) =>
+    lines.map(({ qty, name }) => `${qty}× ${isolated(name)}`),
+  );
   return (
     <Sheet
       title={asksOfHeld ? 'Fire or remove?' : 'Has it been served?'}

@@ -1,6 +1,6 @@
 import { billLinesOf, routes } from '@roq/domain';
 import { page, server } from '@test/fakeServer';
-import { aBill, aLine, anOrder, aMe, aSitting, aTable, aTicket } from '@test/records';
+import { aBill, aLine, anOrder, aMe, aSitting, aStore, aTable, aTicket } from '@test/records';
 import { pass, renderApp, tap } from '@test/renderApp';
 import { screen } from '@testing-library/react-native';
 
@@ -94,11 +94,67 @@ test.each([
   expect(screen.queryByRole('button', { name: 'Reopen' }) !== null).toBe(offered);
 });
 
-test('the keypad is not asked for a party whose open bill will fill in its spend', async () => {
+test.each([
+  ['with an open bill', {}],
+  ['that has not ordered yet', { party: aSitting({ rounds: 0 }), orders: [], bills: [] }],
+])('neither the queue nor its tab asks for the spend of a party %s', async (_, held) => {
+  hold(held);
   const parties = [sitting.id, null].map((sittingId, index) =>
     aTicket({ number: index + 1, state: 'served', sittingId }),
   );
   server.on(routes.tickets.list, () => page(parties));
   await renderApp('/queue');
   expect(screen.getByText('1 served party has no spend')).toBeOnTheScreen();
+  expect(screen.getByRole('tab', { name: /^Queue.*1 with no spend/ })).toBeOnTheScreen();
+});
+
+test('a bill says which lines are ready, and which have run out', async () => {
+  const lines = [
+    aLine({ lineNo: 1, name: 'Beer', state: 'done' }),
+    aLine({ lineNo: 2, name: 'Duck', itemId: 'duck', state: 'held' }),
+    aLine({ lineNo: 3, name: 'Rice', itemId: 'rice', state: 'waiting' }),
+  ];
+  hold({ orders: [{ ...round, state: 'preparing', channel: 'dine_in', lines }] });
+  const duck = { id: 'duck', name: 'Duck', onSale: false, offSaleReason: 'taken_off', version: 1 };
+  server.on(routes.menuItems.list, () => page([duck]));
+  await renderApp(`/sittings/${sitting.id}`);
+  const line = (name) => screen.getByRole('button', { name: new RegExp(`^1×.?${name}.*12\\.50`) });
+  expect(line('Beer')).toHaveTextContent(/Ready/);
+  expect(line('Duck')).toHaveTextContent(/Now off sale/);
+  expect(line('Rice')).not.toHaveTextContent(/Ready|off sale/);
+});
+
+test('paying one of two bills does not call the table paid', async () => {
+  hold({ bills: [bill, aBill({ id: 'bill-2', sittingId: sitting.id, totalCents: 700 })] });
+  server.on(routes.bills.checkout, () => ({ ...bill, ...closed, lines: [] }));
+  await renderApp(`/sittings/${sitting.id}`);
+  await tap('Check out · $12.50');
+  expect(screen.getByText(`Part of ${bill.heading} paid`)).toBeOnTheScreen();
+  expect(screen.getByText('$12.50 · $7.00 still to pay')).toBeOnTheScreen();
+});
+
+test("moving a wrong table's only round leads back to the room", async () => {
+  hold({ party: { ...sitting, openedByOrder: true } });
+  server.on(routes.tables.list, () => page([aTable(), aTable({ id: 'table-8', name: '8' })]));
+  server.on(routes.orders.move, () => ({ ...round, version: 2, table: '8' }));
+  await openTables();
+  await tap(/^7.*12\.50/);
+  await tap('Move');
+  await tap('One round', 'tab');
+  await tap('8', 'radio');
+  expect(screen.queryByRole('button', { name: 'Move' })).toBeNull();
+  expect(screen.getByTestId('table-8')).toBeVisible();
+});
+
+test('past midnight, a party of the same service has a time, and its number a weekday', async () => {
+  jest.setSystemTime(Date.parse('2027-01-16T00:10:00Z'));
+  const hours = [{ weekday: 5, open: '18:00', close: '02:00' }];
+  server.on(routes.auth.me, () => ({ ...aMe(), store: aStore({ hours }) }));
+  const friday = { date: '2027-01-15', serviceDate: '2027-01-15' };
+  const ticket = aTicket({ ...friday, state: 'served' });
+  server.on(routes.tickets.list, () => page([ticket]));
+  server.on(routes.tickets.get, () => ticket);
+  hold({ party: { ...sitting, ticketIds: [ticket.id], seatedAt: '2027-01-15T23:20:00Z' } });
+  await renderApp(`/sittings/${sitting.id}`);
+  expect(screen.getByText('No. Fri 1 in the queue · since 23:20')).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
-import { BILL_STATE_LABELS, type BillCheckout, type ItemizedBill } from '@roq/domain';
+import { BILL_STATE_LABELS, sumOfTotals, type BillCheckout, type ItemizedBill } from '@roq/domain';
 import { useCheckOutBill, useReopenBill } from '@/api/billActions';
 import { useMoney } from '@/api/store';
+import { joinFacts } from '@/components/queue/ticketWords';
 import { haptics } from '@/device/haptics';
 import { toast } from '@/lib/toast';
 import type { BillDesk } from './BillWorkspace';
@@ -30,11 +31,16 @@ export function useCloseBill(bill: ItemizedBill, { bills, choose, leave }: BillD
     const closed = await run({ id, expectedTotalCents: totalCents, ...terms });
     if (!closed) return false;
     haptics.success();
-    toast.success(`${closed.heading} ${BILL_STATE_LABELS[closed.state].toLowerCase()}`, {
-      detail: money(closed.totalCents),
+    const unpaid = bills.filter((other) => other.id !== id && other.state === 'open');
+    const what = unpaid.length > 0 ? `Part of ${closed.heading}` : closed.heading;
+    toast.success(`${what} ${BILL_STATE_LABELS[closed.state].toLowerCase()}`, {
+      detail: joinFacts(
+        money(closed.totalCents),
+        unpaid.length > 0 && `${money(sumOfTotals(unpaid))} still to pay`,
+      ),
       action: { label: 'Undo', onPress: undo },
     });
-    if (bills.some((other) => other.id !== id && other.state === 'open')) choose();
+    if (unpaid.length > 0) choose();
     else leave();
     return true;
   };

@@ -1,6 +1,7 @@
 import { CHANNEL_LABELS, CHANNELS, type Order } from '@roq/domain';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
+import { useChannelsOn } from '@/api/store';
 import { confirm, IconButton, Loaded, Screen, Segments } from '@/components/ui';
 import { goBack } from '@/lib/navigation';
 import { isBlank, type Draft } from './draft';
@@ -9,8 +10,6 @@ import { dropDraft } from './savedDrafts';
 import { useDestination } from './useDestination';
 import { useDraft } from './useDraft';
 import { useLiveMenu } from './useLiveMenu';
-
-const CHANNEL_OPTIONS = CHANNELS.map((value) => ({ value, label: CHANNEL_LABELS[value] }));
 
 interface DraftScreenProps {
   purpose: Purpose;
@@ -31,6 +30,8 @@ export function DraftScreen({
   const menu = useLiveMenu();
   const { draft, edit } = useDraft(slot, fresh);
   const destination = useDestination(draft, addTo);
+  const on = useChannelsOn();
+  const channels = CHANNELS.filter((each) => on.includes(each) || each === draft.channel);
 
   async function discard(): Promise<void> {
     const agreed = await confirm({
@@ -62,10 +63,11 @@ export function DraftScreen({
         />
       }
       toolbar={
-        (purpose === 'counter' || purpose === 'copy') && (
+        (purpose === 'counter' || purpose === 'copy') &&
+        channels.length > 1 && (
           <Segments
             label="Order type"
-            options={CHANNEL_OPTIONS}
+            options={channels.map((value) => ({ value, label: CHANNEL_LABELS[value] }))}
             value={draft.channel}
             onChange={(channel) => edit((now) => ({ ...now, channel }))}
           />

@@ -1,8 +1,8 @@
 // Finds the draft that an address asks for.
-import { CHANNEL_SERVICES, CHANNELS, isForLater } from '@roq/domain';
+import { isForLater } from '@roq/domain';
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useOrder, useSittings, useTables } from '@/api/lists';
-import { useStore } from '@/api/store';
+import { useChannelsOn, useStore } from '@/api/store';
 import { useFromNow } from '@/api/time';
 import { Loaded, Screen } from '@/components/ui';
 import { copyOf, emptyDraft, type Seat } from './draft';
@@ -14,7 +14,7 @@ export type EntryParams = Partial<
 >;
 
 export function OrderEntryScreen(params: EntryParams): ReactElement {
-  const { services } = useStore();
+  const channels = useChannelsOn();
   const tables = useTables();
   const sittings = useSittings((all) => all.length > 0);
   if (tables.data === undefined) return <Waiting query={tables} />;
@@ -28,10 +28,7 @@ export function OrderEntryScreen(params: EntryParams): ReactElement {
     const sittingId = params.sittingId ?? table?.sittingId ?? null;
     return <Round seat={{ sittingId, tableId: params.tableId ?? null }} offMenu={offMenu} />;
   }
-  const channel =
-    CHANNELS.find((each) => each === params.channel) ??
-    CHANNELS.find((each) => services[CHANNEL_SERVICES[each]]) ??
-    'takeout';
+  const channel = channels.find((each) => each === params.channel) ?? channels[0] ?? 'takeout';
   return <DraftScreen purpose="counter" slot={COUNTER} fresh={emptyDraft(channel)} />;
 }
 

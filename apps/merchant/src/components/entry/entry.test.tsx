@@ -2,7 +2,7 @@ import { Refusal, routes } from '@roq/domain';
 import { pressBack, testOnAndroid } from '@test/backButton';
 import { page, server } from '@test/fakeServer';
 import { aLine, aMe, anOrder, aStore } from '@test/records';
-import { pass, renderApp } from '@test/renderApp';
+import { pass, renderApp, tap } from '@test/renderApp';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { accountStorage } from '@/device/storage';
@@ -159,4 +159,18 @@ testOnAndroid('Back leads from the review to the menu', async () => {
   await pressBack();
   expect(screen.queryByLabelText('Note for the kitchen')).toBeNull();
   expect(screen.getByRole('button', { name: /^Review/ })).toBeOnTheScreen();
+});
+
+it('shows a takeaway counter no dine-in and no tables', async () => {
+  const services = { ...aStore().services, dineIn: false, delivery: false };
+  const store = aStore({ services: { ...services, queue: false, reservations: false } });
+  server.on(routes.auth.me, () => ({ ...aMe(), store }));
+  await renderApp('/more');
+  expect(screen.queryByText('Tables')).toBeNull();
+  await tap('Orders', 'tab');
+  expect(screen.getByRole('tab', { name: /^Takeout/ })).toBeSelected();
+  await tap(/^Dine-in/, 'tab');
+  await tap('New order');
+  expect(screen.getByText('New order')).toBeOnTheScreen();
+  expect(screen.queryByText(/^(Dine-in|Table)/)).toBeNull();
 });

@@ -7,6 +7,7 @@ import {
   type QueueTicket,
 } from '@roq/domain';
 import { joinFacts, partyWords, stateOf } from '@/components/queue/ticketWords';
+import { isolated } from '@/lib/isolated';
 
 export interface HistoryLine {
   number: string;
@@ -24,7 +25,7 @@ export function historyLine(entry: HistoryEntry): HistoryLine {
 
 function orderLine(order: Order): HistoryLine {
   const lost = order.state === 'cancelled' ? 'Cancelled' : order.writeOffReason && 'Written off';
-  const dishes = order.lines.map(({ qty, name }) => (qty > 1 ? `${qty}× ${name}` : name));
+  const dishes = order.lines.map(({ qty, name }) => (qty > 1 ? `${qty}× ` : '') + isolated(name));
   return {
     number: `#${order.number}`,
     title: orderHeading(order),

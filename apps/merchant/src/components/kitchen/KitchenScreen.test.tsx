@@ -110,3 +110,9 @@ test('a tap aimed at Done does not dismiss the change that has just come', async
   expect(server.sentTo(routes.orders.acknowledge)[0].body).toEqual({ changeIds: ['removal'] });
   expect(card(1).getByRole('button', { name: 'Done' })).toBeEnabled();
 });
+
+test('a name written right to left is kept apart from the next count', async () => {
+  const named = ['كبسة', 'Soup'].map((name, at) => aLine({ lineNo: at + 1, itemId: name, name }));
+  await openView([order(1, { lines: named })]);
+  expect(screen.getByTestId('to-cook')).toHaveTextContent(/1 \u200e\u2068كبسة\u2069/);
+});

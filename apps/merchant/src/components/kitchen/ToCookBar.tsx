@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, Row, Sheet, Tappable, Text } from '@/components/ui';
+import { isolated } from '@/lib/isolated';
 import { space } from '@/theme';
 import type { DishToCook, Variant } from './toCook';
 
@@ -30,7 +31,7 @@ export function ToCookBar({ dishes }: { dishes: DishToCook[] }): ReactElement {
               <Text variant="numberStrong" tone="accent" style={styles.count}>
                 {qty}
               </Text>
-              {` ${name}\u2003\u2002`}
+              {` ${isolated(name)}\u2003\u2002`}
             </Text>
           ))}
         </Text>

@@ -5,6 +5,7 @@ import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTables } from '@/api/lists';
+import { useChannelsOn } from '@/api/store';
 import { PauseControl } from '@/components/store/PauseControl';
 import {
   Button,
@@ -35,7 +36,8 @@ export function useSegment(): Segment {
   const segments = useSegments();
   const chosen = useBoard(({ segment }) => segment);
   const onFloor = usePreferences(({ job }) => job === 'floor');
-  const wanted: (Segment | null)[] = [chosen, onFloor ? 'tables' : null, 'all'];
+  const [served] = useChannelsOn();
+  const wanted = [chosen, onFloor ? 'tables' : null, 'all', served] as const;
   return wanted.find((segment) => segment && segments.includes(segment)) ?? 'dine_in';
 }
 

@@ -14,6 +14,7 @@ import { StyleSheet } from 'react-native';
 import { useMenuItems, useOptionGroups } from '@/api/lists';
 import { useMoney } from '@/api/store';
 import { Column, Icon, LeaderRow, Row, Tappable, Text, type TextProps } from '@/components/ui';
+import { isolated } from '@/lib/isolated';
 import { space, type Tone } from '@/theme';
 
 export function optionsText({ options }: PricedLine): string {
@@ -22,7 +23,7 @@ export function optionsText({ options }: PricedLine): string {
 
 /** "2× Beef noodle soup, 1× Jasmine tea" */
 export function linesText(lines: PricedLine[]): string {
-  return lines.map(({ qty, name }) => `${qty}×\u00a0${name}`).join(', ');
+  return lines.map(({ qty, name }) => `${qty}×\u00a0${isolated(name)}`).join(', ');
 }
 
 /** Works out a selection once for a list, however many cards ask for it. */
@@ -45,13 +46,14 @@ const choicesOffSale = shared((groups: OptionGroup[]) =>
 );
 
 /** The dishes and options of a cooking order that have gone off sale since it was placed. */
-function useOffSale(order: Order): string[] {
-  const held = isCooking(order)
-    ? linesIn(order, 'held', 'waiting').flatMap(({ itemId, options }) => [
-        itemId ?? '',
-        ...options.map(({ id }) => id),
-      ])
-    : [];
+export function useOffSale(order: Order | undefined): string[] {
+  const held =
+    order && isCooking(order)
+      ? linesIn(order, 'held', 'waiting').flatMap(({ itemId, options }) => [
+          itemId ?? '',
+          ...options.map(({ id }) => id),
+        ])
+      : [];
   const among = (offSale: string[]): string[] => held.filter((id) => offSale.includes(id));
   const dishes = useMenuItems((all) => among(dishesOffSale(all))).data ?? [];
   const choices = useOptionGroups((all) => among(choicesOffSale(all))).data ?? [];

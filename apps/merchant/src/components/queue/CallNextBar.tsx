@@ -38,7 +38,7 @@ export function CallNextBar({ line, onAdd }: CallNextBarProps): ReactElement {
           large
           grow={largeText}
           variant="outline"
-          label={knowsRoom ? 'Add a party' : 'Call by size'}
+          label={knowsRoom ? 'Add a walk-in' : 'Call by size'}
           disabled={disabled || !(first || knowsRoom)}
           onPress={knowsRoom ? onAdd : () => setFitting(true)}
         />

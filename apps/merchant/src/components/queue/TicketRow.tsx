@@ -34,7 +34,7 @@ function Spend({ ticket }: { ticket: QueueTicket }): ReactElement {
     return <Text variant="numberStrong">{money(ticket.spendCents)}</Text>;
   return (
     <Text variant="label" tone={missing ? 'accent' : 'quiet'}>
-      {missing ? 'Record spend' : 'Bill open'}
+      {missing ? 'Record spend' : 'At table'}
     </Text>
   );
 }

@@ -9,7 +9,8 @@ import { useTicketActions } from './useTicketActions';
 export function UndoRow({ ticket }: { ticket: QueueTicket }): ReactElement | null {
   const { undo, disabled } = useTicketActions();
   const step = undoableStep(ticket.steps);
-  if (!useCanStillUndo(step?.at)) return null;
+  // A party with a spend has been served for good.
+  if (!useCanStillUndo(step?.at) || ticket.spendCents !== null) return null;
   return (
     <Button
       variant="outline"

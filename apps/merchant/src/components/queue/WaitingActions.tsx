@@ -1,10 +1,12 @@
 import type { QueueTicket } from '@roq/domain';
 import type { ReactElement } from 'react';
+import { useTicketLabel } from '@/api/tickets';
 import { Button, Row } from '@/components/ui';
 import { useTicketActions } from './useTicketActions';
 
 export function WaitingActions({ ticket }: { ticket: QueueTicket }): ReactElement {
   const { call, skip, disabled } = useTicketActions();
+  const number = useTicketLabel()(ticket);
   return (
     <Row wrap>
       <Button
@@ -18,7 +20,7 @@ export function WaitingActions({ ticket }: { ticket: QueueTicket }): ReactElemen
       <Button
         large
         grow
-        label={`Call No. ${ticket.number}`}
+        label={`Call No. ${number}`}
         disabled={disabled}
         onPress={() => call(ticket)}
       />

@@ -79,13 +79,13 @@ export function tileWords(
       return { corner, figure: `No. ${labelOf(use.ticket)}`, status: 'Seat them', tone: 'accent' };
     case 'offered': {
       const verb = use.ticket.state === 'called' ? 'Seat' : 'Call';
-      return { corner, figure: 'Free', status: `${verb} ${labelOf(use.ticket)}`, tone: 'good' };
+      return { corner, figure: 'Free', status: `${verb} No. ${labelOf(use.ticket)}`, tone: 'good' };
     }
     case 'booked': {
       const { at, partySize } = use.booking;
       return { corner, figure: time(at), status: `Booked · ${partySize}`, tone: 'free' };
     }
     case 'free':
-      return { corner, figure: 'Free', status: 'Seat walk-ins', tone: 'free' };
+      return { corner, figure: 'Free', status: 'Seat guests', tone: 'free' };
   }
 }

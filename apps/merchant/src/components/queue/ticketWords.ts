@@ -5,15 +5,15 @@ import {
   waitedMinutes,
   type QueueTicket,
 } from '@roq/domain';
+import { isolated } from '@/lib/isolated';
 import type { Tone } from '@/theme';
 
 export function joinFacts(...facts: (string | null | false | undefined)[]): string {
   return facts.filter(Boolean).join(' · ');
 }
 
-/** A name is isolated, or one written right to left would take the numbers beside it along. */
 export function partyWords({ name, partySize }: QueueTicket): string {
-  return joinFacts(`Party of ${partySize}`, name && `\u2068${name}\u2069`);
+  return joinFacts(`Party of ${partySize}`, name && isolated(name));
 }
 
 export function visitWords(ticket: QueueTicket): string {

@@ -10,7 +10,8 @@ import ShieldX from 'lucide-react-native/icons/shield-x';
 import Tablet from 'lucide-react-native/icons/tablet';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
-import { useIsOwner } from '@/api/store';
+import { useHasTables } from '@/api/room';
+import { useIsOwner, useStore } from '@/api/store';
 import { ListRow, RowGroup, Screen, SectionHeading, type Glyph } from '@/components/ui';
 import { useAccount } from '@/state/account';
 import { usePreferences } from '@/state/preferences';
@@ -92,14 +93,22 @@ function Places({ places }: { places: Place[] }): ReactElement {
   );
 }
 
+/** A shop that only hands food over has no use for tables. */
+function useIsCounter(): boolean {
+  const { dineIn, queue, reservations, takeout, delivery } = useStore().services;
+  const hasTables = useHasTables();
+  return (takeout || delivery) && !(dineIn || queue || reservations || hasTables);
+}
+
 export function MoreScreen(): ReactElement {
+  const isCounter = useIsCounter();
   const invitedBy = useAccount(({ me }) => me?.invites[0]?.storeName);
   const job = usePreferences((preferences) => preferences.job);
   const detail = invitedBy ? `An invite from ${invitedBy}` : 'Passkeys and signing out';
   return (
     <Screen title="More">
       <SectionHeading title="The store" />
-      <Places places={STORE} />
+      <Places places={STORE.filter(({ href }) => !isCounter || href !== '/tables')} />
       <SectionHeading title="This device" />
       <Places
         places={[

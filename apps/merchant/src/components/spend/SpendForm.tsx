@@ -3,7 +3,7 @@ import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import { useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import { useMoney } from '@/api/store';
-import { useTicketBill } from '@/api/tickets';
+import { useTicketBill, useTicketLabel } from '@/api/tickets';
 import { joinFacts, partyWords, visitWords } from '@/components/queue/ticketWords';
 import { Column, confirmDiscard, IconButton, Sheet, StateLabel, Text } from '@/components/ui';
 import { haptics } from '@/device/haptics';
@@ -25,13 +25,14 @@ interface SpendFormProps {
 export function SpendForm({ ticket, left, onDone, onClose }: SpendFormProps): ReactElement {
   const { currency, money } = useMoney();
   const bill = useTicketBill(ticket).data;
+  const number = useTicketLabel()(ticket);
   const input = useRef<TextInput>(null);
   const spend = useSpendEntry(ticket, (saved) => {
     haptics.success();
     toast.success(
       saved === null
-        ? `No. ${ticket.number}'s spend cleared`
-        : `${money(saved)} recorded for No. ${ticket.number}`,
+        ? `No. ${number}'s spend cleared`
+        : `${money(saved)} recorded for No. ${number}`,
     );
     goOn();
   });
@@ -86,7 +87,7 @@ export function SpendForm({ ticket, left, onDone, onClose }: SpendFormProps): Re
       footer={<SpendActions spend={spend} left={left} onKeepTheirs={goOn} />}
     >
       <Text tone="quiet" numberOfLines={2} aria-live="polite">
-        <Text variant="numberStrong">No. {ticket.number}</Text>
+        <Text variant="numberStrong">No. {number}</Text>
         {` · ${joinFacts(partyWords(ticket), visitWords(ticket))}`}
       </Text>
       <Column gap="none">
@@ -109,7 +110,7 @@ export function SpendForm({ ticket, left, onDone, onClose }: SpendFormProps): Re
       </Column>
       {bill?.orders ? (
         <Text variant="caption" tone="quiet" align="center">
-          {`Their bills come to ${money(bill.totalCents)}, which becomes their spend at checkout. An amount typed here stands until those bills change.`}
+          {`Their bills come to ${money(bill.totalCents)}${spend.recorded === null ? ', which becomes their spend at checkout' : ''}. An amount typed here stands until those bills change.`}
         </Text>
       ) : null}
       <Keypad

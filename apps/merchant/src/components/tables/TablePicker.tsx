@@ -63,9 +63,14 @@ export function TablePicker(props: TablePickerProps): ReactElement {
                     haptics.tap();
                     onPick(place);
                   }}
-                  style={[look.box, styles.table, selected && look.chosen]}
+                  style={[
+                    look.box,
+                    styles.table,
+                    isTaken(place) && styles.taken,
+                    selected && look.chosen,
+                  ]}
                 >
-                  <Text variant="heading" align="center">
+                  <Text variant="heading" align="center" tone={isTaken(place) ? 'quiet' : 'text'}>
                     {place.table.name}
                   </Text>
                   {detail && (
@@ -88,13 +93,14 @@ export function toggled(ids: string[], id: string): string[] {
 }
 
 const styles = StyleSheet.create({
-  // Five in a row on a phone, so that a table is found where it was the last time.
+  // Five in a row, so that a table is found where it was the last time.
   table: {
-    minWidth: 64,
+    minWidth: '18%',
     maxWidth: '100%',
     minHeight: size.mainAction,
     paddingHorizontal: space.xs,
     alignItems: 'center',
     justifyContent: 'center',
   },
+  taken: { backgroundColor: 'transparent', borderColor: 'transparent' },
 });
