@@ -2,7 +2,7 @@
 // values that it has shown or has itself sent.
 import { hasCode, type ApiError } from '@roq/client';
 import { agreesWith, type Edit } from '@roq/domain';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { randomKey } from '@/lib/randomKey';
 import { isUnanswered, useAction, type ActionOptions } from './useAction';
 
@@ -17,12 +17,15 @@ export interface Writes<Fields, Saved> {
 
 interface Save<Seen, Fields, Saved> {
   /** Resolves to undefined when the save failed, and to the record when there was nothing to save. */
-  run: (fields: Fields) => Promise<Saved | Seen | undefined>;
+  run: (fields: Fields, onError?: ShowError) => Promise<Saved | Seen | undefined>;
   /** The record given or, failing that, the one that a try with no answer turned out to have made. */
   record: Seen | undefined;
   /** Whether the record's value in a field came from this form. */
   isOwn: (field: string) => boolean;
 }
+
+/** Returns true when the screen shows this error itself. */
+type ShowError = (error: ApiError) => boolean;
 
 type Loose = Record<string, unknown>;
 
@@ -44,11 +47,11 @@ function fieldsToSend(seen: Loose, fields: Loose, tries: Loose[]): string[] {
 export function useSave<Seen extends object, Fields extends object, Saved>(
   given: Seen | undefined,
   { saves, create, update }: Writes<Fields, Saved>,
-  onError?: (error: ApiError) => boolean,
 ): Save<Seen, Fields, Saved> {
   const [idempotencyKey, setKey] = useState(randomKey);
   const [unanswered, setUnanswered] = useState<Loose[]>([]);
   const [made, setMade] = useState<Loose>();
+  const showError = useRef<ShowError>(undefined);
   const record = (given as Loose | undefined) ?? made;
 
   function failed(error: unknown, sent: Loose): never {
@@ -94,16 +97,17 @@ export function useSave<Seen extends object, Fields extends object, Saved>(
     onError: (error) => {
       const outdated = error.code === 'already_updated' || error.code === 'not_found';
       if (outdated) setMade((mine) => mine && (error.details?.current as Loose | undefined));
-      return onError?.(error);
+      return showError.current?.(error);
     },
   });
 
   return {
     record: record as Seen | undefined,
     isOwn: (field) => record !== undefined && cameFrom(unanswered, record, field),
-    run: async (fields) =>
-      record && fieldsToSend(record, fields as Loose, unanswered).length === 0
-        ? (record as Seen)
-        : action.run(fields as Loose),
+    run: async (fields, onError) => {
+      showError.current = onError;
+      const unchanged = record && fieldsToSend(record, fields as Loose, unanswered).length === 0;
+      return unchanged ? (record as Seen) : action.run(fields as Loose);
+    },
   };
 }

@@ -78,7 +78,7 @@ export function useEditor<
   const submitting = useRef(false);
   const discarding = useRef<Promise<boolean>>(undefined);
 
-  const { record, isOwn, run } = useSave(options.record, options, (error) => showRefusal(error));
+  const { record, isOwn, run } = useSave(options.record, options);
   const known = useLastKnown(record);
   const theirs = valuesOf(known);
   const { form, values, dirty, clashing, settle } = useMergedForm(theirs, schema, {
@@ -109,7 +109,7 @@ export function useEditor<
     const fields = prepare ? await prepare(typed, record) : typed;
     if (!fields || (await discarding.current)) return setPhase('editing');
     setPhase('writing');
-    const saved = await run(fields);
+    const saved = await run(fields, showRefusal);
     if (saved) onSaved?.(saved, fields);
     setPhase(saved ? 'done' : 'editing');
   }
