@@ -91,6 +91,20 @@ test('on a phone, a large party is quoted, takes two tables, and another leaves'
   await expect.poll(async () => (await shop.api.tickets.get({ params: rival })).table).toBe('3');
 });
 
+test('a tall sheet that opens under a notice keeps its button on the screen', async ({
+  shop,
+  openConsole,
+}) => {
+  await shop.api.tables.createRange({ body: { from: 1, to: 60 } });
+  await lineUp(shop, 2);
+  const page = await openConsole('/queue');
+  await button(page, 'Call next · 1').click();
+  await button(page, 'Served, No. 1').click();
+  await expect(button(page, 'Served without a table')).toBeInViewport({ ratio: 1 });
+  // Still under the notice.
+  await expect(words(page, 'No. 1 called')).toBeVisible();
+});
+
 test('seats are given by picking a size and tapping its tables', async ({ shop, openConsole }) => {
   await addRoom(shop, null, null, null);
   const page = await openConsole('/tables');

@@ -3,6 +3,7 @@ import { useFreeTable } from '@/api/sittingActions';
 import { useUnsentPortions } from '@/components/entry/savedDrafts';
 import { openOrderEntry } from '@/components/tables/links';
 import { Button, Row } from '@/components/ui';
+import { useLargeText } from '@/theme';
 import type { BillDesk } from './BillWorkspace';
 import { CheckoutBar } from './CheckoutBar';
 
@@ -18,11 +19,12 @@ export function BillFooter({ desk }: { desk: BillDesk }): ReactElement | null {
   const { sitting, bill, bills, leave } = desk;
   const free = useFreeTable();
   const unsent = useUnsentPortions({ sittingId: sitting?.id ?? null, tableId: null });
+  const largeText = useLargeText();
   const owing = bill?.state === 'open';
   const add = (
     <Button
       large
-      grow={!owing}
+      grow={!owing || largeText}
       variant={owing ? 'outline' : 'primary'}
       label={sitting ? (unsent > 0 ? `${unsent} unsent` : 'Add a round') : 'Add a dish'}
       onPress={() => addDishes(desk)}

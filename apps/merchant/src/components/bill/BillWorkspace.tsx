@@ -1,4 +1,4 @@
-import { tableLabel, type BillLine, type ItemizedBill } from '@roq/domain';
+import { isSetAside, tableLabel, type BillLine, type ItemizedBill } from '@roq/domain';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Merge from 'lucide-react-native/icons/merge';
 import { useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
@@ -80,7 +80,9 @@ export function BillWorkspace({
     setStillSeated,
     leave: () => onShow(),
   };
-  const title = sitting ? tableLabel(sitting.table) : (bill?.heading ?? 'Bill');
+  // Its table may have another party by now.
+  const aside = sitting && isSetAside(sitting) ? 'Was ' : '';
+  const title = sitting ? aside + tableLabel(sitting.table) : (bill?.heading ?? 'Bill');
   const joinedIntoId = sitting?.joinedIntoId;
   const isOpen = bill?.state === 'open' || sitting?.endedAt === null;
   return (

@@ -124,6 +124,12 @@ test('a bill says which lines are ready, and which have run out', async () => {
   expect(line('Rice')).not.toHaveTextContent(/Ready|off sale/);
 });
 
+test('a party that was set aside is not titled with a table that it no longer has', async () => {
+  hold({ party: { ...sitting, tableIds: [] } });
+  await renderApp(`/sittings/${sitting.id}`);
+  expect(screen.getByRole('heading', { name: 'Was Table 7' })).toBeOnTheScreen();
+});
+
 test('paying one of two bills does not call the table paid', async () => {
   hold({ bills: [bill, aBill({ id: 'bill-2', sittingId: sitting.id, totalCents: 700 })] });
   server.on(routes.bills.checkout, () => ({ ...bill, ...closed, lines: [] }));

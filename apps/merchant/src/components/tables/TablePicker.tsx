@@ -102,5 +102,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  taken: { backgroundColor: 'transparent', borderColor: 'transparent' },
+  taken: { backgroundColor: 'transparent' },
 });

@@ -39,8 +39,9 @@ export function SheetDrawer({
   onDraggedAway,
 }: SheetDrawerProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
-  const topInset = headroom + space.xl;
-  const room = useSafeAreaFrame().height - topInset;
+  // Given a new inset as it opens, the library leaves the sheet's foot below the screen.
+  const [topInset] = useState(headroom + space.xl);
+  const room = useSafeAreaFrame().height - Math.max(topInset, headroom + space.xl);
   // The library's own sizing counts the scrolling part alone, so the three parts are added here.
   const [headerHeight, setHeaderHeight] = useState(0);
   const [bodyHeight, setBodyHeight] = useState(0);
