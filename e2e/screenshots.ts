@@ -3,6 +3,7 @@ import { mkdirSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { chromium, type Page } from '@playwright/test';
 import { startDemo } from '@roq/demo';
+import { linesUp } from '@roq/domain';
 import sharp from 'sharp';
 import { findBrowser } from '../scripts/browser';
 import { launchOptions, PHONE, TABLET } from './support/browser';
@@ -39,6 +40,7 @@ async function shoot(page: Page, path: string, act?: () => Promise<unknown>) {
   await page.getByText('Sound is off').waitFor({ state: 'hidden' });
   await act?.();
   await page.mouse.move(0, 0);
+  await page.getByRole('progressbar').filter({ visible: true }).waitFor({ state: 'detached' });
   await page.waitForTimeout(700);
   return page.screenshot();
 }
@@ -51,34 +53,43 @@ async function save(name: string, ...shots: Buffer[]) {
 
 try {
   mkdirSync(folder, { recursive: true });
-  const order = (await demo.api.orders.list()).items.find(({ table }) => table === '7');
+  const { api } = demo;
   const [phone, tablet] = [await openDevice(PHONE, 'light'), await openDevice(TABLET, 'dark')];
   await save('board', await shoot(tablet, '/orders'));
-  const board = await shoot(phone, '/orders');
-  const menu = await shoot(phone, '/menu');
-  await save('orders', await shoot(phone, '/'), board, await shoot(phone, `/orders/${order!.id}`));
+  await save('kitchen', await shoot(tablet, '/kitchen'));
 
-  for (const params of (await demo.api.orders.list()).items.filter(
-    ({ state }) => state === 'new',
-  )) {
-    await demo.api.orders.transition({ params, body: { expectedState: 'new', next: 'accepted' } });
+  // The other pictures are taken with the alarm answered.
+  const orders = (await api.orders.list()).items;
+  for (const params of orders.filter(({ state }) => state === 'new')) {
+    await api.orders.transition({ params, body: { expectedState: 'new', next: 'accepted' } });
   }
+  const { sittingId } = orders.find(({ table }) => table === '7')!;
+  const room = await shoot(phone, '/orders', () => shown(phone, 'Tables').click());
+  const entry = await shoot(phone, `/orders/new?sittingId=${sittingId}`, () =>
+    shown(phone, 'Dan dan noodles').click(),
+  );
+  await save('tables', room, entry, await shoot(phone, `/sittings/${sittingId}`));
+
+  for (const params of orders) {
+    const lineNos = linesUp(params).map(({ lineNo }) => lineNo);
+    if (lineNos.length) await api.orders.markLines({ params, body: { lineNos, state: 'served' } });
+  }
+  await tablet.emulateMedia({ colorScheme: 'light' });
+  await save('door', await shoot(tablet, '/queue'));
+  await save(
+    'owner',
+    await shoot(phone, '/'),
+    await shoot(phone, '/reports/sales'),
+    await shoot(phone, '/reports/queue-spend'),
+  );
+
   const queue = await shoot(phone, '/queue');
   const keypad = await shoot(phone, '/queue', async () => {
     await shown(phone, 'Record spend').click();
-    for (const key of '86.50')
+    for (const key of '26.50')
       await phone.getByRole('dialog').getByText(key, { exact: true }).click();
   });
-  await save('overview', board, menu, queue, keypad);
-  await save('queue', queue, keypad, await shoot(phone, '/reports/queue-spend'));
-  await save(
-    'tables',
-    await shoot(phone, '/orders', () => shown(phone, 'Tables').click()),
-    await shoot(phone, `/orders/new?sittingId=${order!.sittingId}`, () =>
-      shown(phone, 'Dan dan noodles').click(),
-    ),
-    await shoot(phone, `/sittings/${order!.sittingId}`),
-  );
+  await save('overview', room, entry, queue, keypad);
 } finally {
   await browser.close();
   await demo.close();

@@ -54,6 +54,9 @@ test("a year's spend report rises when its missing spend is recorded", async ({
   openConsole,
 }) => {
   await shop.servedParty(2);
+  // A party that is still at its table misses nothing.
+  const [table] = (await shop.api.tables.createRange({ body: { from: 1, to: 1 } })).items;
+  await shop.servedParty(4, table.id);
   const page = await openConsole('/reports/queue-spend');
   await page.getByRole('tab', { name: 'Other' }).click();
   await page.getByRole('radio', { name: 'A year' }).click();

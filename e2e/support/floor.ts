@@ -5,7 +5,8 @@ import type { Shop } from './test';
 
 export const dishButton = (page: Page, name: string) => button(page, new RegExp(`^${name} `));
 
-export const tile = (page: Page, name: string) => page.getByTestId(`table-${name}`);
+export const tile = (page: Page, name: string) =>
+  page.getByTestId(`table-${name}`).filter({ visible: true });
 
 export const showTables = (page: Page) => page.getByRole('tab', { name: 'Tables' }).click();
 

@@ -1,4 +1,11 @@
-import { CHANNEL_LABELS, CHANNELS, type Channel, type Order, type OrderState } from '@roq/domain';
+import {
+  CHANNEL_LABELS,
+  CHANNELS,
+  isOnBoard,
+  type Channel,
+  type Order,
+  type OrderState,
+} from '@roq/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useOpenOrders } from '@/api/lists';
@@ -11,6 +18,8 @@ const STAGES: { label: string; tone: Tone; states: OrderState[] }[] = [
   { label: 'Preparing', tone: 'progress', states: ['accepted', 'preparing'] },
   { label: 'Ready', tone: 'good', states: ['ready', 'out_for_delivery'] },
 ];
+
+const onBoard = (orders: Order[]): Order[] => orders.filter(isOnBoard);
 
 function ChannelRow({ channel, orders }: { channel: Channel; orders: Order[] }): ReactElement {
   const stacked = useLargeText();
@@ -44,7 +53,7 @@ function ChannelRow({ channel, orders }: { channel: Channel; orders: Order[] }):
 export function OrderCounts(): ReactElement {
   const stacked = useLargeText();
   return (
-    <Loaded query={useOpenOrders()}>
+    <Loaded query={useOpenOrders(onBoard)}>
       {(orders) => (
         <RowGroup>
           <Row aria-hidden gap="none" justify="flex-end" style={styles.head}>

@@ -1,6 +1,6 @@
 import { Refusal, routes } from '@roq/domain';
 import { page, server } from '@test/fakeServer';
-import { aBill, aMe, anOrder, aSalesReport, aStatus, aStore, aTicket } from '@test/records';
+import { aBill, aLine, aMe, anOrder, aSalesReport, aStatus, aStore, aTicket } from '@test/records';
 import { pass, renderApp, tap } from '@test/renderApp';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
@@ -20,7 +20,15 @@ test("times are the store's, whatever this device's clock and zone say", async (
 });
 
 test('counts and the badge follow the socket', async () => {
-  const orders = [anOrder({ state: 'preparing' })];
+  const lines = [aLine({ state: 'served' })];
+  const eaten = anOrder({
+    number: '3',
+    state: 'ready',
+    channel: 'dine_in',
+    sittingId: 'party',
+    lines,
+  });
+  const orders = [anOrder({ state: 'preparing' }), eaten];
   server.on(routes.orders.list, () => page(orders));
   await renderApp();
   await act(() => server.sockets[0].accept());
@@ -28,6 +36,7 @@ test('counts and the badge follow the socket', async () => {
   await act(() => server.sockets[0].receive({ type: 'order', data: anOrder({ number: '2' }) }));
   await screen.findByLabelText('1 new');
   expect(screen.getByLabelText('1 preparing')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('1 ready')).toBeNull();
   await screen.findByRole('tab', { name: 'Orders, 1 new' });
 });
 

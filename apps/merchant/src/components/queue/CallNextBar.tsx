@@ -35,14 +35,16 @@ export function CallNextBar({ line, onAdd }: CallNextBarProps): ReactElement {
     <>
       <Row wrap>
         {/* The header has its + too, and large text needs the room. */}
-        {!(knowsRoom && largeText) && <Button
-          large
-          grow={largeText}
-          variant="outline"
-          label={knowsRoom ? 'Add a walk-in' : 'Call by size'}
-          disabled={disabled || !(first || knowsRoom)}
-          onPress={knowsRoom ? onAdd : () => setFitting(true)}
-        />}
+        {!(knowsRoom && largeText) && (
+          <Button
+            large
+            grow={largeText}
+            variant="outline"
+            label={knowsRoom ? 'Add a walk-in' : 'Call by size'}
+            disabled={disabled || !(first || knowsRoom)}
+            onPress={knowsRoom ? onAdd : () => setFitting(true)}
+          />
+        )}
         <Button
           large
           grow

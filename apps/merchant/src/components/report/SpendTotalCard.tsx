@@ -1,7 +1,8 @@
-import { countOf, ticketsMissingSpend, type SpendReport } from '@roq/domain';
+import { countOf, ticketsMissingSpend, type QueueTicket, type SpendReport } from '@roq/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useTicketsMissingSpend } from '@/api/floor';
 import { useTickets } from '@/api/lists';
 import { useMoney } from '@/api/store';
 import { SpendSheet } from '@/components/spend/SpendSheet';
@@ -14,10 +15,12 @@ export function SpendTotalCard({ report }: { report: SpendReport }): ReactElemen
   const { money } = useMoney();
   const [spendId, setSpendId] = useState<string | null>(null);
   const { from, to, totalCents, parties, served, missing, lastMissingDate, previous } = report;
+  const inRange = ({ serviceDate }: QueueTicket): boolean =>
+    from <= serviceDate && serviceDate <= to;
   // Only recent tickets are at hand. Older ones are reached through History.
-  const atHand = (useTickets(ticketsMissingSpend).data ?? []).filter(
-    ({ serviceDate }) => from <= serviceDate && serviceDate <= to,
-  );
+  const atHand = useTicketsMissingSpend().filter(inRange);
+  const recent = (useTickets(ticketsMissingSpend).data ?? []).filter(inRange);
+  const older = missing - recent.length;
   const [first] = atHand;
   const change = previous && changeWords(totalCents, previous.totalCents);
   const before = previous && `${money(previous.totalCents)} ${periodBeforeWords(report)}`;
@@ -33,10 +36,10 @@ export function SpendTotalCard({ report }: { report: SpendReport }): ReactElemen
         <Text variant="caption" tone="quiet">
           {parties} of {countOf(served, 'served party', 'served parties')}
         </Text>
-        {missing > 0 && (
+        {(first || older > 0) && (
           <Button
             variant="text"
-            label={first ? `Record ${atHand.length} missing` : `Find ${missing} in History`}
+            label={first ? `Record ${atHand.length} missing` : `Find ${older} in History`}
             onPress={() =>
               first
                 ? setSpendId(first.id)
