@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import { createContext, use, useLayoutEffect, useRef, type ReactElement, type Ref } from 'react';
+import { View, type ViewProps } from 'react-native';
 import { revealFocusedField } from '@/device/focusedField';
 import { TapSubject } from './Tappable';
 
@@ -8,25 +9,41 @@ const SHOW_ARRIVALS = { disabled: true };
 // The library draws twice as far ahead in a browser, which delays the first frame.
 const DRAWN_AHEAD = 250;
 
+const RowCount = createContext({ current: 0 });
+
+/** The library throws when a row reports its size after leaving: Shopify/flash-list 2291. */
+function Cell({ index, onLayout, ...view }: ViewProps & { index: number }): ReactElement {
+  const rowCount = use(RowCount);
+  return <View {...view} onLayout={(event) => index < rowCount.current && onLayout?.(event)} />;
+}
+
 /** Any list that can outgrow the screen. */
 export function List<Item>({
   renderItem,
   keyExtractor,
   ...props
 }: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }): ReactElement {
+  const count = props.data?.length ?? 0;
+  const rowCount = useRef(count);
+  useLayoutEffect(() => {
+    rowCount.current = count;
+  }, [count]);
   return (
-    <FlashList
-      drawDistance={DRAWN_AHEAD}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={SHOW_ARRIVALS}
-      onLayout={revealFocusedField}
-      {...props}
-      keyExtractor={keyExtractor}
-      renderItem={(row) => (
-        <TapSubject value={keyExtractor?.(row.item, row.index) ?? ''}>
-          {renderItem?.(row)}
-        </TapSubject>
-      )}
-    />
+    <RowCount value={rowCount}>
+      <FlashList
+        CellRendererComponent={Cell}
+        drawDistance={DRAWN_AHEAD}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={SHOW_ARRIVALS}
+        onLayout={revealFocusedField}
+        {...props}
+        keyExtractor={keyExtractor}
+        renderItem={(row) => (
+          <TapSubject value={keyExtractor?.(row.item, row.index) ?? ''}>
+            {renderItem?.(row)}
+          </TapSubject>
+        )}
+      />
+    </RowCount>
   );
 }
