@@ -1,13 +1,11 @@
 import { useState, type ComponentType, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { List, Row } from '@/components/ui';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { List } from '@/components/ui';
 import { space, useWidthClass } from '@/theme';
 import { GridTile, type Tile } from './GridTile';
 
 /** Three stand side by side on the narrowest phone. */
 const NARROWEST_TILE = { compact: 98, medium: 128, expanded: 128 };
-/** About a screenful, which is drawn sooner in one pass than by a list that measures its rows. */
-const MOST_UNRECYCLED = 30;
 
 interface TableGridProps<Each> {
   tiles: Each[];
@@ -27,37 +25,21 @@ export function TableGrid<Each extends Tile>(props: TableGridProps<Each>): React
   const narrowest = NARROWEST_TILE[widthClass] * Math.max(1, fontScale * 0.8);
   const fitting = Math.max(1, Math.floor(room / narrowest));
   const columns = widthClass === 'compact' ? Math.min(fitting, 3) : fitting;
-  const above = header && <View style={styles.beside}>{header}</View>;
-  const below = footer && <View style={styles.beside}>{footer}</View>;
   return (
     <View
       style={styles.fill}
       // A screen that is covered measures nothing in a browser.
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setMeasured(layout.width)}
     >
-      {tiles.length > MOST_UNRECYCLED ? (
-        <List
-          data={tiles}
-          numColumns={columns}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <Drawing tile={item} width={room / columns} />}
-          contentContainerStyle={styles.tiles}
-          ListHeaderComponent={above}
-          ListFooterComponent={below}
-        />
-      ) : (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.tiles}>
-          {above}
-          <Row wrap gap="none" align="stretch">
-            {tiles.map((tile) => (
-              <View key={tile.id} style={{ width: `${Math.floor(10_000 / columns) / 100}%` }}>
-                <Drawing tile={tile} width={room / columns} />
-              </View>
-            ))}
-          </Row>
-          {below}
-        </ScrollView>
-      )}
+      <List
+        data={tiles}
+        numColumns={columns}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <Drawing tile={item} width={room / columns} />}
+        contentContainerStyle={styles.tiles}
+        ListHeaderComponent={header && <View style={styles.beside}>{header}</View>}
+        ListFooterComponent={footer && <View style={styles.beside}>{footer}</View>}
+      />
     </View>
   );
 }
