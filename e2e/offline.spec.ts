@@ -36,7 +36,11 @@ test('the console reloads while its server is down, and changes builds whole', a
   shop,
   appUrl,
 }) => {
-  const order = await shop.order({ channel: 'dine_in', table: '7' });
+  // Accepted, so that its alarm does not take the strip.
+  const order = await shop.advance(
+    await shop.order({ channel: 'dine_in', table: '7' }),
+    'accepted',
+  );
   const { state, app, close } = await startProxy(appUrl());
   const offline = words(page, 'Offline – changes paused');
   const html = page.locator('html');
