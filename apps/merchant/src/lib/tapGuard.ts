@@ -60,6 +60,8 @@ const distance = (a: Point, b: Point): number => Math.hypot(a.x - b.x, a.y - b.y
 function agrees({ shown, cause }: Snapshot, tap: Tap, repeats: boolean): boolean {
   if (cause?.control === tap.control && !repeats) return false;
   if (cause && distance(cause, tap) > FINGER) return true;
+  // What lay under a control that its own tap took away was not aimed at.
+  if (cause && !controls.has(cause.control)) return false;
   const [before, now] = [shown.get(tap.control), tap.control.look()];
   return !!before && !!now && before.meaning === now.meaning && distance(before, now) <= NUDGE;
 }
