@@ -96,3 +96,26 @@ test('the console reloads while its server is down, and changes builds whole', a
   expect(throughWorker.filter((url) => !url.startsWith(app))).toEqual([]);
   close();
 });
+
+test("another release's offline copy is dropped, since its records may lack fields", async ({
+  shop,
+  openConsole,
+}) => {
+  const order = await shop.order({ channel: 'dine_in', table: '7' });
+  const page = await openConsole('/orders');
+  await page.waitForFunction(() =>
+    Object.keys(localStorage).some((key) => key.includes('%22order%22')),
+  );
+  await page.addInitScript(() => {
+    for (const [key, saved] of Object.entries(localStorage)) {
+      const older = saved.replace(/"release":"[^"]*"/, '"release":"0.1.0"');
+      localStorage.setItem(key, older.replace(/"(shares|steps|changes|charges)":/g, '"absent":'));
+    }
+  });
+  const errors = [];
+  page.on('pageerror', (error) => errors.push(error));
+  page.on('console', (line) => line.text().includes('TypeError') && errors.push(line.text()));
+  await page.reload();
+  await expect(card(page, order)).toContainText('Beef noodle soup');
+  expect(errors).toEqual([]);
+});

@@ -1,5 +1,9 @@
+import Constants from 'expo-constants';
 import { createMMKV } from 'react-native-mmkv';
 import { createJSONStorage, type PersistStorage } from 'zustand/middleware';
+
+/** Kept beside each copy of the server's records, since another release's may lack fields. */
+export const release = Constants.expoConfig?.version;
 
 /** What belongs to the device, and outlives a sign-out: the server's address, the volume. */
 export const deviceStorage = createMMKV({ id: 'device' });

@@ -1,7 +1,7 @@
 import type { Me, Member, Store } from '@roq/domain';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
-import { accountStorage, persistIn } from '@/device/storage';
+import { accountStorage, persistIn, release } from '@/device/storage';
 import { onSessionEnd } from './session';
 
 interface Membership {
@@ -16,6 +16,8 @@ interface Account {
   lastMembership: Membership | null;
 }
 
+type Saved = Pick<Account, 'me'> & { release: string | undefined };
+
 function withMembership(me: Me | null, before: Account): Account {
   const membership = me?.member && me.store && { member: me.member, store: me.store };
   return { me, lastMembership: membership ?? before.lastMembership };
@@ -24,9 +26,12 @@ function withMembership(me: Me | null, before: Account): Account {
 export const useAccount = create<Account>()(
   persist((): Account => ({ me: null, lastMembership: null }), {
     name: 'account',
-    storage: persistIn<Pick<Account, 'me'>>(accountStorage),
-    partialize: ({ me }) => ({ me }),
-    merge: (saved, empty) => withMembership((saved as Partial<Account>)?.me ?? null, empty),
+    storage: persistIn<Saved>(accountStorage),
+    partialize: ({ me }) => ({ me, release }),
+    merge: (stored, empty) => {
+      const saved = stored as Saved | undefined;
+      return withMembership(saved && saved.release === release ? saved.me : null, empty);
+    },
   }),
 );
 

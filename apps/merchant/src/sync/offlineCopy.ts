@@ -2,15 +2,13 @@
 // Each has a key of its own: a new order must not rewrite a menu of 2,000 dishes.
 import { DAY } from '@roq/domain';
 import type { Query, QueryKey } from '@tanstack/react-query';
-import Constants from 'expo-constants';
 import { AppState } from 'react-native';
-import { accountStorage } from '@/device/storage';
+import { accountStorage, release } from '@/device/storage';
 import { useSession } from '@/state/session';
 import { queryClient } from './queryClient';
 
 const PREFIX = 'query.';
 const WRITE_DELAY = 500;
-const release = Constants.expoConfig?.version;
 
 interface Saved {
   release: string | undefined;
