@@ -4,3 +4,4 @@ export type { Mail, Mailer } from './mail/mailer';
 export { startServer, type Server, type ServerOptions } from './server';
 export { readSettings, type Settings } from './settings';
 export { openStorage } from './storage/open';
+export { SERVER_NODE_FLAGS } from './cli/supervise';

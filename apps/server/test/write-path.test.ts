@@ -1,4 +1,6 @@
 // The schemas against the database, and what the one write path promises.
+import { once } from 'node:events';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { HOUR, RECORD_SCHEMAS, storeSchema } from '@roq/domain';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { z } from 'zod';
@@ -155,6 +157,23 @@ describe('requests that arrive together', () => {
     expect(outcomes).toEqual(['1', 'item_unavailable', '2']);
     expect(await commits()).toBe(before + 1);
     expect((await shop.api.menuItems.get({ params: dish })).stock).toBe(0);
+  });
+
+  test('start a second group behind a slow one only when they are many, and never a third', async () => {
+    const [sizes, gate] = [[] as number[], new EventTarget()];
+    const groups = new GroupCommit<number, number>(async (_, requests) => {
+      if (sizes.push(requests.length) < 3) await once(gate, 'open');
+      return requests;
+    });
+    const answers = [];
+    for (const count of [1, 2, 10, 30]) {
+      answers.push(...Array.from({ length: count }, (_, no) => groups.add('a', no)));
+      await nextTurn();
+    }
+    expect(sizes).toEqual([1, 12]);
+    gate.dispatchEvent(new Event('open'));
+    await Promise.all(answers);
+    expect(sizes).toEqual([1, 12, 30]);
   });
 
   test('fail together, and hold up neither another store nor the next group', async () => {

@@ -7,6 +7,9 @@ import { setTimeout as sleep } from 'node:timers/promises';
 /** The exit code by which a server tells its supervisor that a setting is wrong. */
 export const MISCONFIGURED = 78;
 
+/** On a computer with memory to spare, V8 lets garbage grow to several times the live heap. */
+export const SERVER_NODE_FLAGS = ['--heap-growing-percent=30'];
+
 const FIRST_DELAY_MS = 100;
 const LONGEST_DELAY_MS = 5_000;
 /** A server that lived this long was healthy, and the delay starts over. */
@@ -36,6 +39,7 @@ export async function supervise(): Promise<void> {
   while (!stopping) {
     const started = Date.now();
     server = fork(process.argv[1]!, ['--no-restart'], {
+      execArgv: [...process.execArgv, ...SERVER_NODE_FLAGS],
       env: { ...process.env, ...(port && { PORT: port }) },
     });
     server.on('message', (ready: { port: string }) => (port = ready.port));

@@ -15,6 +15,7 @@ export function asColumns<Changes extends object>(changes: Changes): Changes {
 }
 
 export function withoutUndefined<Fields extends object>(fields: Fields): Partial<Fields> {
-  const given = Object.entries(fields).filter(([, value]) => value !== undefined);
-  return Object.fromEntries(given) as Partial<Fields>;
+  const given: Partial<Fields> = {};
+  for (const field in fields) if (fields[field] !== undefined) given[field] = fields[field];
+  return given;
 }

@@ -1,41 +1,72 @@
 // Reads all that a group of orders must know about its store, most often in one round trip.
 import { DAY, isoOf, type Bill, type Sitting, type Table } from '@roq/domain';
-import { sql, type SqlBool } from 'kysely';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Database } from '../db/database';
 import { withFieldsOf } from '../db/records';
 import type { Db } from '../db/schema';
-import { anyOf } from '../db/sql';
 import type { StoreWriter } from '../db/store-writer';
 import type { Transaction } from '../db/transaction';
 import { calendarWith } from '../stores/opening';
 import { tableSecretOf, type OrderDesk, type Placement } from './decide';
 import { readMenuPart } from './menu-lines';
 
-async function readTables(db: Db, storeId: string, dineIn: Placement[]): Promise<Table[]> {
-  if (dineIn.length === 0) return [];
-  const requests = dineIn.map(({ request }) => request).filter(({ sittingId }) => !sittingId);
-  const tables = withFieldsOf('table', db.selectFrom('dining_tables')).where(
-    'storeId',
-    '=',
-    storeId,
-  );
-  if (requests.some(({ tableId, tableCode }) => !tableId && !tableCode)) return tables.execute();
+type Parties = [Sitting[], Bill[]];
 
+function readParties(db: Db, storeId: string, ids: RawBuilder<string[]>): Promise<Parties> {
+  return Promise.all([
+    withFieldsOf('sitting', db.selectFrom('sittings'))
+      .where(sql<SqlBool>`"storeId" = ${storeId} AND id = ANY(${ids})`)
+      .execute(),
+    withFieldsOf('bill', db.selectFrom('bills'))
+      // Not by its state, which would tempt the planner to read every store's open bills.
+      .where(sql<SqlBool>`"sittingId" = ANY(${ids}) AND "closedAt" IS NULL`)
+      .orderBy('id')
+      .execute(),
+  ]);
+}
+
+/** The tables that the requests name, or all of them if one names none, and who is at them. */
+async function readFloor(
+  db: Db,
+  storeId: string,
+  dineIn: Placement[],
+): Promise<[Table[], Parties]> {
+  if (dineIn.length === 0) return [[], [[], []]];
+  const requests = dineIn.map(({ request }) => request);
+  const sittingIds = requests.flatMap(({ sittingId }) => sittingId ?? []);
   const ids = requests.flatMap(({ tableId }) => tableId ?? []);
   const codes = requests.flatMap(({ tableCode }) => (tableCode ? tableSecretOf(tableCode) : []));
-  return tables.where((eb) => eb('id', '=', anyOf(ids)).or('code', '=', anyOf(codes))).execute();
+  const named = requests.every(
+    ({ sittingId, tableId, tableCode }) => sittingId || tableId || tableCode,
+  )
+    ? sql<SqlBool>`"storeId" = ${storeId} AND (id = ANY(${ids}) OR code = ANY(${codes}))`
+    : sql<SqlBool>`"storeId" = ${storeId}`;
+  const present = sql<string[]>`ARRAY(SELECT "sittingId" FROM dining_tables WHERE ${named})`;
+  return Promise.all([
+    withFieldsOf('table', db.selectFrom('dining_tables')).where(named).execute(),
+    readParties(db, storeId, sql`${present} || ${sittingIds}::uuid[]`),
+  ]);
+}
+
+interface LastSitting {
+  customerId: string;
+  sittingId: string;
+  hasMoved: boolean | null;
 }
 
 /** The sitting in which each customer last ordered. */
-async function readLastSittings(db: Db, dineIn: Placement[]): Promise<Map<string, string>> {
+async function readLastSittings(db: Db, dineIn: Placement[]): Promise<LastSitting[]> {
   const customerIds = dineIn.flatMap(({ customer }) => customer?.id ?? []);
-  if (customerIds.length === 0) return new Map();
-  const { rows } = await sql<{ customerId: string; sittingId: string }>`
-    SELECT last.* FROM unnest(${customerIds}::uuid[]) customer, LATERAL (
+  if (customerIds.length === 0) return [];
+  const { rows } = await sql<LastSitting>`
+    SELECT last.*, (
+      SELECT "endedAt" IS NULL AND json_array_length("formerTableIds") > 0
+      FROM sittings WHERE id = last."sittingId") AS "hasMoved"
+    FROM unnest(${customerIds}::uuid[]) customer, LATERAL (
       SELECT "customerId", "sittingId" FROM orders
       WHERE "customerId" = customer AND "sittingId" IS NOT NULL
       ORDER BY id DESC LIMIT 1) last`.execute(db);
-  return new Map(rows.map(({ customerId, sittingId }) => [customerId, sittingId]));
+  return rows;
 }
 
 async function readLastNumbers(
@@ -48,16 +79,6 @@ async function readLastNumbers(
       SELECT date, number::int FROM orders WHERE "storeId" = ${storeId} AND date = day
       ORDER BY number::int DESC LIMIT 1) last`.execute(db);
   return rows;
-}
-
-function readParties(writer: StoreWriter, sittingIds: string[]): Promise<[Sitting[], Bill[]]> {
-  const ids = [...new Set(sittingIds)];
-  const openBills = writer
-    .select('bill')
-    .where('sittingId', '=', anyOf(ids))
-    .where(sql<SqlBool>`state = 'open'`)
-    .orderBy('id');
-  return Promise.all([writer.findAll('sitting', ids), ids.length > 0 ? openBills.execute() : []]);
 }
 
 /**
@@ -73,27 +94,32 @@ export async function openDesk(
   const { db } = transaction;
   const utcDate = (days: number): string => isoOf(database.clock.now() + days * DAY).slice(0, 10);
   const dineIn = placements.filter(({ request }) => request.channel === 'dine_in');
-  const [writer, holidays, menu, tables, lastSittings, lastNumbers] = await Promise.all([
-    database.lockStore(transaction, storeId),
-    withFieldsOf('holiday', db.selectFrom('holidays'))
-      .where('storeId', '=', storeId)
-      .where('endDate', '>=', utcDate(-3))
-      .where('startDate', '<=', utcDate(3))
-      .execute(),
-    readMenuPart(
-      db,
-      storeId,
-      placements.flatMap(({ request }) => request.lines),
-    ),
-    readTables(db, storeId, dineIn),
-    readLastSittings(db, dineIn),
-    readLastNumbers(db, storeId, [-2, -1, 0, 1].map(utcDate)),
-  ]);
-  const [sittings, openBills] = await readParties(writer, [
-    ...tables.flatMap(({ sittingId }) => sittingId ?? []),
-    ...dineIn.flatMap(({ request }) => request.sittingId ?? []),
-    ...lastSittings.values(),
-  ]);
+  const [writer, holidays, menu, [tables, [sittings, openBills]], lastSittings, lastNumbers] =
+    await Promise.all([
+      database.lockStore(transaction, storeId),
+      withFieldsOf('holiday', db.selectFrom('holidays'))
+        .where('storeId', '=', storeId)
+        .where('endDate', '>=', utcDate(-3))
+        .where('startDate', '<=', utcDate(3))
+        .execute(),
+      readMenuPart(
+        db,
+        storeId,
+        placements.flatMap(({ request }) => request.lines),
+      ),
+      readFloor(db, storeId, dineIn),
+      readLastSittings(db, dineIn),
+      readLastNumbers(db, storeId, [-2, -1, 0, 1].map(utcDate)),
+    ]);
+  // A guest of a party that has moved may order by the code of a table where it no longer is.
+  const elsewhere = lastSittings.flatMap(({ sittingId, hasMoved }) =>
+    hasMoved && !sittings.some(({ id }) => id === sittingId) ? sittingId : [],
+  );
+  if (elsewhere.length > 0) {
+    const [moved, theirBills] = await readParties(db, storeId, sql`${elsewhere}::uuid[]`);
+    sittings.push(...moved);
+    openBills.push(...theirBills);
+  }
 
   const { store, now, at, zone, serviceDate } = writer;
   // A later date's numbers count too, since other hours may have begun that day already.
@@ -111,7 +137,7 @@ export async function openDesk(
       tables,
       sittings: new Map(sittings.map((sitting) => [sitting.id, sitting])),
       openBills,
-      lastSittings,
+      lastSittings: new Map(lastSittings.map((last) => [last.customerId, last.sittingId])),
       lastNumber: Math.max(0, ...numbers),
     },
   };
