@@ -34,7 +34,10 @@ function byShape(pending: Iterable<Pending>): Iterable<Shape> {
 export class Transaction {
   readonly db: Db = kyselyOver((statement) => {
     this.flushRows();
-    return send(this.client, statement);
+    return send(this.client, statement).catch((error: unknown) => {
+      // Reads are sent together, and those behind a failed one only say "transaction aborted".
+      throw (this.failedRead ??= error);
+    });
   });
   /** Both are handed on once the commit has succeeded. */
   readonly notices: Notice[] = [];
@@ -44,6 +47,7 @@ export class Transaction {
   private inserts: Pending[] = [];
   private readonly updates = new Map<string, Pending>();
   private failure: unknown;
+  private failedRead: unknown;
   private ending = 'COMMIT';
 
   constructor(

@@ -41,10 +41,11 @@ async function readFloor(
   )
     ? sql<SqlBool>`"storeId" = ${storeId} AND (id = ANY(${ids}) OR code = ANY(${codes}))`
     : sql<SqlBool>`"storeId" = ${storeId}`;
-  const present = sql<string[]>`ARRAY(SELECT "sittingId" FROM dining_tables WHERE ${named})`;
+  const present = sql<string[]>`ARRAY(
+    SELECT "sittingId" FROM dining_tables WHERE ${named} UNION ALL SELECT unnest(${sittingIds}::uuid[]))`;
   return Promise.all([
     withFieldsOf('table', db.selectFrom('dining_tables')).where(named).execute(),
-    readParties(db, storeId, sql`${present} || ${sittingIds}::uuid[]`),
+    readParties(db, storeId, present),
   ]);
 }
 

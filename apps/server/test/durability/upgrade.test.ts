@@ -36,11 +36,10 @@ async function layDownAsReleased(settings: Settings, file: string) {
 test.for([
   ['its database', layDownAsReleased],
   ['its backup', restore],
-] as const)('a service goes on from %s', async ([, load], { database, onTestFinished }) => {
+] as const)('a service goes on from %s', async ([, load], { database }) => {
   await load(readSettings(database.env), FILE);
   const clock = testClock('2027-01-09T00:30:00-05:00');
   const world = await startWorld({ env: database.env, clock });
-  onTestFinished(() => world.close());
   const { api } = await world.signIn('keeper@example.com');
   const history = (date: string, channel?: any) =>
     api.reports.history({ query: { date, channel } });
@@ -125,4 +124,5 @@ test.for([
     }
     expect((await history(date)).ordersCents, date).toBe(ordersCents);
   }
+  await world.close();
 });
