@@ -162,6 +162,7 @@ testOnAndroid('Back leads from the review to the menu', async () => {
 });
 
 it('shows a takeaway counter no dine-in and no tables', async () => {
+  Dimensions.set({ window: { ...Dimensions.get('window'), width: 390 } });
   const services = { ...aStore().services, dineIn: false, delivery: false };
   const store = aStore({ services: { ...services, queue: false, reservations: false } });
   server.on(routes.auth.me, () => ({ ...aMe(), store }));
