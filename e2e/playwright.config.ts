@@ -5,7 +5,7 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 15_000 },
   fullyParallel: true,
-  workers: 2,
+  workers: '75%',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   use: {

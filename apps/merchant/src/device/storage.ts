@@ -1,9 +1,10 @@
-import Constants from 'expo-constants';
 import { createMMKV } from 'react-native-mmkv';
 import { createJSONStorage, type PersistStorage } from 'zustand/middleware';
+// Not from expo-constants, whose web build keeps the version that Metro first cached.
+import manifest from '../../package.json';
 
 /** Kept beside each copy of the server's records, since another release's may lack fields. */
-export const release = Constants.expoConfig?.version;
+export const release = manifest.version;
 
 /** What belongs to the device, and outlives a sign-out: the server's address, the volume. */
 export const deviceStorage = createMMKV({ id: 'device' });

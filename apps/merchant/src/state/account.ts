@@ -16,7 +16,7 @@ interface Account {
   lastMembership: Membership | null;
 }
 
-type Saved = Pick<Account, 'me'> & { release: string | undefined };
+type Saved = Pick<Account, 'me'> & { release?: string };
 
 function withMembership(me: Me | null, before: Account): Account {
   const membership = me?.member && me.store && { member: me.member, store: me.store };

@@ -11,7 +11,7 @@ const PREFIX = 'query.';
 const WRITE_DELAY = 500;
 
 interface Saved {
-  release: string | undefined;
+  release?: string;
   queryKey: QueryKey;
   data: unknown;
   updatedAt: number;
