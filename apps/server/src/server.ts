@@ -20,6 +20,7 @@ import { Hub, TRY_AGAIN } from './realtime/hub';
 import type { Notice } from './db/notices';
 import { Peers } from './realtime/peers';
 import { serveSocket } from './realtime/socket';
+import { SocketCaps } from './realtime/socket-caps';
 import type { Services } from './services';
 import type { Settings } from './settings';
 import { openStorage, type Storage } from './storage/open';
@@ -88,7 +89,7 @@ export async function startServer(
 
   const app = await createApp(services, options.consoleDir ?? consoleDir);
   const callers = new Callers(services);
-  await serveSocket(app, hub, callers);
+  await serveSocket(app, hub, callers, new SocketCaps(settings.rateLimit));
   const limits = await RateLimits.create(app, settings.rateLimit);
   addAreas(app, new Endpoints(app, services, callers, limits), services);
 

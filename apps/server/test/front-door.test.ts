@@ -97,6 +97,29 @@ describe('rate limits', () => {
     expect(await outcomeOf(shop.order({ channel: 'dine_in', tableCode: table.code }))).toBe('ok');
   });
 
+  test("close a customer's oldest socket past five, and none of a full room's", async () => {
+    const world = await serve({ env: { RATE_LIMIT: 'on' } });
+    const shop = await openShop(world);
+    const many = <Each>(length: number, make: () => Promise<Each>) =>
+      Promise.all(Array.from({ length }, make));
+    const guests = await many(60, () => shop.customer());
+    const [oldest, ...others] = await Promise.all(guests.map((guest) => guest.listen(shop.id)));
+    others.push(...(await many(4, () => guests[0].listen(shop.id))));
+    const devices = await many(6, () => shop.owner.listen());
+    await oldest.caughtUp();
+
+    others.push(await guests[0].listen(shop.id));
+    expect(await oldest.closed).toBe(4429);
+    await Promise.all([...others, ...devices].map((each) => each.caughtUp()));
+
+    for (let more = 0; more < 80; more++) {
+      const stranger = await shop.customer();
+      await many(5, () => stranger.listen(shop.id));
+    }
+    expect(new Set(await Promise.all(others.map(({ closed }) => closed)))).toEqual(new Set([4429]));
+    await Promise.all(devices.map((each) => each.caughtUp()));
+  });
+
   test("count no refused request against the room's share", async () => {
     const world = await serve({ env: { RATE_LIMIT: 'on' } });
     const shop = await openShop(world);

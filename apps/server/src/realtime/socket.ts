@@ -1,4 +1,5 @@
 import type { Socket } from 'node:net';
+import { normalizeIP } from '@fastify/rate-limit';
 import websocket from '@fastify/websocket';
 import { Refusal, SOCKET_CLOSE, socketHelloSchema } from '@roq/domain';
 import type { FastifyInstance } from 'fastify';
@@ -6,12 +7,18 @@ import type { WebSocket } from 'ws';
 import type { Callers } from '../http/callers';
 import { isTokenOf } from '../secrets';
 import { TRY_AGAIN, type Hub } from './hub';
+import type { SocketCaps } from './socket-caps';
 import type { Topic } from '../db/notices';
 
 const HELLO_WITHIN = 10_000;
 const PING_EVERY = 30_000;
 
-export async function serveSocket(app: FastifyInstance, hub: Hub, callers: Callers): Promise<void> {
+export async function serveSocket(
+  app: FastifyInstance,
+  hub: Hub,
+  callers: Callers,
+  caps: SocketCaps,
+): Promise<void> {
   await app.register(websocket, {
     options: { maxPayload: 1024 },
     // A malformed frame is the caller's fault, and must not be a way to fill the log.
@@ -30,21 +37,31 @@ export async function serveSocket(app: FastifyInstance, hub: Hub, callers: Calle
 
   app.get('/events', { websocket: true, schema: { hide: true } }, (socket, request) => {
     const wire = request.socket;
+    const address = normalizeIP(request.ip ?? '');
+    const named = caps.count(socket, 'unnamed', address);
     const impatience = setTimeout(() => socket.close(SOCKET_CLOSE.badHello), HELLO_WITHIN);
     socket.on('close', () => clearTimeout(impatience));
     socket.on('pong', () => unanswered.delete(socket));
     socket.once('message', (hello) => {
       clearTimeout(impatience);
-      admit(socket, wire, String(hello)).catch((error: unknown) =>
+      admit(socket, wire, address, String(hello)).then(named, (error: unknown) =>
         socket.close(closeCodeOf(error)),
       );
     });
   });
 
-  async function admit(socket: WebSocket, wire: Socket, message: string): Promise<void> {
+  async function admit(
+    socket: WebSocket,
+    wire: Socket,
+    address: string,
+    message: string,
+  ): Promise<void> {
     const hello = socketHelloSchema.parse(JSON.parse(message));
     const topics = await topicsOf(callers, hello);
     if (socket.readyState !== socket.OPEN) return;
+    const isCustomer = isTokenOf('customer', hello.token);
+    caps.count(socket, isCustomer ? 'customer' : 'device', hello.token);
+    if (isCustomer) caps.count(socket, 'room', address);
     hub.join(socket, wire, topics);
     socket.send('{"type":"ready"}');
     socket.on('message', () => {
