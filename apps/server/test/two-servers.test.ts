@@ -186,6 +186,8 @@ describe.runIf(cluster)('two servers on one PostgreSQL', () => {
       }
     };
     await Promise.allSettled(upTo(4).map(keepOrdering));
+    // Its replacement makes every device refetch what it had not told of.
+    await serve('replacement', { clock });
     expect(await device.closed).toBe(1013);
 
     const listed = await readAllPages((cursor) => shop.api.orders.list({ query: { cursor } }));

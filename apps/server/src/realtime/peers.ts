@@ -1,8 +1,5 @@
 // Carries notices between servers that share a PostgreSQL. They go out after the commit, on a
 // connection of their own, because a NOTIFY inside a transaction would serialise all commits.
-//
-// Each connection speaks at least once a second. When one falls silent, or ours is lost, notices may
-// be missing, and the listener is told so.
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Notice } from '../db/notices';
@@ -11,9 +8,11 @@ import { postgresEngine } from '../storage/postgres';
 const CHANNEL = 'roq_notices';
 // A payload must be under 8,000 bytes.
 const PARTS = /.{1,7900}/g;
-const BEAT_EVERY = 1_000;
+const CHECK_EVERY = 1_000;
 const ANSWER_WITHIN = 5_000;
-const GONE_AFTER_BEATS = 3;
+
+/** A server says hello on each connection. What it had not sent before that is lost. */
+type Message = Notice[] | 'hello';
 
 interface Listener {
   notices(notices: Notice[]): void;
@@ -22,13 +21,10 @@ interface Listener {
 }
 
 export class Peers {
-  /** The beat at which each peer's connection was last heard. */
-  private readonly lastHeard = new Map<number, number>();
-  private beats = 0;
   private client?: pg.Client;
-  private unsent: Notice[] = [];
-  private sending: Promise<void> = Promise.resolve();
-  private beating?: Promise<void>;
+  private heardAny = false;
+  private sending?: Promise<unknown>;
+  private checking?: Promise<unknown>;
   private timer?: NodeJS.Timeout;
 
   constructor(
@@ -40,48 +36,37 @@ export class Peers {
   async start(): Promise<void> {
     await this.connect();
     this.timer = setInterval(() => {
-      this.beating ??= this.beat().finally(() => (this.beating = undefined));
-    }, BEAT_EVERY);
+      this.checking ??= this.check().finally(() => (this.checking = undefined));
+    }, CHECK_EVERY);
   }
 
   async stop(): Promise<void> {
     clearInterval(this.timer);
-    await Promise.all([this.beating, this.sending]);
+    await Promise.all([this.checking, this.sending]);
     await this.client?.end();
   }
 
   publish(notices: Notice[]): void {
-    const alone = this.lastHeard.size === 0 && this.beats > GONE_AFTER_BEATS;
-    if (alone || notices.length === 0) return;
-    if (this.unsent.length === 0) {
-      this.sending = this.sending.then(() => this.notify(this.unsent.splice(0)));
-    }
-    this.unsent = this.unsent.concat(notices);
+    if (this.heardAny && notices.length > 0) this.sending = this.send(notices);
   }
 
   /** The parts of one statement arrive together and in order. Each says how many follow it. */
-  private async notify(notices: Notice[]): Promise<void> {
+  private async send(message: Message): Promise<void> {
     const { client } = this;
-    const parts = Buffer.from(JSON.stringify(notices)).toString('base64').match(PARTS) ?? [];
+    const parts = Buffer.from(JSON.stringify(message)).toString('base64').match(PARTS) ?? [];
     const payloads = parts.map((part, index) => `${parts.length - index - 1} ${part}`);
     await client
       ?.query(`SELECT pg_notify('${CHANNEL}', part) FROM unnest($1::text[]) part`, [payloads])
       .catch((error: Error) => this.drop(client, error));
   }
 
-  private async beat(): Promise<void> {
-    if (!this.client)
-      return this.connect().then(
-        () => this.listener.missed(),
-        () => undefined,
-      );
-    await this.notify([]);
-    this.beats++;
-    for (const [peer, beat] of this.lastHeard) {
-      if (this.beats - beat <= GONE_AFTER_BEATS) continue;
-      this.lastHeard.delete(peer);
-      this.listener.missed();
-    }
+  /** Only a statement shows that a quiet connection is dead. */
+  private check(): Promise<void> {
+    if (this.client) return this.send([]);
+    return this.connect().then(
+      () => this.listener.missed(),
+      () => undefined,
+    );
   }
 
   private async connect(): Promise<void> {
@@ -98,22 +83,22 @@ export class Peers {
       throw error;
     }
     this.client = client;
-    this.beats = 0;
-    this.lastHeard.clear();
-    await this.notify([]);
+    await this.send('hello');
   }
 
   private receiver(ownId: number): (notification: pg.Notification) => void {
     let encoded = '';
     return ({ processId, payload = '' }) => {
       if (processId === ownId) return;
-      this.lastHeard.set(processId, this.beats);
+      this.heardAny = true;
       const [partsLeft, part] = payload.split(' ');
       encoded += part;
       if (partsLeft !== '0') return;
-      const json = Buffer.from(encoded, 'base64').toString();
+      const message = JSON.parse(Buffer.from(encoded, 'base64').toString()) as Message;
       encoded = '';
-      this.listener.notices(JSON.parse(json) as Notice[]);
+      if (message !== 'hello') return this.listener.notices(message);
+      this.listener.missed();
+      void this.send([]);
     };
   }
 
