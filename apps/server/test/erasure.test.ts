@@ -1,10 +1,14 @@
 import { DAY, isoOf } from '@roq/domain';
-import { expect, test } from 'vitest';
+import { afterAll, expect, test } from 'vitest';
 import { query } from './support/raw';
-import { openShop, type Shop } from './support/shop';
+import { startRelay } from './support/receivers';
+import { line, openShop, type Shop } from './support/shop';
 import { useWorld } from './support/suite';
 
-const world = useWorld();
+// Staff's pushes are queued only for a relay.
+const relay = await startRelay();
+afterAll(relay.close);
+const world = useWorld({ env: relay.env });
 
 const find = async ({ api }: Shop, search: string) =>
   (await api.guests.search({ query: { search } })).items;
@@ -36,7 +40,7 @@ test("a customer's details leave every closed record of one store, and the amoun
   await shop.advance(open, 'archived');
   expect(await shop.api.guests.erase({ body: found })).toEqual({ erased: 1, stillOpen: 0 });
 
-  for (const table of ['orders', 'queue_tickets', 'reservations', 'bills', 'sittings']) {
+  for (const table of ['orders', 'queue_tickets', 'reservations', 'bills', 'sittings', 'outbox']) {
     const rows = await query(world, `SELECT * FROM ${table} WHERE "storeId" = '${shop.id}'`);
     expect(JSON.stringify(rows), table).not.toMatch(/Marsh|Harbour/);
   }
@@ -67,4 +71,23 @@ test('a phone that staff typed is one customer, however it was written and howev
   const [found] = await find(shop, '５５５-0102');
   expect(await shop.api.guests.erase({ body: found })).toEqual({ erased: 2, stillOpen: 0 });
   expect(await find(shop, 'noor')).toEqual([]);
+});
+
+test('the answers that are kept for a retry lose the details too, and still stop a second order', async () => {
+  const shop = await openShop(world);
+  const details = {
+    customerName: 'Zoë Marsh',
+    phone: '555 0102',
+    deliveryAddress: '12 Harbour Road',
+  };
+  const body = { channel: 'delivery' as const, lines: [line(shop.dishes.tea)], ...details };
+  const enter = () => shop.api.orders.create({ body, idempotencyKey: 'first' });
+  const { id } = await shop.advance(await enter(), 'archived');
+  await shop.api.guests.erase({ body: (await find(shop, 'marsh'))[0] });
+  expect(await enter()).toMatchObject({
+    id,
+    customerName: null,
+    phone: null,
+    deliveryAddress: null,
+  });
 });

@@ -4,10 +4,17 @@ import { letOthersIn } from '../db/steps';
 import type { StoreReader } from '../db/store-reader';
 import type { StoreWriter } from '../db/store-writer';
 import { contactsOf, digitsOf, ERASED_NAME, guestKeyOf, type Contact } from './contacts';
+import { eraseCopies, type Erased } from './copies';
 
 const MOST_FOUND = 50;
 // Bounds the memory of a search that matches everybody.
 const MOST_HELD = 20 * MOST_FOUND;
+
+const BLANKS = {
+  order: { customerName: null, phone: null, deliveryAddress: null },
+  ticket: { name: null, phone: null },
+  reservation: { name: ERASED_NAME, phone: null },
+};
 
 function latestOf(guests: Map<string, Guest>): Guest[] {
   return [...guests.values()].sort((a, b) => b.lastOn.localeCompare(a.lastOn)).slice(0, MOST_FOUND);
@@ -47,15 +54,15 @@ async function eraseFrom(writer: StoreWriter, { type, id }: Contact): Promise<bo
   if (type === 'order') {
     const order = await writer.find(type, id);
     if (!order.archivedAt) return false;
-    writer.update(type, order, { customerName: null, phone: null, deliveryAddress: null });
+    writer.update(type, order, BLANKS.order);
   } else if (type === 'ticket') {
     const ticket = await writer.find(type, id);
     if (isInLine(ticket)) return false;
-    writer.update(type, ticket, { name: null, phone: null });
+    writer.update(type, ticket, BLANKS.ticket);
   } else {
     const booking = await writer.find(type, id);
     if (booking.at > writer.at && ['pending', 'accepted'].includes(booking.state)) return false;
-    writer.update(type, booking, { name: ERASED_NAME, phone: null });
+    writer.update(type, booking, BLANKS.reservation);
   }
   return true;
 }
@@ -65,15 +72,18 @@ export async function eraseGuest(
   reader: StoreReader,
   key: string,
 ): Promise<Erasure> {
-  const counts = { erased: 0, stillOpen: 0 };
+  const erased: Erased = new Map();
+  let stillOpen = 0;
   for await (const contacts of contactsOf(reader)) {
     for (const contact of contacts.filter((each) => guestKeyOf(each) === key)) {
-      const erased = await database.writeStore(reader.store.id, (writer) =>
+      const isErased = await database.writeStore(reader.store.id, (writer) =>
         eraseFrom(writer, contact),
       );
-      counts[erased ? 'erased' : 'stillOpen']++;
+      if (isErased) erased.set(contact.id, BLANKS[contact.type]);
+      else stillOpen++;
       await letOthersIn();
     }
   }
-  return counts;
+  await eraseCopies(database, reader, erased);
+  return { erased: erased.size, stillOpen };
 }
