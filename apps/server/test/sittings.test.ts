@@ -251,3 +251,21 @@ test('a seated party can have a coffee after closing, on its last round', async 
   });
   expect((await room.billOf(order)).totalCents).toBe(1600);
 });
+
+test("a newcomer reads only their own lines of a table's bill, until staff accept them", async () => {
+  const room = await diningRoom(world);
+  await room.enter(room.one, 9000);
+  const guest = await room.customer();
+  const [first, second] = [
+    await room.orderAt(room.one, 1, guest),
+    await room.orderAt(room.one, 1, guest),
+  ];
+  const read = () => guest.api.customer.bill({ params: second });
+  expect(await read()).toMatchObject({
+    subtotalCents: 2500,
+    totalCents: 2500,
+    lines: [{ orderId: first.id }, { orderId: second.id }],
+  });
+  await room.advance(first, 'accepted');
+  expect((await read()).totalCents).toBe(11500);
+});

@@ -8,6 +8,7 @@ import type { Endpoints } from '../http/endpoints';
 import type { Services } from '../services';
 import { discount, putOnTheHouse } from './adjusting';
 import { billClosed, Billing } from './billing';
+import { billForGuest } from './guest-view';
 import { readBill } from './records';
 import { mergeBills, split } from './splitting';
 
@@ -44,7 +45,8 @@ export function billRoutes(api: Endpoints, { database }: Services): void {
   );
   api.on(customer.bill, async (call) => {
     const order = await ownRecord(database, 'order', call);
-    return firstBillOf(await database.readStore(order.storeId), order);
+    const reader = await database.readStore(order.storeId);
+    return billForGuest(reader, await firstBillOf(reader, order), order);
   });
 
   api.write(bills.discount, (writer, { params, body }) =>
