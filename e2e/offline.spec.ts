@@ -1,8 +1,9 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { smallPhoto } from '../apps/server/test/support/photos';
 import { card } from './support/board';
-import { button, words } from './support/forms';
+import { button, isShowing, row, words } from './support/forms';
 import { expect, test } from './support/test';
 
 test.use({ serviceWorkers: 'allow' });
@@ -116,4 +117,34 @@ test("another release's offline copy is dropped, since its records may lack fiel
   await page.reload();
   await expect(card(page, order)).toContainText('Beef noodle soup');
   expect(errors).toEqual([]);
+});
+
+test('a browser keeps the photos until it signs out', async ({
+  context,
+  shop,
+  world,
+  openConsole,
+}) => {
+  const { url: photoUrl } = await shop.api.media.upload({ body: smallPhoto });
+  await shop.api.menuItems.update({ params: shop.dishes.tea, body: { photoUrl } });
+  const page = await openConsole('/menu', (await world.signIn(shop.owner.email)).token);
+  const thumbnail = row(page, 'Jasmine tea').locator('img');
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await page.reload();
+  await expect.poll(() => isShowing(thumbnail)).toBe(true);
+  const address = await thumbnail.getAttribute('src');
+  const isKept = () =>
+    page.evaluate(async (url) => {
+      const inBrowser = fetch(url, { cache: 'only-if-cached', mode: 'same-origin' });
+      return Boolean((await inBrowser.catch(() => null)) ?? (await caches.match(url)));
+    }, address);
+  await expect.poll(isKept).toBe(true);
+
+  await page.getByRole('tab', { name: 'More' }).click();
+  await button(page, /^Account/).click();
+  await context.setOffline(true);
+  await button(page, 'Sign out').click();
+  await button(page.getByRole('dialog'), 'Sign out').click();
+  await context.setOffline(false);
+  await expect.poll(isKept).toBe(false);
 });

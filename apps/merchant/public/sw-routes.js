@@ -3,5 +3,8 @@
 // passes through the old worker while it stops would hold the new one back for minutes.
 self.addEventListener('install', (event) => {
   const ownFiles = { urlPattern: `${self.registration.scope}*` };
-  event.addRoutes?.({ condition: { not: ownFiles }, source: 'network' });
+  event.addRoutes?.([
+    { condition: { requestDestination: 'image' }, source: 'fetch-event' },
+    { condition: { not: ownFiles }, source: 'network' },
+  ]);
 });

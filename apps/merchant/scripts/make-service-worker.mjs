@@ -12,7 +12,6 @@ const html = await readFile(join(folder, 'index.html'));
 const page = `_expo/page-${createHash('sha256').update(html).digest('hex').slice(0, 32)}.html`;
 await writeFile(join(folder, page), html);
 
-// There is no runtime caching, so the API's answers never pass through a cache.
 const { warnings } = await generateSW({
   globDirectory: folder,
   // The packages' fonts and the QR decoder lie under `.pnpm` and `node_modules`.
@@ -21,6 +20,14 @@ const { warnings } = await generateSW({
   dontCacheBustURLsMatching: /./,
   maximumFileSizeToCacheInBytes: 20_000_000,
   navigateFallback: page,
+  // Of the API's answers only photos are kept, in a cache that signing out deletes.
+  runtimeCaching: [
+    {
+      urlPattern: /\/media\//,
+      handler: 'CacheFirst',
+      options: { cacheName: 'photos', expiration: { maxEntries: 2000 } },
+    },
+  ],
   importScripts: ['sw-routes.js'],
   skipWaiting: true,
   clientsClaim: true,

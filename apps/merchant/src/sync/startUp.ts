@@ -1,7 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
-import { Image } from 'expo-image';
 import { AppState } from 'react-native';
 import { onNetworkChange } from '@/device/network';
+import { forgetPhotos } from '@/device/photoCache';
 import { accountStorage } from '@/device/storage';
 import { setMe } from '@/state/account';
 import { onSessionEnd, useSession } from '@/state/session';
@@ -13,10 +13,6 @@ import { queryClient } from './queryClient';
 import { checkServer, stopCheckingServer } from './reachability';
 import { revokeSignedOutSessions, stopRevoking } from './revocations';
 import { watchResponses } from './watchResponses';
-
-function forgetPhotos(): void {
-  void Promise.allSettled([Image.clearMemoryCache(), Image.clearDiskCache()]);
-}
 
 /** Runs once, before the first render, so that the first frame already has the last data. */
 export function prepareData(): void {

@@ -23,7 +23,7 @@ export function mediaRoutes(api: Endpoints, { database, health }: Services): voi
       .executeTakeFirstOrThrow(() => notFound('photo'));
     return reply
       .type('image/jpeg')
-      .header('Cache-Control', 'public, max-age=31536000, immutable')
+      .header('Cache-Control', query.cache ? 'no-store' : 'public, max-age=31536000, immutable')
       .send(bytes);
   });
 }

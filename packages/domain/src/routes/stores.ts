@@ -140,7 +140,10 @@ export const media = {
     access: 'public',
     summary: 'A photo',
     params: byId,
-    query: z.object({ size: z.literal('thumbnail').optional() }),
+    query: z.object({
+      size: z.literal('thumbnail').optional(),
+      cache: z.literal('no').optional().describe('Answers with `Cache-Control: no-store`.'),
+    }),
     produces: 'image/jpeg',
     response: z.unknown(),
   },
