@@ -1,7 +1,7 @@
 // A bookmark or a reload starts the app on a screen, before its navigator has been mounted.
 import { readdirSync } from 'node:fs';
 import { addTables } from './support/floor';
-import { words } from './support/forms';
+import { button, words } from './support/forms';
 import { expect, test, type Shop } from './support/test';
 
 const ROUTES = readdirSync(new URL('../apps/merchant/src/app', import.meta.url), {
@@ -81,4 +81,18 @@ test('every route loads by its address, with its parameters', async ({
     'true',
   );
   await expect(page).toHaveURL(/orders$/);
+});
+
+test('a screen that was opened by its address leads back to its own tab', async ({
+  shop,
+  openConsole,
+}) => {
+  const bill = await shop.api.orders.bill({
+    params: await shop.advance(await shop.order(), 'ready'),
+  });
+  const page = await openConsole(`/bills/${bill.id}`);
+  await button(page, 'Show').click();
+  await button(page, 'Back').last().click();
+  await button(page, /^Check out/).click();
+  await expect(page).toHaveURL(/\/orders$/);
 });

@@ -1,10 +1,19 @@
 import { router, type Href } from 'expo-router';
 
 let tabsInFront = false;
+let tabsWereSeen = false;
+let screensAboveTabs = 0;
+
+/** The listeners of the stack that holds the tabs. */
+export const trackStack = {
+  state({ data }: { data: { state: { index: number } } }): void {
+    screensAboveTabs = data.state.index;
+  },
+};
 
 /** The tabs' focus effect. The router's `canDismiss` misses a screen opened by its address. */
 export function trackTabsInFront(): () => void {
-  tabsInFront = true;
+  tabsInFront = tabsWereSeen = true;
   return () => {
     tabsInFront = false;
   };
@@ -18,6 +27,8 @@ export function goToTab(href: Href): void {
 
 /** Goes back, or to `fallback` when this screen was opened by its address. */
 export function goBack(fallback: Href = '/'): void {
-  if (router.canGoBack()) router.back();
+  // Such a screen has the Dashboard beneath it, where nobody came from.
+  if (!tabsWereSeen && screensAboveTabs === 1) router.dismissTo(fallback);
+  else if (router.canGoBack()) router.back();
   else router.replace(fallback);
 }

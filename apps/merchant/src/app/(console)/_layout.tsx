@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StoreAlerts } from '@/components/alerts/StoreAlerts';
 import { ConsoleFrame } from '@/components/shell/ConsoleFrame';
 import { CrashScreen } from '@/components/shell/CrashScreen';
+import { trackStack } from '@/lib/navigation';
 
 export const unstable_settings = {
   // A screen opened by its address still has the tabs beneath it.
@@ -14,7 +15,7 @@ export const unstable_settings = {
 export default function ConsoleLayout(): ReactElement {
   return (
     <ConsoleFrame alarm={<StoreAlerts />}>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack screenOptions={{ headerShown: false }} screenListeners={trackStack} />
     </ConsoleFrame>
   );
 }
