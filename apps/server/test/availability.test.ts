@@ -179,6 +179,11 @@ test("outside its category's hours a dish is refused, and the menu says when it 
     code: 'item_unavailable',
     message: 'Beef noodle soup is not served again until Mon 11:00.',
   });
+  const monday = { startDate: '2027-01-11', endDate: '2027-01-11' };
+  const holiday = await shop.api.holidays.create({ body: monday });
+  expect(await returnsAt('2027-01-08T13:00:00Z')).toBe('2027-01-12T10:00:00.000Z');
+  expect((await refusal(shop.order())).message).toMatch(/until Tue 11:00/);
+  await shop.api.holidays.remove({ params: holiday });
   expect(await returnsAt('2027-01-11T10:00:00Z')).toBeNull();
   expect(await outcomeOf(shop.order())).toBe('ok');
 });

@@ -184,8 +184,11 @@ async function openEvening() {
         order &&
         (async () => {
           const [{ lineNo }, qty] = [pick(order.lines, b)!, 1 + (a % 3)];
-          await api.orders.changeLine({ params: { id: order.id, lineNo }, body: { qty } });
-          portions.set(`${order.id} ${lineNo}`, qty);
+          const params = { id: order.id, lineNo };
+          const { lines } = await api.orders.changeLine({ params, body: { qty } });
+          const further = lines.length > order.lines.length && lines.at(-1);
+          const more = qty - pick(order.lines, b)!.qty;
+          portions.set(`${order.id} ${further ? further.lineNo : lineNo}`, further ? more : qty);
         }),
       undoRound:
         order &&

@@ -28,7 +28,7 @@ test('a party goes from the door to the report', async () => {
   });
   expect(await device.waitFor('push')).toMatchObject({
     title: 'New order #1',
-    body: 'Table 7 · 3 items · $28.50',
+    body: 'Table 7 · 3 dishes · $28.50',
   });
 
   await shop.advance(order, 'ready');

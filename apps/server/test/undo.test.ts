@@ -1,6 +1,6 @@
 import { MINUTE } from '@roq/domain';
 import { describe, expect, test } from 'vitest';
-import { roomWithStations } from './support/dining-room';
+import { diningRoom, roomWithStations } from './support/dining-room';
 import { line } from './support/shop';
 import { outcomeOf, outcomesOf, useWorld } from './support/suite';
 
@@ -97,3 +97,67 @@ describe('undo', () => {
     expect(await outcomeOf(room.undo(params))).toBe('422 cannot_undo');
   });
 });
+
+test("undoing a card's checkout reopens each part that it paid, and none that was paid before", async () => {
+  const room = await diningRoom(world);
+  const order = await room.advance(
+    await room.enter(room.one, [line(room.dishes.noodles, 3)]),
+    'ready',
+  );
+  const params = await room.billOf(order);
+  const body = { lines: [{ orderId: order.id, lineNo: 1, qty: 1 }] };
+  await room.payBill(await room.api.bills.split({ params, body }), { markServed: false });
+  await room.api.bills.split({ params, body });
+  await room.api.orders.checkout({ params: order, body: { expectedState: 'ready' } });
+  expect(await room.undo(order)).toMatchObject({ state: 'ready', paid: false });
+  expect(await room.sittingOf(order)).toMatchObject({
+    tableIds: [room.one.id],
+    bills: [{ state: 'open' }, { state: 'paid' }, { state: 'open' }],
+  });
+  expect(await room.takings()).toBe(1250);
+});
+
+test('more of a served line sends only the further portions to be made, once', async () => {
+  const room = await roomWithStations(world);
+  const order = await room.mark(await room.enter(room.one, [line(room.beer, 2)]), 'served', 1);
+  await room.api.menuItems.update({ params: room.beer, body: { priceCents: 900 } });
+  const request = { params: { id: order.id, lineNo: 1 }, body: { qty: 3 } };
+  const raise = () => room.api.orders.changeLine(request);
+  expect(await outcomesOf(raise(), raise())).toEqual(['409 already_updated', 'ok']);
+  expect(await room.orderNow(order)).toMatchObject({
+    state: 'preparing',
+    totalCents: 1500,
+    lines: [
+      { qty: 2, state: 'served' },
+      { qty: 1, state: 'waiting', lineNo: 2 },
+    ],
+    changes: [{ kind: 'added', station: 'Bar' }],
+  });
+  expect((await room.dishNow(room.beer)).stock).toBe(2);
+  expect(await room.undo(order)).toMatchObject({ state: 'ready', lines: order.lines });
+  expect((await room.dishNow(room.beer)).stock).toBe(3);
+});
+
+test.each(['owes', 'has paid'])(
+  'undoing a seating gives the table back to the party that %s',
+  async (standing) => {
+    const room = await diningRoom(world);
+    const old = await room.enter(room.one, 2400);
+    if (standing === 'has paid') await room.pay(old, { stillSeated: true });
+    await room.takeNumber(2);
+    const params = await room.api.tickets.callNext();
+    await room.api.tickets.transition({
+      params,
+      body: {
+        expectedState: 'called',
+        next: 'served',
+        tableId: room.one.id,
+        occupied: 'set_aside',
+      },
+    });
+    await room.api.tickets.undo({ params, body: { expectedState: 'served' } });
+    expect((await room.api.sittings.list()).items).toMatchObject([
+      { id: old.sittingId, tableIds: [room.one.id] },
+    ]);
+  },
+);

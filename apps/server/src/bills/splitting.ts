@@ -48,7 +48,7 @@ export function split(billing: Billing, bill: Bill, wanted: Portions[]): Bill {
 
   const { subtotalCents, compCents } = sumsOfLines(billLinesOf(partId, reshared));
   const [rest, part] = splitTotals(bill, subtotalCents, writer.store.currency);
-  const step = writer.step('split', `Split off ${countOf(portionsOf(wanted), 'item')}`, {
+  const step = writer.step('split', `Split off ${countOf(portionsOf(wanted), 'dish', 'dishes')}`, {
     cents: part.totalCents,
   });
   writer.update('bill', bill, {

@@ -86,7 +86,10 @@ export async function undoOrder(
   }
   const { before, stepNo, kind, text } = stepToUndo(writer, order, shownStepNo);
   if (kind === 'handed_over' && before.paidBillId) {
-    return reopenBill(writer, before.paidBillId, 'Checked out by mistake');
+    for (const billId of [before.paidBillId, ...(before.paidWithBillIds ?? [])]) {
+      await reopenBill(writer, billId, 'Checked out by mistake');
+    }
+    return;
   }
   const steps = withUndo(writer, order.steps, stepNo);
   if (before.sittingId) return moveBack(writer, order, before.sittingId, steps);

@@ -3,7 +3,7 @@ import { alreadyUpdated, Refusal } from '@roq/domain';
 import { Billing } from '../bills/billing';
 import type { StoreWriter } from '../db/store-writer';
 import { stepToUndo, withUndo } from '../orders/undoing';
-import { relocate, requireFree } from '../tables/relocate';
+import { requireFree, returnTo } from '../tables/relocate';
 import { partAgain } from './joining';
 
 export async function undoSitting(writer: StoreWriter, id: string, stepNo?: number): Promise<void> {
@@ -12,14 +12,13 @@ export async function undoSitting(writer: StoreWriter, id: string, stepNo?: numb
   if (sitting.joinedIntoId) throw alreadyUpdated(sitting);
   const step = stepToUndo(writer, sitting, stepNo);
   const { tableIds, joined } = step.before;
-  const steps = withUndo(writer, sitting.steps, step.stepNo);
-  if (joined) return partAgain(billing, tableIds, joined, steps);
+  if (joined)
+    return partAgain(billing, tableIds, joined, withUndo(writer, sitting.steps, step.stepNo));
 
   const tables = await writer.findAll('table', tableIds);
   await requireFree(writer, tables, id);
   if (tables.length === 0 && billing.openBills.length === 0) {
     throw new Refusal('cannot_undo', 'This party has no table to go back to.');
   }
-  const returns = sitting.endedAt && { endedAt: null, stillSeated: true, openedByOrder: false };
-  await relocate(billing, tables, { steps, lastActiveAt: writer.at, ...returns });
+  await returnTo(billing, tables, step.stepNo);
 }

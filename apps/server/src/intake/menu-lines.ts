@@ -1,6 +1,7 @@
 // From what is asked for to an order's lines, for a new order and for one that is added to.
 import {
   categoryReturnsAt,
+  DAY,
   formatMoney,
   isoOf,
   localTime,
@@ -10,6 +11,7 @@ import {
   Refusal,
   requireAmountWithin,
   totalOf,
+  type Calendar,
   type Category,
   type Channel,
   type MenuItem,
@@ -24,6 +26,7 @@ import { anyOf } from '../db/sql';
 import type { StoreReader } from '../db/store-reader';
 import type { StoreWriter } from '../db/store-writer';
 import { takePortions } from '../menu/dishes';
+import { calendarOf } from '../stores/opening';
 
 /** The part of the menu that some lines name. */
 export interface MenuPart {
@@ -32,7 +35,12 @@ export interface MenuPart {
   deletedNames: Map<string, string>;
 }
 
-export type Moment = Pick<StoreReader, 'store' | 'now' | 'at' | 'zone'>;
+export type Moment = Pick<StoreReader, 'store' | 'now' | 'at' | 'zone'> & { calendar: Calendar };
+
+export async function momentOf(reader: StoreReader): Promise<Moment> {
+  const { store, now, at, zone } = reader;
+  return { store, now, at, zone, calendar: await calendarOf(reader) };
+}
 
 export async function readMenuPart(
   db: Db,
@@ -72,12 +80,18 @@ export async function readMenuPart(
   };
 }
 
-function requireServedNow({ now, zone }: Moment, menu: MenuPart, asked: StaffLine[]): void {
+function requireServedNow(
+  { now, zone, calendar }: Moment,
+  menu: MenuPart,
+  asked: StaffLine[],
+): void {
   for (const { itemId } of asked) {
     const item = menu.items.get(itemId ?? '');
-    const returnsAt = item && categoryReturnsAt(item, zone, now);
+    const returnsAt = item && categoryReturnsAt(item, calendar, now);
     if (!item || !returnsAt) continue;
-    const when = localTime(returnsAt, zone).format('ddd HH:mm');
+    const when = localTime(returnsAt, zone).format(
+      returnsAt - now < 6 * DAY ? 'ddd HH:mm' : 'D MMM HH:mm',
+    );
     throw new Refusal('item_unavailable', `${item.name} is not served again until ${when}.`, {
       items: [{ itemId, name: item.name, left: 0, returnsAt: isoOf(returnsAt) }],
     });

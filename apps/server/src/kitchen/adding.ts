@@ -11,7 +11,14 @@ import {
 } from '@roq/domain';
 import type { z } from 'zod';
 import type { Billing } from '../bills/billing';
-import { linesFor, onBill, readMenuPart, takeFromCounts } from '../intake/menu-lines';
+import {
+  linesFor,
+  momentOf,
+  onBill,
+  readMenuPart,
+  takeFromCounts,
+  type MenuPart,
+} from '../intake/menu-lines';
 import { pushChange } from '../orders/pushes';
 import { cannot, newsAbout, takeStep } from '../orders/steps';
 import { describeLines } from './marking';
@@ -35,15 +42,23 @@ export async function addLines(
   order: Order,
   request: z.infer<typeof addLinesSchema>,
 ): Promise<void> {
-  const { writer, sitting } = billing;
+  const { writer } = billing;
   billing.requirePresent();
   const menu = await readMenuPart(writer.db, writer.store.id, request.lines);
-  const priced = linesFor(writer, menu, { ...request, channel: order.channel });
+  const priced = linesFor(await momentOf(writer), menu, { ...request, channel: order.channel });
+  appendLines(billing, order, menu, onBill(billing.receivingBill(order).id, priced));
+}
+
+/** The lines must be on their bills, and get their numbers here. */
+export function appendLines(
+  { writer, sitting }: Billing,
+  order: Order,
+  menu: MenuPart,
+  billed: OrderLine[],
+  moreOfLineNo?: number,
+): void {
   const last = lastLineNo(order);
-  const added = onBill(billing.receivingBill(order).id, priced).map((line) => ({
-    ...line,
-    lineNo: last + line.lineNo,
-  }));
+  const added = billed.map((line, index) => ({ ...line, lineNo: last + index + 1 }));
   const lines = [...order.lines, ...added];
   requireRoomFor(order, lines);
 
@@ -54,7 +69,7 @@ export async function addLines(
     lines,
     paid: false,
     changes: newsAbout(writer, order, added, 'added'),
-    before: { addedLineNos: added.map(({ lineNo }) => lineNo) },
+    before: { addedLineNos: added.map(({ lineNo }) => lineNo), moreOfLineNo },
   });
   pushChange(writer, changed, `${text}.`);
 }

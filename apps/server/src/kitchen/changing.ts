@@ -10,12 +10,12 @@ import {
 } from '@roq/domain';
 import type { z } from 'zod';
 import type { Billing } from '../bills/billing';
-import { linesFor, readMenuPart, type MenuPart } from '../intake/menu-lines';
+import { linesFor, momentOf, onBill, readMenuPart, type MenuPart } from '../intake/menu-lines';
 import { pushChange } from '../orders/pushes';
 import { marked, newsAbout, takeStep } from '../orders/steps';
 import { countPortions, isReturnable } from '../orders/stock';
-import { requireRoomFor } from './adding';
-import { removalOf, replacing, resized } from './removing';
+import { appendLines, requireRoomFor } from './adding';
+import { billForMore, removalOf, replacing, resized } from './removing';
 
 const FEWER = 'Quantity changed';
 
@@ -50,6 +50,17 @@ export function formerly(line: OrderLine, changed: OrderLine): string {
     .join(' · ');
 }
 
+/** The line itself stays as it was, so `expected` cannot stop the same change from coming twice. */
+function requireNoMoreComing(order: Order, { lineNo, name }: OrderLine): void {
+  const further = order.steps.flatMap(({ before }) =>
+    before?.moreOfLineNo === lineNo ? (before.addedLineNos ?? []) : [],
+  );
+  if (order.lines.some((line) => further.includes(line.lineNo) && line.state !== 'served')) {
+    const message = `More ${name} is on its way already, on a line of its own. Change that one.`;
+    throw new Refusal('already_updated', message, { current: order });
+  }
+}
+
 export async function changeLine(
   billing: Billing,
   order: Order,
@@ -65,17 +76,29 @@ export async function changeLine(
   if (more > 0) billing.requirePresent();
   if (more > 0 && line.itemId) {
     const lines = [{ itemId: line.itemId, qty: more, optionIds: optionIdsOf(chosen) }];
-    linesFor(writer, menu, { channel: order.channel, lines });
+    linesFor(await momentOf(writer), menu, { channel: order.channel, lines });
+  }
+  const isCounted = (menu.items.get(line.itemId ?? '')?.stock ?? null) !== null;
+  const isRemade = isCooked(line) && formerly(line, chosen) !== '';
+  const isMade = line.station === null ? line.state === 'served' : isCooked(line);
+  if (more > 0 && isMade && !isRemade) {
+    // A line has one state, so further portions of what is made already go on a line of their own.
+    requireNoMoreComing(order, line);
+    const further = { ...marked(line, 'waiting', writer.at), qty: more, note, counted: isCounted };
+    return appendLines(
+      billing,
+      order,
+      menu,
+      onBill(billForMore(billing, order, line), [further]),
+      line.lineNo,
+    );
   }
   const changed = { ...resized(billing, order, chosen, qty), note };
   const was = formerly(line, changed);
   if (!was) return;
 
-  const cooksAgain =
-    isCooked(line) && (more > 0 || formerly(line, { ...chosen, qty: line.qty }) !== '');
-  const lines = replacing(order, cooksAgain ? marked(changed, 'waiting', writer.at) : changed);
+  const lines = replacing(order, isRemade ? marked(changed, 'waiting', writer.at) : changed);
   requireRoomFor(order, lines);
-  const isCounted = (menu.items.get(line.itemId ?? '')?.stock ?? null) !== null;
   const taken = (more > 0 ? isCounted : isReturnable(line)) ? more : 0;
   await countPortions(writer, [{ itemId: line.itemId, qty: taken }]);
 
@@ -91,7 +114,7 @@ export async function changeLine(
     changes: newsAbout(
       writer,
       order,
-      [cooksAgain ? { ...line, state: 'waiting' } : line],
+      [isRemade ? { ...line, state: 'waiting' } : line],
       'changed',
       was,
     ),

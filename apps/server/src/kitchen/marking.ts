@@ -22,7 +22,7 @@ export function describeLines(lines: OrderLine[]): string {
   const [only] = lines;
   return only && lines.length === 1
     ? `${only.qty}× ${only.name}`
-    : countOf(portionsOf(lines), 'item');
+    : countOf(portionsOf(lines), 'dish', 'dishes');
 }
 
 function verbFor(lines: OrderLine[], state: LineState): string {

@@ -21,6 +21,10 @@ import { newsAbout, takeStep } from '../orders/steps';
 import { countPortions, isReturnable, meansSoldOut } from '../orders/stock';
 import { lineOf } from './marking';
 
+export function billForMore(billing: Billing, order: Order, { shares }: OrderLine): string {
+  return shares.find((share) => billing.isOpen(share))?.billId ?? billing.receivingBill(order).id;
+}
+
 /** The line with another quantity. Portions come from, or go on, bills that are open. */
 export function resized(
   billing: Billing,
@@ -29,12 +33,12 @@ export function resized(
   qty: number,
   fromBillId?: string,
 ): OrderLine {
-  const open = line.shares.filter((share) => billing.isOpen(share));
   if (qty > line.qty) {
-    const billId = open[0]?.billId ?? billing.receivingBill(order).id;
+    const billId = billForMore(billing, order, line);
     const more = { billId, qty: qty - line.qty, compReason: null };
     return { ...line, qty, shares: tidyShares([...line.shares, more]) };
   }
+  const open = line.shares.filter((share) => billing.isOpen(share));
   const from = open.filter(({ billId }) => billId === (fromBillId ?? billId));
   const moved = takeShares(line.shares, inTakingOrder(from), line.qty - qty);
   if (moved) return { ...line, qty, shares: moved.left };

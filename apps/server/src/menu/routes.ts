@@ -14,6 +14,7 @@ import type { StoreReader } from '../db/store-reader';
 import type { Endpoints } from '../http/endpoints';
 import { RevisionCache } from '../http/revision-cache';
 import type { Services } from '../services';
+import { calendarOf } from '../stores/opening';
 import {
   addCategory,
   changeCategory,
@@ -32,11 +33,14 @@ import {
 import { wholeMenu } from './whole-menu';
 
 async function publicMenu(reader: StoreReader): Promise<PublicMenu> {
-  const { categories, dishes, groups } = await wholeMenu(reader);
+  const [{ categories, dishes, groups }, calendar] = await Promise.all([
+    wholeMenu(reader),
+    calendarOf(reader),
+  ]);
   return {
     currency: reader.store.currency,
     categories: categories.map((category) => {
-      const returnsAt = categoryReturnsAt(category, reader.zone, reader.now);
+      const returnsAt = categoryReturnsAt(category, calendar, reader.now);
       return { ...category, returnsAt: returnsAt === null ? null : isoOf(returnsAt) };
     }),
     items: dishes.filter(isPublic).map((dish) => narrow(publicMenuItemSchema, dish)),

@@ -4,25 +4,24 @@ import type { Billing } from '../bills/billing';
 import { closeBill, type Closing } from '../bills/records';
 import type { StoreWriter } from '../db/store-writer';
 import { alertStaff } from './pushes';
-import { takeStep } from './steps';
+import { takeStep, type Before } from './steps';
 
-interface Handover {
+interface Handover extends Pick<Before, 'paidBillId' | 'paidWithBillIds'> {
   /** It was never collected, so it skips "completed", and with it the customer's push. */
   reason?: string;
   writtenOff?: boolean;
-  paidBillId?: string;
 }
 
 export function archive(
   writer: StoreWriter,
   order: Order,
-  { reason, writtenOff, paidBillId }: Handover,
+  { reason, writtenOff, ...before }: Handover,
 ): Order {
   const text = writtenOff ? 'Written off' : reason ? 'Archived' : 'Checked out';
   return takeStep(writer, order, writer.step('handed_over', text, { reason }), {
     states: reason || order.state === 'completed' ? ['archived'] : ['completed', 'archived'],
     writeOffReason: writtenOff ? reason : null,
-    before: { paidBillId },
+    before,
   });
 }
 
@@ -46,7 +45,14 @@ export function payBill(
     const isLeaving = handedOver.some(({ id }) => id === order.id);
     const isReady = order.state === 'ready' || order.state === 'completed';
     if (!writtenOff && !isReady && !isLeaving) continue;
-    archive(writer, order, { reason: closing.writeOffReason, writtenOff, paidBillId: bill.id });
+    // `billing.bills` are as they were when this checkout began.
+    const paidWithBillIds = billing.bills
+      .filter(
+        ({ id, state }) => state === 'open' && id !== bill.id && billIdsOf(order).includes(id),
+      )
+      .map(({ id }) => id);
+    const reason = closing.writeOffReason;
+    archive(writer, order, { reason, writtenOff, paidBillId: bill.id, paidWithBillIds });
     if (isCooking(order)) alertStaff(writer, 'order_cancelled', order, writer.actor?.sessionId);
   }
 }

@@ -71,9 +71,9 @@ export function alertStaff(
   order: Order,
   exceptSessionId?: string,
 ): void {
-  const items = countOf(portionsOf(order.lines), 'item');
+  const dishes = countOf(portionsOf(order.lines), 'dish', 'dishes');
   const detail =
-    order.cancelReason ?? `${items} · ${formatMoney(order.totalCents, writer.store.currency)}`;
+    order.cancelReason ?? `${dishes} · ${formatMoney(order.totalCents, writer.store.currency)}`;
   pushToStaff(writer, {
     title: STAFF_TITLES[kind](order.number),
     body: `${orderHeading(order)} · ${detail}`,

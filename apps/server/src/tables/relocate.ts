@@ -68,6 +68,18 @@ export async function relocate(
   return sitting;
 }
 
+/** Takes back the party's step at `stepNo`, which took it from these tables. */
+export function returnTo(
+  billing: SittingBilling,
+  tables: Table[],
+  stepNo: number,
+): Promise<Sitting> {
+  const { writer, sitting } = billing;
+  const steps = withUndo(writer, sitting.steps, stepNo);
+  const returns = sitting.endedAt && { endedAt: null, stillSeated: true, openedByOrder: false };
+  return relocate(billing, tables, { steps, lastActiveAt: writer.at, ...returns });
+}
+
 /**
  * For a party that has something open again. If its last step was `from`, it returns to its tables,
  * or is set aside if they are taken. Otherwise it stays, and what is open again takes its table's name.

@@ -69,7 +69,10 @@ export async function seatParty(writer: StoreWriter, seating: Seating): Promise<
   if (!occupied) present.forEach(requireUncontested);
   if (!joined) for (const billing of present) await vacate(billing);
 
-  const billing = joined ?? (await Billing.ofSitting(writer, openSitting(writer, tables, {}).id));
+  const seated = writer.step('seated', 'Seated in place of the party before');
+  const steps = present.length > 0 ? [{ ...seated, displacedIds: [...presentIds] }] : [];
+  const billing =
+    joined ?? (await Billing.ofSitting(writer, openSitting(writer, tables, { steps }).id));
   const { sitting } = billing;
   const all = await findTables(writer, [...new Set([...sitting.tableIds, ...tableIds])]);
   await relocate(billing, all, {

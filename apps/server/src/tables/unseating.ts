@@ -1,8 +1,9 @@
 // Taking back the seating of a ticket or a reservation.
-import { Refusal, tableLabel } from '@roq/domain';
+import { Refusal, tableLabel, undoableStep, type Sitting } from '@roq/domain';
 import { Billing } from '../bills/billing';
 import type { StoreWriter } from '../db/store-writer';
 import { holdTables } from '../sittings/place';
+import { areFree, returnTo } from './relocate';
 
 /** Takes a party out of the sitting that it was put in at `at`. Others who sit there stay. */
 export async function unseat(
@@ -34,4 +35,20 @@ export async function unseat(
   const ended = await holdTables(writer, sitting, [], { ticketIds, endedAt: writer.at });
   // It never was, and must count in no report and no estimate. A cancelled order still names it.
   if (orders.length === 0) writer.remove('sitting', ended);
+  const displacedIds = sitting.steps.flatMap((step) => step.displacedIds ?? []);
+  for (const displaced of await writer.findAll('sitting', displacedIds)) {
+    await reseat(writer, displaced, sitting.seatedAt);
+  }
+}
+
+/** Only a party to which nothing has happened since it gave way, at `at`, gets its tables back. */
+async function reseat(writer: StoreWriter, { id, steps }: Sitting, at: string): Promise<void> {
+  const step = undoableStep(steps);
+  const gaveWay = step?.kind === 'set_aside' || step?.kind === 'ended';
+  if (!gaveWay || step.at !== at || !(await areFree(writer, step.before.tableIds))) return;
+  await returnTo(
+    await Billing.ofSitting(writer, id),
+    await writer.findAll('table', step.before.tableIds),
+    step.stepNo,
+  );
 }

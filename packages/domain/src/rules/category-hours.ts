@@ -1,14 +1,14 @@
 import type { Category } from '../schemas/menu';
-import { closedReason, nextOpening } from './hours';
-import type { Zone } from './time';
+import { closedReason, nextOpening, type Calendar } from './hours';
 
-/** When a category that is outside its hours is next served. Null while it is being served. */
+/** When a category that is outside its hours is next served. Null while it is within them. */
 export function categoryReturnsAt(
   { hours }: Pick<Category, 'hours'>,
-  zone: Zone,
+  { holidays, zone }: Omit<Calendar, 'hours'>,
   now: number,
 ): number | null {
   if (!hours) return null;
-  const calendar = { hours, holidays: [], zone };
-  return closedReason(calendar, now) ? nextOpening(calendar, now) : null;
+  const usual = { hours, holidays: [], zone };
+  if (!closedReason(usual, now)) return null;
+  return nextOpening({ ...usual, holidays }, now) ?? nextOpening(usual, now);
 }

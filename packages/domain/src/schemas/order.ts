@@ -48,8 +48,13 @@ const orderStepSchema = stepSchema.extend({
       line: orderLineSchema.optional().describe('The line that was changed or removed.'),
       returnedPortions: z.int().optional(),
       addedLineNos: z.array(z.int()).optional(),
+      moreOfLineNo: z.int().optional().describe('The line whose further portions those are.'),
       serviceDate: date.optional(),
       paidBillId: id.optional().describe('The bill whose checkout this step was part of.'),
+      paidWithBillIds: z
+        .array(id)
+        .optional()
+        .describe('Its other bills that this checkout closed.'),
       sittingId: id.optional().describe('The party that it was moved from.'),
     })
     .optional()

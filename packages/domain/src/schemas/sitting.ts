@@ -5,6 +5,7 @@ import { arrayUpTo, date, distinct, id, instant, partySize, storeRecord } from '
 import { stepSchema } from './step';
 
 const sittingStepSchema = stepSchema.extend({
+  displacedIds: z.array(id).optional().describe('The sittings that gave up their tables for it.'),
   before: z
     .object({
       tableIds: z.array(id),

@@ -21,6 +21,7 @@ const stepKindSchema = z.enum([
   'written_off',
   'reopened',
   // A sitting's
+  'seated',
   'joined',
   'set_aside',
   'ended',

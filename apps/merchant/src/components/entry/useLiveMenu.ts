@@ -1,9 +1,9 @@
-import { categoryReturnsAt, isoOf, MINUTE, type MenuIndex, type Zone } from '@roq/domain';
+import { categoryReturnsAt, isoOf, MINUTE, type Calendar, type MenuIndex } from '@roq/domain';
+import { useDaysOff } from '@/api/daysOff';
 import { useOptionGroups } from '@/api/lists';
 import { useFromNow } from '@/api/time';
 import type { MenuSection } from '@/components/menu/menuRows';
 import { useMenuSections, type MenuQuery } from '@/components/menu/useMenuSections';
-import { useClock, zoneOf } from '@/state/clock';
 
 export interface LiveMenu extends MenuIndex {
   sections: MenuSection[];
@@ -14,8 +14,12 @@ function byId<T extends { id: string }>(records: T[]): Map<string, T> {
 }
 
 /** Outside its category's hours a dish is off sale, and says when it is back. */
-function servedAt(now: number, zone: Zone, section: MenuSection): MenuSection {
-  const returnsAt = categoryReturnsAt(section.category, zone, now);
+function servedAt(
+  now: number,
+  daysOff: Omit<Calendar, 'hours'>,
+  section: MenuSection,
+): MenuSection {
+  const returnsAt = categoryReturnsAt(section.category, daysOff, now);
   if (returnsAt === null) return section;
   const resting = { onSale: false, backOnSaleAt: isoOf(returnsAt) };
   const dishes = section.dishes.map((dish) => (dish.onSale ? { ...dish, ...resting } : dish));
@@ -26,10 +30,10 @@ function servedAt(now: number, zone: Zone, section: MenuSection): MenuSection {
 export function useLiveMenu(): Omit<MenuQuery, 'data'> & { data: LiveMenu | undefined } {
   const { data: listed, error, refetch } = useMenuSections();
   const { data: groups, error: groupError, refetch: refetchGroups } = useOptionGroups();
-  const zone = useClock(zoneOf);
+  const daysOff = useDaysOff();
   const timed = listed?.some(({ category }) => category.hours);
   const minute = useFromNow((now) => (timed ? now - (now % MINUTE) : 0));
-  const sections = listed?.map((section) => servedAt(minute, zone, section));
+  const sections = listed?.map((section) => servedAt(minute, daysOff, section));
   return {
     data: sections &&
       groups && {

@@ -3,6 +3,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useDaysOff } from '@/api/daysOff';
 import { useIsOwner } from '@/api/store';
 import { useFromNow, useStoreTime } from '@/api/time';
 import { weekWords } from '@/components/store/weeklyHours';
@@ -96,8 +97,9 @@ const CategoryHeading = memo(function CategoryHeading({
 });
 
 function ServedHours({ hours }: { hours: NonNullable<Category['hours']> }): ReactElement {
-  const { zone, when } = useStoreTime();
-  const returnsAt = useFromNow((now) => categoryReturnsAt({ hours }, zone, now));
+  const { when } = useStoreTime();
+  const daysOff = useDaysOff();
+  const returnsAt = useFromNow((now) => categoryReturnsAt({ hours }, daysOff, now));
   return (
     <Row wrap style={styles.hours}>
       {returnsAt !== null && <StateLabel label={`Back ${when(returnsAt)}`} tone="late" />}

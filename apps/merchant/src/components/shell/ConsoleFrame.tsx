@@ -1,5 +1,6 @@
 import { router, usePathname } from 'expo-router';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useDaysOff } from '@/api/daysOff';
 import { useCategories, useMenuItems, useOptionGroups, useTables } from '@/api/lists';
 import { useStoreStatus } from '@/api/storeStatus';
 import { AccountLoading } from '@/components/account/AccountLoading';
@@ -58,5 +59,6 @@ function OrderEntryLists(): null {
   useCategories();
   useMenuItems();
   useOptionGroups();
+  useDaysOff();
   return null;
 }
