@@ -120,8 +120,9 @@ test('a tablet shows ten orders and counts the rest, and a 60-line order keeps i
 }) => {
   const { noodles, dumplings, tea } = shop.dishes;
   const enter = (lines) => shop.api.orders.create({ body: { channel: 'takeout', lines } });
+  const firsts = [];
   for (let count = 0; count < 12; count++)
-    await enter([line(noodles, 2), line(dumplings), line(tea)]);
+    firsts.push(await enter([line(noodles, 2), line(dumplings), line(tea)]));
   const banquet = await enter(
     Array.from({ length: 60 }, (_, seat) => line(tea, 1, { note: `Seat ${seat + 1}` })),
   );
@@ -140,6 +141,11 @@ test('a tablet shows ten orders and counts the rest, and a 60-line order keeps i
   await expect(button(inKitchen(page, banquet), 'More lines below')).toBeVisible();
   await button(inKitchen(page, fresh), 'Accept').click();
   await expect(page.getByTestId('alarm')).toBeHidden();
+
+  // Now it begins in the bottom row.
+  for (const order of firsts.slice(0, 6)) await shop.advance(order, 'ready');
+  await page.reload();
+  await expect(button(inKitchen(page, banquet), 'Done')).toBeInViewport({ ratio: 1 });
 });
 
 test('a cook marks a dish and a choice sold out without leaving', async ({ shop, openConsole }) => {

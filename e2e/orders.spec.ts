@@ -95,7 +95,7 @@ test('a sold-out dish is pointed out and removed, and orders are cancelled and w
   const page = await openConsole('/orders?channel=takeout');
   await expect(card(page, order)).toContainText(note);
   await shop.api.menuItems.update({ params: { id: tea.id }, body: { onSale: false } });
-  await expect(card(page, order)).toContainText('This dish is now off sale');
+  await expect(card(page, order)).toContainText('This dish is now sold out');
 
   await card(page, order).getByRole('link').click();
   const detail = page.getByTestId('order-detail');

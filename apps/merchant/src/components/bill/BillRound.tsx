@@ -72,7 +72,7 @@ function markOf(order: Order, sent: OrderLine, offSale: string[]): Mark | undefi
   if (linesUp(order).includes(sent)) return { word: 'Ready', tone: 'good' };
   const ids = [sent.itemId ?? '', ...sent.options.map(({ id }) => id)];
   const ranOut = sent.state !== 'done' && ids.some((id) => offSale.includes(id));
-  return ranOut ? { word: 'Now off sale', tone: 'late' } : undefined;
+  return ranOut ? { word: 'Now sold out', tone: 'late' } : undefined;
 }
 
 interface LineWordsProps {

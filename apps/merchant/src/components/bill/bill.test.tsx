@@ -120,8 +120,8 @@ test('a bill says which lines are ready, and which have run out', async () => {
   await renderApp(`/sittings/${sitting.id}`);
   const line = (name) => screen.getByRole('button', { name: new RegExp(`^1×.?${name}.*12\\.50`) });
   expect(line('Beer')).toHaveTextContent(/Ready/);
-  expect(line('Duck')).toHaveTextContent(/Now off sale/);
-  expect(line('Rice')).not.toHaveTextContent(/Ready|off sale/);
+  expect(line('Duck')).toHaveTextContent(/Now sold out/);
+  expect(line('Rice')).not.toHaveTextContent(/Ready|sold out/);
 });
 
 test('a party that was set aside is not titled with a table that it no longer has', async () => {

@@ -7,7 +7,7 @@ import { ServiceSwitches } from '@/components/store/ServiceSwitches';
 import { Column, Row, Screen, SectionHeading, Text } from '@/components/ui';
 import { useWidthClass } from '@/theme';
 import { FrontOfHouse, MissingSpendBanner } from './FrontOfHouse';
-import { GetReady } from './GetReady';
+import { GetReady, TablesStep } from './GetReady';
 import { OpeningStatus } from './OpeningStatus';
 import { OrderCounts } from './OrderCounts';
 import { Takings } from './Takings';
@@ -33,6 +33,7 @@ export function DashboardScreen(): ReactElement {
     <Column key="switches" grow={twoColumns}>
       <SectionHeading title="Services" />
       <ServiceSwitches />
+      {openedIdle && <TablesStep />}
       <PauseControl />
       {!isOwner && (
         <Text variant="caption" tone="quiet">

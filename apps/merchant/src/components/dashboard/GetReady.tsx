@@ -1,4 +1,5 @@
 import { router, useIsFocused } from 'expo-router';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactElement } from 'react';
@@ -13,7 +14,6 @@ const hasAny = (records: unknown[]): boolean => records.length > 0;
 export function GetReady(): ReactElement | null {
   const { dineIn, takeout, delivery, reservations, queue } = useStore().services;
   const hasDishes = useMenuItems(hasAny).data;
-  const hasTables = useTables(hasAny).data;
   const takesOrders = dineIn || takeout || delivery;
   const serving = takesOrders || reservations || queue;
   const unready = hasDishes !== undefined && !(serving && (hasDishes || !takesOrders));
@@ -29,12 +29,6 @@ export function GetReady(): ReactElement | null {
       detail: 'Each needs a name, price and category.',
       done: hasDishes,
       onPress: () => goToTab('/menu'),
-    },
-    {
-      title: 'Set up tables',
-      detail: 'Optional: each gets a code to scan.',
-      done: hasTables,
-      onPress: () => router.push('/tables'),
     },
     { title: 'Turn on a service', detail: 'Use the switches below.', done: serving },
   ];
@@ -54,5 +48,22 @@ export function GetReady(): ReactElement | null {
         ))}
       </RowGroup>
     </>
+  );
+}
+
+/** Goes under the switches, so that turning dine-in on moves none of them. */
+export function TablesStep(): ReactElement | null {
+  const { dineIn } = useStore().services;
+  const hasTables = useTables(hasAny).data;
+  if (!dineIn || hasTables !== false) return null;
+  return (
+    <RowGroup>
+      <ListRow
+        title="Set up tables"
+        detail="Optional: each gets a code to scan."
+        icon={LayoutGrid}
+        onPress={() => router.push('/tables')}
+      />
+    </RowGroup>
   );
 }

@@ -72,6 +72,9 @@ test('three quick taps on a switch reach a slow server one by one', async () => 
   expect(sent()).toEqual([false]);
   await pass(3000);
   expect(sent()).toEqual([false, true, false]);
+  expect(server.sentTo(routes.stores.update)[1].body.expected).toEqual({
+    services: { queue: false },
+  });
   expect(screen.getByRole('switch', { name: 'Queue' })).not.toBeChecked();
 });
 
@@ -121,4 +124,23 @@ test('the takings follow each bill, but are not asked for behind another screen'
   expect(server.sentTo(routes.reports.sales)).toHaveLength(asked);
   await tap(/Dashboard$/, 'link');
   await screen.findByText('$30.00');
+});
+
+test('a new owner is offered tables only once dine-in is on', async () => {
+  const off = { dineIn: false, takeout: false, delivery: false, reservations: false, queue: false };
+  let store = aStore({ services: off });
+  server.on(routes.auth.me, () => ({ ...aMe(), store }));
+  server.on(routes.stores.update, ({ body }) => {
+    store = aStore({
+      services: { ...store.services, ...body.services },
+      version: store.version + 1,
+    });
+    return store;
+  });
+  await renderApp();
+  await fireEvent.press(screen.getByRole('switch', { name: 'Takeout' }));
+  await pass(1000);
+  expect(screen.queryByText(/tables/i)).toBeNull();
+  await fireEvent.press(screen.getByRole('switch', { name: 'Dine-in' }));
+  await screen.findByText('Set up tables');
 });

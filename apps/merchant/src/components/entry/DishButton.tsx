@@ -50,7 +50,7 @@ export const DishButton = memo(function DishButton({
           {money(quotedCents)}
         </Text>
         {usual.length > 0 && <Text variant="caption">{usual.join(' · ')}</Text>}
-        <AvailabilityLabel dish={dish} />
+        <AvailabilityLabel inService dish={dish} />
       </Row>
       {dish.description !== '' && (
         <Text variant="caption" tone="quiet" numberOfLines={1} style={styles.words}>

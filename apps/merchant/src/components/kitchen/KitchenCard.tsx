@@ -28,7 +28,7 @@ import {
 } from '@/components/ui';
 import { haptics } from '@/device/haptics';
 import { useOffline } from '@/state/connection';
-import { makeStyles, radius, space, useColors } from '@/theme';
+import { makeStyles, radius, size, space, useColors } from '@/theme';
 import { KitchenLine, RemovedLine } from './KitchenLine';
 import { ScrollingLines } from './ScrollingLines';
 import { changesAt, linesAt, linesToCook } from './stations';
@@ -81,6 +81,11 @@ export const KitchenCard = memo(function KitchenCard({
   const gone = changes.filter(
     ({ kind, lineNo }) => kind === 'removed' && !lines.some((line) => line.lineNo === lineNo),
   );
+  const button = (
+    <CardButton order={order} stations={stations} onDone={(waiting) => mark(waiting, 'done')} />
+  );
+  // The foot of such a card is out of sight unless it begins at the very top.
+  const outgrowsScreen = lines.length * size.target > heights.maxHeight;
   return (
     <View
       role="group"
@@ -94,6 +99,7 @@ export const KitchenCard = memo(function KitchenCard({
       ]}
     >
       <Heading order={part} />
+      {outgrowsScreen && button}
       <TearLine />
       <ScrollingLines key={order.id}>
         {(changes.length > 0 || order.note !== '') && (
@@ -109,7 +115,7 @@ export const KitchenCard = memo(function KitchenCard({
         {held.length > 0 && <SectionHeading title="Held" />}
         {held.map(renderLine)}
       </ScrollingLines>
-      <CardButton order={order} stations={stations} onDone={(waiting) => mark(waiting, 'done')} />
+      {!outgrowsScreen && button}
     </View>
   );
 });

@@ -3,10 +3,20 @@ import type { ReactElement } from 'react';
 import { useStoreTime, useToday } from '@/api/time';
 import { StateLabel } from '@/components/ui';
 
+interface AvailabilityLabelProps {
+  dish: Availability;
+  /** In a service, whatever cannot be had is sold out. Only the Menu tells the reasons apart. */
+  inService?: boolean;
+}
+
 /** Draws nothing for a dish that is on sale with no count. */
-export function AvailabilityLabel({ dish }: { dish: Availability }): ReactElement | null {
+export function AvailabilityLabel({
+  dish,
+  inService,
+}: AvailabilityLabelProps): ReactElement | null {
   if (dish.backOnSaleAt) return <BackLabel at={dish.backOnSaleAt} />;
-  if (isSoldOut(dish)) return <StateLabel label="Sold out" tone="late" />;
+  if (inService ? !dish.onSale : isSoldOut(dish))
+    return <StateLabel label="Sold out" tone="late" />;
   if (!dish.onSale) return <StateLabel label="Off sale" tone="late" />;
   return dish.stock === null ? null : <StateLabel label={`${dish.stock} left`} tone="accent" />;
 }

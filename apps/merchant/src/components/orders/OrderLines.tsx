@@ -114,7 +114,7 @@ function Line({ line, priced, progress, offSale = [], removedFor }: LineProps): 
         )}
         {missing.map(({ id, name }) => (
           <Text key={id} variant="label" tone="accent" style={styles.words}>
-            {`${name} is now off sale`}
+            {`${name} is now sold out`}
           </Text>
         ))}
       </Column>

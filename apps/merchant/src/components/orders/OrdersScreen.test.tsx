@@ -101,9 +101,9 @@ test('the order that took the last portion gets no warning, and one that lacks i
   const kitchen = await openKitchen('/orders', [order(1)]);
   const dish = { id: 'dish', sort: 0, onSale: false };
   await kitchen.emit('menuItem', { ...dish, version: 1, offSaleReason: 'sold_out' });
-  expect(screen.queryByText(/off sale/)).toBeNull();
+  expect(screen.queryByText(/sold out/)).toBeNull();
   await kitchen.emit('menuItem', { ...dish, version: 2, offSaleReason: 'taken_off' });
-  await screen.findByText('This dish is now off sale');
+  await screen.findByText('This dish is now sold out');
 });
 
 test('a second tap takes no second step, however soon the server answers', async () => {

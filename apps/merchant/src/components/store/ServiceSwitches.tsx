@@ -36,7 +36,9 @@ function ServiceSwitch({ service, title, icon }: ServiceRow): ReactElement {
       icon={icon}
       value={on}
       disabled={!isOwner || offline}
-      onChange={(next) => update.run({ services: { [service]: next } })}
+      onChange={(next) =>
+        update.run({ services: { [service]: next }, expected: { services: { [service]: on } } })
+      }
     />
   );
 }

@@ -9,8 +9,8 @@ export function DishesSoldScreen(): ReactElement {
   return (
     <ReportList
       title="Dishes sold"
-      summary={({ dishes, subtotalCents }) =>
-        `${sumOf(dishes, ({ qty }) => qty)} sold for ${money(subtotalCents)}, before discounts and charges`
+      summary={({ dishes, subtotalCents, totalCents }) =>
+        `${sumOf(dishes, ({ qty }) => qty)} sold for ${money(subtotalCents)}${totalCents === subtotalCents ? '' : `, of ${money(totalCents)} in takings`}`
       }
       itemsOf={({ dishes }) => dishes}
       emptyMessage="A dish counts as sold once its bill is paid."

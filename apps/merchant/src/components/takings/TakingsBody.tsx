@@ -68,7 +68,11 @@ export function TakingsBody({
         }))}
       />
       <AmountCard
-        title="Charges and tips"
+        title={
+          report.taxCents + report.serviceCents + report.deliveryFeeCents > 0
+            ? 'Charges and tips'
+            : 'Tips'
+        }
         amounts={charges.filter(({ cents }) => cents > 0)}
         note={tipCents > 0 && 'Tips are on top of the takings and the till’s figures.'}
       />
