@@ -39,9 +39,12 @@ jest.mock('expo-secure-store', () => {
 for (const name of [
   'expo-application',
   'expo-audio',
+  'expo-camera',
   'expo-document-picker',
+  'expo-haptics',
   'expo-image-manipulator',
   'expo-image-picker',
+  'expo-keep-awake',
   'expo-notifications',
   'expo-print',
   'expo-sharing',
@@ -56,11 +59,6 @@ for (const sound of readdirSync(`${__dirname}/../assets/sounds`)) {
   jest.doMock(`../assets/sounds/${sound}`, () => sound);
 }
 
-jest.mock('expo-keep-awake', () => ({
-  activateKeepAwakeAsync: jest.fn(async () => undefined),
-  deactivateKeepAwake: jest.fn(async () => undefined),
-}));
-
 // FlashList draws no rows until it has measured itself.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const box = (height) => () => ({ x: 0, y: 0, width: 400, height });
@@ -72,7 +70,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-// Android's date and time dialogs.
 for (const picker of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
-  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${picker}`, () => ({}));
+  jest.doMock(
+    `@react-native-community/datetimepicker/src/specs/NativeModule${picker}`,
+    () => require('./native/android-pickers')[picker] ?? {},
+  );
 }

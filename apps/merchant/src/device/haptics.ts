@@ -1,6 +1,6 @@
 import * as Haptics from 'expo-haptics';
 
-// A device with no motor rejects, and there is nothing to do about that.
+// Android rejects once the app's context is gone, and then nobody is there to feel it.
 function fire(feedback: Promise<void>): void {
   feedback.catch(() => undefined);
 }

@@ -1,8 +1,10 @@
 import { onIos, phone } from '@test/native/phone';
+import { renderHook } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import { AppState } from 'react-native';
 import { currencyName } from '@/components/store/RegionFields';
 import { html } from '@/lib/html';
+import { useScreenAwake } from './keepAwake';
 import { pastLocalNetworkPrompt } from './localNetwork';
 import { passkeys } from './passkeys';
 import { printPage } from './print';
@@ -54,4 +56,14 @@ test("a currency's name has no amount, on whichever side the engine puts it", ()
   expect(currencyName('EUR')).toBe('euros');
   jest.spyOn(Number.prototype, 'toLocaleString').mockReturnValueOnce('Euro\u00a00.00');
   expect(currencyName('EUR')).toBe('Euro');
+});
+
+test('the screen stays awake in a new window, though the last one was gone before its release', async () => {
+  const open = () => renderHook(() => useScreenAwake('service', true));
+  const first = await open();
+  Object.assign(phone, { hasActivity: false, staysAwake: false });
+  await first.unmount();
+  phone.hasActivity = true;
+  await open();
+  expect(phone.staysAwake).toBe(true);
 });

@@ -1,4 +1,6 @@
 // Each flow runs as iOS and as Android. A file costs a server's start, so they share this one.
+import { formatCode } from '@roq/domain';
+import { showCode } from '@test/native/expo-camera';
 import { deliverPush } from '@test/native/expo-notifications';
 import { onIos, phone } from '@test/native/phone';
 import { askWorld, openApp, openShop, press, see, type, until, world } from '@test/realServer';
@@ -61,6 +63,34 @@ test('a photo from the camera is resized, uploaded and served', async () => {
   );
   expect(phone.savedPhotos).toEqual([{ width: 1600, height: 1200, format: 'jpeg' }]);
   expect((await axios.get(world.url + url)).headers['content-type']).toMatch(/^image\//);
+});
+
+test('a pickup code is scanned, and its order is paid by card', async () => {
+  const shop = await openShop();
+  const params = await shop.advance(await shop.order(), 'ready');
+  await openApp('/scan', shop.owner);
+  await see('Live');
+  await until(() =>
+    showCode(formatCode({ kind: 'order', id: params.id, secret: params.pickupCode })),
+  );
+  await press('Card', 'checkbox');
+  await press('Check out and archive');
+  await until(async () => (await shop.api.orders.get({ params })).archivedAt !== null);
+  expect((await shop.api.orders.bill({ params })).payments).toEqual([
+    { method: 'card', cents: 1250 },
+  ]);
+});
+
+test('a menu is imported from a picked file', async () => {
+  const shop = await openShop();
+  phone.document.content = 'Dish;Category;Price\nPhở bò;Soups;12,50\n';
+  await openApp('/import-menu', shop.owner);
+  await press('Choose a file');
+  await press('Import 1 dish');
+  const dish = await until(async () =>
+    (await shop.api.menuItems.list()).items.find(({ name }) => name === 'Phở bò'),
+  );
+  expect(dish.priceCents).toBe(1250);
 });
 
 test("the queue's spend is shared as a CSV, and its poster is printed", async () => {

@@ -16,6 +16,10 @@ function newPhone() {
     dials: true,
     hasBiometrics: true,
     cameraAllowed: true,
+    /** Android can destroy the app's window, and keep its process. */
+    hasActivity: true,
+    /** What is chosen in a date or time dialog. */
+    picks: new Date(),
     alarmChannelOff: false,
     push: 'production' as 'production' | 'development' | 'not built in' | 'no internet',
     passkey: undefined as { create: Ceremony; get: Ceremony } | undefined,
@@ -24,6 +28,9 @@ function newPhone() {
     /** What the file picker gives. */
     document: { name: 'menu.csv', content: '' as string | Uint8Array },
 
+    staysAwake: false,
+    awakeTags: new Set<string>(),
+    pickerStarts: [] as Date[],
     /** File names, such as "chime.wav". */
     heard: [] as string[],
     opened: [] as string[],

@@ -18,7 +18,7 @@ export function StoreAlerts(): ReactElement {
   const open = useStoreStatus().data?.open ?? true;
   const serving = Object.values(useStore().services).includes(true);
   // Between hours too: a device that locked at closing time would sleep through the next opening.
-  useScreenAwake(open || serving);
+  useScreenAwake('service', open || serving);
   return (
     <>
       <DeviceEntries />

@@ -6,7 +6,6 @@ import { anOrder, aStatus, aStore } from '@test/records';
 import { pass } from '@test/renderApp';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Audio from 'expo-audio';
-import * as KeepAwake from 'expo-keep-awake';
 import * as Notifications from 'expo-notifications';
 import { AppState, Linking, Platform } from 'react-native';
 import { signOut } from '@/api/account';
@@ -231,8 +230,7 @@ test('the screen stays awake past closing time, until every service is off', asy
   const kitchen = await openKitchen('/more');
   server.on(routes.stores.status, () => aStatus({ open: false, closedReason: 'outside_hours' }));
   await pass(MINUTE + 1000);
-  expect(KeepAwake.activateKeepAwakeAsync).toHaveBeenCalled();
-  expect(KeepAwake.deactivateKeepAwake).not.toHaveBeenCalled();
+  expect(phone.staysAwake).toBe(true);
   await kitchen.emit('store', aStore({ services: { dineIn: false }, version: 2 }));
-  expect(KeepAwake.deactivateKeepAwake).toHaveBeenCalled();
+  expect(phone.staysAwake).toBe(false);
 });

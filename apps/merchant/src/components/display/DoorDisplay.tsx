@@ -43,7 +43,7 @@ export function DoorDisplay({ token }: { token: string }): ReactElement {
   const soundBlocked = useSoundBlocked();
   const { late } = useColors();
   const held = useRef(false);
-  useScreenAwake(!revoked);
+  useScreenAwake('display', !revoked);
   useCallChime(board.data);
   useReloadWhenQuiet(board.data, board.isSuccess);
 

@@ -27,7 +27,9 @@ export function Viewfinder({ onCode }: { onCode: (code: string) => void }): Reac
 
   if (host.insecure || failed || access === 'unavailable') {
     const title = host.insecure ? 'The camera needs HTTPS' : 'The camera did not start';
-    return <Banner icon={CameraOff} title={title} detail={BY_NUMBER} />;
+    // Another app may have had the camera, or iOS may only have reset it.
+    const retry = failed ? { label: 'Try again', onPress: () => setFailed(false) } : undefined;
+    return <Banner icon={CameraOff} title={title} detail={BY_NUMBER} action={retry} />;
   }
   if (access === 'denied') return <CameraDenied detail={BY_NUMBER} />;
   return (
