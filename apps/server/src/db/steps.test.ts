@@ -1,6 +1,6 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-import { expect, test } from 'vitest';
-import { aheadOfLongWork, letOthersIn } from './steps';
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { aheadOfLongWork, letOthersIn, noteRequest } from './steps';
 
 test('long work waits for a transaction that is under way, though not for ever', async () => {
   const order: string[] = [];
@@ -10,4 +10,20 @@ test('long work waits for a transaction that is under way, though not for ever',
   expect(order).toEqual(['transaction', 'step']);
 
   await aheadOfLongWork(letOthersIn);
+});
+
+test('it makes way for a request that has just come, and otherwise goes straight on', async () => {
+  vi.useFakeTimers({ toFake: ['performance'] });
+  onTestFinished(() => void vi.useRealTimers());
+  async function stepsAtOnce() {
+    const step = letOthersIn().then(() => true);
+    const first = await Promise.race([step, nextTurn().then(() => nextTurn(false))]);
+    await step;
+    return first;
+  }
+
+  noteRequest();
+  expect(await stepsAtOnce()).toBe(false);
+  vi.advanceTimersByTime(1000);
+  expect(await stepsAtOnce()).toBe(true);
 });

@@ -1,5 +1,5 @@
 // The embedded database does one thing at a time, so long work goes in steps of a few milliseconds.
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from './schema';
 
@@ -8,12 +8,21 @@ export const ROWS_PER_STEP = 200;
 /** Long work, which yields after each step. Whoever runs it may stop there. */
 export type Steps = AsyncGenerator<void, void>;
 
-// Long enough for a request that came during a step to begin its transaction.
+// Long enough for a request to find its caller and begin its transaction.
 const GAP_MS = 3;
 // So that long work ends on a server that is never idle.
 const MOST_GAPS = 20;
 
 let transactionsUnderWay = 0;
+let lastRequestAt = -Infinity;
+
+export function noteRequest(): void {
+  lastRequestAt = performance.now();
+}
+
+function othersAreBusy(): boolean {
+  return transactionsUnderWay > 0 || performance.now() - lastRequestAt < GAP_MS;
+}
 
 /** Long work takes no step while `work` runs, so that `work` waits for one step at most. */
 export async function aheadOfLongWork<Result>(work: () => Promise<Result>): Promise<Result> {
@@ -25,11 +34,11 @@ export async function aheadOfLongWork<Result>(work: () => Promise<Result>): Prom
   }
 }
 
-/** Await it between two steps, outside any transaction. */
+/** Await it between two steps, outside any transaction. On an idle server it costs no time. */
 export async function letOthersIn(): Promise<void> {
-  let gaps = 0;
-  do await sleep(GAP_MS);
-  while (transactionsUnderWay > 0 && ++gaps < MOST_GAPS);
+  // Reads the requests that came during the step.
+  await nextTurn();
+  for (let gaps = 0; gaps < MOST_GAPS && othersAreBusy(); gaps++) await sleep(GAP_MS);
 }
 
 /** `indexed` is the column whose index finds the rows. Ordering by it keeps the planner on that. */

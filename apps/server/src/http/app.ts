@@ -5,6 +5,7 @@ import { LIMITS, notFound } from '@roq/domain';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
+import { noteRequest } from '../db/steps';
 import type { Services } from '../services';
 import { serveConsole } from './console';
 import { sendError } from './errors';
@@ -47,6 +48,7 @@ export async function createApp(
   });
 
   app.addHook('onRequest', (_request, reply, done) => {
+    noteRequest();
     reply.headers({ 'X-Content-Type-Options': 'nosniff', 'Cache-Control': 'no-store' });
     done();
   });
