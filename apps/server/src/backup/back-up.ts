@@ -1,4 +1,4 @@
-import { createWriteStream, existsSync, mkdirSync, rmSync } from 'node:fs';
+import { existsSync, mkdirSync, rmSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
@@ -6,6 +6,7 @@ import type pg from 'pg';
 import { OperatorError } from '../operator-error';
 import { version } from '../paths';
 import type { Settings } from '../settings';
+import { writeInSteps } from '../storage/bulk-files';
 import { moveIntoPlace } from '../storage/embedded/folder';
 import { snapshotEngine } from '../storage/embedded/snapshot';
 import { asLogin } from '../storage/login';
@@ -61,7 +62,7 @@ export async function writeBackup(client: pg.ClientBase, file: string): Promise<
   const draft = `${file}.partial`;
   mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
   try {
-    await pipeline(contents, createGzip({ level: 3 }), createWriteStream(draft, { mode: 0o600 }));
+    await pipeline(contents, createGzip({ level: 3 }), (chunks) => writeInSteps(draft, chunks));
     moveIntoPlace(draft, file);
   } finally {
     rmSync(draft, { force: true });

@@ -1,4 +1,5 @@
-import { existsSync, readdirSync, rmSync } from 'node:fs';
+import { existsSync, readdirSync } from 'node:fs';
+import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { backupFile } from './format';
 
@@ -19,7 +20,7 @@ export async function backUpDaily(backupDir: string, now: Date, save: Save): Pro
     .filter((name) => /^daily-[\d-]+\.jsonl\.gz$/.test(name))
     .map((name) => join(backupDir, name))
     .filter((file) => file !== today);
-  for (const file of others.sort().slice(0, 1 - KEPT)) rmSync(file);
+  for (const file of others.sort().slice(0, 1 - KEPT)) await rm(file);
 }
 
 /** Checks every hour, and not at a set time, since a shop's computer is often off at night. */

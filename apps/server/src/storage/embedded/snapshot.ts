@@ -4,14 +4,16 @@
 // the log over them. It holds as long as no checkpoint ends during the copy, since a checkpoint
 // discards log. One that ends rewrites pg_control first, which is how it is noticed.
 import { existsSync } from 'node:fs';
-import { cp, readdir, readFile, rm, stat, statfs } from 'node:fs/promises';
+import { readdir, readFile, stat, statfs } from 'node:fs/promises';
 import { join } from 'node:path';
 import { OperatorError } from '../../operator-error';
+import { copyInSteps, removeInSteps } from '../bulk-files';
 import type { Engine } from '../engine';
 import { embeddedEngine } from './engine';
 import { databaseDir, lockFolder } from './folder';
 
 const ATTEMPTS = 10;
+const LOG = 'pg_wal';
 const SPARE_BYTES = 100e6;
 
 function ignoreMissing(error: NodeJS.ErrnoException): undefined {
@@ -36,13 +38,12 @@ async function requireRoom(source: string): Promise<void> {
 }
 
 async function tryCopy(source: string, target: string): Promise<boolean> {
-  const log = join(source, 'pg_wal');
   const readControl = (): Promise<Buffer> => readFile(join(source, 'global', 'pg_control'));
 
-  await rm(target, { recursive: true, force: true });
+  await removeInSteps(target);
   const before = await readControl();
-  await cp(source, target, { recursive: true, filter: (path) => path !== log });
-  await cp(log, join(target, 'pg_wal'), { recursive: true });
+  await copyInSteps(source, target, LOG);
+  await copyInSteps(join(source, LOG), join(target, LOG));
   return before.equals(await readControl());
 }
 
@@ -66,7 +67,7 @@ export async function snapshotEngine(dataDir: string): Promise<Engine> {
   const workspace = join(dataDir, 'snapshot');
   const copy = join(workspace, 'copy');
   const unlock = await lockFolder(workspace, 'Another backup is running. Try again when it ends.');
-  const discard = (): Promise<void> => rm(copy, { recursive: true, force: true }).finally(unlock);
+  const discard = (): Promise<void> => removeInSteps(copy).finally(unlock);
   try {
     await copyLive(source, databaseDir(copy));
     const engine = await embeddedEngine(copy);
