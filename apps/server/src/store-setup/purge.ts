@@ -6,7 +6,6 @@ import { deleteInSteps, letOthersIn, type Steps } from '../db/steps';
 import type { Services } from '../services';
 
 const STEPS_IN_REQUEST = 50;
-const STEPS_BY_INDEX = 50;
 const PAGES_PER_STEP = 16;
 
 /** Photos first, since their addresses work for as long as they exist. */
@@ -35,24 +34,22 @@ async function* deleteByPages(db: Db, table: string, storeId: string): Steps {
   }
 }
 
-async function* emptyStore(db: Db, storeId: string): Steps {
+function deleteByIndex(db: Db, table: string, storeId: string): Steps {
   // A range, since after "=" the planner would drop the ORDER BY that keeps it on the index.
-  const isTheStore = sql`BETWEEN ${storeId} AND ${storeId}`;
+  return deleteInSteps(db, table, 'storeId', sql`BETWEEN ${storeId} AND ${storeId}`);
+}
+
+async function* emptyStore(db: Db, storeId: string, deleteRows: typeof deleteByIndex): Steps {
   for (const table of await tablesOfStores(db)) {
-    let steps = 0;
-    for await (const step of deleteInSteps(db, table, 'storeId', isTheStore)) {
-      yield step;
-      if (++steps < STEPS_BY_INDEX || table === 'media') continue;
-      yield* deleteByPages(db, table, storeId);
-      break;
-    }
+    // A page names dozens of photos, far too many for one step.
+    yield* (table === 'media' ? deleteByIndex : deleteRows)(db, table, storeId);
     yield;
   }
 }
 
 /** For the request that deletes it. A larger store is left to `emptyDeletedStores`. */
 export async function purgeIfSmall(db: Db, storeId: string): Promise<void> {
-  const steps = emptyStore(db, storeId);
+  const steps = emptyStore(db, storeId, deleteByIndex);
   for (let taken = 0; !(await steps.next()).done; taken++) {
     if (taken === STEPS_IN_REQUEST) return;
     await letOthersIn();
@@ -70,7 +67,7 @@ export async function* emptyDeletedStores({ database, clock }: Services): Steps 
     .where('emptiedAt', 'is', null)
     .execute();
   for (const { id } of stores) {
-    yield* emptyStore(db, id);
+    yield* emptyStore(db, id, deleteByPages);
     await db
       .updateTable('stores')
       .set({ emptiedAt: isoOf(clock.now()) })
