@@ -1,4 +1,5 @@
 // Calls every route and timed job on a large store, and then explains each statement that they sent.
+import { randomUUID } from 'node:crypto';
 import { DAY, HOUR } from '@roq/domain';
 import pg from 'pg';
 import { expect, onTestFinished, test, vi } from 'vitest';
@@ -136,4 +137,22 @@ test("no route or timed job reads through a store's past", async () => {
       )
       .toEqual([]);
   }
+});
+
+test('a statement that is planned while its table is empty is still planned for its index', async () => {
+  const database = await testEnv();
+  const settings = readSettings(database.env);
+  await (await openStorage(settings, silentLog)).close();
+  const engine = await openEngine(settings);
+  await asLogin(engine, (client) => client.query('ANALYZE orders')).finally(() => engine.close());
+
+  const storage = await openStorage(settings, silentLog);
+  const client = await storage.pool.connect();
+  onTestFinished(async () => {
+    client.release();
+    await storage.close();
+    await database.cleanUp();
+  });
+  const scans = await explain(client, 'SELECT * FROM orders WHERE id = $1', [randomUUID()]);
+  expect(scans).toEqual([{ scan: 'Index Scan of orders_pkey', rows: 0 }]);
 });
