@@ -6,7 +6,7 @@ const LARGEST_GROUP = 64;
 /** A second group waits at the database's lock, so that it starts the moment the first commits. */
 const MOST_UNDER_WAY = 2;
 /** Fewer than this are better off waiting for the next group than starting one. */
-const WORTH_A_SECOND_GROUP = 10;
+const WORTH_A_SECOND_GROUP = 14;
 
 interface Waiting<Request, Result> {
   request: Request;
@@ -14,13 +14,13 @@ interface Waiting<Request, Result> {
   reject(error: unknown): void;
 }
 
-interface Line<Request, Result> {
+interface Backlog<Request, Result> {
   queue: Waiting<Request, Result>[];
   underWay: number;
 }
 
 export class GroupCommit<Request, Result> {
-  private readonly lines = new Map<string, Line<Request, Result>>();
+  private readonly backlogs = new Map<string, Backlog<Request, Result>>();
 
   /** `commit` answers with an outcome for each request. If it throws, they all fail. */
   constructor(
@@ -30,24 +30,25 @@ export class GroupCommit<Request, Result> {
   /** Resolves once the request's transaction is committed. */
   add(storeId: string, request: Request): Promise<Result> {
     return new Promise((resolve, reject) => {
-      const line = this.lines.get(storeId) ?? { queue: [], underWay: 0 };
-      this.lines.set(storeId, line);
-      line.queue.push({ request, resolve, reject });
-      this.startIfDue(storeId, line);
+      const backlog = this.backlogs.get(storeId) ?? { queue: [], underWay: 0 };
+      this.backlogs.set(storeId, backlog);
+      backlog.queue.push({ request, resolve, reject });
+      this.startIfDue(storeId, backlog);
     });
   }
 
-  private startIfDue(storeId: string, line: Line<Request, Result>): void {
-    const enough = line.underWay === 0 ? 1 : WORTH_A_SECOND_GROUP;
-    if (line.underWay < MOST_UNDER_WAY && line.queue.length >= enough) void this.run(storeId, line);
-    else if (line.underWay === 0) this.lines.delete(storeId);
+  private startIfDue(storeId: string, backlog: Backlog<Request, Result>): void {
+    const enough = backlog.underWay === 0 ? 1 : WORTH_A_SECOND_GROUP;
+    if (backlog.underWay < MOST_UNDER_WAY && backlog.queue.length >= enough)
+      void this.run(storeId, backlog);
+    else if (backlog.underWay === 0) this.backlogs.delete(storeId);
   }
 
-  private async run(storeId: string, line: Line<Request, Result>): Promise<void> {
-    line.underWay++;
+  private async run(storeId: string, backlog: Backlog<Request, Result>): Promise<void> {
+    backlog.underWay++;
     // Lets in the requests that have arrived and are not parsed yet.
     await nextTurn();
-    const group = line.queue.splice(0, LARGEST_GROUP);
+    const group = backlog.queue.splice(0, LARGEST_GROUP);
     try {
       const requests = group.map(({ request }) => request);
       const outcomes = group.length > 0 ? await this.commit(storeId, requests) : [];
@@ -57,7 +58,7 @@ export class GroupCommit<Request, Result> {
     } catch (error) {
       for (const { reject } of group) reject(error);
     }
-    line.underWay--;
-    this.startIfDue(storeId, line);
+    backlog.underWay--;
+    this.startIfDue(storeId, backlog);
   }
 }

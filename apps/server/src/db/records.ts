@@ -3,11 +3,15 @@ import { RECORD_SCHEMAS, type Records } from '@roq/domain';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { RECORD_TABLES, type RowType } from './schema';
 
+const FIELDS = Object.fromEntries(
+  Object.entries(RECORD_SCHEMAS).map(([type, { shape }]) => [type, Object.keys(shape)]),
+) as Record<RowType, string[]>;
+
 // Written out once, since Kysely would otherwise parse each column's name for each query.
 const COLUMN_LISTS = Object.fromEntries(
   Object.entries(RECORD_TABLES).map(([type, table]) => {
-    const fields = Object.keys(RECORD_SCHEMAS[type as RowType].shape);
-    return [type, sql.raw(fields.map((field) => `${table}."${field}"`).join(', '))];
+    const columns = FIELDS[type as RowType].map((field) => `${table}."${field}"`);
+    return [type, sql.raw(columns.join(', '))];
   }),
 );
 
@@ -21,7 +25,7 @@ export function withFieldsOf<Type extends RowType, Schema, From extends keyof Sc
 
 export function recordOf<Type extends RowType>(type: Type, row: object): Records[Type] {
   const record: Record<string, unknown> = {};
-  for (const field in RECORD_SCHEMAS[type].shape) {
+  for (const field of FIELDS[type]) {
     record[field] = row[field as keyof object];
     // Its column would get the default, which the devices would never hear of.
     if (record[field] === undefined) throw new Error(`The ${type} has no "${field}".`);

@@ -11,20 +11,23 @@ interface Pending {
 
 interface Shape {
   table: string;
-  columns: string[];
+  fields: string[];
   rows: Pending['row'][];
 }
 
-function byShape(pending: Iterable<Pending>): Iterable<Shape> {
-  const shapes = new Map<string, Shape>();
+function sameFields(some: string[], others: string[]): boolean {
+  return some.length === others.length && some.every((field, at) => field === others[at]);
+}
+
+function byShape(pending: Iterable<Pending>): Shape[] {
+  const shapes: Shape[] = [];
   for (const { table, row } of pending) {
     const fields = Object.keys(row).filter((field) => row[field] !== undefined);
-    const key = `${table} ${fields}`;
-    const shape = shapes.get(key);
+    const shape = shapes.find((each) => each.table === table && sameFields(each.fields, fields));
     if (shape) shape.rows.push(row);
-    else shapes.set(key, { table, columns: fields.map(pg.escapeIdentifier), rows: [row] });
+    else shapes.push({ table, fields, rows: [row] });
   }
-  return shapes.values();
+  return shapes;
 }
 
 /**
@@ -100,14 +103,16 @@ export class Transaction {
   }
 
   private flushRows(): void {
-    for (const { table, columns, rows } of byShape(this.inserts)) {
+    for (const { table, fields, rows } of byShape(this.inserts)) {
+      const columns = fields.map(pg.escapeIdentifier);
       this.sendAhead({
         sql: `INSERT INTO ${table} (${columns}) SELECT ${columns} FROM json_populate_recordset(null::${table}, $1)`,
         parameters: [JSON.stringify(rows)],
       });
     }
-    for (const { table, columns, rows } of byShape(this.updates.values())) {
-      const changes = columns.slice(1).map((column) => `${column} = changed.${column}`);
+    for (const { table, fields, rows } of byShape(this.updates.values())) {
+      const columns = fields.slice(1).map(pg.escapeIdentifier);
+      const changes = columns.map((column) => `${column} = changed.${column}`);
       // The ids are given twice, since the planner cannot see how few rows the JSON holds.
       this.sendAhead({
         sql: `UPDATE ${table} SET ${changes} FROM json_populate_recordset(null::${table}, $1) changed
