@@ -1,6 +1,10 @@
 import { useWindowDimensions } from 'react-native';
 
+/** A browser makes text large by zooming, which leaves a phone's window this narrow. */
+const ZOOMED_BELOW = 340;
+
 /** A phone scales text and not boxes, so from this size on, neighbours in a row stack. */
 export function useLargeText(): boolean {
-  return useWindowDimensions().fontScale >= 1.3;
+  const { fontScale, width } = useWindowDimensions();
+  return fontScale >= 1.3 || width < ZOOMED_BELOW;
 }

@@ -86,7 +86,7 @@ const useStyles = makeStyles((colors) => ({
     // The name is read before its badge, and drawn below it.
     flexDirection: 'column-reverse',
     flexGrow: 1,
-    minWidth: 62,
+    minWidth: size.target,
     minHeight: 56,
     alignItems: 'center',
     justifyContent: 'center',
