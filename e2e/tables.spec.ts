@@ -61,3 +61,19 @@ test('three dishes take five taps at a free table, and six at an occupied one', 
     [1, 2].map((round) => ({ round, tableId: table.id, state: 'accepted', totalCents: 2500 })),
   );
 });
+
+test('a tile says that a dish which its party waits for has run out', async ({
+  shop,
+  openConsole,
+}) => {
+  const [{ code: tableCode }] = await addTables(shop);
+  await shop.advance(await shop.order({ channel: 'dine_in', tableCode }), 'accepted');
+  const page = await openConsole('/orders');
+  await showTables(page);
+  await expect(tile(page, '1')).toContainText('1 cooking');
+  await shop.api.menuItems.update({ params: shop.dishes.noodles, body: { onSale: false } });
+  await expect(tile(page, '1')).toContainText('Sold out');
+
+  await page.setViewportSize({ width: 288, height: 592 });
+  await expect(page.getByRole('tab', { name: 'More' })).toBeInViewport({ ratio: 1 });
+});

@@ -114,10 +114,7 @@ export function useMoveRound(id: string): Action<string, Order> {
 }
 
 export function useStartNewParty(): Action<string, Order> {
-  return useAction({
-    send: (id: string, once) => api.orders.newParty({ params: { id }, ...once }),
-    saves: 'order',
-  });
+  return useOrderStep((id: string, once) => api.orders.newParty({ params: { id }, ...once }));
 }
 
 interface Reasoned {

@@ -66,7 +66,10 @@ export function CreateStoreForm({ onBack }: { onBack?: () => void }): ReactEleme
     >
       <NoStoreNotices />
       {onBack && <Button variant="outline" label="Back to my invite" onPress={onBack} />}
-      <NameAndSeats control={control} seatsHint="How many guests you can book for a day." />
+      <NameAndSeats
+        control={control}
+        seatsHint="How many guests you can book for a day. With no seating, enter 1."
+      />
       <Controller
         control={control}
         name="hours"

@@ -17,7 +17,11 @@ interface BillCardProps {
 /** The bill as a paper ticket: its rounds, a tear line, and what they come to. */
 export function BillCard({ bill, orders, onLine }: BillCardProps): ReactElement {
   const { money } = useMoney();
-  const orderIds = [...new Set(bill.lines.map(({ orderId }) => orderId))];
+  // A round that was moved or joined here is older than its number says.
+  const roundOf = (id: string): number => orders.find((order) => order.id === id)?.round ?? 0;
+  const orderIds = [...new Set(bill.lines.map(({ orderId }) => orderId))].sort(
+    (a, b) => roundOf(a) - roundOf(b),
+  );
   return (
     <Card flush role="group" aria-label="The bill">
       <Column gap="none" style={styles.rounds}>

@@ -45,15 +45,16 @@ const choicesOffSale = shared((groups: OptionGroup[]) =>
   groups.flatMap(({ choices }) => choices.filter(({ onSale }) => !onSale).map(({ id }) => id)),
 );
 
-/** The dishes and options of a cooking order that have gone off sale since it was placed. */
-export function useOffSale(order: Order | undefined): string[] {
-  const held =
-    order && isCooking(order)
-      ? linesIn(order, 'held', 'waiting').flatMap(({ itemId, options }) => [
-          itemId ?? '',
-          ...options.map(({ id }) => id),
-        ])
-      : [];
+/** The dishes and options that an order still waits for. */
+export function idsToCome(order: Order): string[] {
+  return (isCooking(order) ? linesIn(order, 'held', 'waiting') : []).flatMap(
+    ({ itemId, options }) => [itemId ?? '', ...options.map(({ id }) => id)],
+  );
+}
+
+/** Those of them that have gone off sale since they were ordered. */
+export function useOffSale(...orders: (Order | undefined)[]): string[] {
+  const held = orders.flatMap((order) => (order ? idsToCome(order) : []));
   const among = (offSale: string[]): string[] => held.filter((id) => offSale.includes(id));
   const dishes = useMenuItems((all) => among(dishesOffSale(all))).data ?? [];
   const choices = useOptionGroups((all) => among(choicesOffSale(all))).data ?? [];

@@ -84,9 +84,11 @@ test("a stranger's round shows the running bill, and can start a new party", asy
   const bill = aBill({ sittingId: 'party', subtotalCents: 3650, totalCents: 3650 });
   server.on(routes.bills.list, () => page([bill]));
   const kitchen = await openKitchen('/orders', [round]);
-  server.on(routes.orders.newParty, () => kitchen.save(round, { newcomer: false }));
+  const steps = [{ kind: 'moved', text: 'Moved to a new party', at: round.createdAt, before: {} }];
+  server.on(routes.orders.newParty, () => kitchen.save(round, { newcomer: false, steps }));
   expect(card(1).getByText(/already owes \$24\.00/)).toBeOnTheScreen();
   await tap('New party');
+  await screen.findByRole('button', { name: 'Undo' });
   expect(card(1).getAllByRole('button')).toHaveLength(1);
 });
 

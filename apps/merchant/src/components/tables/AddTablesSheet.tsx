@@ -1,6 +1,7 @@
 import { countOf, fields, tableLabel, tableNames, tableRangeSchema, type Table } from '@roq/domain';
 import { Fragment, useState, type ReactElement } from 'react';
 import { z } from 'zod';
+import { useTables } from '@/api/lists';
 import { EditorSheet } from '@/components/forms/EditorSheet';
 import { orNothing, typedCount } from '@/components/forms/typedNumbers';
 import { useEditor } from '@/components/forms/useEditor';
@@ -38,8 +39,13 @@ const rangeForm = z
   })
   .pipe(tableRangeSchema);
 
+function nextNumber(tables: Table[]): number {
+  return Math.max(0, ...tables.map(({ name }) => (/^\d{1,3}$/.test(name) ? Number(name) : 0))) + 1;
+}
+
 export function AddTablesSheet({ onClose }: { onClose: () => void }): ReactElement {
   const [way, setWay] = useState<(typeof WAYS)[number]['value']>('range');
+  const [firstNumber] = useState(useTables(nextNumber).data ?? 1);
   const one = useEditor({
     saves: 'table',
     schema: tableForm,
@@ -52,7 +58,7 @@ export function AddTablesSheet({ onClose }: { onClose: () => void }): ReactEleme
     create: api.tables.createRange,
     saves: 'table',
     schema: rangeForm,
-    valuesOf: () => ({ prefix: '', from: '1', to: '', seats: '' }),
+    valuesOf: () => ({ prefix: '', from: String(firstNumber), to: '', seats: '' }),
     onSaved: ({ items }, asked) => {
       const skipped = tableNames(asked).length - items.length;
       toast.success(`${countOf(items.length, 'table')} added`, {

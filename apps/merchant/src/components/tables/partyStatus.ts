@@ -11,6 +11,7 @@ import {
   type Sitting,
 } from '@roq/domain';
 import type { SeatedParty } from '@/api/floor';
+import { idsToCome } from '@/components/orders/OrderLines';
 import type { Tile } from './GridTile';
 
 /** "18m", "2h05". A party from an earlier service day shows that day. */
@@ -24,7 +25,11 @@ export function stayWords(sitting: Sitting, serviceDate: string, now: number): s
 type Status = Pick<Tile, 'status' | 'tone'>;
 
 /** Of all that the party is waiting for, what needs a hand soonest. */
-export function statusOf({ sitting, orders, bills }: SeatedParty, now: number): Status {
+export function statusOf(
+  { sitting, orders, bills }: SeatedParty,
+  now: number,
+  offSale: string[],
+): Status {
   const count = (linesOf: (order: Order) => OrderLine[]): number =>
     portionsOf(orders.flatMap(linesOf));
   const late = orders.some((order) => timelinessOf(order, now) === 'late');
@@ -37,6 +42,9 @@ export function statusOf({ sitting, orders, bills }: SeatedParty, now: number): 
     return { status: 'New order', tone: late ? 'late' : 'accent' };
   }
   if (up > 0) return { status: `${up} ready`, tone: late ? 'late' : 'good' };
+  if (orders.flatMap(idsToCome).some((id) => offSale.includes(id))) {
+    return { status: 'Sold out', tone: 'late' };
+  }
   if (late) return { status: 'Late', tone: 'late' };
   if (cooking > 0) return { status: `${cooking} cooking`, tone: 'progress' };
   if (held > 0) return { status: `${held} held`, tone: 'progress' };

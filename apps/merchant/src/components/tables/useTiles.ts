@@ -4,6 +4,7 @@ import { keepingOf, useStand } from '@/api/room';
 import { useMoney } from '@/api/store';
 import { useTicketLabel } from '@/api/tickets';
 import { useFromNow, useServiceDate, useStoreTime } from '@/api/time';
+import { useOffSale } from '@/components/orders/OrderLines';
 import { openOrderEntry } from './links';
 import { statusOf, stayWords } from './partyStatus';
 import type { Tile } from './GridTile';
@@ -26,6 +27,7 @@ export function useTiles(
   const labelOf = useTicketLabel();
   const { time } = useStoreTime();
   const serviceDate = useServiceDate();
+  const offSale = useOffSale(...floor.flatMap(({ party }) => party?.orders ?? []));
   const now = useFromNow((instant) => instant - (instant % REDRAWN_EVERY));
 
   return floor.map(({ table, party }): FloorTile => {
@@ -53,7 +55,7 @@ export function useTiles(
     }
     return {
       ...shared,
-      ...statusOf(party, now),
+      ...statusOf(party, now, offSale),
       name: sitting.table,
       corner: stayWords(sitting, serviceDate, now),
       figure: bills.length > 0 ? amount(owedCents) : undefined,
