@@ -101,7 +101,6 @@ export async function openDesk(
       withFieldsOf('holiday', db.selectFrom('holidays'))
         .where('storeId', '=', storeId)
         .where('endDate', '>=', utcDate(-3))
-        .where('startDate', '<=', utcDate(3))
         .execute(),
       readMenuPart(
         db,
