@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { DAY, MINUTE } from '@roq/domain';
 import { readSettings } from '../src/settings';
 import { folderBytes } from '../src/storage/embedded/snapshot';
-import { runUpkeep } from '../src/storage/embedded/upkeep';
+import { vacuumIfDue } from '../src/storage/embedded/upkeep';
 import { openStorage } from '../src/storage/open';
 import { openShop, visit } from '../test/durability/shop';
 import { embeddedEnv, silentLog } from '../test/support/storage';
@@ -52,7 +52,11 @@ for (let day = 1; day <= 30; day++) {
     await visit(shop, 3000);
     if (count % 3 === 0) await dinner();
     world.clock.advance(4 * MINUTE);
-    if (count % 15 === 0) await world.runJobs().then(() => runUpkeep(storage.pool));
+    if (count % 15 === 0)
+      await world
+        .runJobs()
+        .then(() => vacuumIfDue(storage.pool))
+        .then(storage.settle);
   }
   world.clock.advance(DAY - VISITS_A_DAY * 4 * MINUTE);
   globalThis.gc?.();

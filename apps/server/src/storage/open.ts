@@ -2,7 +2,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Settings } from '../settings';
 import { columnTypes } from './column-types';
-import { checkpointEarly, scheduleUpkeep, UPKEEP_GRANT } from './embedded/upkeep';
+import { checkpointIfDue, scheduleUpkeep, UPKEEP_GRANT } from './embedded/upkeep';
 import type { Engine } from './engine';
 import { asLogin, SESSION_SETUP, surviveDisconnect } from './login';
 import { beginSchemaChange, migrate } from './migrate';
@@ -63,12 +63,14 @@ export async function openStorage(settings: StorageSettings, log: Logger): Promi
   });
   pool.on('connect', surviveDisconnect);
   pool.on('error', (error) => log.warn(`Lost a database connection: ${error.message}`));
-  const stopUpkeep = engine.kind === 'embedded' ? scheduleUpkeep(pool, log) : undefined;
+  const stopUpkeep =
+    engine.kind === 'embedded' ? scheduleUpkeep(pool, settings.dataDir, log) : undefined;
 
   return {
     kind: engine.kind,
     pool,
-    settle: async () => (engine.kind === 'embedded' ? checkpointEarly(pool) : undefined),
+    settle: async () =>
+      engine.kind === 'embedded' ? checkpointIfDue(pool, settings.dataDir) : undefined,
     async close(): Promise<void> {
       await stopUpkeep?.();
       await pool.end();

@@ -2,8 +2,9 @@ import fs from 'node:fs';
 import { join } from 'node:path';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { readSettings } from '../../src/settings';
+import { copyingDir, lockFolder } from '../../src/storage/embedded/folder';
 import { folderBytes } from '../../src/storage/embedded/snapshot';
-import { runUpkeep } from '../../src/storage/embedded/upkeep';
+import { vacuumIfDue } from '../../src/storage/embedded/upkeep';
 import { asLogin } from '../../src/storage/login';
 import { openEngine, openStorage } from '../../src/storage/open';
 import { embeddedEnv, silentLog, type TestEnv } from '../support/storage';
@@ -56,7 +57,8 @@ describe.skipIf(process.env.TEST_DATABASE_URL)('the embedded database', () => {
     async function sizeAfter(rounds: number) {
       for (let round = 0; round < rounds; round++) {
         await storage.pool.query('UPDATE tally SET n = n + 1');
-        await runUpkeep(storage.pool);
+        await vacuumIfDue(storage.pool);
+        await storage.settle();
       }
       return { tables: await folderBytes(path('base')), log: await folderBytes(path('pg_wal')) };
     }
@@ -67,6 +69,22 @@ describe.skipIf(process.env.TEST_DATABASE_URL)('the embedded database', () => {
     await storage.close();
     expect(later.tables - settled.tables).toBeLessThan(3e6);
     expect(later.log).toBeLessThan(90e6);
+  });
+
+  test('puts a checkpoint off while a backup is copying', async () => {
+    const storage = await openWithTable();
+    const control = () => fs.readFileSync(path('global', 'pg_control'), 'hex');
+    const copied = await lockFolder(copyingDir(database.env.DATA_DIR!), '');
+    const before = control();
+    await storage.pool.query('UPDATE tally SET n = n + 1');
+    await storage.settle();
+    const whileCopying = control();
+    copied();
+    await storage.settle();
+    const afterwards = control();
+    await storage.close();
+    expect(whileCopying).toBe(before);
+    expect(afterwards).not.toBe(before);
   });
 
   test("refuses another PostgreSQL version's folder untouched", async () => {

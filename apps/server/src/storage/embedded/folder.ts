@@ -1,7 +1,15 @@
 // The data folder on disk: its lock, and making what is put in it survive a power cut.
 // eslint-disable-next-line @typescript-eslint/triple-slash-reference -- packages that import the server need it too
 /// <reference path="./fs-native-extensions.d.ts" />
-import { closeSync, mkdirSync, openSync, readdirSync, renameSync, statSync } from 'node:fs';
+import {
+  closeSync,
+  existsSync,
+  mkdirSync,
+  openSync,
+  readdirSync,
+  renameSync,
+  statSync,
+} from 'node:fs';
 import { dirname, join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { tryLock } from 'fs-native-extensions';
@@ -10,6 +18,16 @@ import { syncToDisk } from './synced-fs';
 
 export function databaseDir(dataDir: string): string {
   return join(dataDir, 'database');
+}
+
+/** Where a backup copies the database to. */
+export function snapshotDir(dataDir: string): string {
+  return join(dataDir, 'snapshot', 'copy');
+}
+
+/** A backup holds this folder's lock for as long as it is copying. */
+export function copyingDir(dataDir: string): string {
+  return join(snapshotDir(dataDir), 'copying');
 }
 
 function openLockFile(dataDir: string): number {
@@ -37,6 +55,17 @@ export async function lockFolder(directory: string, refusal: string): Promise<()
   }
   closeSync(descriptor);
   throw new OperatorError(refusal);
+}
+
+export function isLocked(directory: string): boolean {
+  const file = join(directory, 'lock');
+  if (!existsSync(file)) return false;
+  const descriptor = openSync(file, 'r+');
+  try {
+    return !tryLock(descriptor);
+  } finally {
+    closeSync(descriptor);
+  }
 }
 
 function syncPath(path: string): void {

@@ -2,17 +2,19 @@
 //
 // This is PostgreSQL's own base backup: copy the tables, then the log, and let crash recovery replay
 // the log over them. It holds as long as no checkpoint ends during the copy, since a checkpoint
-// discards log. One that ends rewrites pg_control first, which is how it is noticed.
+// discards log. The server puts its own off meanwhile. One that ends all the same, as when the server
+// stops, rewrites pg_control first, which is how it is noticed.
 import { existsSync } from 'node:fs';
 import { readdir, readFile, stat, statfs } from 'node:fs/promises';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { OperatorError } from '../../operator-error';
 import { copyInSteps, removeInSteps } from '../bulk-files';
 import type { Engine } from '../engine';
 import { embeddedEngine } from './engine';
-import { databaseDir, lockFolder } from './folder';
+import { copyingDir, databaseDir, lockFolder, snapshotDir } from './folder';
 
 const ATTEMPTS = 10;
+const BUSY = 'Another backup is running. Try again when it ends.';
 const LOG = 'pg_wal';
 const SPARE_BYTES = 100e6;
 
@@ -64,12 +66,12 @@ export async function snapshotEngine(dataDir: string): Promise<Engine> {
     throw new OperatorError(`There is no database in ${dataDir}. Check DATA_DIR.`);
   }
 
-  const workspace = join(dataDir, 'snapshot');
-  const copy = join(workspace, 'copy');
-  const unlock = await lockFolder(workspace, 'Another backup is running. Try again when it ends.');
+  const copy = snapshotDir(dataDir);
+  const unlock = await lockFolder(dirname(copy), BUSY);
   const discard = (): Promise<void> => removeInSteps(copy).finally(unlock);
   try {
-    await copyLive(source, databaseDir(copy));
+    const allowCheckpoints = await lockFolder(copyingDir(dataDir), BUSY);
+    await copyLive(source, databaseDir(copy)).finally(allowCheckpoints);
     const engine = await embeddedEngine(copy);
     return { ...engine, close: () => engine.close().finally(discard) };
   } catch (error) {

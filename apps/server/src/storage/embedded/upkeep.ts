@@ -3,9 +3,11 @@ import { DAY, MINUTE } from '@roq/domain';
 import type pg from 'pg';
 import type { Logger } from 'pino';
 import { APP_ROLE } from '../role';
+import { copyingDir, isLocked } from './folder';
 
 const INTERVAL_MS = 10_000;
 const MEGABYTE = 1024 * 1024;
+const MOST_LOG_BYTES = 256 * MEGABYTE;
 
 // A vacuum cannot be split, and holds up every request. That of a large table waits for a lull.
 const SMALL_TABLE_BYTES = MEGABYTE;
@@ -24,30 +26,30 @@ const STALE_TABLES = `
     OR pg_stat_get_dead_tuples(reltoastrelid) > 2000
     OR age(relfrozenxid) > 200000000)`;
 
-async function checkpointPast(pool: pg.Pool, logBytes: number): Promise<void> {
-  const { rowCount } = await pool.query(
-    `SELECT FROM pg_control_checkpoint() WHERE pg_current_wal_insert_lsn() - redo_lsn > ${logBytes}`,
+/**
+ * Early and often, since its pause grows with what was written since the last. It also bounds the log,
+ * and the time that recovery takes. One during a backup's copy makes that start again, so it waits.
+ */
+export async function checkpointIfDue(pool: pg.Pool, dataDir: string): Promise<void> {
+  const { rows } = await pool.query<{ bytes: number }>(
+    'SELECT pg_current_wal_insert_lsn() - redo_lsn AS bytes FROM pg_control_checkpoint()',
   );
-  if (rowCount) await pool.query('CHECKPOINT');
-}
-
-export function checkpointEarly(pool: pg.Pool): Promise<void> {
-  return checkpointPast(pool, MEGABYTE);
+  const bytes = rows[0]?.bytes ?? 0;
+  if (bytes < MEGABYTE || (bytes < MOST_LOG_BYTES && isLocked(copyingDir(dataDir)))) return;
+  await pool.query('CHECKPOINT');
 }
 
 /** One table at a time, so that requests are served in between. */
-export async function runUpkeep(pool: pg.Pool, tables: 'all' | 'small' = 'all'): Promise<void> {
+export async function vacuumIfDue(pool: pg.Pool, tables: 'all' | 'small' = 'all'): Promise<void> {
   await pool.query('SELECT pg_stat_force_next_flush()');
   const { rows } = await pool.query<{ name: string; small: boolean }>(STALE_TABLES);
   for (const { name, small } of rows) {
     if (small || tables === 'all') await pool.query(`VACUUM (ANALYZE) ${name}`);
   }
-  // Bounds both the log's size and the time that recovery from a crash takes.
-  await checkpointPast(pool, 32 * MEGABYTE);
 }
 
 /** Answers with the way to stop, which waits for a round in progress. */
-export function scheduleUpkeep(pool: pg.Pool, log: Logger): () => Promise<void> {
+export function scheduleUpkeep(pool: pg.Pool, dataDir: string, log: Logger): () => Promise<void> {
   let lastWrite = { id: '', at: performance.now() };
   let lastFullRound = performance.now();
 
@@ -57,7 +59,8 @@ export function scheduleUpkeep(pool: pg.Pool, log: Logger): () => Promise<void> 
     if (rows[0].id !== lastWrite.id) lastWrite = { id: rows[0].id, at: now };
     const full = now - lastWrite.at > LULL || now - lastFullRound > LONGEST_WAIT_FOR_LULL;
     if (full) lastFullRound = now;
-    await runUpkeep(pool, full ? 'all' : 'small');
+    await vacuumIfDue(pool, full ? 'all' : 'small');
+    await checkpointIfDue(pool, dataDir);
   }
 
   let round: Promise<void> | undefined;
