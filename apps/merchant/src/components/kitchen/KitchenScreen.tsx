@@ -127,6 +127,7 @@ function Header({ orders, later, cooking }: HeaderProps): ReactElement {
           <Text
             role="heading"
             aria-level={1}
+            numberOfLines={1}
             variant="heading"
             maxFontSizeMultiplier={1.2}
             style={!compact && styles.large}

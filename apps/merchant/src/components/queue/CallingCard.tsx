@@ -10,11 +10,19 @@ import { QueueCode } from './QueueCode';
 import { partyWords, stateOf } from './ticketWords';
 
 const NUMBER_ROOM = 150;
+/** The screen's margins, the card's padding and edges, and the gap before the code. */
+const SPACING = 4 * space.lg + space.md;
+
+/** On a phone the number and the code share the card's width. */
+function halfOf(width: number): number {
+  return Math.floor((width - SPACING) / 2);
+}
 
 function CurrentNumber({ ticket }: { ticket: QueueTicket | undefined }): ReactElement {
   const calling = ticket?.state === 'called';
   const largeText = useLargeText();
   const labelOf = useTicketLabel();
+  const room = Math.min(NUMBER_ROOM, halfOf(useWindowDimensions().width));
   const digits = ticket ? labelOf(ticket) : '–';
   return (
     <Column grow gap="none" role="group" aria-label="Current number">
@@ -26,7 +34,7 @@ function CurrentNumber({ ticket }: { ticket: QueueTicket | undefined }): ReactEl
         variant="hero"
         tone={calling ? 'text' : 'quiet'}
         allowFontScaling={false}
-        style={{ fontSize: monoSizeToFit(digits.length, NUMBER_ROOM, 68) }}
+        style={{ fontSize: monoSizeToFit(digits.length, room, 68) }}
       >
         {digits}
       </Text>
@@ -57,7 +65,9 @@ export function CallingCard({ called, brief, onSeat, onOpen }: CallingCardProps)
   const current = useCurrentTicket();
   const { width } = useWindowDimensions();
   const expanded = brief ? 140 : Math.min(400, width / 2 - 260);
-  const codeSize = { compact: 140, medium: 220, expanded }[useWidthClass()];
+  const codeSize = { compact: Math.min(140, halfOf(width)), medium: 220, expanded }[
+    useWidthClass()
+  ];
   const inCard = !brief && current?.state === 'called' ? current : undefined;
   const rows = called.filter(({ id }) => id !== inCard?.id);
   return (
