@@ -6,9 +6,9 @@ const config = getSentryExpoConfig(__dirname, { includeWebReplay: false });
 // The console serves its own QR decoder instead of loading one from a CDN.
 config.resolver.assetExts.push('wasm');
 
-// In a browser a module runs when it is first used, so a start does not wait for other screens.
-config.transformer.getTransformOptions = async (_entries, { platform }) => ({
-  transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
+// A module runs when it is first used, so a start does not wait for other screens.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
 // zod re-exports its messages in every language, 290 KB that the app never shows.

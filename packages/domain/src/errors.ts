@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 /** Each error code, with the HTTP status that carries it. */
 export const ERROR_STATUS = {
   invalid_request: 400,
@@ -43,15 +41,6 @@ export const ERROR_STATUS = {
   mail_unavailable: 503,
 } as const;
 export type ErrorCode = keyof typeof ERROR_STATUS;
-
-export const errorBodySchema = z
-  .object({
-    code: z.enum(Object.keys(ERROR_STATUS) as ErrorCode[]),
-    message: z.string(),
-    details: z.record(z.string(), z.unknown()).optional(),
-  })
-  .meta({ id: 'Error' });
-export type ErrorBody = z.infer<typeof errorBodySchema>;
 
 /** A request that the product turns down. The message is written for the person who made it. */
 export class Refusal extends Error {

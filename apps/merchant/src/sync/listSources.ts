@@ -18,6 +18,7 @@ import type { ListRules } from './changeLog';
 import { api } from './client';
 
 interface ListSource<T> extends ListRules<T> {
+  /** A function of its own, so that the client is not loaded until a list is asked for. */
   readPage: (request: { query: { cursor?: string }; signal: AbortSignal }) => Promise<Page<T>>;
   /** Polled behind the socket, in case an event is lost. */
   polled?: true;
@@ -43,13 +44,13 @@ function isListedNow(ticket: QueueTicket): boolean {
 /** For each kind of record, the one list that the app keeps whole and current. */
 export const listSources: { [Type in RecordType]: ListSource<Records[Type]> } = {
   order: {
-    readPage: api.orders.list,
+    readPage: (request) => api.orders.list(request),
     holds: ({ archivedAt }) => archivedAt === null,
     order: oldestFirst,
     polled: true,
   },
   bill: {
-    readPage: api.bills.list,
+    readPage: (request) => api.bills.list(request),
     holds: ({ state }) => state === 'open',
     order: byId,
     polled: true,
@@ -61,19 +62,24 @@ export const listSources: { [Type in RecordType]: ListSource<Records[Type]> } = 
     order: byId,
     polled: true,
   },
-  ticket: { readPage: api.tickets.list, holds: isListedNow, order: lineOrder, polled: true },
-  table: { readPage: api.tables.list, order: byTableName },
-  menuItem: { readPage: api.menuItems.list, order: bySort },
-  category: { readPage: api.categories.list, order: bySort },
-  optionGroup: { readPage: api.optionGroups.list, order: byName },
+  ticket: {
+    readPage: (request) => api.tickets.list(request),
+    holds: isListedNow,
+    order: lineOrder,
+    polled: true,
+  },
+  table: { readPage: (request) => api.tables.list(request), order: byTableName },
+  menuItem: { readPage: (request) => api.menuItems.list(request), order: bySort },
+  category: { readPage: (request) => api.categories.list(request), order: bySort },
+  optionGroup: { readPage: (request) => api.optionGroups.list(request), order: byName },
   reservation: {
-    readPage: api.reservations.pending,
+    readPage: (request) => api.reservations.pending(request),
     holds: ({ state }) => state === 'pending',
     order: (a, b) => a.at.localeCompare(b.at),
   },
-  announcement: { readPage: api.announcements.list, order: latestFirst },
-  holiday: { readPage: api.holidays.list, order: byStartDate },
-  member: { readPage: api.members.list, holds: ({ active }) => active },
-  invite: { readPage: api.invites.list, holds: ({ used }) => !used },
-  display: { readPage: api.displays.list },
+  announcement: { readPage: (request) => api.announcements.list(request), order: latestFirst },
+  holiday: { readPage: (request) => api.holidays.list(request), order: byStartDate },
+  member: { readPage: (request) => api.members.list(request), holds: ({ active }) => active },
+  invite: { readPage: (request) => api.invites.list(request), holds: ({ used }) => !used },
+  display: { readPage: (request) => api.displays.list(request) },
 };

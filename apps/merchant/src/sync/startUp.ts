@@ -12,11 +12,9 @@ import { stopPushesIfSignedOut } from './pushGateway';
 import { queryClient } from './queryClient';
 import { checkServer, stopCheckingServer } from './reachability';
 import { revokeSignedOutSessions, stopRevoking } from './revocations';
-import { watchResponses } from './watchResponses';
 
 /** Runs once, before the first render, so that the first frame already has the last data. */
 export function prepareData(): void {
-  watchResponses();
   watchFailedLists();
   onSessionEnd(() => queryClient.clear());
   onSessionEnd(stopPushesIfSignedOut);

@@ -1,10 +1,14 @@
 import { readFailure } from '@roq/client';
 import { routes } from '@roq/domain';
-import { isCancel, type AxiosError, type InternalAxiosRequestConfig } from 'axios';
+import {
+  isCancel,
+  type AxiosError,
+  type AxiosInstance,
+  type InternalAxiosRequestConfig,
+} from 'axios';
 import { toast } from '@/lib/toast';
 import { useConnection } from '@/state/connection';
 import { endSession, useSession } from '@/state/session';
-import { api } from './client';
 import { refreshMe } from './queryClient';
 import { recheckIfOnline, recheckIfOffline } from './reachability';
 
@@ -43,9 +47,9 @@ function actOnFailure(error: AxiosError): void {
 }
 
 /** What any answer says about the server and the session: slow, out of reach, or signed out. */
-export function watchResponses(): void {
-  api.http.interceptors.request.use(timeRequest);
-  api.http.interceptors.response.use(
+export function watchResponses(http: AxiosInstance): void {
+  http.interceptors.request.use(timeRequest);
+  http.interceptors.response.use(
     (response) => {
       settlers.get(response.config)?.();
       if (!isHealthCheck(response.config)) recheckIfOffline();

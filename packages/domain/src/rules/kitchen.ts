@@ -3,6 +3,8 @@ import type { LineState, OrderLine } from '../schemas/line';
 import type { Order, OrderState } from '../schemas/order';
 import { MINUTE } from './time';
 
+export const DEFAULT_STATION = 'Kitchen';
+
 const SOON = 5 * MINUTE;
 const NEW_FOR_TOO_LONG = 2 * MINUTE;
 const UP_FOR_TOO_LONG = 3 * MINUTE;

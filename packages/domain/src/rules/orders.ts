@@ -4,6 +4,8 @@ import type { Order, OrderState } from '../schemas/order';
 import type { Service } from '../schemas/store';
 import { tableLabel } from './text';
 
+export const CHANNELS = ['dine_in', 'takeout', 'delivery'] as const;
+
 export const CHANNEL_LABELS: Record<Channel, string> = {
   dine_in: 'Dine-in',
   takeout: 'Takeout',

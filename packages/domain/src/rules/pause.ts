@@ -1,4 +1,8 @@
-import type { Pausable, Service, Store } from '../schemas/store';
+import type { Service, Store } from '../schemas/store';
+
+export const PAUSE_MINUTES = [15, 30, 60] as const;
+export const PAUSABLE = ['orders', 'queue', 'reservations'] as const;
+export type Pausable = (typeof PAUSABLE)[number];
 
 export function pausableOf(service: Service): Pausable {
   return service === 'queue' || service === 'reservations' ? service : 'orders';

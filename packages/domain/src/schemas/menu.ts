@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
+import { CHANNELS } from '../rules/orders';
 import {
   arrayUpTo,
   distinct,
@@ -15,11 +16,8 @@ import {
 } from './common';
 import { hoursSchema } from './store';
 
-export const CHANNELS = ['dine_in', 'takeout', 'delivery'] as const;
 export const channelSchema = z.enum(CHANNELS);
 export type Channel = z.infer<typeof channelSchema>;
-
-export const DEFAULT_STATION = 'Kitchen';
 
 const categoryFields = z.object({
   name,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
+import { CHANNELS } from '../rules/orders';
 import { date, listOf, paged } from './common';
-import { CHANNELS } from './menu';
 import { orderSchema } from './order';
 import { queueTicketSchema } from './queue';
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
+import { PAUSABLE, PAUSE_MINUTES } from '../rules/pause';
 import { CURRENCIES } from '../rules/currency';
 import { overlappingWeekday, WEEKDAYS } from '../rules/hours';
 import {
@@ -71,9 +72,6 @@ const storeSettings = z.object({
   queueNotifyAhead: wholeNumber(0, 50),
 });
 
-export const PAUSE_MINUTES = [15, 30, 60] as const;
-export const PAUSABLE = ['orders', 'queue', 'reservations'] as const;
-export type Pausable = (typeof PAUSABLE)[number];
 const pauseCovers = z.array(z.enum(PAUSABLE)).min(1).max(PAUSABLE.length);
 export const pauseSchema = z.object({
   minutes: z.literal(PAUSE_MINUTES),

@@ -1,3 +1,4 @@
+import { useIsRestoring } from '@tanstack/react-query';
 import { router, usePathname } from 'expo-router';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useDaysOff } from '@/api/daysOff';
@@ -25,22 +26,28 @@ export function ConsoleFrame(props: ConsoleFrameProps): ReactElement {
 
 function StoreFrame({ alarm, children }: ConsoleFrameProps): ReactElement {
   const expanded = useWidthClass() === 'expanded';
-  useStoreLink();
+  const started = !useIsRestoring();
   // Keeps this device's clock in step with the server's, whichever screen is shown.
   useStoreStatus();
   return (
     <>
       {/* First, so that a tap on a notification has the last word. */}
       <OpeningScreen />
-      {alarm}
+      {started && <StoreLink />}
+      {started && alarm}
       <Row grow gap="none" align="stretch">
         {expanded && <SideRail />}
         <Column grow>{children}</Column>
       </Row>
       {/* Last, so that the orders are asked for before the menu. */}
-      <OrderEntryLists />
+      {started && <OrderEntryLists />}
     </>
   );
+}
+
+function StoreLink(): null {
+  useStoreLink();
+  return null;
 }
 
 /** An app that starts with no address goes to the screen of this device's job. */

@@ -1,6 +1,7 @@
-import { useFonts } from 'expo-font';
+import { IsRestoringProvider } from '@tanstack/react-query';
+import { loadAsync, useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { followSignInLink } from '@/components/account/signInLink';
 import { keepBuildOffline } from '@/device/builds';
@@ -13,6 +14,8 @@ import { RootStack } from './RootStack';
 
 startCrashReports(process.env.EXPO_PUBLIC_SENTRY_DSN);
 void SplashScreen.preventAutoHideAsync();
+// Before the first render, which need not wait for the files. `useFonts` hears of a failure.
+loadAsync(fontFiles).catch(() => undefined);
 prepareData();
 void followSignInLink();
 
@@ -21,18 +24,25 @@ export function Root(): ReactElement | null {
   // A browser swaps fonts in when they arrive. A phone would keep the fallback's measurements.
   const ready = fontsLoaded || fontError !== null || Platform.OS === 'web';
 
-  useEffect(() => keepDataCurrent(), []);
   useEffect(() => keepBuildOffline(), []);
   useEffect(() => {
     if (ready) SplashScreen.hide();
   }, [ready]);
 
-  if (!ready) return null;
+  return ready ? <App /> : null;
+}
+
+/** The first frame is drawn from the offline copy alone. Whatever needs the server follows it. */
+function App(): ReactElement {
+  const restoring = useDeferredValue(false, true);
+  useEffect(() => (restoring ? undefined : keepDataCurrent()), [restoring]);
   return (
-    <SystemScheme>
-      <Providers>
-        <RootStack />
-      </Providers>
-    </SystemScheme>
+    <IsRestoringProvider value={restoring}>
+      <SystemScheme>
+        <Providers>
+          <RootStack />
+        </Providers>
+      </SystemScheme>
+    </IsRestoringProvider>
   );
 }
