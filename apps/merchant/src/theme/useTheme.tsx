@@ -1,5 +1,6 @@
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useColorScheme } from '@/device/colorScheme';
 import { palettes, type Colors } from './tokens';
 
 export type Scheme = keyof typeof palettes;
