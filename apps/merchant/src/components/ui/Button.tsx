@@ -1,8 +1,8 @@
 import { use, type ReactElement } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { makeStyles, radius, size, space, useColors, type Tone } from '@/theme';
-import type { Glyph } from './Icon';
+import { iconStyles, type Glyph } from './Icon';
 import { Locked, Tappable } from './Tappable';
 import { Text } from './Text';
 import { useDelayedFlag } from './useDelayedFlag';
@@ -56,23 +56,17 @@ export function Button({
       disabledStyle={[styles.inactive, variant === 'primary' && styles.inactiveFill]}
       style={[styles.button, styles[variant], large && styles.large, grow && styles.grow, style]}
     >
-      <View style={styles.content}>
-        {spinning && <ActivityIndicator size={18} color={color} />}
-        {Drawing && !spinning && (
-          <View>
-            <Drawing color={color} size={18} />
-          </View>
-        )}
-        <Text
-          variant="strong"
-          tone={TONES[variant]}
-          align={variant === 'text' ? undefined : 'center'}
-          selectable={false}
-          style={[styles.label, large && styles.largeLabel, inactive && styles.inactiveLabel]}
-        >
-          {label}
-        </Text>
-      </View>
+      {spinning && <ActivityIndicator size={18} color={color} />}
+      {Drawing && !spinning && <Drawing color={color} size={18} style={iconStyles.whole} />}
+      <Text
+        variant="strong"
+        tone={TONES[variant]}
+        align={variant === 'text' ? undefined : 'center'}
+        selectable={false}
+        style={[styles.label, large && styles.largeLabel, inactive && styles.inactiveLabel]}
+      >
+        {label}
+      </Text>
     </Tappable>
   );
 }
@@ -118,7 +112,12 @@ const useStyles = makeStyles((colors) => ({
     minWidth: 64,
     maxWidth: '100%',
     minHeight: size.control,
+    flexDirection: 'row',
+    alignItems: 'center',
     justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
     borderRadius: radius.md,
   },
   primary: { backgroundColor: colors.accentFill },
@@ -129,14 +128,6 @@ const useStyles = makeStyles((colors) => ({
   inactive: { borderColor: colors.hairline },
   inactiveFill: { backgroundColor: colors.hairline },
   grow: { flexGrow: 1 },
-  content: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 6,
-    paddingHorizontal: space.md,
-    paddingVertical: space.xs,
-  },
   label: { flexShrink: 1 },
   largeLabel: { fontSize: 16 },
   inactiveLabel: { color: colors.outline },

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useColors, type Tone } from '@/theme';
 
 /** Import each one alone, from `lucide-react-native/icons/NAME`: the package root adds 2.4 MB. */
@@ -16,8 +16,15 @@ interface IconProps {
 export function Icon({ glyph: Drawing, tone = 'text', size = 20 }: IconProps): ReactElement {
   const colors = useColors();
   return (
-    <View aria-hidden>
-      <Drawing color={colors[tone]} size={size} strokeWidth={1.9} />
-    </View>
+    <Drawing
+      aria-hidden
+      color={colors[tone]}
+      size={size}
+      strokeWidth={1.9}
+      style={iconStyles.whole}
+    />
   );
 }
+
+// A browser would squeeze a drawing beside long words.
+export const iconStyles = StyleSheet.create({ whole: { flexShrink: 0 } });

@@ -1,13 +1,24 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { createContext, use, useLayoutEffect, useRef, type ReactElement, type Ref } from 'react';
+import {
+  createContext,
+  use,
+  useDeferredValue,
+  useLayoutEffect,
+  useRef,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { View, type ViewProps } from 'react-native';
 import { revealFocusedField } from '@/device/focusedField';
 import { TapSubject } from './Tappable';
 
 // A row that arrives at the top, such as a new order, must come into view there.
 const SHOW_ARRIVALS = { disabled: true };
-// The library draws twice as far ahead in a browser, which delays the first frame.
+// After the first frame, which holds only the rows in sight. A browser's default is twice as far.
 const DRAWN_AHEAD = 250;
+
+// Left alone, it draws two rows at a time, and lays the screen out after each pair.
+const ALL_IN_SIGHT = { initialDrawBatchSize: 16 };
 
 const RowCount = createContext({ current: 0 });
 
@@ -24,6 +35,7 @@ export function List<Item>({
   ...props
 }: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }): ReactElement {
   const count = props.data?.length ?? 0;
+  const drawDistance = useDeferredValue(DRAWN_AHEAD, 0);
   const rowCount = useRef(count);
   useLayoutEffect(() => {
     rowCount.current = count;
@@ -32,7 +44,8 @@ export function List<Item>({
     <RowCount value={rowCount}>
       <FlashList
         CellRendererComponent={Cell}
-        drawDistance={DRAWN_AHEAD}
+        drawDistance={drawDistance}
+        overrideProps={ALL_IN_SIGHT}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={SHOW_ARRIVALS}
         onLayout={revealFocusedField}
