@@ -16,7 +16,7 @@ test('a dinner service on two consoles comes out right to the cent', async ({
 
   const waiter = await openConsole('/orders', (await shop.addStaff()).token);
   const pass = await openOtherConsole('/orders', { viewport: TABLET });
-  const bill = waiter.getByTestId('running-bill');
+  const bill = waiter.getByTestId('running-bill').filter({ visible: true });
   const step = (number: number, name: string) =>
     pass.getByTestId(`order-${number}`).getByRole('button', { name, exact: true }).click();
 

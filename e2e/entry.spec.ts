@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { addSizedDish, addTables, dishButton, showTables, tile } from './support/floor';
-import { button, words } from './support/forms';
+import { button, field, words } from './support/forms';
 import { expect, line, SMALL_PHONE, TABLET, test, type Shop } from './support/test';
 
 test.use({ viewport: SMALL_PHONE });
@@ -118,7 +118,7 @@ test('a phone order has a number and a time, and is offered again once cancelled
   const page = await openConsole('/orders/new?channel=takeout');
   await dishButton(page, 'Jasmine tea').click();
   await button(page, 'Review · 1').click();
-  await page.getByLabel('Phone').fill(' +1 555 0142 ');
+  await field(page, 'Phone').fill(' +1 555 0142 ');
   await page.getByRole('radio', { name: 'Later' }).click();
   await page.getByLabel('Due at').fill('11:00');
   await expect(words(page, 'That time has passed.')).toBeVisible();

@@ -19,7 +19,7 @@ test('a very long word stays on the screen, and a large bill on one line', async
 
   const { x, width } = await boxOf(words(page, name));
   expect(x + width).toBeLessThan(SMALL_PHONE.width);
-  const bill = page.getByTestId('running-bill');
+  const bill = page.getByTestId('running-bill').filter({ visible: true });
   await expect(bill).toHaveCSS('line-height', `${(await boxOf(bill)).height}px`);
 });
 

@@ -8,7 +8,7 @@ test('acceptance 10: a holiday that covers today closes the store to orders', as
 }) => {
   const page = await openConsole('/settings/holidays');
   await button(page, 'Add a holiday').click();
-  await page.getByLabel('Note (optional)').fill('Stocktaking');
+  await field(page, 'Note (optional)').fill('Stocktaking');
   await button(page, 'Add').click();
   await expect(words(page, 'Today')).toBeVisible();
 

@@ -56,7 +56,7 @@ test('three dishes take five taps at a free table, and six at an occupied one', 
     await target.click();
   }
 
-  await expect(page.getByTestId('running-bill')).toHaveText('$50.00');
+  await expect(page.getByTestId('running-bill').filter({ visible: true })).toHaveText('$50.00');
   expect((await shop.api.orders.list()).items).toMatchObject(
     [1, 2].map((round) => ({ round, tableId: table.id, state: 'accepted', totalCents: 2500 })),
   );

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StoreAlerts } from '@/components/alerts/StoreAlerts';
 import { ConsoleFrame } from '@/components/shell/ConsoleFrame';
 import { CrashScreen } from '@/components/shell/CrashScreen';
+import { UnhurriedScreen } from '@/components/shell/warmUp';
 import { trackStack } from '@/lib/navigation';
 
 export const unstable_settings = {
@@ -15,7 +16,11 @@ export const unstable_settings = {
 export default function ConsoleLayout(): ReactElement {
   return (
     <ConsoleFrame alarm={<StoreAlerts />}>
-      <Stack screenOptions={{ headerShown: false }} screenListeners={trackStack} />
+      <Stack
+        screenOptions={{ headerShown: false }}
+        screenListeners={trackStack}
+        screenLayout={({ children }) => <UnhurriedScreen>{children}</UnhurriedScreen>}
+      />
     </ConsoleFrame>
   );
 }

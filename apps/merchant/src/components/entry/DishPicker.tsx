@@ -1,10 +1,19 @@
-import { CHANNEL_LABELS, type Channel } from '@roq/domain';
+import { CHANNEL_LABELS, type Category, type Channel } from '@roq/domain';
 import type { FlashListRef } from '@shopify/flash-list';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Soup from 'lucide-react-native/icons/soup';
-import { useDeferredValue, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import {
+  memo,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { menuRows, type MenuRow, type MenuSection } from '@/components/menu/menuRows';
 import {
   CardRow,
@@ -54,8 +63,13 @@ export function DishPicker({
   channel,
   counts,
   onOffMenu,
-  ...actions
+  ...given
 }: DishPickerProps): ReactElement {
+  // The same functions for good, so that a row renders only when its own dish or count changes.
+  const onAdd = useLatestCallback(given.onAdd);
+  const onRemove = useLatestCallback(given.onRemove);
+  const onOpen = useLatestCallback(given.onOpen);
+  const actions = { onAdd, onRemove, onOpen };
   const expanded = Math.floor((useWindowDimensions().width - BESIDE_GRID) / TILE);
   const columns = useColumns({ compact: 1, medium: 2, expanded });
   const grid = columns > 1;
@@ -148,13 +162,11 @@ export function DishPicker({
             onPress={() => setCategoryId(null)}
           />
           {offered.map(({ category }) => (
-            <Choice
+            <CategoryChoice
               key={category.id}
-              brief
-              role="radio"
-              label={category.name}
+              category={category}
               selected={category.id === categoryId}
-              onPress={() => setCategoryId(category.id)}
+              onChoose={setCategoryId}
             />
           ))}
         </Strip>
@@ -162,6 +174,22 @@ export function DishPicker({
     </View>
   );
 }
+
+interface CategoryChoiceProps {
+  category: Category;
+  selected: boolean;
+  onChoose: (id: string) => void;
+}
+
+const CategoryChoice = memo(function CategoryChoice({
+  category: { id, name },
+  selected,
+  onChoose,
+}: CategoryChoiceProps): ReactElement {
+  return (
+    <Choice brief role="radio" label={name} selected={selected} onPress={() => onChoose(id)} />
+  );
+});
 
 // A tile brings a margin of its own.
 const gridPadding = { ...listPadding, paddingHorizontal: space.lg - space.xs };

@@ -1,4 +1,5 @@
 import { portionsByItem, type MenuItem } from '@roq/domain';
+import { useIsFocused } from 'expo-router';
 import { Activity, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFromNow } from '@/api/time';
@@ -62,8 +63,9 @@ export function OrderComposer({
     overdue,
   });
   const inDoubt = draft.attempt !== null && !pending;
-  // The table comes first, so that choosing it costs one tap.
-  const draftShown = inDoubt || (reviewing ?? destination.needsTable);
+  // The table comes first, so that choosing it costs one tap. Out of sight, the dishes are built.
+  const focused = useIsFocused();
+  const draftShown = inDoubt || (reviewing ?? (focused && destination.needsTable));
   useBackStep(!split && reviewing === true && !inDoubt, () => setReviewing(false));
 
   // A refusal is about the draft as it was sent, so the next change dismisses it.
@@ -124,6 +126,7 @@ export function OrderComposer({
   );
   const draftOrder = (
     <DraftOrder
+      key={slot}
       draft={draft}
       review={review}
       edit={amend}

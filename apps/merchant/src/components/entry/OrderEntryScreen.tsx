@@ -1,5 +1,5 @@
 // Finds the draft that an address asks for.
-import { isForLater } from '@roq/domain';
+import { isForLater, type Channel } from '@roq/domain';
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useOrder, useSittings, useTables } from '@/api/lists';
 import { useChannelsOn, useStore } from '@/api/store';
@@ -23,13 +23,18 @@ export function OrderEntryScreen(params: EntryParams): ReactElement {
   const offMenu = Boolean(params.offMenu);
   if (params.addTo) return <Addition orderId={params.addTo} offMenu={offMenu} />;
   if (params.copyOf) return <Copy orderId={params.copyOf} />;
-  if (params.sittingId ?? params.tableId) {
-    const table = tables.data.find(({ id }) => id === params.tableId);
-    const sittingId = params.sittingId ?? table?.sittingId ?? null;
-    return <Round seat={{ sittingId, tableId: params.tableId ?? null }} offMenu={offMenu} />;
-  }
+  const { tableId = null } = params;
+  const sittingId = params.sittingId ?? tables.data.find(({ id }) => id === tableId)?.sittingId;
   const channel = channels.find((each) => each === params.channel) ?? channels[0] ?? 'takeout';
-  return <DraftScreen purpose="counter" slot={COUNTER} fresh={emptyDraft(channel)} />;
+  return (
+    <NewOrder
+      key={params.offMenu}
+      place={params.sittingId ?? params.tableId}
+      seat={{ sittingId: sittingId ?? null, tableId }}
+      channel={channel}
+      offMenu={offMenu}
+    />
+  );
 }
 
 function Waiting({ query }: Pick<ComponentProps<typeof Loaded>, 'query'>): ReactElement {
@@ -40,10 +45,23 @@ function Waiting({ query }: Pick<ComponentProps<typeof Loaded>, 'query'>): React
   );
 }
 
-function Round({ seat, offMenu }: { seat: Seat; offMenu: boolean }): ReactElement {
-  const [slot] = useState(() => slotAt(seat));
+interface NewOrderProps {
+  /** The party or the table that the address names. With neither, it is the counter's order. */
+  place: string | undefined;
+  seat: Seat;
+  channel: Channel;
+  offMenu: boolean;
+}
+
+/** One component for the counter and the tables, so that a screen built ahead serves either. */
+function NewOrder({ place, seat, channel, offMenu }: NewOrderProps): ReactElement {
+  const [round, setRound] = useState<{ place: string; slot: string }>();
+  if (place && round?.place !== place) setRound({ place, slot: slotAt(seat) });
+  if (!place || !round) {
+    return <DraftScreen purpose="counter" slot={COUNTER} fresh={emptyDraft(channel)} />;
+  }
   const fresh = emptyDraft('dine_in', seat);
-  return <DraftScreen purpose="table" slot={slot} fresh={fresh} offMenu={offMenu} />;
+  return <DraftScreen purpose="table" slot={round.slot} fresh={fresh} offMenu={offMenu} />;
 }
 
 function Addition({ orderId, offMenu }: { orderId: string; offMenu: boolean }): ReactElement {

@@ -19,6 +19,8 @@ export interface Destination {
   addTo?: Order;
 }
 
+const NO_ROUNDS: Order[] = [];
+
 export function useDestination(draft: Draft, addTo: Order | undefined): Destination {
   const { channel, tableId } = draft;
   const dineIn = channel === 'dine_in';
@@ -27,8 +29,8 @@ export function useDestination(draft: Draft, addTo: Order | undefined): Destinat
   const closed = useStoreStatus().data?.open === false;
   const tables = useTables().data ?? [];
   const { data: party } = useSittings((all) => all.find(({ id }) => id === sittingId) ?? null);
-  const { data: rounds = [] } = useOpenOrders((orders) =>
-    orders.filter((order) => sittingId !== null && order.sittingId === sittingId),
+  const { data: rounds = NO_ROUNDS } = useOpenOrders((orders) =>
+    sittingId ? orders.filter((order) => order.sittingId === sittingId) : NO_ROUNDS,
   );
 
   const table = sittingId ? party?.table : tables.find(({ id }) => dineIn && id === tableId)?.name;

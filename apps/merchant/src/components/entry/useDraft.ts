@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useFocusEffect } from 'expo-router';
 import type { Draft } from './draft';
 import { dropOldDrafts, savedDraft, saveDraft, useSavedDraft } from './savedDrafts';
 
@@ -13,7 +13,7 @@ export interface OpenDraft {
 
 /** `fresh` stands in until the first change is saved. */
 export function useDraft(slot: string, fresh: Draft): OpenDraft {
-  useEffect(dropOldDrafts, []);
+  useFocusEffect(dropOldDrafts);
   return {
     slot,
     draft: useSavedDraft(slot) ?? fresh,

@@ -1,19 +1,29 @@
 import type { Order } from '@roq/domain';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useIsFocused, useNavigation } from 'expo-router';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Ban from 'lucide-react-native/icons/ban';
 import CookingPot from 'lucide-react-native/icons/cooking-pot';
-import { use, useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOpenOrders } from '@/api/lists';
 import { arrangeCards } from '@/components/orders/board';
 import { latestOf, useLater } from '@/components/orders/liveOrders';
-import { Button, EmptyState, IconButton, Loaded, Row, Text, useSteady } from '@/components/ui';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  Loaded,
+  Reachable,
+  Row,
+  Text,
+  useSteady,
+  useUnhurried,
+} from '@/components/ui';
 import { ConnectionLabel } from '@/components/ui/ConnectionLabel';
 import { NoticeSlot } from '@/components/ui/Notices';
-import { InReach } from '@/components/ui/Tappable';
 import { goBack } from '@/lib/navigation';
 import { size, space, useLargeText, useWidthClass } from '@/theme';
 import { useKitchenInFront } from './inFront';
@@ -33,9 +43,33 @@ const NONE: Order[] = [];
 export function KitchenScreen(): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const focused = useIsFocused();
-  const navigation = useNavigation();
-  const uncovered = use(InReach);
-  const query = useOpenOrders();
+  return (
+    <Reachable concealed={!focused} role="main" style={[styles.screen, { paddingBottom: bottom }]}>
+      <LiveKitchen />
+      {/* Over the header, since any room that it took would move the cards. */}
+      <View style={styles.notices}>{focused && <NoticeSlot />}</View>
+    </Reachable>
+  );
+}
+
+/** Lets the alert strip scroll to an order. Apart, so that coming into view renders no card. */
+function InFront({ reveal }: { reveal: (orderId: string) => boolean }): null {
+  const focused = useIsFocused();
+  const revealFromStrip = useEffectEvent(reveal);
+  useEffect(() => {
+    if (!focused) return;
+    useKitchenInFront.setState({ reveal: (orderId) => revealFromStrip(orderId) }, true);
+    return () => useKitchenInFront.setState(null, true);
+  }, [focused]);
+  return null;
+}
+
+function LiveKitchen(): ReactElement {
+  const { data, error, refetch } = useOpenOrders();
+  return useUnhurried(<Kitchen data={data} error={error} refetch={refetch} />);
+}
+
+function Kitchen(query: Pick<UseQueryResult<Order[]>, 'data' | 'error' | 'refetch'>): ReactElement {
   const orders = query.data ?? NONE;
   const stations = useStations();
   const later = useLater(orders);
@@ -58,41 +92,31 @@ export function KitchenScreen(): ReactElement {
     if (index >= 0) void grid.current?.scrollToIndex({ index, animated: true });
     return index >= 0;
   }
-  const revealFromStrip = useEffectEvent(reveal);
-  useEffect(() => {
-    if (!focused) return;
-    useKitchenInFront.setState({ reveal: (orderId) => revealFromStrip(orderId) }, true);
-    return () => useKitchenInFront.setState(null, true);
-  }, [focused]);
 
   const top = Math.min(...inSight);
   const below = cards.filter((_, place) => place > top && !inSight.includes(place));
-  const inert = { inert: !focused };
   return (
-    <InReach value={() => uncovered() && navigation.isFocused()}>
-      <View {...inert} role="main" style={[styles.screen, { paddingBottom: bottom }]}>
-        <Header orders={orders} later={later} cooking={dishes.map(({ key }) => key)} />
-        <Row style={styles.counts}>
-          <ToCookBar dishes={dishes} />
-          <MoreOrders orders={below} stations={stations} onReveal={reveal} />
-        </Row>
-        <Loaded query={query}>
-          {() =>
-            cards.length > 0 ? (
-              <KitchenGrid ref={grid} orders={cards} stations={stations} onSight={setInSight} />
-            ) : (
-              <EmptyState
-                icon={CookingPot}
-                title="Nothing to cook"
-                message="Orders appear here as they come. Tap a line when it is ready, or Done for them all."
-              />
-            )
-          }
-        </Loaded>
-        {/* Over the header, since any room that it took would move the cards. */}
-        <View style={styles.notices}>{focused && <NoticeSlot />}</View>
-      </View>
-    </InReach>
+    <>
+      <InFront reveal={reveal} />
+      <Header orders={orders} later={later} cooking={dishes.map(({ key }) => key)} />
+      <Row style={styles.counts}>
+        <ToCookBar dishes={dishes} />
+        <MoreOrders orders={below} stations={stations} onReveal={reveal} />
+      </Row>
+      <Loaded query={query}>
+        {() =>
+          cards.length > 0 ? (
+            <KitchenGrid ref={grid} orders={cards} stations={stations} onSight={setInSight} />
+          ) : (
+            <EmptyState
+              icon={CookingPot}
+              title="Nothing to cook"
+              message="Orders appear here as they come. Tap a line when it is ready, or Done for them all."
+            />
+          )
+        }
+      </Loaded>
+    </>
   );
 }
 

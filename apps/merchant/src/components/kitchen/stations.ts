@@ -33,11 +33,12 @@ export function isInKitchen(order: Order, stations: string[]): boolean {
 
 /** The menu's stations in its order, then those that only open orders still name. */
 export function stationsOf(categories: Category[], orders: Order[]): string[] {
-  const open = orders.flatMap((order) => [
-    ...order.lines.filter((line) => !isCooked(line)),
-    ...order.changes,
-  ]);
-  return [...new Set([...categories, ...open].flatMap(({ station }) => station ?? []))];
+  const named = new Set<string | null>(categories.map(({ station }) => station));
+  for (const { lines, changes } of orders) {
+    for (const line of lines) if (!isCooked(line)) named.add(line.station);
+    for (const { station } of changes) named.add(station);
+  }
+  return [...named].filter((station) => station !== null);
 }
 
 /** A device whose stations have all been renamed shows everything, and never nothing. */

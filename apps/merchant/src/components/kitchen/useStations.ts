@@ -6,10 +6,10 @@ import { stationsInUse, stationsOf } from './stations';
 /** Every station of the store. */
 export function useAllStations(): string[] {
   const categories = useCategories().data;
-  return useOpenOrders((orders) => stationsOf(categories ?? [], orders)).data ?? NONE;
+  // As text, so that an order which brings no new station renders nothing.
+  const { data } = useOpenOrders((orders) => JSON.stringify(stationsOf(categories ?? [], orders)));
+  return JSON.parse(data ?? '[]');
 }
-
-const NONE: string[] = [];
 
 /** This device's stations. The list keeps its identity, so that no card renders for it. */
 export function useStations(): string[] {

@@ -32,6 +32,8 @@ test('an event renders only its own card, and the tick only the ages', async () 
   );
   const kitchen = await openKitchen('/orders', orders);
   expect(screen.getAllByTestId(/^order-/).length).toBeLessThan(30);
+  // The kitchen's cards are built meanwhile, and are counted too.
+  for (let step = 0; step < 20; step++) await pass(250);
 
   mockRendered.mockClear();
   await kitchen.change(orders[2], { state: 'preparing' });

@@ -1,20 +1,26 @@
-import { channelSchema } from '@roq/domain';
+import { CHANNELS, type Channel } from '@roq/domain';
 import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import { useDeferredValue, useEffect, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useState, type ReactElement } from 'react';
 import { useOpenOrders } from '@/api/lists';
+import { useHasTables } from '@/api/room';
 import { NotificationsBanner } from '@/components/alerts/NotificationsBanner';
 import { PausedBanner } from '@/components/store/PauseControl';
 import { TablesView } from '@/components/tables/TablesView';
-import { IconButton, Loaded, Screen } from '@/components/ui';
+import { IconButton, Layer, Loaded, Screen } from '@/components/ui';
+import { useSpareTime } from '@/lib/spareTime';
 import { turnBoardTo, useBoard } from '@/state/board';
 import { BoardOrders } from './BoardOrders';
 import { BoardToolbar, useSegment } from './BoardToolbar';
 
+function asChannel(value: unknown): Channel | undefined {
+  return CHANNELS.find((channel) => channel === value);
+}
+
 /** `/orders?channel=takeout` turns the board once, and then leaves it to the user. */
 function useChannelLink(): void {
-  const linked = channelSchema.safeParse(useLocalSearchParams().channel).data;
+  const linked = asChannel(useLocalSearchParams().channel);
   // The router's own `setParams` throws while the app is starting.
   const navigation = useNavigation();
   useEffect(() => {
@@ -25,7 +31,7 @@ function useChannelLink(): void {
 }
 
 function BoardActions(): ReactElement {
-  const channel = channelSchema.safeParse(useSegment()).data;
+  const channel = asChannel(useSegment());
   const params = channel ? { channel } : {};
   return (
     <>
@@ -49,24 +55,47 @@ function Toolbar(): ReactElement {
   );
 }
 
-/** Follows the toolbar a moment later, so that a tap or a keystroke shows before a list is built. */
+/** The tables stay built behind the cards. */
+function Tables({ shown }: { shown: boolean }): ReactElement | null {
+  const [built, setBuilt] = useState(false);
+  if (shown && !built) setBuilt(true);
+  const hasTables = useHasTables() ?? false;
+  useSpareTime(hasTables && !built, () => setBuilt(true));
+  return built ? (
+    <Layer concealed={!shown}>
+      <TablesView shown={shown} />
+    </Layer>
+  ) : null;
+}
+
+/** The cards follow the toolbar a moment later, so that a tap or a keystroke shows first. */
 function Board(): ReactElement {
   const orders = useOpenOrders();
-  const query = useDeferredValue(useBoard((board) => board.query?.trim() ?? ''));
+  const typed = useBoard((board) => board.query?.trim() ?? '');
+  const chosen = useSegment();
+  const query = useDeferredValue(typed);
   const visit = useDeferredValue(useBoard((board) => board.visit));
-  const segment = useDeferredValue(useSegment());
-  if (segment === 'tables' && !query) return <TablesView />;
+  const segment = useDeferredValue(chosen);
+  const hasCards = segment !== 'tables' || query !== '';
+  const atTables = !hasCards || (chosen === 'tables' && !typed);
   return (
-    <Loaded query={orders}>
-      {(open) => (
-        <BoardOrders
-          orders={open}
-          segment={segment === 'tables' ? 'all' : segment}
-          query={query}
-          visit={visit}
-        />
+    <>
+      {hasCards && (
+        <Layer concealed={atTables}>
+          <Loaded query={orders}>
+            {(open) => (
+              <BoardOrders
+                orders={open}
+                segment={segment === 'tables' ? 'all' : segment}
+                query={query}
+                visit={visit}
+              />
+            )}
+          </Loaded>
+        </Layer>
       )}
-    </Loaded>
+      <Tables shown={atTables} />
+    </>
   );
 }
 

@@ -7,7 +7,7 @@ import { useTables } from '@/api/lists';
 import { useStand } from '@/api/room';
 import { useServiceDate } from '@/api/time';
 import { SpendSheet } from '@/components/spend/SpendSheet';
-import { Column, listPadding } from '@/components/ui';
+import { Column, listPadding, ReadySheet } from '@/components/ui';
 import { space } from '@/theme';
 import { CallingCard } from './CallingCard';
 import { InLineSheet } from './InLineSheet';
@@ -59,7 +59,8 @@ export function QueueBoard({
   const serviceDate = useServiceDate();
   const offers = useOffersByTicket();
   const missing = useTicketsMissingSpend();
-  const [spendId, setSpendId] = useState<string | null>(null);
+  const [spending, setSpending] = useState<QueueTicket>();
+  const nextSpend = spending ?? missing[0];
   const [correctingId, setCorrectingId] = useState<string | null>(null);
   const correcting = tickets.find(({ id }) => id === correctingId);
   const [chosen, choose] = useChosen(tickets);
@@ -71,7 +72,7 @@ export function QueueBoard({
 
   function open(ticket: QueueTicket): void {
     if (isInLine(ticket)) choose(ticket);
-    else if (missing.includes(ticket)) setSpendId(ticket.id);
+    else if (missing.includes(ticket)) setSpending(ticket);
     else router.push(`/tickets/${ticket.id}`);
   }
 
@@ -120,7 +121,18 @@ export function QueueBoard({
         <InLineSheet ticket={chosen} onCorrect={correctChosen} onClose={() => choose(undefined)} />
       )}
       {seating && <SeatSheet ticket={seating} onClose={() => seat(undefined)} />}
-      {spendId && <SpendSheet walk ticketId={spendId} onClose={() => setSpendId(null)} />}
+      {nextSpend && (
+        <ReadySheet open={spending !== undefined}>
+          {() => (
+            <SpendSheet
+              key={`${nextSpend.id} ${nextSpend.version}`}
+              walk
+              ticketId={nextSpend.id}
+              onClose={() => setSpending(undefined)}
+            />
+          )}
+        </ReadySheet>
+      )}
     </>
   );
 }

@@ -5,7 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTickets } from '@/api/lists';
 import { useHasTables, useStand } from '@/api/room';
-import { IconButton, Loaded, Screen, Segments } from '@/components/ui';
+import { IconButton, Loaded, ReadySheet, Screen, Segments } from '@/components/ui';
 import { toast } from '@/lib/toast';
 import { useOffline } from '@/state/connection';
 import { useWidthClass } from '@/theme';
@@ -89,7 +89,7 @@ export function QueueScreen(): ReactElement {
           )
         }
       </Loaded>
-      {adding && <PartySheet onClose={() => setAdding(false)} />}
+      <ReadySheet open={adding}>{() => <PartySheet onClose={() => setAdding(false)} />}</ReadySheet>
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { trackTabsInFront } from '@/lib/navigation';
 import { useWidthClass } from '@/theme';
 import { TabBar } from './NavigationBar';
-import { Rehearsal, useWarmUp } from './warmUp';
+import { BillRehearsal, useWarmUp } from './warmUp';
 
 /** The tab bar already keeps a screen clear of the home indicator. */
 function AboveTabBar({ children }: { children: ReactNode }): ReactElement {
@@ -17,16 +17,16 @@ function AboveTabBar({ children }: { children: ReactNode }): ReactElement {
 export function ConsoleTabs(): ReactElement {
   const expanded = useWidthClass() === 'expanded';
   useFocusEffect(trackTabsInFront);
-  const { begun, current } = useWarmUp();
+  const warmed = useWarmUp();
   return (
     <>
       <Tabs
         backBehavior="history"
-        screenOptions={({ route }) => ({ headerShown: false, lazy: !begun.includes(route.name) })}
+        screenOptions={({ route }) => ({ headerShown: false, lazy: !warmed.includes(route.name) })}
         screenLayout={({ children }) => <AboveTabBar>{children}</AboveTabBar>}
-        tabBar={() => !expanded && <TabBar />}
+        tabBar={(bar) => !expanded && <TabBar {...bar} />}
       />
-      <Rehearsal step={current} />
+      <BillRehearsal />
     </>
   );
 }

@@ -1,58 +1,67 @@
-// While nobody taps, the screens of a service are made ready one by one, so that they open at once.
-import { useIsFocused } from 'expo-router';
-import { Activity, startTransition, useEffect, useState, type ReactElement } from 'react';
-import { OrderEntryScreen } from '@/components/entry/OrderEntryScreen';
-import { PartySheet } from '@/components/queue/PartySheet';
-import { TextField } from '@/components/ui';
-import { SheetDrawer } from '@/components/ui/SheetDrawer';
-import { whenIdle } from '@/device/idle';
-import { useTapping } from '@/lib/tapGuard';
+// The screens of a service are built ahead, out of sight, so that a tap only has to show them.
+import { router, useFocusEffect, useIsFocused, useNavigation, type Href } from 'expo-router';
+import {
+  Activity,
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useState,
+  type ReactNode,
+} from 'react';
+import { shownList } from '@/api/lists';
+import { BillScreen } from '@/components/bill/BillScreen';
+import { allowSpareTime, inSpareTime, useSpareTime } from '@/lib/spareTime';
 
-/** A tab stays mounted behind the others. The rest are drawn unseen, and dropped. */
-const STEPS = ['queue', 'entry', 'sheet', 'form', 'menu', 'orders'] as const;
-const BETWEEN_STEPS = 500;
+const TABS = ['queue', 'menu', 'orders'];
 
-type Step = (typeof STEPS)[number];
+/**
+ * By route name. Each serves one visit, and is then built afresh. Open them with `push` or
+ * `navigate`: `replace` would keep the params that they were built with.
+ */
+const SCREENS: Record<string, Href> = {
+  kitchen: '/kitchen',
+  'orders/new': '/orders/new',
+};
 
-/** The steps that have begun, and the one that is under way. They wait while a screen is on top. */
-export function useWarmUp(): { begun: readonly string[]; current: Step | undefined } {
-  const [count, setCount] = useState(0);
-  const inFront = useIsFocused();
-  useEffect(() => {
-    if (!inFront || count > STEPS.length) return;
-    let cancel: (() => void) | undefined;
-    const timer = setInterval(() => {
-      cancel?.();
-      cancel = whenIdle(() => {
-        if (!useTapping.getState()) startTransition(() => setCount(count + 1));
-      });
-    }, BETWEEN_STEPS);
-    return () => {
-      clearInterval(timer);
-      cancel?.();
-    };
-  }, [count, inFront]);
-  return { begun: STEPS.slice(0, count), current: STEPS[count - 1] };
+interface StackState {
+  preloadedRoutes?: { name: string }[];
 }
 
-function noop(): void {}
-
-/** Runs a step's code. React draws a hidden activity last, gives way to taps, and runs no effect. */
-export function Rehearsal({ step }: { step: Step | undefined }): ReactElement {
-  return (
-    <Activity mode="hidden">
-      {step === 'entry' && (
-        <>
-          <OrderEntryScreen channel="dine_in" />
-          <OrderEntryScreen channel="takeout" />
-        </>
-      )}
-      {step === 'sheet' && (
-        <SheetDrawer header={null} footer={null} headroom={0} draggable onDraggedAway={noop}>
-          <TextField label="" value="" onChangeText={noop} />
-        </SheetDrawer>
-      )}
-      {step === 'form' && <PartySheet onClose={noop} />}
-    </Activity>
+/** For the tabs' layout. Returns the tabs that it is time to mount. */
+export function useWarmUp(): string[] {
+  const [tabs, setTabs] = useState<string[]>([]);
+  const stack = useNavigation();
+  useFocusEffect(allowSpareTime);
+  useEffect(() => all(TABS, (tab) => setTabs((before) => [...before, tab])), []);
+  useFocusEffect(
+    useCallback(() => {
+      const { preloadedRoutes = [] } = stack.getState() as StackState;
+      const missing = Object.entries(SCREENS).filter(([name]) =>
+        preloadedRoutes.every((route) => route.name !== name),
+      );
+      return all(missing, ([, href]) => router.prefetch(href));
+    }, [stack]),
   );
+  return tabs;
+}
+
+function all<T>(items: T[], job: (item: T) => void): () => void {
+  const withdrawals = items.map((item) => inSpareTime(() => job(item)));
+  return () => withdrawals.forEach((withdraw) => withdraw());
+}
+
+/** Nobody knows whose bill will be wanted, so one is drawn unseen, to load its code, and dropped. */
+export function BillRehearsal(): ReactNode {
+  const [stage, setStage] = useState<'before' | 'drawn' | 'dropped'>('before');
+  useSpareTime(stage === 'before', () => setStage('drawn'));
+  useSpareTime(stage === 'drawn', () => setStage('dropped'));
+  if (stage !== 'drawn') return null;
+  const sittingId = shownList('bill')?.find((bill) => bill.sittingId)?.sittingId;
+  return <Activity mode="hidden">{sittingId && <BillScreen sittingId={sittingId} />}</Activity>;
+}
+
+/** The router draws a screen in one go. One that is out of sight gives way to taps instead. */
+export function UnhurriedScreen({ children }: { children: ReactNode }): ReactNode {
+  const focused = useIsFocused();
+  return (useDeferredValue(true, focused) || focused) && children;
 }

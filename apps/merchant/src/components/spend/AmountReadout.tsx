@@ -1,7 +1,8 @@
 import { amountText, currencySign } from '@roq/domain';
-import type { ReactElement, Ref } from 'react';
+import { use, useEffect, type ReactElement, type RefObject } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { Row, Text } from '@/components/ui';
+import { Raised } from '@/components/ui/Overlay';
 import { MONO_ADVANCE, monoSizeToFit, size, space, typeScale, useColors } from '@/theme';
 import type { AmountEntry } from './amountEntry';
 
@@ -15,7 +16,7 @@ interface AmountReadoutProps {
   invalid: boolean;
   onType: (text: string) => void;
   onSubmit: () => void;
-  ref: Ref<TextInput>;
+  ref: RefObject<TextInput | null>;
 }
 
 /** A real input with the screen's keyboard turned off, so a hardware one and a paste still work. */
@@ -28,6 +29,9 @@ export function AmountReadout({
   ref,
 }: AmountReadoutProps): ReactElement {
   const colors = useColors();
+  // `autoFocus` would act while the sheet waits out of sight.
+  const raised = use(Raised);
+  useEffect(() => (raised ? ref.current?.focus() : undefined), [raised, ref]);
   const placeholder = amountText(0, currency).replaceAll('0', '–');
   // A pasted amount may bring its own sign.
   const sign = /^[\d.,\s]*$/.test(text) ? currencySign(currency) : '';
@@ -49,7 +53,6 @@ export function AmountReadout({
         ref={ref}
         aria-label={`Amount in ${currency}`}
         aria-invalid={invalid}
-        autoFocus
         autoComplete="off"
         autoCorrect={false}
         allowFontScaling={false}

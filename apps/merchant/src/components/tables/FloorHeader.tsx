@@ -1,25 +1,24 @@
 import { sumOf, tableLabel } from '@roq/domain';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { FloorTable, SeatedParty } from '@/api/floor';
 import { useMoney } from '@/api/store';
 import { useStoreTime } from '@/api/time';
 import { Button, Column, ListRow, Row, RowGroup, Text } from '@/components/ui';
 import { useOffline } from '@/state/connection';
-import { WalkInSheet } from './WalkInSheet';
 
 interface FloorHeaderProps {
   floor: FloorTable[];
   setAside: SeatedParty[];
   onOpen: (sittingId: string) => void;
+  onSeat: () => void;
 }
 
 /** Above the tiles: who still owes with no table, and how full the room is. */
-export function FloorHeader({ floor, setAside, onOpen }: FloorHeaderProps): ReactElement {
+export function FloorHeader({ floor, setAside, onOpen, onSeat }: FloorHeaderProps): ReactElement {
   const { money } = useMoney();
   const { when } = useStoreTime();
   const offline = useOffline();
-  const [seating, setSeating] = useState(false);
   const seated = floor.flatMap(({ party }) => party ?? []);
   const owed = sumOf([...new Set(seated), ...setAside], ({ owedCents }) => owedCents);
   return (
@@ -48,10 +47,9 @@ export function FloorHeader({ floor, setAside, onOpen }: FloorHeaderProps): Reac
           label="Seat"
           accessibilityLabel="Seat guests"
           disabled={offline}
-          onPress={() => setSeating(true)}
+          onPress={onSeat}
         />
       </Row>
-      {seating && <WalkInSheet onClose={() => setSeating(false)} />}
     </Column>
   );
 }

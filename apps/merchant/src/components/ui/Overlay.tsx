@@ -1,4 +1,6 @@
 import {
+  createContext,
+  use,
   useEffect,
   useEffectEvent,
   useId,
@@ -12,7 +14,8 @@ import { create } from 'zustand';
 import { focusDialog, makeRoomForDialog, onDismissKey } from '@/device/dialogKeys';
 import { beforeScreenChange } from '@/lib/tapGuard';
 import { makeStyles } from '@/theme';
-import { InReach, Tappable } from './Tappable';
+import { Layer, Reachable } from './Reachable';
+import { Tappable } from './Tappable';
 
 /** The open sheets and dialogs, lowest first. */
 const useOverlays = create<string[]>(() => []);
@@ -22,14 +25,21 @@ const isCovered = (open: string[], id?: string): boolean => open.length > 0 && o
 /** Takes its children out of reach of the keyboard and screen readers while they are covered. */
 export function Coverable({ id, children }: { id?: string; children: ReactNode }): ReactElement {
   const covered = useOverlays((open) => isCovered(open, id));
-  const inert = { inert: covered };
   // A phone would otherwise make this view only while it is covered, and move every screen into it.
   return (
-    <View {...inert} collapsable={false} aria-hidden={covered} style={StyleSheet.absoluteFill}>
-      <InReach value={() => !isCovered(useOverlays.getState(), id)}>{children}</InReach>
-    </View>
+    <Reachable
+      concealed={covered}
+      collapsable={false}
+      aria-hidden={covered}
+      style={StyleSheet.absoluteFill}
+    >
+      {children}
+    </Reachable>
   );
 }
+
+/** False while an overlay that was built ahead waits out of sight. */
+export const Raised = createContext(true);
 
 interface OverlayProps {
   label: string;
@@ -41,6 +51,7 @@ interface OverlayProps {
 export function Overlay({ label, onDismiss, children }: OverlayProps): ReactElement {
   const styles = useStyles();
   const id = useId();
+  const raised = use(Raised);
   const dismissIfOnTop = useEffectEvent(() => {
     if (useOverlays.getState().at(-1) !== id) return false;
     onDismiss();
@@ -48,9 +59,10 @@ export function Overlay({ label, onDismiss, children }: OverlayProps): ReactElem
   });
 
   // Before the portal draws the children, one of which may take the focus.
-  useLayoutEffect(() => makeRoomForDialog(), []);
+  useLayoutEffect(() => (raised ? makeRoomForDialog() : undefined), [raised]);
 
   useEffect(() => {
+    if (!raised) return;
     useOverlays.setState((open) => [...open, id], true);
     const stopListening = onDismissKey(() => dismissIfOnTop());
     return () => {
@@ -58,30 +70,32 @@ export function Overlay({ label, onDismiss, children }: OverlayProps): ReactElem
       beforeScreenChange();
       useOverlays.setState((open) => open.filter((other) => other !== id), true);
     };
-  }, [id]);
+  }, [id, raised]);
 
   return (
     <Portal>
-      <Coverable id={id}>
-        <View
-          ref={focusDialog}
-          role="dialog"
-          aria-label={label}
-          tabIndex={-1}
-          onAccessibilityEscape={onDismiss}
-          style={styles.layer}
-        >
-          <Tappable
-            aria-hidden
-            role="none"
+      <Layer concealed={!raised}>
+        <Coverable id={id}>
+          <View
+            ref={raised ? focusDialog : undefined}
+            role={raised ? 'dialog' : undefined}
+            aria-label={label}
             tabIndex={-1}
-            onPress={onDismiss}
-            style={styles.scrim}
-            pressedStyle={styles.scrim}
-          />
-          {children}
-        </View>
-      </Coverable>
+            onAccessibilityEscape={onDismiss}
+            style={styles.layer}
+          >
+            <Tappable
+              aria-hidden
+              role="none"
+              tabIndex={-1}
+              onPress={onDismiss}
+              style={styles.scrim}
+              pressedStyle={styles.scrim}
+            />
+            <Raised value={raised}>{children}</Raised>
+          </View>
+        </Coverable>
+      </Layer>
     </Portal>
   );
 }

@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useFocusEffect, useIsFocused, useNavigation } from 'expo-router';
-import { use, useCallback, type ReactElement, type ReactNode } from 'react';
+import { useFocusEffect, useIsFocused } from 'expo-router';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { revealFocusedField } from '@/device/focusedField';
@@ -8,9 +8,8 @@ import { whenIdle } from '@/device/idle';
 import { size, space } from '@/theme';
 import { Column } from './Layout';
 import { NoticeSlot } from './Notices';
+import { Reachable } from './Reachable';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
-import { InReach } from './Tappable';
-import { useBodyMounted } from './useBodyMounted';
 
 interface ScreenProps extends ScreenHeaderProps {
   /** Stays under the header while the body scrolls: segments, a search field. */
@@ -35,61 +34,51 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const focused = useIsFocused();
-  const navigation = useNavigation();
-  const uncovered = use(InReach);
   const queryClient = useQueryClient();
-  const filled = useBodyMounted();
   useFocusEffect(
-    useCallback(() => {
-      if (!filled) return;
-      return whenIdle(
-        () =>
-          void queryClient.refetchQueries(
-            { type: 'active', stale: true },
-            { cancelRefetch: false },
-          ),
-      );
-    }, [filled, queryClient]),
+    useCallback(
+      () =>
+        whenIdle(
+          () =>
+            void queryClient.refetchQueries(
+              { type: 'active', stale: true },
+              { cancelRefetch: false },
+            ),
+        ),
+      [queryClient],
+    ),
   );
 
   const width = !wide && styles.column;
-  const inert = { inert: !focused };
   return (
-    <InReach value={() => uncovered() && navigation.isFocused()}>
-      <View
-        {...inert}
-        role="main"
-        aria-busy={!filled}
-        style={[styles.fill, { paddingBottom: bottom }]}
-      >
-        <View style={width}>
-          <ScreenHeader {...header} />
-          {toolbar ? (
-            <Column gap="sm" style={styles.toolbar}>
-              {toolbar}
-            </Column>
-          ) : null}
-        </View>
-        {scroll ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            onLayout={revealFocusedField}
-            contentContainerStyle={[listPadding, styles.content, width]}
-          >
-            {filled && children}
-          </ScrollView>
-        ) : (
-          <View style={[styles.fill, width]}>{filled && children}</View>
-        )}
-        {/* Here it takes its room from the end of the body, and moves nothing. */}
-        {focused && <NoticeSlot />}
-        {filled && footer ? (
-          <Column gap="sm" style={[styles.footer, width]}>
-            {footer}
+    <Reachable concealed={!focused} role="main" style={[styles.fill, { paddingBottom: bottom }]}>
+      <View style={width}>
+        <ScreenHeader {...header} />
+        {toolbar ? (
+          <Column gap="sm" style={styles.toolbar}>
+            {toolbar}
           </Column>
         ) : null}
       </View>
-    </InReach>
+      {scroll ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          onLayout={revealFocusedField}
+          contentContainerStyle={[listPadding, styles.content, width]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.fill, width]}>{children}</View>
+      )}
+      {/* Here it takes its room from the end of the body, and moves nothing. */}
+      {focused && <NoticeSlot />}
+      {footer ? (
+        <Column gap="sm" style={[styles.footer, width]}>
+          {footer}
+        </Column>
+      ) : null}
+    </Reachable>
   );
 }
 

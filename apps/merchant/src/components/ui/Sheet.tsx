@@ -12,7 +12,7 @@ import { IconButton } from './Button';
 import { confirmDiscard } from './confirm';
 import { Column, Row } from './Layout';
 import { NoticeSlot } from './Notices';
-import { Overlay } from './Overlay';
+import { Overlay, Raised } from './Overlay';
 import { SheetDrawer } from './SheetDrawer';
 import { useStripHeight } from './stripEntries';
 import { Locked, TapSubject } from './Tappable';
@@ -59,6 +59,10 @@ function AlreadyUpdated(): ReactElement | null {
       detail="Close this to see how it stands now."
     />
   );
+}
+
+function SheetNotices(): ReactNode {
+  return use(Raised) && <NoticeSlot />;
 }
 
 function OpenSheet({
@@ -143,7 +147,7 @@ function OpenSheet({
         style={[styles.notices, { top }]}
         onLayout={({ nativeEvent }) => setNoticeHeight(nativeEvent.layout.height)}
       >
-        <NoticeSlot />
+        <SheetNotices />
       </View>
     </Overlay>
   );

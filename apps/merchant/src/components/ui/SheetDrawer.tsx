@@ -2,11 +2,12 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { use, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, radius, space } from '@/theme';
 import { InBottomSheet } from './Input';
+import { Raised } from './Overlay';
 
 function Background({ style }: BottomSheetBackgroundProps): ReactElement {
   const styles = useStyles();
@@ -39,6 +40,8 @@ export function SheetDrawer({
   onDraggedAway,
 }: SheetDrawerProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  const raised = use(Raised);
+  const [risesAtOnce] = useState(raised);
   // Given a new inset as it opens, the library leaves the sheet's foot below the screen.
   const [topInset] = useState(headroom + space.xl);
   const room = useSafeAreaFrame().height - Math.max(topInset, headroom + space.xl);
@@ -54,6 +57,8 @@ export function SheetDrawer({
         accessible={false}
         accessibilityRole="none"
         accessibilityLabel=""
+        index={raised ? 0 : -1}
+        animateOnMount={risesAtOnce}
         animationConfigs={QUICK}
         topInset={topInset}
         snapPoints={[height]}
