@@ -164,4 +164,10 @@ test('a cook marks a dish and a choice sold out without leaving', async ({ shop,
   await expect(shop.order({ lines: [line(shop.dishes.dumplings)] })).rejects.toMatchObject({
     code: 'item_unavailable',
   });
+
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('navigation')).toBeHidden();
+  await button(page, 'Back').press('Enter');
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText(['Orders']);
+  await expect(page.getByRole('navigation')).toBeVisible();
 });

@@ -7,6 +7,9 @@ import { useWidthClass } from '@/theme';
 import { TabBar } from './NavigationBar';
 import { BillRehearsal, useWarmUp } from './warmUp';
 
+/** The kitchen view takes the whole window. It is a tab so that it stays built. */
+const hasTabBar = (route?: { name: string }): boolean => route?.name !== 'kitchen';
+
 /** The tab bar already keeps a screen clear of the home indicator. */
 function AboveTabBar({ children }: { children: ReactNode }): ReactElement {
   const insets = useSafeAreaInsets();
@@ -23,8 +26,12 @@ export function ConsoleTabs(): ReactElement {
       <Tabs
         backBehavior="history"
         screenOptions={({ route }) => ({ headerShown: false, lazy: !warmed.includes(route.name) })}
-        screenLayout={({ children }) => <AboveTabBar>{children}</AboveTabBar>}
-        tabBar={(bar) => !expanded && <TabBar {...bar} />}
+        screenLayout={({ route, children }) =>
+          hasTabBar(route) ? <AboveTabBar>{children}</AboveTabBar> : children
+        }
+        tabBar={(bar) =>
+          !expanded && hasTabBar(bar.state.routes[bar.state.index]) && <TabBar {...bar} />
+        }
       />
       <BillRehearsal />
     </>

@@ -1,9 +1,9 @@
 import ChefHat from 'lucide-react-native/icons/chef-hat';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StationChoices } from '@/components/kitchen/StationChoices';
 import { useAllStations } from '@/components/kitchen/useStations';
 import { Button, Choice, Row, Screen, SectionHeading, Text } from '@/components/ui';
+import { goToTab } from '@/lib/navigation';
 import { usePreferences, type Job } from '@/state/preferences';
 import { JOBS } from './jobs';
 
@@ -21,7 +21,7 @@ export function JobScreen(): ReactElement {
             large
             icon={ChefHat}
             label="Open the kitchen view"
-            onPress={() => router.navigate('/kitchen')}
+            onPress={() => goToTab('/kitchen')}
           />
         )
       }

@@ -1,5 +1,5 @@
 // The screens of a service are built ahead, out of sight, so that a tap only has to show them.
-import { router, useFocusEffect, useIsFocused, useNavigation, type Href } from 'expo-router';
+import { router, useFocusEffect, useIsFocused, useNavigation } from 'expo-router';
 import {
   Activity,
   useCallback,
@@ -10,44 +10,41 @@ import {
 } from 'react';
 import { shownList } from '@/api/lists';
 import { BillScreen } from '@/components/bill/BillScreen';
+import { useKitchenInFront } from '@/components/kitchen/inFront';
 import { allowSpareTime, inSpareTime, useSpareTime } from '@/lib/spareTime';
 
-const TABS = ['queue', 'menu', 'orders'];
-
-/**
- * By route name. Each serves one visit, and is then built afresh. Open them with `push` or
- * `navigate`: `replace` would keep the params that they were built with.
- */
-const SCREENS: Record<string, Href> = {
-  kitchen: '/kitchen',
-  'orders/new': '/orders/new',
-};
+const TABS = ['queue', 'menu', 'orders', 'kitchen'];
 
 interface StackState {
-  preloadedRoutes?: { name: string }[];
+  preloadedRoutes?: unknown[];
 }
 
 /** For the tabs' layout. Returns the tabs that it is time to mount. */
 export function useWarmUp(): string[] {
   const [tabs, setTabs] = useState<string[]>([]);
-  const stack = useNavigation();
-  useFocusEffect(allowSpareTime);
-  useEffect(() => all(TABS, (tab) => setTabs((before) => [...before, tab])), []);
-  useFocusEffect(
-    useCallback(() => {
-      const { preloadedRoutes = [] } = stack.getState() as StackState;
-      const missing = Object.entries(SCREENS).filter(([name]) =>
-        preloadedRoutes.every((route) => route.name !== name),
-      );
-      return all(missing, ([, href]) => router.prefetch(href));
-    }, [stack]),
-  );
+  const cooking = useKitchenInFront(Boolean);
+  useFocusEffect(useCallback(() => (cooking ? undefined : allowSpareTime()), [cooking]));
+  useOrderEntryAhead();
+  useEffect(() => {
+    const jobs = TABS.map((tab) => inSpareTime(() => setTabs((before) => [...before, tab])));
+    return () => jobs.forEach((withdraw) => withdraw());
+  }, []);
   return tabs;
 }
 
-function all<T>(items: T[], job: (item: T) => void): () => void {
-  const withdrawals = items.map((item) => inSpareTime(() => job(item)));
-  return () => withdrawals.forEach((withdraw) => withdraw());
+/**
+ * It serves one visit, and is then built afresh. Open it with `push` or `navigate`, since `replace`
+ * would not hand it its params. No other screen may be prefetched: opening the second of two
+ * reorders them, which react-native-screens on Android takes for the closing of one.
+ */
+function useOrderEntryAhead(): void {
+  const stack = useNavigation();
+  useFocusEffect(
+    useCallback(() => {
+      if ((stack.getState() as StackState).preloadedRoutes?.length) return;
+      return inSpareTime(() => router.prefetch('/orders/new'));
+    }, [stack]),
+  );
 }
 
 /** Nobody knows whose bill will be wanted, so one is drawn unseen, to load its code, and dropped. */
