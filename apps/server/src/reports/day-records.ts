@@ -5,7 +5,7 @@ import { anyOf } from '../db/sql';
 import type { StoreReader } from '../db/store-reader';
 
 /** A bill with its lines is several times the size of most rows. */
-const RECORDS_PER_STEP = 100;
+const RECORDS_PER_STEP = 50;
 
 export type BillWithLines = Bill & { lines: BillLine[] | null };
 
