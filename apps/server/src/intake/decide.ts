@@ -11,7 +11,6 @@ import {
   serviceDateAt,
   totalOf,
   type Bill,
-  type Calendar,
   type OrderRequest,
   type OrderState,
   type Sitting,
@@ -39,7 +38,6 @@ export interface Placement {
 /** The store as an order finds it. */
 export interface OrderDesk extends Moment {
   serviceDate: string;
-  calendar: Calendar;
   menu: MenuPart;
   /** Those that the requests name, or all of them when a dine-in request names none. */
   tables: Table[];
